@@ -1,0 +1,57 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import tseslint from 'typescript-eslint';
+
+/** A server feature may import from its own layer's earlier entries and from every layer above it in this list. */
+const SERVER_FEATURES = [
+  ['platform'],
+  ['accounts'],
+  ['companies', 'members', 'departments', 'projects', 'delegations', 'bank-accounts', 'files'],
+  ['chart', 'rates', 'flows'],
+  ['documents', 'ledger', 'shares', 'flights'],
+  ['lines'],
+  ['travel-requests', 'claims'],
+  ['payments'],
+  ['workflow'],
+  ['review', 'journal', 'administration', 'home', 'reports', 'notifications', 'verify'],
+  ['cli'],
+].flat();
+
+const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
+const TOOLING = { group: ['**/dev/**', '**/e2e/**', '**/bench/**'], message: 'The product never imports its tooling.' };
+const APP = { group: ['@defray/mobile', '**/apps/mobile/**'], message: 'Share code through @defray/core.' };
+const SERVER = { group: ['@defray/server', '**/apps/server/**'], message: 'Share code through @defray/core.' };
+
+const forbid = (files, ...patterns) => ({
+  files: [files],
+  ignores: TESTS,
+  rules: { 'no-restricted-imports': ['error', { patterns: [TOOLING, ...patterns] }] },
+});
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.cache', '**/.expo', 'data', '**/uniwind-types.d.ts']),
+  js.configs.recommended,
+  tseslint.configs.strict,
+  {
+    languageOptions: { globals: globals.node },
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      '@typescript-eslint/no-extraneous-class': ['error', { allowWithDecorator: true }],
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+    },
+  },
+  { files: ['apps/mobile/src/**'], ...reactHooks.configs.flat.recommended },
+  { files: ['apps/mobile/*.js', ...TESTS], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  { files: TESTS, languageOptions: { globals: globals.jest } },
+  forbid('packages/core/src/**', APP, SERVER, { group: ['node:*'], message: 'Core is pure: it runs on phones too.' }),
+  forbid('apps/mobile/src/**', SERVER),
+  forbid('apps/server/src/**', APP),
+  SERVER_FEATURES.slice(0, -1).map((feature, index) =>
+    forbid(`apps/server/src/${feature}/**`, APP, {
+      regex: `^(\\.\\./)+(${SERVER_FEATURES.slice(index + 1).join('|')})/`,
+      message: 'A feature imports only from earlier layers.',
+    }),
+  ),
+);
