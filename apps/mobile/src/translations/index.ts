@@ -1,0 +1,15 @@
+import * as en from './en';
+import * as zhCN from './zh-CN';
+
+export const resources = {
+  en: { translation: { ...en } },
+  'zh-CN': { translation: { ...zhCN } },
+};
+
+export type Language = keyof typeof resources;
+
+/** Each is named in its own words, so that a reader of either finds theirs. */
+export const LANGUAGES: { value: Language; label: string }[] = [
+  { value: 'en', label: 'English' },
+  { value: 'zh-CN', label: '简体中文' },
+];
