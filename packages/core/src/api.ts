@@ -1,0 +1,45 @@
+import { accountRoutes } from './accounts/contract';
+import { bankAccountRoutes } from './bank-accounts/contract';
+import { chartRoutes } from './chart/contract';
+import { claimRoutes } from './claims/contract';
+import { companyRoutes } from './companies/contract';
+import { delegationRoutes } from './delegations/contract';
+import { departmentRoutes } from './departments/contract';
+import { documentRoutes } from './documents/contract';
+import { fileRoutes } from './files/contract';
+import { flowRoutes } from './flows/contract';
+import { homeRoutes } from './home/contract';
+import { serviceRoutes } from './http/contract';
+import { lineRoutes } from './lines/contract';
+import { memberRoutes } from './members/contract';
+import { notificationRoutes } from './notifications/contract';
+import { projectRoutes } from './projects/contract';
+import { rateRoutes } from './rates/contract';
+import { reportRoutes } from './reports/contract';
+import { workflowRoutes } from './workflow/contract';
+
+/** The route table. Validation, access checks, OpenAPI and every client come from it. */
+export const api = {
+  ...accountRoutes,
+  ...bankAccountRoutes,
+  ...chartRoutes,
+  ...claimRoutes,
+  ...companyRoutes,
+  ...delegationRoutes,
+  ...departmentRoutes,
+  ...documentRoutes,
+  ...fileRoutes,
+  ...flowRoutes,
+  ...homeRoutes,
+  ...serviceRoutes,
+  ...lineRoutes,
+  ...memberRoutes,
+  ...notificationRoutes,
+  ...projectRoutes,
+  ...rateRoutes,
+  ...reportRoutes,
+  ...workflowRoutes,
+};
+
+export type Api = typeof api;
+export type RouteName = keyof Api;

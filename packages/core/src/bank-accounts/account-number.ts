@@ -1,0 +1,19 @@
+import { countrySpecs, isValidIBAN } from 'ibantools';
+import type { Refusal } from '../refusals';
+
+/** Drops the spaces, dashes and invisible marks that come along when a number is pasted. */
+export const compactAccountNumber = (typed: string) =>
+  typed
+    .normalize('NFKC')
+    .replace(/[\s.\u200b-\u2015\u202a-\u202e-]/g, '')
+    .toUpperCase()
+    .replace(/^IBAN:?/, '');
+
+export function refusalOfAccountNumber(typed: string, field: string): Refusal | undefined {
+  const number = compactAccountNumber(typed);
+  if (!/^[A-Z\d]{6,34}$/.test(number)) return { code: 'account_number_invalid', field };
+  const isIban = /^[A-Z]{2}\d{2}/.test(number) && countrySpecs[number.slice(0, 2)]?.chars !== undefined;
+  return isIban && !isValidIBAN(number) ? { code: 'iban_invalid', field } : undefined;
+}
+
+export const maskedAccountNumber = (last4: string) => `···· ${last4}`;

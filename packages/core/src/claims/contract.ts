@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { documentBase, draftFields, payeeFields } from '../documents/contract';
+import { byId, decimal, id, text } from '../http/fields';
+import { defineRoutes } from '../http/route';
+import { expenseLine } from '../lines/contract';
+
+export const MAX_CLAIM_LINES = 1000;
+
+const claimChanges = draftFields.extend({
+  ...payeeFields.shape,
+  title: text(200).optional().describe('Suggested from the expenses while it is empty'),
+  lineIds: z.array(id).max(MAX_CLAIM_LINES).optional(),
+});
+export type ClaimChanges = z.output<typeof claimChanges>;
+
+export const claim = documentBase.extend({
+  kind: z.literal('claim'),
+  typedTitle: z.string().describe('Empty while `title` is a suggestion'),
+  totalHome: decimal,
+  lines: z.array(expenseLine),
+  allocations: z.array(z.object({ targetType: z.enum(['dept', 'project']), targetId: id, amount: decimal })),
+});
+export type Claim = z.infer<typeof claim>;
+
+export const claimRoutes = defineRoutes({
+  saveClaim: {
+    method: 'POST',
+    path: '/claims',
+    summary: 'Create a draft claim, or change the draft that has this id',
+    access: 'member',
+    creates: true,
+    body: claimChanges.extend({ id: id.optional() }),
+    reply: claim,
+  },
+  updateClaim: {
+    method: 'PATCH',
+    path: '/claims/:id',
+    summary: 'Change a draft claim',
+    access: 'member',
+    params: byId,
+    body: claimChanges,
+    reply: claim,
+  },
+});

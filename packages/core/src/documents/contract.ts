@@ -1,0 +1,134 @@
+import { z } from 'zod';
+import { bankDetails } from '../bank-accounts/contract';
+import { step } from '../flows/contract';
+import { calendarDate, decimal, id, page, pageQuery, text, timestamp, version } from '../http/fields';
+import { defineRoutes } from '../http/route';
+import { ROLES } from '../members/roles';
+import { ACTIONS } from './actions';
+import { DOCUMENT_KINDS, STATUSES } from './kinds';
+
+export const payMethod = z.enum(['transfer', 'cash']);
+export type PayMethod = z.infer<typeof payMethod>;
+
+/** The fields that every kind of draft takes. Whatever is left out stays as it is. */
+export const draftFields = z
+  .strictObject({
+    version,
+    applicantId: id,
+    chargeToId: id.nullable().describe('Null follows the applicant'),
+  })
+  .partial();
+
+/** The further fields of a draft that will be paid. */
+export const payeeFields = z
+  .strictObject({
+    payeeId: id.nullable().describe('Null follows the applicant'),
+    payMethod: payMethod.describe('By default a transfer, or cash if the payee has no account'),
+    payeeAccount: z
+      .union([text(80), z.object({ accountId: id }), bankDetails])
+      .nullable()
+      .describe('A number, one of the payee’s saved accounts, or new details. Null is the payee’s default account'),
+  })
+  .partial();
+
+export type DraftChanges = z.output<typeof draftFields> & z.output<typeof payeeFields>;
+
+const flag = z.enum(['payee_differs', 'over_standard', 'new_account', 'shared_account']);
+export type Flag = z.infer<typeof flag>;
+
+export const documentRow = z.object({
+  id,
+  kind: z.enum(DOCUMENT_KINDS),
+  number: z.string().nullable().describe('Given at the first submit'),
+  status: z.enum(STATUSES),
+  title: z.string(),
+  amount: decimal.describe('In the home currency'),
+  filedById: id,
+  applicantId: id,
+  chargeToId: id,
+  payeeId: id,
+  payMethod,
+  payeeBank: z
+    .object({
+      holder: z.string(),
+      bank: z.string(),
+      last4: z.string(),
+      accountId: id.nullable().describe('The saved account that it was taken from'),
+      typedById: id.nullable().describe('Who typed it, if it is not a saved account'),
+    })
+    .nullable(),
+  waitingOn: z.array(id).describe('Who can confirm, approve or pay it now'),
+  waitingRole: z.enum(ROLES).nullable().describe('Their role, if it waits for no one by name'),
+  flags: z.array(flag),
+  round: z.int().describe('How many times it has been submitted'),
+  version,
+  createdAt: timestamp,
+  updatedAt: timestamp,
+  submittedAt: timestamp.nullable(),
+});
+export type DocumentRow = z.infer<typeof documentRow>;
+
+const timelineEntry = z.object({
+  id: z.int(),
+  type: z.enum([
+    'submitted',
+    'confirmed',
+    'approved',
+    'rejected',
+    'objected',
+    'withdrawn',
+    'sent_back',
+    'paid',
+    'discarded',
+    'rerouted',
+  ]),
+  actorId: id,
+  at: timestamp,
+  round: z.int(),
+  forId: id.optional().describe('The other person concerned: who was filed for, confirmed for or paid'),
+  comment: z.string().optional(),
+  own: z.boolean().optional().describe('An admin with nobody else to turn to acted on their own document'),
+});
+export type TimelineEntry = z.infer<typeof timelineEntry>;
+
+/** What the detail view of every kind has. */
+export const documentBase = documentRow.extend({
+  setByHand: z.object({ chargeTo: z.boolean(), payee: z.boolean() }).describe('The others follow the applicant'),
+  payeeAccount: z.string().nullable().describe('Masked, except for the payee and whoever may pay'),
+  payment: z
+    .object({ amount: decimal, method: payMethod, paidOn: calendarDate, reference: z.string(), paidById: id })
+    .nullable(),
+  steps: z.array(step).describe('Those of the latest round'),
+  timeline: z.array(timelineEntry),
+  actions: z.array(z.enum(ACTIONS)).describe('What the caller may do now'),
+});
+export type DocumentBase = z.infer<typeof documentBase>;
+
+export const BOXES = [
+  'mine',
+  'filed_for_others',
+  'charged_to_me',
+  'paid_to_me',
+  'inbox',
+  'history',
+  'to_pay',
+  'paid',
+  'all',
+] as const;
+export type Box = (typeof BOXES)[number];
+
+export const documentRoutes = defineRoutes({
+  listDocuments: {
+    method: 'GET',
+    path: '/documents',
+    summary: 'List a box of documents. Those that wait come oldest first, the others newest first',
+    access: 'member',
+    query: pageQuery(200).extend({
+      box: z.enum(BOXES).default('mine'),
+      status: z.enum(STATUSES).optional(),
+      kind: z.enum(DOCUMENT_KINDS).optional(),
+      search: text(100).optional().describe('Part of a title, a number or a person’s name'),
+    }),
+    reply: page(documentRow),
+  },
+});

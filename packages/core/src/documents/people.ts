@@ -1,0 +1,51 @@
+import type { Directory } from '../members/directory';
+import type { Refusal } from '../refusals';
+
+/** The four people on a document. Nothing reads one of them in place of another. */
+export interface People {
+  filedById: string;
+  applicantId: string;
+  chargeToId: string;
+  payeeId: string;
+}
+
+/** Who is acting, in which company, on which day. */
+export interface Actor {
+  userId: string;
+  today: string;
+  directory: Directory;
+  company: { delegatesOnly: boolean; confirmChargeTo: boolean };
+}
+
+/** The applicant follows the filer, and the other two follow the applicant, unless they were chosen by hand. */
+export function resolvePeople(filedById: string, chosen: Partial<Record<keyof People, string | null>>): People {
+  const applicantId = chosen.applicantId ?? filedById;
+  return {
+    filedById,
+    applicantId,
+    chargeToId: chosen.chargeToId ?? applicantId,
+    payeeId: chosen.payeeId ?? applicantId,
+  };
+}
+
+export const isDelegateOf = ({ userId, directory, today }: Actor, ownerId: string) =>
+  directory.ownersServedBy(userId, today).includes(ownerId);
+
+/** Whether the actor may file a document, or record an expense, in `personId`'s name. */
+export function refusalOfFilingFor(actor: Actor, personId: string, field: string): Refusal | undefined {
+  const { userId, directory, company } = actor;
+  const isAccountant = directory.actsAs(userId, 'accountant');
+  const refusal = directory.refusalOfMember(personId, field, { mayHaveLeft: isAccountant });
+  if (refusal) return refusal;
+  if (personId === userId || !company.delegatesOnly || isAccountant || isDelegateOf(actor, personId)) return undefined;
+  return { code: 'delegation_required', field, params: { name: directory.members.get(personId)?.displayName ?? '' } };
+}
+
+export function refusalOfPeople(actor: Actor, people: People): Refusal | undefined {
+  const leeway = { mayHaveLeft: actor.directory.actsAs(actor.userId, 'accountant') };
+  return (
+    refusalOfFilingFor(actor, people.applicantId, 'applicantId') ??
+    actor.directory.refusalOfMember(people.chargeToId, 'chargeToId', leeway) ??
+    actor.directory.refusalOfMember(people.payeeId, 'payeeId', leeway)
+  );
+}

@@ -1,0 +1,58 @@
+import { assignRole, type Parties } from '../flows/assignment';
+import type { Step } from '../flows/contract';
+import type { Directory } from '../members/directory';
+import { isPayable, type DocumentKind, type Status } from './kinds';
+
+/** What the workflow's rules know of a document, whatever its kind. */
+export interface DocumentState extends Parties {
+  kind: DocumentKind;
+  status: Status;
+  /** How many times it has been submitted. */
+  round: number;
+  /** The steps of every round. */
+  steps: Step[];
+  travellerIds: string[];
+  everApproved: boolean;
+}
+
+type Progress = Pick<DocumentState, 'status' | 'round' | 'steps'>;
+
+export const stepsOfRound = ({ steps, round }: Omit<Progress, 'status'>) =>
+  steps.filter((step) => step.round === round);
+
+const pendingSteps = (document: Omit<Progress, 'status'>) =>
+  stepsOfRound(document).filter(({ decision }) => decision === 'pending');
+
+/** The steps that can be decided now: every open confirmation at once, then one approval at a time. */
+export function currentSteps(document: Progress): Step[] {
+  if (document.status === 'submitted') return pendingSteps(document).filter(({ kind }) => kind === 'confirm');
+  return document.status === 'in_approval' ? pendingSteps(document).slice(0, 1) : [];
+}
+
+/** Where a running round has got to. */
+export function statusOfRound(document: Omit<Progress, 'status'>): Status {
+  const [next] = pendingSteps(document);
+  if (!next) return 'approved';
+  return next.kind === 'confirm' ? 'submitted' : 'in_approval';
+}
+
+/** Who can move the document on: by confirming, approving or paying. */
+export function waitingOn(document: DocumentState, directory: Directory): string[] {
+  if (document.status === 'approved' && isPayable(document.kind))
+    return assignRole('cashier', document, directory).approverIds;
+  return [...new Set(currentSteps(document).flatMap(({ approverIds }) => approverIds))];
+}
+
+export interface Decision extends Pick<Step, 'comment' | 'at'> {
+  approverId: string;
+  decision: 'approved' | 'rejected';
+}
+
+/** Records a decision. An approval also covers the later steps that only the same person could decide. */
+export function decide(document: Progress, decision: Decision): Step[] {
+  const decided = currentSteps(document).filter(({ approverIds }) => approverIds.includes(decision.approverId));
+  if (document.status === 'in_approval' && decision.decision === 'approved') {
+    decided.push(...pendingSteps(document).filter(({ approverId }) => approverId === decision.approverId));
+  }
+  return document.steps.map((step) => (decided.includes(step) ? { ...step, ...decision } : step));
+}

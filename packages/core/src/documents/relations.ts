@@ -1,0 +1,53 @@
+import { assignRole } from '../flows/assignment';
+import type { Step } from '../flows/contract';
+import { BOOKKEEPERS, hasAnyRole, type Role } from '../members/roles';
+import { isDelegateOf, type Actor } from './people';
+import { currentSteps, stepsOfRound, type DocumentState } from './progress';
+
+type Test = (actor: Actor, document: DocumentState) => boolean;
+
+const worksOnItAs =
+  (role: Role): Test =>
+  ({ userId, directory }, document) =>
+    assignRole(role, document, directory).approverIds.includes(userId);
+
+const isAskedTo =
+  (kind: Step['kind']): Test =>
+  ({ userId }, document) =>
+    currentSteps(document).some((step) => step.kind === kind && step.approverIds.includes(userId));
+
+const isNamed: Test = ({ userId }, { filedById, applicantId, chargeToId, payeeId }) =>
+  [filedById, applicantId, chargeToId, payeeId].includes(userId);
+
+/** The ways in which a member can stand to a document. */
+export const RELATIONS = {
+  /** Its filer or its applicant, or an accountant in place of an applicant who has left. */
+  author: ({ userId, directory }, { filedById, applicantId }) =>
+    userId === filedById ||
+    userId === applicantId ||
+    (!directory.isActive(applicantId) && directory.actsAs(userId, 'accountant')),
+  delegate: (actor, { status, applicantId }) => status === 'draft' && isDelegateOf(actor, applicantId),
+  namedByAnother: (actor, document) => isNamed(actor, document) && actor.userId !== document.submittedById,
+  confirmer: isAskedTo('confirm'),
+  approver: isAskedTo('approve'),
+  cashier: worksOnItAs('cashier'),
+  accountant: worksOnItAs('accountant'),
+} satisfies Record<string, Test>;
+
+export type Relation = keyof typeof RELATIONS;
+
+export function mayRead(actor: Actor, document: DocumentState): boolean {
+  const { userId, directory } = actor;
+  if (RELATIONS.author(actor, document) || RELATIONS.delegate(actor, document)) return true;
+  if (document.round === 0) return false;
+
+  const roles = directory.rolesOf(userId);
+  return (
+    isNamed(actor, document) ||
+    document.travellerIds.includes(userId) ||
+    stepsOfRound(document).some(({ approverIds }) => approverIds.includes(userId)) ||
+    document.steps.some(({ decision, approverId }) => decision !== 'pending' && approverId === userId) ||
+    hasAnyRole(roles, BOOKKEEPERS) ||
+    (roles.includes('cashier') && document.everApproved)
+  );
+}

@@ -1,0 +1,95 @@
+import { z } from 'zod';
+import { filePath, storedFile } from '../files/contract';
+import {
+  byId,
+  calendarDate,
+  currency,
+  decimal,
+  decimalInput,
+  id,
+  page,
+  pageQuery,
+  text,
+  version,
+} from '../http/fields';
+import { defineRoutes } from '../http/route';
+
+export const MAX_RECEIPTS = 20;
+
+const lineInput = z.strictObject({
+  version: version.optional(),
+  ownerId: id.optional().describe('Whose expense it is. The caller’s, for a new one'),
+  date: calendarDate.optional().describe('Today, for a new one'),
+  typeId: id.nullable().default(null),
+  amount: decimalInput.describe('With tax. Negative for a refund'),
+  taxAmount: decimalInput.nullable().default(null),
+  currency: currency.optional().describe('The home currency, for a new one'),
+  merchant: text(200).default(''),
+  note: text(2000).default(''),
+  invoiceNo: text(100).nullable().default(null),
+  overReason: text(500).default(''),
+  receiptPaths: z.array(filePath).max(MAX_RECEIPTS).default([]),
+});
+export type LineInput = z.output<typeof lineInput>;
+
+export const expenseLine = z.object({
+  id,
+  version,
+  claimId: id.nullable(),
+  ownerId: id,
+  createdById: id,
+  date: calendarDate,
+  typeId: id.nullable(),
+  subjectId: id.nullable().describe('Frozen when its claim is submitted'),
+  amount: decimal,
+  taxAmount: decimal.nullable(),
+  currency: z.string(),
+  rate: decimal.nullable(),
+  rateDate: calendarDate.nullable(),
+  ratePending: z.boolean(),
+  homeAmount: decimal.nullable(),
+  merchant: z.string(),
+  note: z.string(),
+  invoiceNo: z.string().nullable(),
+  overStandard: z.boolean(),
+  overBy: decimal.nullable().describe('In the home currency'),
+  overReason: z.string(),
+  receiptPaths: z.array(z.string()),
+  receipts: z.array(storedFile),
+});
+export type ExpenseLine = z.infer<typeof expenseLine>;
+
+export const lineRoutes = defineRoutes({
+  listLines: {
+    method: 'GET',
+    path: '/lines',
+    summary: 'List the unfiled expenses that the caller owns, recorded or may claim as a delegate',
+    access: 'member',
+    query: pageQuery(1000, 200).extend({ ownerId: id.optional() }),
+    reply: page(expenseLine),
+  },
+  getLine: {
+    method: 'GET',
+    path: '/lines/:id',
+    summary: 'Read an expense',
+    access: 'member',
+    params: byId,
+    reply: expenseLine,
+  },
+  saveLine: {
+    method: 'PUT',
+    path: '/lines/:id',
+    summary: 'Create or replace an expense, under an id that the client made',
+    access: 'member',
+    params: byId,
+    body: lineInput,
+    reply: expenseLine,
+  },
+  deleteLine: {
+    method: 'DELETE',
+    path: '/lines/:id',
+    summary: 'Delete an expense that is unfiled or on a draft',
+    access: 'member',
+    params: byId,
+  },
+});

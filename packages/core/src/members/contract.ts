@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { id, page, referencePageQuery } from '../http/fields';
+import { defineRoutes } from '../http/route';
+import { ADMINS, ROLES } from './roles';
+
+const roles = z.array(z.enum(ROLES));
+
+const member = z.object({
+  userId: id,
+  displayName: z.string(),
+  pinyin: z.string().describe('A Chinese name’s reading, for search: "zhang wei zhangwei zw". Empty for other names'),
+  email: z.string(),
+  roles,
+  departmentId: id,
+  leaderUserId: id.nullable(),
+  status: z.enum(['active', 'left']),
+});
+export type Member = z.infer<typeof member>;
+
+const params = z.object({ userId: id });
+
+export const memberRoutes = defineRoutes({
+  listMembers: {
+    method: 'GET',
+    path: '/members',
+    summary: 'List the members, those who left included',
+    access: 'member',
+    query: referencePageQuery,
+    reply: page(member),
+  },
+  updateMember: {
+    method: 'PATCH',
+    path: '/members/:userId',
+    summary: 'Set a member’s roles, department or leader, or let them back in',
+    access: ADMINS,
+    params,
+    body: z
+      .object({ roles: roles.max(20), departmentId: id, leaderUserId: id.nullable(), status: z.literal('active') })
+      .partial(),
+    reply: member,
+  },
+  removeMember: {
+    method: 'DELETE',
+    path: '/members/:userId',
+    summary: 'Remove a member and route their steps again',
+    access: ADMINS,
+    params,
+  },
+});

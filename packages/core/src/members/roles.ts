@@ -1,0 +1,8 @@
+export const ROLES = ['employee', 'leader', 'accountant', 'cashier', 'admin'] as const;
+export type Role = (typeof ROLES)[number];
+
+export const ADMINS = ['admin'] as const;
+export const BOOKKEEPERS = ['accountant', 'admin'] as const;
+
+export const hasAnyRole = (held: readonly Role[], wanted: readonly Role[]) =>
+  wanted.some((role) => held.includes(role));

@@ -1,0 +1,86 @@
+/** Every reason for which Defray says no, with its HTTP status and its English text. The app translates the codes. */
+export const REFUSALS = {
+  malformed: [400, 'The request is not valid: {{reason}}'],
+  unauthenticated: [401, 'Sign in to continue'],
+  not_allowed: [403, 'You are not allowed to do this'],
+  not_found: [404, 'This does not exist, or you may not see it'],
+  stale_version: [409, 'Someone changed this since you opened it'],
+  id_taken: [409, 'Another record already has this id'],
+  too_large: [413, 'This is larger than the limit of {{limitMb}} MB'],
+  idempotency_key_reused: [422, 'This idempotency key was already used for a different request'],
+  rate_limited: [429, 'Too many attempts. Try again in {{minutes}} min'],
+  internal: [500, 'Something went wrong on the server'],
+
+  wrong_credentials: [401, 'The email or the password is wrong'],
+  email_taken: [409, 'An account with this email already exists'],
+
+  company_required: [400, 'Name the company in the X-Company-Id header'],
+  invite_code_unknown: [404, 'No company has this invite code'],
+  removed_from_company: [403, 'You were removed from this company. Ask its admin to let you back in'],
+  last_admin: [422, 'The company needs at least one admin'],
+  member_unknown: [422, 'This person is not a member of the company'],
+  member_left: [422, '{{name}} has left the company'],
+  leader_cycle: [422, 'A person cannot be their own leader, directly or through others'],
+  name_taken: [409, 'This name is already in use'],
+  department_unknown: [422, 'This department does not exist or is archived'],
+  department_cycle: [422, 'A department cannot be placed inside itself'],
+  department_in_use: [422, 'Move this department’s members and sub-departments out first'],
+  project_unknown: [422, 'This project does not exist or is no longer active'],
+  delegation_to_self: [422, 'Choose someone else as the delegate'],
+  delegation_in_past: [422, 'The end date has already passed'],
+  delegation_required: [403, 'In this company, only a delegate of {{name}} may file for them'],
+
+  account_number_invalid: [422, 'An account number has 6 to 34 digits or letters'],
+  iban_invalid: [422, 'This IBAN does not check out. Look for a typo'],
+  account_exists: [409, 'You have already saved this account'],
+  account_unknown: [422, 'The payee no longer has this account. Choose another'],
+
+  file_empty: [422, 'This file is empty'],
+  file_unknown: [422, 'A receipt has not been uploaded'],
+
+  type_unknown: [422, 'This expense type does not exist'],
+  subject_unknown: [422, 'This subject does not exist or is archived'],
+  subject_code_taken: [409, 'Another subject already has this code'],
+  subject_taken: [409, 'This subject is already paired with {{holder}}'],
+  subject_not_pairable: [422, 'A control subject, or one with sub-subjects, cannot be paired'],
+
+  rate_invalid: [422, 'A rate is above zero and between two different currencies'],
+  rate_pending: [422, 'Rate pending: there is no {{currency}} rate on or before this expense’s date'],
+
+  amount_required: [422, 'Enter an amount'],
+  amount_negative: [422, 'This amount cannot be negative'],
+  amount_precision: [422, '{{currency}} amounts have {{digits}} decimal places'],
+  amount_too_large: [422, 'This amount is too large'],
+  tax_above_amount: [422, 'The tax is part of the amount, so it cannot exceed it'],
+  type_required: [422, 'Choose an expense type'],
+  type_archived: [422, '{{name}} is no longer in use. Choose another type'],
+  over_reason_required: [422, 'Give a reason for going over the standard'],
+  duplicate_invoice: [409, 'Invoice {{invoiceNo}} has already been used in this company'],
+  line_locked: [409, 'This expense is on a submitted claim and cannot be changed'],
+  line_unknown: [422, 'An expense on this claim no longer exists'],
+  line_already_claimed: [409, 'An expense is already on another claim'],
+  line_of_another: [422, 'Every expense on a claim must be the applicant’s'],
+
+  lines_required: [422, 'Add at least one expense'],
+  total_not_positive: [422, 'The total must be above zero'],
+  payee_account_required: [422, 'Choose the account to pay, or pay in cash'],
+
+  wrong_status: [409, 'This document has moved on, so that is no longer possible'],
+  step_decided: [409, 'An approver has already decided, so this can no longer be withdrawn'],
+  once_submitted: [409, 'A document that was submitted can be discarded but not deleted'],
+  never_submitted: [409, 'A draft that was never submitted is deleted, not discarded'],
+  payment_in_future: [422, 'A payment cannot be dated in the future'],
+} as const satisfies Record<string, readonly [status: number, text: string]>;
+
+export type RefusalCode = keyof typeof REFUSALS;
+
+export interface Refusal {
+  code: RefusalCode;
+  /** The request field that the user must change. */
+  field?: string;
+  params?: Record<string, string | number>;
+}
+
+export function describeRefusal({ code, params = {} }: Refusal): string {
+  return REFUSALS[code][1].replace(/{{(\w+)}}/g, (_, key: string) => String(params[key] ?? ''));
+}

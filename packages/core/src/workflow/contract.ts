@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import { claim } from '../claims/contract';
+import { byId, calendarDate, text, version } from '../http/fields';
+import { defineRoutes } from '../http/route';
+
+const documentDetail = z.discriminatedUnion('kind', [claim]);
+export type DocumentDetail = z.infer<typeof documentDetail>;
+
+const comment = text(2000);
+const seen = z.object({ version: version.optional().describe('The version that the user saw') });
+const withReason = seen.extend({ comment: comment.min(1) });
+
+const payment = z.strictObject({
+  ...seen.shape,
+  paidOn: calendarDate.optional().describe('Today by default'),
+  reference: text(140).default(''),
+});
+export type PaymentInput = z.output<typeof payment>;
+
+const action = <Body extends z.ZodType>(name: string, summary: string, body: Body) =>
+  ({
+    method: 'POST',
+    path: `/documents/:id/${name}`,
+    summary,
+    access: 'member',
+    params: byId,
+    body,
+    reply: documentDetail,
+  }) as const;
+
+export const workflowRoutes = defineRoutes({
+  getDocument: {
+    method: 'GET',
+    path: '/documents/:id',
+    summary: 'Read a document of any kind',
+    access: 'member',
+    params: byId,
+    reply: documentDetail,
+  },
+  deleteDocument: {
+    method: 'DELETE',
+    path: '/documents/:id',
+    summary: 'Delete a draft that was never submitted. Its expenses stay, unfiled',
+    access: 'member',
+    params: byId,
+  },
+  submitDocument: action('submit', 'Submit a draft, which starts a round of steps', seen),
+  withdrawDocument: action('withdraw', 'Take a document back before any approver has decided', seen),
+  discardDocument: action('discard', 'Close a draft that was submitted before, and free its expenses', seen),
+  confirmDocument: action('confirm', 'Confirm what someone else filed', seen),
+  objectToDocument: action('object', 'Object to being named, which returns the document to draft', withReason),
+  approveDocument: action('approve', 'Approve the current step', seen.extend({ comment: comment.optional() })),
+  rejectDocument: action('reject', 'Reject the current step, which returns the document to draft', withReason),
+  sendBackDocument: action('send-back', 'Return an approved document to draft', withReason),
+  payDocument: action('pay', 'Record the payment and post it to the ledger', payment),
+});
