@@ -4,6 +4,7 @@
 @theme {
   --spacing: 4px;
   --breakpoint-wide: 900px;
+  --animate-rise: rise 160ms ease-out;
 
   --radius-field: 12px;
   --radius-button: 14px;

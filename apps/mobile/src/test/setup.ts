@@ -5,3 +5,9 @@ jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
+// Class names become styles in Metro, which Jest does not run.
+jest.mock('uniwind', () => ({
+  Uniwind: { setTheme: jest.fn() },
+  useUniwind: () => ({ theme: 'light' }),
+  useCSSVariable: () => '#000000',
+}));

@@ -1,1 +1,4 @@
 export { default as common } from './common.json';
+export { default as form } from './form.json';
+export { default as format } from './format.json';
+export { default as shell } from './shell.json';

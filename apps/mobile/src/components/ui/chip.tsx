@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { Platform, Pressable, ScrollView, View } from 'react-native';
+import { cn } from 'tailwind-variants';
+import type { Action } from './button';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { PRESSABLE, useWide } from './theme';
+
+type ChipProps = Action & {
+  icon?: IconName;
+  selected?: boolean;
+  /** Marks a chip that opens a picker. */
+  dropdown?: boolean;
+};
+
+export function Chip({ label, onPress, icon, selected, dropdown }: ChipProps) {
+  const tone = selected ? 'page' : 'ink';
+  return (
+    <Pressable
+      role="button"
+      {...(Platform.OS === 'web' ? { 'aria-pressed': selected } : { 'aria-selected': selected })}
+      onPress={() => onPress()}
+      className={cn('min-h-11 justify-center rounded-full web:-outline-offset-2', PRESSABLE)}
+    >
+      <View
+        className={cn('min-h-9 flex-row items-center gap-1.5 rounded-full px-3.5', selected ? 'bg-ink' : 'bg-panel')}
+      >
+        {icon && <Icon name={icon} tone={tone} size={16} />}
+        <Text weight="medium" tone={tone} numberOfLines={1} className="max-w-56 text-[0.875rem]">
+          {label}
+        </Text>
+        {dropdown && <Icon name="chevron-down" tone={tone} size={14} />}
+      </View>
+    </Pressable>
+  );
+}
+
+/** Scrolls from edge to edge under a thumb, and wraps where there is a mouse. */
+export function ChipRow({ children }: { children: ReactNode }) {
+  if (useWide()) return <View className="-my-1 flex-row flex-wrap gap-x-1.5">{children}</View>;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="-mx-4 -my-1 shrink-0 grow-0"
+      contentContainerClassName="gap-1.5 px-4"
+    >
+      {children}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,56 @@
+import { createContext, use, useCallback, useRef } from 'react';
+import { RefreshControl, View, type ViewProps } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRefresh } from './use-refresh';
+
+export type Control = Pick<View, 'focus' | 'measureLayout'>;
+
+export type ScrollAreaProps = Pick<ViewProps, 'children'> & { footerHeight: number; onRefresh?: () => unknown };
+
+/** Room for a field's label above it, or its error below. */
+const FIELD_MARGIN = 48;
+
+const ScrollTo = createContext<((control: Control) => void) | undefined>(undefined);
+
+/** Keeps the focused field clear of the keyboard and of the footer that rides on it. */
+export function ScrollArea({ footerHeight, onRefresh, children }: ScrollAreaProps) {
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+  const content = useRef<View>(null);
+  const refresh = useRefresh(onRefresh);
+  const scrollTo = useCallback((control: Control) => {
+    if (!content.current) return;
+    control.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y: Math.max(0, y - FIELD_MARGIN) }));
+  }, []);
+  return (
+    <KeyboardAwareScrollView
+      ref={scroller}
+      bottomOffset={footerHeight + FIELD_MARGIN}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refresh && <RefreshControl {...refresh} />}
+      contentContainerStyle={{ flexGrow: 1 }}
+    >
+      <View ref={content} collapsable={false} className="grow">
+        <ScrollTo value={scrollTo}>{children}</ScrollTo>
+      </View>
+    </KeyboardAwareScrollView>
+  );
+}
+
+export function AboveKeyboard(props: ViewProps) {
+  // The keyboard covers the home bar, so the room kept for that goes while it is open.
+  return <KeyboardStickyView offset={{ opened: useSafeAreaInsets().bottom }} {...props} />;
+}
+
+/** Gives a function that focuses a control and brings it into view. */
+export function useReveal() {
+  const scrollTo = use(ScrollTo);
+  return (control: Control) => {
+    scrollTo?.(control);
+    control.focus();
+  };
+}

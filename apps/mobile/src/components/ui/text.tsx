@@ -1,0 +1,35 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { tv, type VariantProps } from 'tailwind-variants';
+
+const text = tv({
+  variants: {
+    variant: {
+      display: 'text-4xl font-bold tracking-[-0.8px] text-ink',
+      figure: 'text-2xl font-bold tracking-[-0.5px] text-ink',
+      title: 'text-xl font-bold tracking-[-0.3px] text-ink',
+      large: 'text-lg font-semibold text-ink',
+      body: 'text-base font-normal text-ink',
+      secondary: 'text-sm font-normal text-muted',
+      caption: 'text-xs font-medium text-muted',
+    },
+    weight: { normal: 'font-normal', medium: 'font-medium', semibold: 'font-semibold', bold: 'font-bold' },
+    tone: {
+      ink: 'text-ink',
+      page: 'text-page',
+      muted: 'text-muted',
+      accent: 'text-accent',
+      info: 'text-info',
+      warning: 'text-warning',
+      danger: 'text-danger',
+      violet: 'text-violet',
+    },
+    tabular: { true: 'tabular-nums' },
+  },
+  defaultVariants: { variant: 'body' },
+});
+
+export type TextProps = NativeTextProps & VariantProps<typeof text>;
+
+export function Text({ variant, weight, tone, tabular, className, ...props }: TextProps) {
+  return <NativeText className={text({ variant, weight, tone, tabular, className })} {...props} />;
+}
