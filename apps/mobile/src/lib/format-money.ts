@@ -1,8 +1,5 @@
+import { isCurrency, minorDigits } from '@defray/core';
 import { memoize } from 'es-toolkit';
-
-const minorDigits = (currency: string) =>
-  new Intl.NumberFormat('en', { style: 'currency', currency: currency || 'XXX' }).resolvedOptions()
-    .maximumFractionDigits ?? 2;
 
 /**
  * A currency's symbol at home, then the one that tells it from its namesakes abroad. The engines of phones and browsers
@@ -47,6 +44,7 @@ export function formatMoney(
 ) {
   // Nothing is computed here, and a float gives back any decimal of up to 15 digits unchanged.
   const value = Number(amount);
-  const digits = trim && Number.isInteger(value) ? 0 : minorDigits(currency);
+  const usual = isCurrency(currency) ? minorDigits(currency) : 2;
+  const digits = trim && Number.isInteger(value) ? 0 : usual;
   return `${value < 0 ? '−' : ''}${currencySymbol(currency, home)}${grouped(digits).format(Math.abs(value))}`;
 }
