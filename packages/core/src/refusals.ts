@@ -30,7 +30,7 @@ export const REFUSALS = {
   delegation_in_past: [422, 'The end date has already passed'],
   delegation_required: [403, 'In this company, only a delegate of {{name}} may file for them'],
 
-  account_number_invalid: [422, 'An account number has 6 to 34 digits or letters'],
+  account_number_invalid: [422, 'An account number has 4 to 34 digits or letters'],
   iban_invalid: [422, 'This IBAN does not check out. Look for a typo'],
   account_exists: [409, 'You have already saved this account'],
   account_unknown: [422, 'The payee no longer has this account. Choose another'],

@@ -11,7 +11,7 @@ export const compactAccountNumber = (typed: string) =>
 
 export function refusalOfAccountNumber(typed: string, field: string): Refusal | undefined {
   const number = compactAccountNumber(typed);
-  if (!/^[A-Z\d]{6,34}$/.test(number)) return { code: 'account_number_invalid', field };
+  if (!/^[A-Z\d]{4,34}$/.test(number)) return { code: 'account_number_invalid', field };
   const isIban = /^[A-Z]{2}\d{2}/.test(number) && countrySpecs[number.slice(0, 2)]?.chars !== undefined;
   return isIban && !isValidIBAN(number) ? { code: 'iban_invalid', field } : undefined;
 }

@@ -105,6 +105,7 @@ export const documentBase = documentRow.extend({
 export type DocumentBase = z.infer<typeof documentBase>;
 
 export const BOXES = [
+  'drafts',
   'mine',
   'filed_for_others',
   'charged_to_me',
