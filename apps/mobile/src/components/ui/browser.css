@@ -1,5 +1,6 @@
 :root {
   -webkit-font-smoothing: antialiased;
+  font-synthesis: none;
   scrollbar-color: var(--color-edge) transparent;
 }
 
@@ -34,4 +35,17 @@ input::-webkit-calendar-picker-indicator {
     animation: none !important;
     transition: none !important;
   }
+}
+
+/* Each weight of Inter is a family, so the weight itself is there for Chinese, which the system's typeface draws. */
+.font-medium {
+  font-weight: 500;
+}
+
+.font-semibold {
+  font-weight: 600;
+}
+
+.font-bold {
+  font-weight: 700;
 }
