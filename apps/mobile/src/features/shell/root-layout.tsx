@@ -7,6 +7,7 @@ import { Stack } from 'expo-router';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { UiProvider } from '@/components/ui';
+import { DataProvider } from '@/lib/data-provider';
 
 void preventAutoHideAsync();
 
@@ -21,8 +22,10 @@ export function RootLayout() {
 
   if (!ready) return null;
   return (
-    <UiProvider>
-      <Stack screenOptions={{ headerShown: false }} />
-    </UiProvider>
+    <DataProvider>
+      <UiProvider>
+        <Stack screenOptions={{ headerShown: false }} />
+      </UiProvider>
+    </DataProvider>
   );
 }

@@ -30,7 +30,7 @@ describe.each(Object.keys(resources))('%s', (language) => {
   test('lists every file in its index', () => {
     const files = readdirSync(path.join(__dirname, '../../translations', language));
     const features = Object.keys(resources[language].translation);
-    expect(features).toHaveLength(files.filter((file) => file.endsWith('.json')).length);
+    expect(features).toHaveLength(files.filter((file) => file !== 'index.ts').length);
   });
 
   test('has no empty text', () => {

@@ -1,0 +1,5 @@
+export { ApiError, isPassing, refusalOf } from './api-error';
+export { client, type CallOptions } from './client';
+export { useOnline } from './online';
+export { ASKS_FOR_SERVER, readServerAddress, serverAddress, setServerAddress } from './server-address';
+export { useErrorText } from './use-error-text';

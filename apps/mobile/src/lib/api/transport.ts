@@ -1,0 +1,45 @@
+import { fields, type OutgoingRequest } from '@defray/core';
+import { create } from 'axios';
+import { ApiError } from './api-error';
+import { serverAddress } from './server-address';
+
+const TIME_LIMIT_MS = 15_000;
+
+export const http = create({ validateStatus: null });
+
+/** One exchange with the server, cancelled after 15 s. For a file, that is 15 s without progress. */
+export async function exchange(
+  { route, path, query, body }: OutgoingRequest,
+  headers: Record<string, string | undefined> = {},
+): Promise<unknown> {
+  const [uploads, downloads] = [route.body === fields.bytes, route.reply === fields.bytes];
+  const limit = new AbortController();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const restartTimer = () => {
+    clearTimeout(timer);
+    timer = setTimeout(() => limit.abort(), TIME_LIMIT_MS);
+  };
+
+  restartTimer();
+  const response = await http
+    .request<unknown>({
+      baseURL: serverAddress(),
+      method: route.method,
+      url: path,
+      params: query,
+      data: route.body && (body ?? {}),
+      headers: uploads ? { ...headers, 'Content-Type': 'application/octet-stream' } : headers,
+      responseType: downloads ? 'arraybuffer' : undefined,
+      signal: limit.signal,
+      onUploadProgress: uploads ? restartTimer : undefined,
+      onDownloadProgress: downloads ? restartTimer : undefined,
+    })
+    .catch(() => Promise.reject(new ApiError(limit.signal.aborted ? 'timeout' : 'offline')))
+    .finally(() => clearTimeout(timer));
+
+  const { status, data } = response;
+  const isJson = String(response.headers['content-type']).includes('json');
+  if (status === 204) return undefined;
+  if (status < 300 && (isJson || downloads)) return data;
+  throw ApiError.fromAnswer(isJson && data instanceof ArrayBuffer ? JSON.parse(new TextDecoder().decode(data)) : data);
+}

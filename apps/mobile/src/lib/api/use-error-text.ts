@@ -1,0 +1,22 @@
+import { REFUSALS, type Refusal } from '@defray/core';
+import { isPlainObject } from 'es-toolkit';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ApiError } from './api-error';
+
+const isRefusal = (value: unknown): value is Refusal => isPlainObject(value) && value.code in REFUSALS;
+
+/** Puts a failed call, or a refusal from one of core's rules, into the user's language. */
+export function useErrorText() {
+  const { t } = useTranslation();
+  return useCallback(
+    (error: unknown): string => {
+      const refusal = error instanceof ApiError ? error.refusal : error;
+      if (isRefusal(refusal)) return t(`refusals.${refusal.code}`, { replace: refusal.params });
+      if (!(error instanceof ApiError)) return t('errors.unexpected');
+      // A newer server may know a refusal that this app does not.
+      return error.kind === 'refusal' ? error.message : t(`errors.${error.kind}`);
+    },
+    [t],
+  );
+}

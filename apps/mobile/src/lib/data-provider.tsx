@@ -1,0 +1,47 @@
+import { focusManager } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useEffect, type PropsWithChildren } from 'react';
+import { AppState } from 'react-native';
+import { watchConnection } from './api/online';
+import { useServer } from './api/server-address';
+import { queryClient, useAll } from './query';
+import { persistOptions } from './query/persistence';
+import { useSession } from './session';
+
+useSession.subscribe(({ user }, before) => {
+  if (user?.id === before.user?.id) return;
+  queryClient.clear();
+  void persistOptions.persister.removeClient();
+});
+
+/** Keeps the user's roles current, and at hand all that a form needs offline. */
+function CompanyUpkeep() {
+  useAll('listCompanies', {}, { refetchInterval: 60_000 });
+  useAll('listMembers');
+  useAll('listDepartments');
+  useAll('listDelegations');
+  useAll('listExpenseTypes');
+  useAll('listFlows');
+  return null;
+}
+
+// What was restored is old, and has its account numbers masked.
+const refreshRestored = () => void queryClient.invalidateQueries();
+
+export function DataProvider({ children }: PropsWithChildren) {
+  const { chosen } = useServer();
+  const hasCompany = useSession(({ company }) => company !== null);
+
+  useEffect(watchConnection, [chosen]);
+  useEffect(() => {
+    const listener = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+    return () => listener.remove();
+  }, []);
+
+  return (
+    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions} onSuccess={refreshRestored}>
+      {hasCompany && <CompanyUpkeep />}
+      {children}
+    </PersistQueryClientProvider>
+  );
+}

@@ -1,0 +1,3 @@
+export { useAll, useChange, usePages, useRoute, type ReadOptions } from './hooks';
+export { noteChange, queryClient } from './query-client';
+export { queryKey } from './routes';

@@ -1,0 +1,20 @@
+import type { Entity } from './routes';
+
+const DOCUMENT_VIEWS: Entity[] = ['documents', 'lines', 'home'];
+
+/** A change makes the queries of its own entity stale, and those of the entities that are listed for it here. */
+export const ALSO_STALE: Partial<Record<Entity, Entity[]>> = {
+  'bank-accounts': ['documents', 'home'],
+  claims: DOCUMENT_VIEWS,
+  companies: ['home'],
+  delegations: DOCUMENT_VIEWS,
+  departments: ['members', 'documents', 'reports'],
+  documents: [...DOCUMENT_VIEWS, 'notifications', 'reports'],
+  'expense-types': [...DOCUMENT_VIEWS, 'subjects', 'reports'],
+  lines: DOCUMENT_VIEWS,
+  members: [...DOCUMENT_VIEWS, 'companies', 'departments', 'delegations'],
+  notifications: ['home'],
+  projects: ['reports'],
+  rates: DOCUMENT_VIEWS,
+  subjects: ['expense-types'],
+};
