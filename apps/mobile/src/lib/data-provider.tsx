@@ -1,15 +1,19 @@
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, type PropsWithChildren } from 'react';
 import { AppState } from 'react-native';
 import { watchConnection } from './api/online';
 import { useServer } from './api/server-address';
+import { forgetShownFiles } from './files/file-store';
 import { queryClient, useAll } from './query';
 import { persistOptions } from './query/persistence';
 import { useSession } from './session';
+import { stopQueues, wakeQueues } from './sync/queues';
 
 useSession.subscribe(({ user }, before) => {
   if (user?.id === before.user?.id) return;
+  stopQueues();
+  forgetShownFiles();
   queryClient.clear();
   void persistOptions.persister.removeClient();
 });
@@ -30,6 +34,7 @@ const refreshRestored = () => void queryClient.invalidateQueries();
 
 export function DataProvider({ children }: PropsWithChildren) {
   const { chosen } = useServer();
+  const userId = useSession(({ user }) => user?.id);
   const hasCompany = useSession(({ company }) => company !== null);
 
   useEffect(watchConnection, [chosen]);
@@ -37,6 +42,12 @@ export function DataProvider({ children }: PropsWithChildren) {
     const listener = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
     return () => listener.remove();
   }, []);
+  useEffect(() => {
+    if (!userId) return;
+    wakeQueues(userId);
+    const stops = [focusManager, onlineManager].map((manager) => manager.subscribe((is) => is && wakeQueues(userId)));
+    return () => stops.forEach((stop) => stop());
+  }, [userId]);
 
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions} onSuccess={refreshRestored}>

@@ -11,3 +11,13 @@ jest.mock('uniwind', () => ({
   useUniwind: () => ({ theme: 'light' }),
   useCSSVariable: () => '#000000',
 }));
+jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes) }));
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    keychain,
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => void keychain.set(key, value),
+    deleteItemAsync: async (key) => void keychain.delete(key),
+  };
+});

@@ -2,6 +2,7 @@ import { REFUSALS, type Refusal } from '@defray/core';
 import { isPlainObject } from 'es-toolkit';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StorageError } from '../storage-error';
 import { ApiError } from './api-error';
 
 const isRefusal = (value: unknown): value is Refusal => isPlainObject(value) && value.code in REFUSALS;
@@ -13,6 +14,7 @@ export function useErrorText() {
     (error: unknown): string => {
       const refusal = error instanceof ApiError ? error.refusal : error;
       if (isRefusal(refusal)) return t(`refusals.${refusal.code}`, { replace: refusal.params });
+      if (error instanceof StorageError) return t('errors.storageFull');
       if (!(error instanceof ApiError)) return t('errors.unexpected');
       // A newer server may know a refusal that this app does not.
       return error.kind === 'refusal' ? error.message : t(`errors.${error.kind}`);

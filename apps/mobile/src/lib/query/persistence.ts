@@ -31,5 +31,5 @@ export const persistOptions = {
   // Another release may expect other fields, and all of this can be read again.
   buster: `${FORMAT}/${Constants.expoConfig?.version}`,
   maxAge: Infinity,
-  dehydrateOptions: { shouldDehydrateQuery: ({ state }) => state.data !== undefined },
+  dehydrateOptions: { shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.fleeting },
 } satisfies Omit<PersistQueryClientOptions, 'queryClient'>;

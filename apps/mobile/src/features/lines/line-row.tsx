@@ -1,0 +1,74 @@
+import { refusalOfLine, type RefusalCode } from '@defray/core';
+import { compact } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { IconTile, Money, Row, Text, type RowProps } from '@/components/ui';
+import { useExpenseTypes } from '@/features/chart/use-expense-types';
+import { useDirectory } from '@/features/members/use-directory';
+import { useErrorText } from '@/lib/api';
+import { useFormat } from '@/lib/format';
+import { useCompany, useMe } from '@/lib/session';
+import type { DeviceLine } from './device-lines';
+
+const LACKS: Partial<Record<RefusalCode, 'amount' | 'type' | 'reason' | 'rate'>> = {
+  amount_required: 'amount',
+  type_required: 'type',
+  type_archived: 'type',
+  over_reason_required: 'reason',
+  rate_pending: 'rate',
+};
+
+/** The one thing about an expense that most needs a look. */
+function Remark({ line }: { line: DeviceLine }) {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  const type = useExpenseTypes().typeOf(line.typeId);
+  const fault = line.subjectId === null && (type || !line.typeId) ? refusalOfLine(line, type) : undefined;
+  const lack = fault && LACKS[fault.code];
+
+  const text =
+    (line.refusal && errorText(line.refusal)) ??
+    (lack && t(`lines.lacks.${lack}`)) ??
+    (line.overStandard && t('lines.overStandard'));
+  if (!text) return null;
+  return (
+    <Text variant="secondary" weight="semibold" tone={lack && !line.refusal ? 'warning' : 'danger'}>
+      {text}
+    </Text>
+  );
+}
+
+/** What a row shows of an expense. Its owner is named unless it is `assumedOwnerId`, the user by default. */
+export function useLineRowProps(line: DeviceLine, assumedOwnerId?: string) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const me = useMe();
+  const { homeCurrency } = useCompany();
+  const { nameOf } = useDirectory();
+  const type = useExpenseTypes().typeOf(line.typeId);
+
+  const details = compact([
+    format.day(line.date),
+    line.currency !== homeCurrency && line.homeAmount !== null && format.money(line.amount, line.currency),
+    line.ownerId !== (assumedOwnerId ?? me.id) && t('lines.forPerson', { name: nameOf(line.ownerId) }),
+    line.localOnly && t('lines.onDevice'),
+  ]);
+  const amount = line.homeAmount === null ? line : { amount: line.homeAmount, currency: homeCurrency };
+
+  return {
+    leading: <IconTile name={type?.icon ?? 'receipt'} tone={type?.colour ?? 'muted'} />,
+    title: line.merchant || type?.name || t('lines.untitled'),
+    subtitle: (
+      <>
+        <Text variant="secondary">{details.join(' · ')}</Text>
+        <Remark line={line} />
+      </>
+    ),
+    value: Number(line.amount) !== 0 && <Money amount={amount.amount} currency={amount.currency} />,
+  } satisfies RowProps;
+}
+
+type LineRowProps = Partial<RowProps> & { line: DeviceLine; assumedOwnerId?: string };
+
+export function LineRow({ line, assumedOwnerId, ...row }: LineRowProps) {
+  return <Row {...useLineRowProps(line, assumedOwnerId)} {...row} />;
+}

@@ -1,0 +1,29 @@
+import type { StoredFile } from '@defray/core';
+import { createStore, del, get, set } from 'idb-keyval';
+import { isImage } from './is-image';
+
+const unsent = createStore('defray-files', 'unsent');
+const shown = new Map<string, string>();
+
+export async function keepUnsent(id: string, uri: string): Promise<number> {
+  const bytes = await (await fetch(uri)).arrayBuffer();
+  await set(id, bytes, unsent);
+  return bytes.byteLength;
+}
+
+export const readUnsent = (id: string) => get<ArrayBuffer>(id, unsent);
+
+export const dropUnsent = (id: string) => del(id, unsent);
+
+export async function uriToShow(file: Pick<StoredFile, 'id' | 'name' | 'mimeType'>, load: () => Promise<ArrayBuffer>) {
+  // A blob shares the page's origin, so nothing but a plain picture keeps a type that a browser would open.
+  const type = isImage(file) ? file.mimeType : 'application/octet-stream';
+  const uri = shown.get(file.id) ?? URL.createObjectURL(new Blob([await load()], { type }));
+  shown.set(file.id, uri);
+  return uri;
+}
+
+export function forgetShownFiles() {
+  for (const uri of shown.values()) URL.revokeObjectURL(uri);
+  shown.clear();
+}

@@ -1,0 +1,32 @@
+import type { StoredFile } from '@defray/core';
+import { useQuery } from '@tanstack/react-query';
+import { client } from '../api';
+import { newId } from '../ids';
+import { useCompany } from '../session';
+import { readUnsent, uriToShow } from './file-store';
+import { isImage } from './is-image';
+import { shareUri } from './share';
+
+const uriOf = (file: StoredFile) =>
+  uriToShow(
+    file,
+    async () =>
+      (await readUnsent(file.id)) ?? ((await client.downloadFile({ params: { id: file.id } })) as ArrayBuffer),
+  );
+
+/** An address for a picture, whether it is still on the device or already on the server. Other files are not read. */
+export function useFileUri(file: StoredFile) {
+  return useQuery({
+    queryKey: [useCompany().id, 'file-uri', file.id],
+    queryFn: () => uriOf(file),
+    enabled: isImage(file),
+    meta: { fleeting: true },
+  });
+}
+
+export const shareFile = async (file: StoredFile) => shareUri(await uriOf(file), file);
+
+/** For an export or a template. */
+export async function shareBytes(bytes: ArrayBuffer, file: Pick<StoredFile, 'name' | 'mimeType'>) {
+  await shareUri(await uriToShow({ ...file, id: newId() }, async () => bytes), file);
+}

@@ -1,0 +1,108 @@
+import type { DocumentDetail, ExpenseLine, PayMethod, StoredFile } from '@defray/core';
+import { pick } from 'es-toolkit';
+import { client, refusalOf, type CallOptions } from '../api';
+import { dropUnsent, readUnsent } from '../files/file-store';
+import { cacheDocument, cacheLine } from './cache-replies';
+import type { Kind } from './queue';
+
+/** The people that every kind of draft names. Null follows the applicant. */
+export interface DraftPeople {
+  applicantId: string;
+  chargeToId: string | null;
+}
+
+export interface DraftPayee {
+  payeeId: string | null;
+  payMethod: PayMethod;
+  /** Null is the payee's default. Typed details never wait on the device: left out, the server keeps them. */
+  payeeAccount?: { accountId: string } | null;
+}
+
+/** `fields` is the body that saves the draft. The rest lets a list show it before the server has it. */
+export interface Draft<Fields extends DraftPeople = DraftPeople & Partial<DraftPayee>> {
+  fields: Fields;
+  title: string;
+  amount: string;
+}
+
+export interface ClaimFields extends DraftPeople, DraftPayee {
+  title: string;
+  lineIds: string[];
+}
+
+/** A kind of draft has its document kind's name. */
+export interface States {
+  file: StoredFile;
+  line: ExpenseLine;
+  claim: Draft<ClaimFields>;
+}
+
+export interface Owner {
+  userId: string;
+  companyId: string;
+}
+
+const LINE_FIELDS = [
+  'ownerId',
+  'date',
+  'typeId',
+  'amount',
+  'taxAmount',
+  'currency',
+  'merchant',
+  'note',
+  'invoiceNo',
+  'overReason',
+  'receiptPaths',
+] as const;
+
+function alreadyGone(error: unknown) {
+  if (refusalOf(error)?.code !== 'not_found') throw error;
+  return undefined;
+}
+
+/** How each kind of record reaches the server, in the order in which they go. */
+export function kindsFor(owner: Owner): { [Name in keyof States]: Kind<States[Name]> } {
+  const draftKind = <Fields extends DraftPeople>(
+    save: (
+      request: { body: Fields & { id: string; version?: number } },
+      options: CallOptions,
+    ) => Promise<DocumentDetail>,
+    needs: (fields: Fields) => string[] = () => [],
+  ): Kind<Draft<Fields>> => ({
+    needs: ({ fields }) => needs(fields),
+    async send(id, { state, deleted, version, idempotencyKey }) {
+      const options = { ...owner, idempotencyKey };
+      const document = deleted
+        ? await client.deleteDocument({ params: { id } }, options).catch(alreadyGone)
+        : await save({ body: { ...state.fields, id, version } }, options);
+      await cacheDocument(owner.companyId, id, document);
+      return document?.version;
+    },
+  });
+
+  return {
+    file: {
+      needs: () => [],
+      async send(id, { state: { name }, idempotencyKey }) {
+        const body = await readUnsent(id);
+        // The bytes are dropped once they are sent. Were they lost instead, the server says so to the expense.
+        if (body) await client.uploadFile({ params: { id }, query: { name }, body }, { ...owner, idempotencyKey });
+        await dropUnsent(id);
+        return undefined;
+      },
+    },
+    line: {
+      needs: ({ receipts }) => receipts.map(({ id }) => id),
+      async send(id, { state, deleted, version, idempotencyKey }) {
+        const options = { ...owner, idempotencyKey };
+        const line = deleted
+          ? await client.deleteLine({ params: { id } }, options).catch(alreadyGone)
+          : await client.saveLine({ params: { id }, body: { ...pick(state, LINE_FIELDS), version } }, options);
+        await cacheLine(owner.companyId, id, line);
+        return line?.version;
+      },
+    },
+    claim: draftKind<ClaimFields>(client.saveClaim, ({ lineIds }) => lineIds),
+  };
+}
