@@ -10,7 +10,8 @@ import { fieldContext, formContext, revealField } from './bound-field';
 import { BoundDate, BoundMultiPicker, BoundPicker, BoundSwitch, BoundText, FormRefusal, SubmitButton } from './fields';
 import { messageOfIssue } from './messages';
 
-export { useBoundField } from './bound-field';
+export { revealField, useBoundField } from './bound-field';
+export { useRefusalReason } from './use-refusal-reason';
 
 z.config({ customError: messageOfIssue });
 

@@ -8,10 +8,13 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { UiProvider } from '@/components/ui';
 import { DataProvider } from '@/lib/data-provider';
+import { HomeCurrency } from '@/lib/format';
+import { useSession } from '@/lib/session';
 
 void preventAutoHideAsync();
 
 export function RootLayout() {
+  const homeCurrency = useSession(({ company }) => company?.homeCurrency ?? '');
   const [fontsLoaded, fontError] = useFonts({ Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold });
   // Without Inter the app still works, in the system's typeface.
   const ready = fontsLoaded || fontError !== null;
@@ -23,9 +26,11 @@ export function RootLayout() {
   if (!ready) return null;
   return (
     <DataProvider>
-      <UiProvider>
-        <Stack screenOptions={{ headerShown: false }} />
-      </UiProvider>
+      <HomeCurrency value={homeCurrency}>
+        <UiProvider>
+          <Stack screenOptions={{ headerShown: false }} />
+        </UiProvider>
+      </HomeCurrency>
     </DataProvider>
   );
 }

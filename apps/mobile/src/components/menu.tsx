@@ -1,0 +1,44 @@
+import { hasAnyRole, type Role } from '@defray/core';
+import { router } from 'expo-router';
+import type { ParseKeys } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { useCompany } from '@/lib/session';
+import { type IconName, IconTile, Panel, Row, type Tone } from './ui';
+
+export type MenuEntry = {
+  href: string;
+  icon: IconName;
+  tone: Tone;
+  title: ParseKeys;
+  hint: ParseKeys;
+  /** Who sees it. Everyone, when left out. */
+  roles?: readonly Role[];
+};
+
+/** A panel of links: those of `entries` that the user's roles allow. */
+export function Menu({ entries, onLeave }: { entries: readonly MenuEntry[]; onLeave?: () => void }) {
+  const { t } = useTranslation();
+  const company = useCompany();
+  const allowed = entries.filter(({ roles }) => !roles || hasAnyRole(company.roles, roles));
+
+  function open(href: string) {
+    onLeave?.();
+    router.push(href);
+  }
+
+  if (allowed.length === 0) return null;
+  return (
+    <Panel>
+      {allowed.map(({ href, icon, tone, title, hint }) => (
+        <Row
+          key={href}
+          leading={<IconTile name={icon} tone={tone} />}
+          title={t(title)}
+          subtitle={t(hint)}
+          chevron
+          onPress={() => open(href)}
+        />
+      ))}
+    </Panel>
+  );
+}

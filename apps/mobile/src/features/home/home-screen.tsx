@@ -1,0 +1,121 @@
+import type { Home } from '@defray/core';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { cn } from 'tailwind-variants';
+import {
+  Avatar,
+  Banner,
+  Icon,
+  IconButton,
+  Money,
+  PRESSABLE,
+  Screen,
+  Skeleton,
+  SkeletonRows,
+  Text,
+  useWide,
+} from '@/components/ui';
+import { useErrorText } from '@/lib/api';
+import { queryClient } from '@/lib/query';
+import { useCompany, useMe } from '@/lib/session';
+import { Counts } from './counts';
+import { SetupChecklist } from './setup-checklist';
+import { useHome } from './use-home';
+
+const refreshAll = () => queryClient.refetchQueries({ type: 'active' });
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  const { data: home, error, refetch } = useHome();
+
+  // A tab stays mounted, so coming back to it is what asks again.
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+
+  return (
+    <Screen
+      title={t('shell.home')}
+      subtitle={<CompanySwitch />}
+      actions={<HeaderActions unread={home?.unreadNotifications ?? 0} />}
+      onRefresh={refreshAll}
+    >
+      {error && (!home || error.kind !== 'offline') && (
+        <Banner tone="danger" action={{ label: t('common.retry'), onPress: refreshAll }}>
+          {errorText(error)}
+        </Banner>
+      )}
+      {!home && !error && <HomeSkeleton />}
+      {home && <Incoming {...home.incoming} />}
+      {home && <Counts home={home} />}
+      {home?.setup && <SetupChecklist setup={home.setup} />}
+    </Screen>
+  );
+}
+
+function CompanySwitch() {
+  const { t } = useTranslation();
+  const { name } = useCompany();
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('home.switchFrom', { name })}
+      onPress={() => router.push('/companies')}
+      className={cn('-my-3.5 max-w-full flex-row items-center gap-0.5 self-start py-3.5', PRESSABLE)}
+    >
+      <Text variant="secondary" numberOfLines={1} className="shrink">
+        {name}
+      </Text>
+      <Icon name="chevron-down" tone="muted" size={14} />
+    </Pressable>
+  );
+}
+
+function HeaderActions({ unread }: { unread: number }) {
+  const { t } = useTranslation();
+  const me = useMe();
+  const wide = useWide();
+  return (
+    <>
+      <IconButton
+        icon="bell"
+        count={unread}
+        label={unread > 0 ? t('home.unread', { count: unread }) : t('home.notifications')}
+        onPress={() => router.push('/notifications')}
+      />
+      {!wide && (
+        <Pressable
+          role="button"
+          aria-label={t('profile.title')}
+          onPress={() => router.push('/profile')}
+          className={cn('-mr-1 rounded-full p-1', PRESSABLE)}
+        >
+          <Avatar id={me.id} name={me.displayName} />
+        </Pressable>
+      )}
+    </>
+  );
+}
+
+function Incoming({ amount, count }: Home['incoming']) {
+  const { t } = useTranslation();
+  return (
+    <View className="pb-1">
+      <Text variant="secondary">{t('home.incoming')}</Text>
+      <Money variant="display" amount={amount} />
+      <Text variant="secondary">{count > 0 ? t('home.incomingClaims', { count }) : t('home.incomingNone')}</Text>
+    </View>
+  );
+}
+
+function HomeSkeleton() {
+  return (
+    <>
+      <Skeleton className="h-3.5 w-28" />
+      <Skeleton className="mb-5 h-9 w-44" />
+      <Skeleton className="h-19 rounded-2xl" />
+      <SkeletonRows count={3} />
+    </>
+  );
+}

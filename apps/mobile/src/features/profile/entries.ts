@@ -1,0 +1,23 @@
+import type { MenuEntry } from '@/components/menu';
+import { SETTINGS_ROLES } from '@/features/settings/entries';
+
+/** Shown to whoever pays, which roles alone do not tell. */
+export const CASHIER_DESK: MenuEntry = {
+  href: '/cashier',
+  icon: 'wallet',
+  tone: 'accent',
+  title: 'shell.cashier',
+  hint: 'profile.cashierHint',
+};
+
+export const PROFILE_ENTRIES: MenuEntry[] = [
+  {
+    href: '/settings',
+    icon: 'settings',
+    tone: 'info',
+    title: 'settings.title',
+    hint: 'settings.hint',
+    roles: SETTINGS_ROLES,
+  },
+  { href: '/companies', icon: 'building', tone: 'violet', title: 'companies.switch', hint: 'companies.switchHint' },
+];

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Menu } from '@/components/menu';
+import { Avatar, Badge, Button, Screen, SectionHeader, Segmented, Text, useWide } from '@/components/ui';
+import { usePays } from '@/features/home/use-home';
+import { useRoleNames } from '@/features/members/use-role-names';
+import { setLanguage, setTheme, THEMES, usePreferences } from '@/lib/preferences';
+import { signOut, useCompany, useMe } from '@/lib/session';
+import { LANGUAGES } from '@/translations';
+import { CASHIER_DESK, PROFILE_ENTRIES } from './entries';
+
+export function ProfileScreen() {
+  const { t } = useTranslation();
+  const { language, theme } = usePreferences();
+  const pays = usePays();
+  const wide = useWide();
+  const themes = THEMES.map((value) => ({ value, label: t(`profile.themes.${value}`) }));
+  return (
+    <Screen title={t('profile.title')} back={wide ? undefined : '/'}>
+      <Identity />
+      <Menu entries={pays ? [CASHIER_DESK, ...PROFILE_ENTRIES] : PROFILE_ENTRIES} />
+      <SectionHeader title={t('profile.language')} />
+      <Segmented label={t('profile.language')} options={LANGUAGES} value={language} onChange={setLanguage} />
+      <SectionHeader title={t('profile.theme')} />
+      <Segmented label={t('profile.theme')} options={themes} value={theme} onChange={setTheme} />
+      <Button variant="danger" icon="log-out" label={t('accounts.signOut')} onPress={signOut} className="mt-4" />
+    </Screen>
+  );
+}
+
+function Identity() {
+  const me = useMe();
+  const company = useCompany();
+  const roleNames = useRoleNames();
+  return (
+    <View className="flex-row items-center gap-3.5 pb-2">
+      <Avatar id={me.id} name={me.displayName} size="large" />
+      <View className="flex-1">
+        <Text variant="title">{me.displayName}</Text>
+        <Text variant="secondary">{me.email}</Text>
+        <Text variant="secondary">{company.name}</Text>
+        <View className="flex-row flex-wrap gap-1 pt-1.5">
+          {roleNames(company.roles).map((name) => (
+            <Badge key={name} tone="accent" label={name} />
+          ))}
+        </View>
+      </View>
+    </View>
+  );
+}
