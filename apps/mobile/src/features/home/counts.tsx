@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { cn } from 'tailwind-variants';
 import { Icon, PRESSABLE, Text } from '@/components/ui';
+import { usePages } from '@/lib/query';
+import { useDeviceDrafts } from '@/lib/sync';
 
 const TILES = [
   { name: 'toApprove', icon: 'stamp', tone: 'info', href: '/inbox' },
@@ -11,20 +13,29 @@ const TILES = [
   { name: 'drafts', icon: 'pencil-line', tone: 'warning', href: '/documents?box=drafts' },
 ] as const;
 
+const DRAFTS = { box: 'drafts' } as const;
+
+/** Drafts written on this device, less those deleted on it, that the server has yet to hear of. */
+function useUnsentDraftCount() {
+  const { data: known } = usePages('listDocuments', { query: DRAFTS });
+  return (useDeviceDrafts(known, DRAFTS)?.length ?? 0) - (known?.length ?? 0);
+}
+
 export function Counts({ home }: { home: Home }) {
   const { t } = useTranslation();
+  const counts = { ...home, drafts: Math.max(0, home.drafts + useUnsentDraftCount()) };
   return (
     <View className="flex-row flex-wrap gap-2">
       {TILES.map(({ name, icon, tone, href }) => (
         <Pressable
           key={name}
           role="button"
-          aria-label={`${t(`home.${name}`)}: ${home[name]}`}
+          aria-label={`${t(`home.${name}`)}: ${counts[name]}`}
           onPress={() => router.navigate(href)}
           className={cn('min-w-[30%] grow rounded-panel bg-panel p-3', PRESSABLE)}
         >
           <View className="flex-row items-center justify-between gap-1">
-            <Text variant="figure">{home[name]}</Text>
+            <Text variant="figure">{counts[name]}</Text>
             <Icon name={icon} tone={tone} />
           </View>
           <Text variant="secondary" className="-mr-2">

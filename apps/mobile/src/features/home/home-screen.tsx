@@ -18,9 +18,10 @@ import {
   useWide,
 } from '@/components/ui';
 import { useErrorText } from '@/lib/api';
-import { queryClient } from '@/lib/query';
+import { queryClient, useAll } from '@/lib/query';
 import { useCompany, useMe } from '@/lib/session';
 import { Counts } from './counts';
+import { OpenWork } from './open-work';
 import { SetupChecklist } from './setup-checklist';
 import { useHome } from './use-home';
 
@@ -30,9 +31,14 @@ export function HomeScreen() {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const { data: home, error, refetch } = useHome();
+  const { refetch: refetchLines } = useAll('listLines');
 
   // A tab stays mounted, so coming back to it is what asks again.
-  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+  useFocusEffect(
+    useCallback(() => {
+      for (const reload of [refetch, refetchLines]) void reload({ cancelRefetch: false });
+    }, [refetch, refetchLines]),
+  );
 
   return (
     <Screen
@@ -50,6 +56,7 @@ export function HomeScreen() {
       {home && <Incoming {...home.incoming} />}
       {home && <Counts home={home} />}
       {home?.setup && <SetupChecklist setup={home.setup} />}
+      <OpenWork home={home} />
     </Screen>
   );
 }
