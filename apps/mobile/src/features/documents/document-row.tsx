@@ -6,7 +6,7 @@ import { Avatar, Badge, IconTile, Money, Row, type RowProps, Text } from '@/comp
 import { useFormat } from '@/lib/format';
 import { howPaid } from './account-text';
 import { FLAG_TONES, FlagBadge, isAccountFlag, StatusBadge } from './badges';
-import { KINDS } from './kinds';
+import { kindOf } from './kinds';
 import { useNames } from './use-names';
 
 /** What its reader is there for: to follow a document, to decide it, or to pay it. */
@@ -15,8 +15,10 @@ export type Purpose = 'follow' | 'decide' | 'pay';
 type DocumentRowProps = Pick<RowProps, 'position' | 'selected' | 'onPress'> & { document: Document; purpose?: Purpose };
 
 /** A draft that was never submitted has nothing to show but its form. */
-export const hrefOf = ({ id, kind, round }: Document): Href =>
-  (round === 0 && KINDS[kind]?.editHref(id)) || `/documents/${id}`;
+export const opensInForm = ({ round }: Document) => round === 0;
+
+const hrefOf = (document: Document): Href =>
+  opensInForm(document) ? kindOf(document).editHref(document.id) : `/documents/${document.id}`;
 
 const joined = (...parts: (string | false | null)[]) => upperFirst(compact(parts).join(' · '));
 
@@ -37,7 +39,7 @@ export function DocumentRow({ document, purpose = 'follow', ...row }: DocumentRo
 
   const parts: Record<Purpose, () => Partial<RowProps>> = {
     follow: () => ({
-      leading: <IconTile name={KINDS[kind]?.icon ?? 'file-text'} />,
+      leading: <IconTile name={kindOf(document).icon} />,
       subtitle: (
         <Text variant="secondary" numberOfLines={4}>
           {joined(whereabouts, ...people)}

@@ -1,10 +1,16 @@
-import type { DocumentKind } from '@defray/core';
+import type { DocumentDetail, DocumentKind } from '@defray/core';
 import type { Href } from 'expo-router';
+import type { ComponentType } from 'react';
 import type { IconName } from '@/components/ui';
+import { ClaimBody } from './detail/claim-body';
 
-type Kind = { icon: IconName; editHref: (id: string) => Href };
+type Kind<Document> = { icon: IconName; editHref: (id: string) => Href; Body: ComponentType<{ document: Document }> };
 
 /** All that the document screens need to know of a kind. */
-export const KINDS: Partial<Record<DocumentKind, Kind>> = {
-  claim: { icon: 'receipt-text', editHref: (id) => `/claims/${id}` },
+const KINDS: { [Document in DocumentDetail as Document['kind']]: Kind<Document> } = {
+  claim: { icon: 'receipt-text', editHref: (id) => `/claims/${id}`, Body: ClaimBody },
 };
+
+// The server sends only kinds that it has a detail for, and each `Body` is handed documents of its own kind.
+export const kindOf = ({ kind }: { kind: DocumentKind }) =>
+  KINDS[kind as DocumentDetail['kind']] as Kind<DocumentDetail>;

@@ -12,6 +12,20 @@ export const CASHIER_DESK: MenuEntry = {
 
 export const PROFILE_ENTRIES: MenuEntry[] = [
   {
+    href: '/profile/accounts',
+    icon: 'landmark',
+    tone: 'accent',
+    title: 'bankAccounts.title',
+    hint: 'bankAccounts.summary',
+  },
+  {
+    href: '/profile/delegations',
+    icon: 'users',
+    tone: 'warning',
+    title: 'delegations.title',
+    hint: 'delegations.summary',
+  },
+  {
     href: '/settings',
     icon: 'settings',
     tone: 'info',

@@ -11,6 +11,30 @@ export const SETTINGS: Required<MenuEntry>[] = [
     hint: 'members.hint',
     roles: ADMINS,
   },
+  {
+    href: '/settings/departments',
+    icon: 'network',
+    tone: 'violet',
+    title: 'departments.title',
+    hint: 'departments.summary',
+    roles: ADMINS,
+  },
+  {
+    href: '/settings/projects',
+    icon: 'folder-kanban',
+    tone: 'accent',
+    title: 'projects.title',
+    hint: 'projects.summary',
+    roles: ADMINS,
+  },
+  {
+    href: '/settings/filing',
+    icon: 'user-check',
+    tone: 'warning',
+    title: 'delegations.filing.title',
+    hint: 'delegations.filing.summary',
+    roles: ADMINS,
+  },
 ];
 
 /** Whoever has a setting to open. */

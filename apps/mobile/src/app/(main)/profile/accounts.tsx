@@ -1,0 +1,1 @@
+export { BankAccountsScreen as default } from '@/features/bank-accounts/bank-accounts-screen';

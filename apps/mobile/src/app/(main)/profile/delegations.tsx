@@ -1,0 +1,1 @@
+export { DelegationsScreen as default } from '@/features/delegations/delegations-screen';

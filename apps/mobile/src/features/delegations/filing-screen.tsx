@@ -1,0 +1,79 @@
+import { ADMINS, type Delegation } from '@defray/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, EmptyState, List, Panel, Screen, SwitchRow, Text, toast } from '@/components/ui';
+import { useNames } from '@/features/documents/use-names';
+import { RoleGate } from '@/features/settings/role-gate';
+import { useErrorText } from '@/lib/api';
+import { useAll, useChange } from '@/lib/query';
+import { useCompany } from '@/lib/session';
+import { DelegationRow } from './delegation-row';
+import { DelegationSheet } from './delegation-sheet';
+
+export function FilingScreen() {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  const { leading, within } = useNames();
+  const { data, error, refetch } = useAll('listDelegations');
+  const [open, setOpen] = useState<{ delegation?: Delegation }>();
+  const title = t('delegations.filing.title');
+
+  return (
+    <RoleGate title={title} roles={ADMINS}>
+      <Screen
+        title={title}
+        back="/settings"
+        scroll={false}
+        footer={<Button icon="plus" label={t('delegations.add')} onPress={() => setOpen({})} className="flex-1" />}
+      >
+        <List
+          header={
+            <Panel>
+              <CompanySwitch name="delegatesOnly" />
+              <CompanySwitch name="confirmChargeTo" />
+            </Panel>
+          }
+          items={data}
+          keyOf={({ id }) => id}
+          sectionOf={() => t('delegations.filing.all')}
+          renderItem={(delegation, position) => (
+            <DelegationRow
+              delegation={delegation}
+              title={
+                <Text weight="semibold">
+                  {t('delegations.pair', {
+                    delegate: leading(delegation.delegateId),
+                    owner: within(delegation.ownerId),
+                  })}
+                </Text>
+              }
+              position={position}
+              onPress={() => setOpen({ delegation })}
+            />
+          )}
+          empty={<EmptyState icon="users" title={t('delegations.empty')} message={t('delegations.filing.hint')} />}
+          error={error ? errorText(error) : undefined}
+          onRefresh={refetch}
+        />
+        {open && <DelegationSheet {...open} onClose={() => setOpen(undefined)} />}
+      </Screen>
+    </RoleGate>
+  );
+}
+
+function CompanySwitch({ name }: { name: 'delegatesOnly' | 'confirmChargeTo' }) {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  const company = useCompany();
+  const { mutate, variables, isPending } = useChange('updateCompany');
+  return (
+    <SwitchRow
+      title={t(`delegations.filing.${name}`)}
+      subtitle={<Text variant="secondary">{t(`delegations.filing.${name}Hint`)}</Text>}
+      checked={Boolean((isPending ? variables.body : company)?.[name])}
+      onChange={(on) =>
+        mutate({ body: { [name]: on } }, { onError: (error) => toast(errorText(error), { tone: 'danger' }) })
+      }
+    />
+  );
+}

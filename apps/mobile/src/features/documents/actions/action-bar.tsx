@@ -1,0 +1,101 @@
+import type { Action, DocumentDetail } from '@defray/core';
+import { delay } from 'es-toolkit';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner, Button, Note, toast } from '@/components/ui';
+import { isPassing, refusalOf, useErrorText, useOnline } from '@/lib/api';
+import { useFormat } from '@/lib/format';
+import { linesOf, useQueue, useRecords } from '@/lib/sync';
+import { kindOf } from '../kinds';
+import { ActionButton, type Failure, type Perform } from './action-button';
+import { ACTION_TABLE } from './action-table';
+
+type ActionBarProps = {
+  document: DocumentDetail;
+  /** Gets the version that was acted on, when the server has a later one. */
+  onOutdated: (seen: DocumentDetail | undefined) => void;
+  onGone: () => void;
+  onNext?: () => void;
+};
+
+const ORDER = Object.keys(ACTION_TABLE) as Action[];
+const OUTDATED = ['stale_version', 'wrong_status', 'step_decided'];
+
+/** The second half of a double tap must not land on the button, or the document, that comes next. */
+const DOUBLE_TAP_MS = 350;
+
+export function ActionBar({ document, onOutdated, onGone, onNext }: ActionBarProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const errorText = useErrorText();
+  const online = useOnline();
+  const queue = useQueue();
+  const records = useRecords();
+  const [running, setRunning] = useState<Action>();
+  const [failure, setFailure] = useState<Failure>();
+
+  const perform: Perform = async (action, seen, send) => {
+    const rested = delay(DOUBLE_TAP_MS);
+    setRunning(action);
+    setFailure(undefined);
+    try {
+      await send();
+      toast(t(`documents.actions.${action}.done`, { amount: format.money(seen.amount) }));
+      if (action === 'delete' || action === 'discard') queue.drop(seen.id);
+      if (action === 'delete') return onGone();
+      await rested;
+      onOutdated(undefined);
+      onNext?.();
+    } catch (error) {
+      if (!OUTDATED.includes(refusalOf(error)?.code ?? '')) throw error;
+      onOutdated(seen);
+    } finally {
+      setRunning(undefined);
+    }
+  };
+
+  // Submitting from here would leave out what the device has not sent yet. The form waits for it.
+  const unsent =
+    document.actions.includes('submit') && [document, ...linesOf(document)].some(({ id }) => records.has(id));
+  const offered = ORDER.filter((action) => document.actions.includes(action) && !(unsent && action === 'submit'));
+  const failed = failure?.version === document.version ? failure : undefined;
+  return (
+    <View className="flex-1 gap-2.5">
+      {failed && (
+        <Banner
+          tone="danger"
+          action={isPassing(failed.error) ? { label: t('common.retry'), onPress: failed.retry } : undefined}
+        >
+          {errorText(failed.error)}
+        </Banner>
+      )}
+      {unsent && <Note icon="cloud-off">{t('documents.actions.unsent')}</Note>}
+      {!failed && !unsent && !online && (
+        <Banner tone="warning" icon="wifi-off">
+          {t('errors.offline')}
+        </Banner>
+      )}
+      <View className="flex-row flex-wrap justify-end gap-2.5">
+        {offered.map((action) => {
+          const { variant } = ACTION_TABLE[action];
+          const button = {
+            variant,
+            label: t(
+              action === 'approve' && onNext ? 'documents.actions.andNext' : `documents.actions.${action}.label`,
+            ),
+            loading: running === action,
+            disabled: running !== undefined && running !== action,
+            className: variant === 'primary' ? 'grow-4 wide:grow-0 wide:px-8' : 'grow wide:grow-0 wide:px-5',
+          };
+          return action === 'edit' ? (
+            <Button key={action} {...button} onPress={() => router.push(kindOf(document).editHref(document.id))} />
+          ) : (
+            <ActionButton key={action} {...{ action, document, button, perform }} onFail={setFailure} />
+          );
+        })}
+      </View>
+    </View>
+  );
+}

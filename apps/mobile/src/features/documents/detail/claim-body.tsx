@@ -1,0 +1,84 @@
+import type { Claim, ExpenseLine } from '@defray/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner, Note, Panel, SectionHeader, Sheet, useWide } from '@/components/ui';
+import { useExpenseTypes } from '@/features/chart/use-expense-types';
+import { LineRow } from '@/features/lines/line-row';
+import { CostPanel } from './cost-panel';
+import { DocumentLayout } from './document-layout';
+import { LineDetails } from './line-details';
+import { useExcessText } from './use-excess-text';
+
+const ROOM_FOR_RECEIPT = 600;
+const FIRST_LINES = 30;
+const FIRST_EXCESSES = 3;
+
+export function ClaimBody({ document }: { document: Claim }) {
+  const { t } = useTranslation();
+  const { typeOf } = useExpenseTypes();
+  const [beside, setBeside] = useState(useWide());
+  const [openId, setOpenId] = useState<string>();
+  const [shown, setShown] = useState(FIRST_LINES);
+  const { lines } = document;
+  const chosen = lines.find(({ id }) => id === openId);
+  const aside = beside ? (chosen ?? lines.find(({ receipts }) => receipts.length > 0) ?? lines[0]) : undefined;
+
+  return (
+    <View
+      className="flex-row items-start gap-4"
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setBeside(layout.width >= ROOM_FOR_RECEIPT)}
+    >
+      <View className="flex-1">
+        <DocumentLayout document={document} notices={<Excesses lines={lines} />}>
+          <SectionHeader
+            title={t('documents.expenses', { count: lines.length })}
+            action={lines.length > shown ? { label: t('common.seeAll'), onPress: () => setShown(Infinity) } : undefined}
+          />
+          {lines.length === 0 && <Note>{t('documents.noExpenses')}</Note>}
+          <Panel>
+            {lines.slice(0, shown).map((line) => (
+              <LineRow
+                key={line.id}
+                line={line}
+                assumedOwnerId={document.applicantId}
+                selected={line === aside && lines.length > 1}
+                onPress={() => setOpenId(line.id)}
+              />
+            ))}
+          </Panel>
+          <CostPanel allocations={document.allocations} />
+        </DocumentLayout>
+      </View>
+      {aside && (
+        <View className="top-0 w-[40%] gap-3 web:sticky">
+          <LineDetails key={aside.id} line={aside} beside />
+        </View>
+      )}
+      <Sheet
+        open={Boolean(chosen) && !beside}
+        onClose={() => setOpenId(undefined)}
+        title={chosen?.merchant || typeOf(chosen?.typeId)?.name || t('documents.line.expense')}
+      >
+        {chosen && <LineDetails line={chosen} />}
+      </Sheet>
+    </View>
+  );
+}
+
+function Excesses({ lines }: { lines: ExpenseLine[] }) {
+  const { t } = useTranslation();
+  const excessText = useExcessText();
+  const over = lines.filter(({ overStandard }) => overStandard);
+  if (over.length === 0) return null;
+
+  const sentences = over.slice(0, FIRST_EXCESSES).map(excessText);
+  const count = over.length - FIRST_EXCESSES;
+  if (count > 0) sentences.push(t('documents.notices.moreOverStandard', { count }));
+
+  return (
+    <Banner tone="danger" icon="flag">
+      {sentences.join('\n')}
+    </Banner>
+  );
+}

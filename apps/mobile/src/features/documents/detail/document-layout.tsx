@@ -1,0 +1,39 @@
+import { type DocumentBase, isPayable } from '@defray/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SectionHeader } from '@/components/ui';
+import { AccountNotices, ConfirmationNotice, PayeeNotice, ReturnNotice } from './notices';
+import { PaymentPanel } from './payment-panel';
+import { PeopleSummary } from './people-summary';
+import { Timeline } from './timeline';
+
+type DocumentLayoutProps = {
+  document: DocumentBase;
+  /** The kind's own flags, as `Banner`s. */
+  notices?: ReactNode;
+  children: ReactNode;
+};
+
+/** What every kind shows, around the panels of its own. */
+export function DocumentLayout({ document, notices, children }: DocumentLayoutProps) {
+  const { t } = useTranslation();
+  return (
+    <View className="gap-3">
+      <ReturnNotice document={document} />
+      <ConfirmationNotice document={document} />
+      {notices}
+      <PayeeNotice document={document} />
+      <AccountNotices document={document} />
+      <PeopleSummary document={document} />
+      {children}
+      {isPayable(document.kind) && <PaymentPanel document={document} />}
+      {document.timeline.length > 0 && (
+        <>
+          <SectionHeader title={t('documents.timeline.title')} />
+          <Timeline document={document} />
+        </>
+      )}
+    </View>
+  );
+}

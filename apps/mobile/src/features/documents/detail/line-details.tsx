@@ -1,0 +1,103 @@
+import type { ExpenseLine } from '@defray/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner, IconButton, Note, Panel, Text } from '@/components/ui';
+import { useExpenseTypes } from '@/features/chart/use-expense-types';
+import { ReceiptPane } from '@/features/files/receipt-pane';
+import { ReceiptThumbnail } from '@/features/files/receipt-thumbnail';
+import { ReceiptViewer } from '@/features/files/receipt-viewer';
+import { useFormat } from '@/lib/format';
+import { useAll } from '@/lib/query';
+import { useCompany } from '@/lib/session';
+import { useNames } from '../use-names';
+import { useExcessText } from './use-excess-text';
+
+/** `beside` is for the column next to the claim, where the first receipt shows at full size. */
+export function LineDetails({ line, beside }: { line: ExpenseLine; beside?: boolean }) {
+  const { t } = useTranslation();
+  const excessText = useExcessText();
+  const [openId, setOpenId] = useState<string>();
+  const { receipts } = line;
+  const large = beside ? receipts[0] : undefined;
+  const small = receipts.filter((file) => file !== large);
+
+  return (
+    <>
+      {line.overStandard && !beside && (
+        <Banner tone="danger" icon="flag">
+          {excessText(line)}
+        </Banner>
+      )}
+      {large && (
+        <View className="aspect-3/4 max-h-110 w-full">
+          <ReceiptPane file={large} />
+          <IconButton
+            icon="maximize-2"
+            label={t('files.view', { name: large.name })}
+            onPress={() => setOpenId(large.id)}
+            className="absolute top-2 right-2 bg-page"
+          />
+        </View>
+      )}
+      {small.length > 0 && (
+        <View className="flex-row flex-wrap gap-2">
+          {small.map((file) => (
+            <ReceiptThumbnail key={file.id} file={file} size={beside ? 56 : 128} onPress={() => setOpenId(file.id)} />
+          ))}
+        </View>
+      )}
+      <Facts line={line} />
+      {receipts.length === 0 && <Note icon="paperclip">{t('documents.line.noReceipt')}</Note>}
+      <ReceiptViewer files={receipts} openId={openId} onClose={() => setOpenId(undefined)} />
+    </>
+  );
+}
+
+function Facts({ line }: { line: ExpenseLine }) {
+  const { t } = useTranslation();
+  const { date, shortDate, money } = useFormat();
+  const { homeCurrency } = useCompany();
+  const { leading } = useNames();
+  const type = useExpenseTypes().typeOf(line.typeId);
+  const subject = useAll('listSubjects').data?.find(({ id }) => id === (line.subjectId ?? type?.subjectId));
+  const { currency, rate, rateDate, homeAmount, taxAmount } = line;
+  const foreign = currency !== homeCurrency;
+
+  const facts = [
+    ['merchant', line.merchant],
+    ['amount', money(line.amount, currency)],
+    ['tax', taxAmount && money(taxAmount, currency)],
+    [
+      'rate',
+      foreign &&
+        (rateDate ? t('documents.line.rateOf', { rate, date: shortDate(rateDate) }) : t('documents.line.ratePending')),
+    ],
+    ['homeAmount', foreign && homeAmount && money(homeAmount)],
+    ['date', date(line.date)],
+    ['type', type?.name],
+    ['subject', subject && `${subject.code} ${subject.name}`],
+    ['invoiceNo', line.invoiceNo],
+    ['note', line.note],
+    ['recordedBy', line.createdById !== line.ownerId && leading(line.createdById)],
+  ] as const;
+
+  return (
+    <Panel>
+      {facts
+        .filter(([, value]) => value)
+        .map(([name, value]) => (
+          <View
+            key={name}
+            accessible
+            className="flex-row flex-wrap items-baseline justify-between gap-x-4 px-3.5 py-2.5"
+          >
+            <Text variant="secondary">{t(`documents.line.${name}`)}</Text>
+            <Text weight="medium" selectable className="max-w-full">
+              {value}
+            </Text>
+          </View>
+        ))}
+    </Panel>
+  );
+}

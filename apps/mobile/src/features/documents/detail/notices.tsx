@@ -1,0 +1,71 @@
+import { currentSteps, type DocumentBase } from '@defray/core';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/ui';
+import { useFormat } from '@/lib/format';
+import { groupedNumber, howPaid } from '../account-text';
+import { FLAG_TONES, isAccountFlag, isReturned } from '../badges';
+import { useNames } from '../use-names';
+import { useEventText } from './use-event-text';
+
+type NoticeProps = { document: DocumentBase };
+
+export function ReturnNotice({ document }: NoticeProps) {
+  const { withReason } = useEventText();
+  const event = document.timeline.at(-1);
+  if (!isReturned(document) || !event) return null;
+  return (
+    <Banner tone="warning" icon="undo-2">
+      {withReason(event)}
+    </Banner>
+  );
+}
+
+/** One tap covers all that is asked of a person, so the sentence states every fact that could concern them. */
+export function ConfirmationNotice({ document }: NoticeProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { myId, within } = useNames();
+  const step = currentSteps(document).find(({ approverIds }) => approverIds.includes(myId));
+  if (!step || !document.actions.includes('confirm')) return null;
+
+  const typedById = document.payMethod === 'transfer' && document.payeeBank?.typedById;
+  const facts = {
+    amount: format.money(document.amount),
+    applicant: within(document.applicantId),
+    chargeTo: within(document.chargeToId),
+    payee: within(document.payeeId),
+    account: howPaid(document, t),
+  };
+  return (
+    <Banner icon="user-check">
+      {t('documents.confirming.facts', facts)}
+      {typedById && typedById !== document.payeeId && step.personId === document.payeeId
+        ? `\n${t('documents.confirming.typed', { typist: within(typedById), number: groupedNumber(document.payeeAccount ?? '') })}`
+        : null}
+    </Banner>
+  );
+}
+
+export function AccountNotices({ document }: NoticeProps) {
+  const { t } = useTranslation();
+  return document.flags.filter(isAccountFlag).map((flag) => (
+    <Banner key={flag} tone={FLAG_TONES[flag]} icon="landmark">
+      {t(`documents.notices.${flag}`)}
+    </Banner>
+  ));
+}
+
+export function PayeeNotice({ document }: NoticeProps) {
+  const { t } = useTranslation();
+  const { within } = useNames();
+  const decides = document.actions.includes('approve') || document.actions.includes('pay');
+  if (!decides || !document.flags.includes('payee_differs')) return null;
+  return (
+    <Banner tone="warning" icon="arrow-left-right">
+      {t('documents.notices.payeeDiffers', {
+        payee: within(document.payeeId),
+        applicant: within(document.applicantId),
+      })}
+    </Banner>
+  );
+}

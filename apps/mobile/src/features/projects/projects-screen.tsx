@@ -1,0 +1,63 @@
+import { ADMINS, type Project } from '@defray/core';
+import { partition } from 'es-toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, EmptyState, IconTile, List, Row, Screen, SearchField } from '@/components/ui';
+import { RoleGate } from '@/features/settings/role-gate';
+import { useErrorText } from '@/lib/api';
+import { useFormat } from '@/lib/format';
+import { useAll } from '@/lib/query';
+import { search } from '@/lib/search';
+import { ProjectSheet } from './project-sheet';
+
+export function ProjectsScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const errorText = useErrorText();
+  const { data: projects, error, refetch } = useAll('listProjects');
+  const [query, setQuery] = useState('');
+  const [open, setOpen] = useState<{ project?: Project }>();
+  const found = projects && search(projects, query, ({ name, crmAccountId }) => `${name} ${crmAccountId ?? ''}`);
+  const add = { label: t('projects.add'), onPress: () => setOpen({}) };
+  const any = Boolean(projects?.length);
+
+  return (
+    <RoleGate title={t('projects.title')} roles={ADMINS}>
+      <Screen
+        title={t('projects.title')}
+        back="/settings"
+        scroll={false}
+        toolbar={any && <SearchField label={t('projects.search')} value={query} onChangeText={setQuery} />}
+        footer={any && <Button {...add} icon="plus" className="flex-1" />}
+      >
+        <List
+          items={found && partition(found, ({ active }) => active).flat()}
+          keyOf={({ id }) => id}
+          sectionOf={({ active }) => (active ? undefined : t('projects.closed'))}
+          renderItem={(project, position) => (
+            <Row
+              position={position}
+              leading={<IconTile name="folder-kanban" tone={project.active ? 'info' : 'muted'} />}
+              title={project.name}
+              subtitle={project.crmAccountId && t('projects.crmOf', { id: project.crmAccountId })}
+              value={project.budget && format.money(project.budget, undefined, { trim: true })}
+              badge={!project.budget && t('departments.noBudget')}
+              chevron
+              onPress={() => setOpen({ project })}
+            />
+          )}
+          empty={
+            any ? (
+              <EmptyState icon="search" tone="muted" title={t('common.noMatch', { query })} />
+            ) : (
+              <EmptyState icon="folder-kanban" title={t('projects.empty')} message={t('projects.hint')} action={add} />
+            )
+          }
+          error={error ? errorText(error) : undefined}
+          onRefresh={refetch}
+        />
+        {open && <ProjectSheet {...open} onClose={() => setOpen(undefined)} />}
+      </Screen>
+    </RoleGate>
+  );
+}
