@@ -25,6 +25,7 @@ export const REFUSALS = {
   department_unknown: [422, 'This department does not exist or is archived'],
   department_cycle: [422, 'A department cannot be placed inside itself'],
   department_in_use: [422, 'Move this department’s members and sub-departments out first'],
+  department_is_default: [422, 'New members start in this department, so it can be renamed but not archived'],
   project_unknown: [422, 'This project does not exist or is no longer active'],
   delegation_to_self: [422, 'Choose someone else as the delegate'],
   delegation_in_past: [422, 'The end date has already passed'],

@@ -17,7 +17,7 @@ function assigned(approverIds: readonly string[], pool: Role | null, own = false
 }
 
 /** Whoever gains from a document, or put it forward, has no say over it. */
-const isInvolved = (userId: string, { filedById, applicantId, payeeId, submittedById }: Parties) =>
+export const isInvolved = (userId: string, { filedById, applicantId, payeeId, submittedById }: Parties) =>
   [filedById, applicantId, payeeId, submittedById].includes(userId);
 
 /** Who may do a role's work on a document: its uninvolved holders, else uninvolved admins, else the admins anyway. */

@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import type { Session, User } from '@defray/core';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { LessThan } from 'typeorm';
+import { Clock, MINUTE_MS, DAY_MS } from '../platform/clock';
+import { Database } from '../platform/database/database';
+import { Jobs } from '../platform/jobs/jobs';
+import { refuse } from '../platform/refused';
+import { SessionEntity } from './session.entity';
+import { REFRESH_LIFE_MS, Tokens } from './tokens';
+import { UserEntity } from './user.entity';
+
+/** Refreshes this close together come from tabs of one browser, and all get the same new token. */
+const TOGETHER_MS = MINUTE_MS;
+
+@Injectable()
+export class SessionsService implements OnModuleInit {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly jobs: Jobs,
+    private readonly tokens: Tokens,
+  ) {}
+
+  onModuleInit() {
+    this.jobs.every('forget expired sessions', DAY_MS, () =>
+      this.db.manager.delete(SessionEntity, { rotatedAt: LessThan(this.clock.after(-REFRESH_LIFE_MS)) }),
+    );
+  }
+
+  async start(user: User): Promise<Session> {
+    const now = this.clock.now();
+    const session = {
+      id: randomUUID(),
+      userId: user.id,
+      nonce: randomUUID(),
+      previousNonce: null,
+      rotatedAt: now,
+      createdAt: now,
+    };
+    await this.db.manager.insert(SessionEntity, session);
+    return this.present(session, user);
+  }
+
+  async refresh(refreshToken: string): Promise<Session> {
+    const { sid, nonce } = this.tokens.refresh.read(refreshToken) ?? refuse('unauthenticated');
+    const session = (await this.db.transaction(() => this.rotate(sid, nonce))) ?? refuse('unauthenticated');
+    return this.present(session, await this.db.manager.findOneByOrFail(UserEntity, { id: session.userId }));
+  }
+
+  async end(id: string): Promise<void> {
+    await this.db.manager.delete(SessionEntity, { id });
+  }
+
+  /**
+   * A token stays good until its successor is used, because the reply that carried the successor may have been lost.
+   * Any other old token means that two parties hold the session, which ends it.
+   */
+  private async rotate(id: string, nonce: string) {
+    const session = await this.db.manager.findOne(SessionEntity, {
+      where: { id },
+      lock: { mode: 'pessimistic_write' },
+    });
+    if (!session || (nonce !== session.nonce && nonce !== session.previousNonce)) {
+      await this.end(id);
+      return undefined;
+    }
+    if (nonce === session.previousNonce && session.rotatedAt > this.clock.after(-TOGETHER_MS)) return session;
+
+    const rotation = { nonce: randomUUID(), previousNonce: nonce, rotatedAt: this.clock.now() };
+    await this.db.manager.update(SessionEntity, { id }, rotation);
+    return { ...session, ...rotation };
+  }
+
+  private present({ id: sid, nonce }: SessionEntity, { id, email, displayName }: User): Session {
+    return {
+      accessToken: this.tokens.access.issue({ sub: id, sid }),
+      refreshToken: this.tokens.refresh.issue({ sid, nonce }),
+      user: { id, email, displayName },
+    };
+  }
+}

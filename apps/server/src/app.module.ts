@@ -1,0 +1,51 @@
+import { Module } from '@nestjs/common';
+import { AccountsModule } from './accounts/accounts.module';
+import { AdministrationModule } from './administration/administration.module';
+import { BankAccountsModule } from './bank-accounts/bank-accounts.module';
+import { ChartModule } from './chart/chart.module';
+import { ClaimsModule } from './claims/claims.module';
+import { CompaniesModule } from './companies/companies.module';
+import { DelegationsModule } from './delegations/delegations.module';
+import { DepartmentsModule } from './departments/departments.module';
+import { DocumentsModule } from './documents/documents.module';
+import { FilesModule } from './files/files.module';
+import { FlowsModule } from './flows/flows.module';
+import { HomeModule } from './home/home.module';
+import { LedgerModule } from './ledger/ledger.module';
+import { LinesModule } from './lines/lines.module';
+import { MembersModule } from './members/members.module';
+import { NotificationsModule } from './notifications/notifications.module';
+import { PaymentsModule } from './payments/payments.module';
+import { ProjectsModule } from './projects/projects.module';
+import { RatesModule } from './rates/rates.module';
+import { ReportsModule } from './reports/reports.module';
+import { SharesModule } from './shares/shares.module';
+import { WorkflowModule } from './workflow/workflow.module';
+
+@Module({
+  imports: [
+    AccountsModule,
+    CompaniesModule,
+    MembersModule,
+    DepartmentsModule,
+    ProjectsModule,
+    DelegationsModule,
+    BankAccountsModule,
+    FilesModule,
+    ChartModule,
+    RatesModule,
+    FlowsModule,
+    DocumentsModule,
+    LedgerModule,
+    SharesModule,
+    LinesModule,
+    ClaimsModule,
+    PaymentsModule,
+    WorkflowModule,
+    AdministrationModule,
+    HomeModule,
+    ReportsModule,
+    NotificationsModule,
+  ],
+})
+export class AppModule {}

@@ -1,0 +1,82 @@
+import type { Control, StarterPack, TypeColour, TypeIcon } from '@defray/core';
+
+type Pair = [code: string, subject: string, type: string, icon: TypeIcon, colour: TypeColour];
+
+interface Pack {
+  department: string;
+  controls: Record<Control, [code: string, name: string]>;
+  groups: { code: string; name: string; pairs: Pair[] }[];
+}
+
+export const PACKS: Record<StarterPack, Pack> = {
+  general: {
+    department: 'General',
+    controls: {
+      cash: ['1000', 'Cash'],
+      bank: ['1010', 'Bank'],
+      advances: ['1250', 'Employee advances'],
+      input_tax: ['1400', 'Input tax'],
+      write_offs: ['6900', 'Write-offs'],
+    },
+    groups: [
+      {
+        code: '6100',
+        name: 'Travel',
+        pairs: [
+          ['6110', 'Travel meals', 'Meals', 'utensils', 'danger'],
+          ['6120', 'Local transport', 'Taxi', 'car-taxi-front', 'warning'],
+          ['6130', 'Lodging', 'Hotel', 'bed-double', 'violet'],
+          ['6140', 'Air travel', 'Flights', 'plane', 'info'],
+          ['6150', 'Rail travel', 'Train', 'train-front', 'info'],
+        ],
+      },
+      {
+        code: '6200',
+        name: 'Selling expenses',
+        pairs: [
+          ['6210', 'Entertainment', 'Client meals', 'wine', 'danger'],
+          ['6220', 'Promotion', 'Gifts', 'gift', 'violet'],
+        ],
+      },
+      {
+        code: '6300',
+        name: 'Administrative expenses',
+        pairs: [
+          ['6310', 'Office costs', 'Office supplies', 'printer', 'warning'],
+          ['6320', 'Communication', 'Phone', 'smartphone', 'accent'],
+          ['6330', 'Staff training', 'Training', 'graduation-cap', 'info'],
+          ['6390', 'Sundry expenses', 'Other', 'receipt', 'accent'],
+        ],
+      },
+    ],
+  },
+  cn_small_enterprise: {
+    department: '总部',
+    controls: {
+      cash: ['1001', '库存现金'],
+      bank: ['1002', '银行存款'],
+      advances: ['1221.01', '其他应收款—员工借款'],
+      input_tax: ['2221.01.01', '应交增值税—进项税额'],
+      write_offs: ['5711.01', '营业外支出—坏账损失'],
+    },
+    groups: [
+      {
+        code: '5602',
+        name: '管理费用',
+        pairs: [
+          ['5602.01', '差旅费—餐费', '餐费', 'utensils', 'danger'],
+          ['5602.02', '市内交通费', '打车', 'car-taxi-front', 'warning'],
+          ['5602.03', '差旅费—住宿', '住宿', 'bed-double', 'violet'],
+          ['5602.04', '差旅费—机票', '机票', 'plane', 'info'],
+          ['5602.05', '差旅费—火车票', '火车票', 'train-front', 'info'],
+          ['5602.06', '业务招待费', '招待', 'wine', 'danger'],
+          ['5602.07', '办公费', '办公用品', 'printer', 'warning'],
+          ['5602.08', '通讯费', '话费', 'smartphone', 'accent'],
+          ['5602.09', '职工教育经费', '培训', 'graduation-cap', 'info'],
+          ['5602.99', '其他管理费用', '其他', 'receipt', 'accent'],
+        ],
+      },
+      { code: '5601', name: '销售费用', pairs: [['5601.01', '业务宣传费', '礼品', 'gift', 'violet']] },
+    ],
+  },
+};

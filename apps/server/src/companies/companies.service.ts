@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import type { Company, Role } from '@defray/core';
+import { Injectable } from '@nestjs/common';
+import { isEmptyObject } from 'es-toolkit';
+import sql, { empty } from 'sql-template-tag';
+import { Clock } from '../platform/clock';
+import { Database } from '../platform/database/database';
+import { Events } from '../platform/events/events';
+import type { Call } from '../platform/http/call';
+import type { Caller } from '../platform/http/caller';
+import { refuse } from '../platform/refused';
+import { CompanyEntity } from './company.entity';
+import { newInviteCode, readInviteCode } from './invite-code';
+import { Revisions } from './revisions';
+
+function present(company: CompanyEntity & { roles: Role[] }): Company {
+  const { id, name, homeCurrency, timeZone, delegatesOnly, confirmChargeTo, roles } = company;
+  const inviteCode = roles.includes('admin') ? company.inviteCode : null;
+  return {
+    id,
+    name,
+    homeCurrency,
+    timeZone,
+    delegatesOnly,
+    confirmChargeTo,
+    roles,
+    inviteCode,
+    createdAt: company.createdAt.toISOString(),
+  };
+}
+
+@Injectable()
+export class CompaniesService {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly events: Events,
+    private readonly revisions: Revisions,
+  ) {}
+
+  async listFor(userId: string, onlyId?: string): Promise<Company[]> {
+    const companies = await this.db.rows<CompanyEntity & { roles: Role[] }>(sql`
+      SELECT companies.*, members.roles FROM members JOIN companies ON companies.id = members.company_id
+      WHERE members.user_id = ${userId} AND members.status = 'active' ${onlyId ? sql`AND companies.id = ${onlyId}` : empty}
+      ORDER BY companies.created_at, companies.id`);
+    return companies.map(present);
+  }
+
+  async view(userId: string, id: string): Promise<Company> {
+    return (await this.listFor(userId, id))[0] ?? refuse('not_found');
+  }
+
+  async withInviteCode(typed: string): Promise<CompanyEntity> {
+    const company = await this.db.manager.findOneBy(CompanyEntity, { inviteCode: readInviteCode(typed) });
+    return company ?? refuse('invite_code_unknown', { field: 'inviteCode' });
+  }
+
+  async create(userId: string, settings: Pick<Company, 'name' | 'homeCurrency' | 'timeZone'>): Promise<CompanyEntity> {
+    const company = {
+      ...settings,
+      id: randomUUID(),
+      inviteCode: newInviteCode(),
+      delegatesOnly: false,
+      confirmChargeTo: false,
+      defaultDepartmentId: randomUUID(),
+      revision: randomUUID(),
+      createdAt: this.clock.now(),
+    };
+    await this.db.manager.insert(CompanyEntity, company);
+    await this.events.recordChange({ companyId: company.id, userId }, 'company', company.id, null, settings);
+    return company;
+  }
+
+  async update(caller: Caller, changes: Call<'updateCompany'>['body']): Promise<string> {
+    const { company } = caller;
+    if (isEmptyObject(changes)) return company.id;
+    await this.revisions.renew(company);
+    await this.db.manager.update(CompanyEntity, { id: company.id }, changes);
+    await this.events.recordChange(caller, 'company', company.id, company, changes);
+    return company.id;
+  }
+
+  async replaceInviteCode(caller: Caller): Promise<string> {
+    await this.db.manager.update(CompanyEntity, { id: caller.companyId }, { inviteCode: newInviteCode() });
+    await this.events.append(caller, { subject: 'company', subjectId: caller.companyId, type: 'invite_code_replaced' });
+    return caller.companyId;
+  }
+}

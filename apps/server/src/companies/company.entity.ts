@@ -1,0 +1,16 @@
+import { Column, Entity, PrimaryColumn } from 'typeorm';
+
+@Entity('companies')
+export class CompanyEntity {
+  @PrimaryColumn('uuid') id!: string;
+  @Column('text') name!: string;
+  @Column('text') homeCurrency!: string;
+  @Column('text') timeZone!: string;
+  @Column('text') inviteCode!: string;
+  @Column('boolean') delegatesOnly!: boolean;
+  @Column('boolean') confirmChargeTo!: boolean;
+  /** Where new members start. */
+  @Column('uuid') defaultDepartmentId!: string;
+  @Column('uuid') revision!: string;
+  @Column('timestamptz') createdAt!: Date;
+}

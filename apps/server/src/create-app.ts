@@ -1,0 +1,47 @@
+import 'reflect-metadata';
+import { NestFactory } from '@nestjs/core';
+import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import { AppModule } from './app.module';
+import { ENTITIES } from './entities';
+import { Clock } from './platform/clock';
+import { createDataFolder } from './platform/data-folder';
+import { openDatabase } from './platform/database/open-database';
+import { readBodiesAsBytes } from './platform/http/bodies';
+import { sendSecurityHeaders, serveWebApp } from './platform/http/web-app';
+import { PlatformModule } from './platform/platform.module';
+import type { Settings } from './platform/settings';
+
+export interface AppOptions {
+  clock?: Clock;
+  /** Keeps the embedded database in memory instead of the data folder. */
+  inMemory?: boolean;
+  /** The exported web app. Without it, only the API is served. */
+  webRoot?: string;
+}
+
+/** The whole server, ready to listen. Closing it closes its database. */
+export async function createApp(
+  settings: Settings,
+  { clock = new Clock(), inMemory, webRoot }: AppOptions = {},
+): Promise<NestFastifyApplication> {
+  const adapter = new FastifyAdapter({
+    trustProxy: settings.DEFRAY_TRUST_PROXY,
+    skipMiddie: true,
+    forceCloseConnections: 'idle',
+  });
+  const server = adapter.getInstance();
+  readBodiesAsBytes(server);
+  await sendSecurityHeaders(server);
+  if (webRoot) await serveWebApp(server, webRoot);
+
+  createDataFolder(settings.DEFRAY_DATA_DIR);
+  const database = await openDatabase(settings, ENTITIES, inMemory);
+  const root = { module: AppModule, imports: [PlatformModule.with(settings, database, clock)] };
+  const app = await NestFactory.create<NestFastifyApplication>(root, adapter, {
+    logger: ['error', 'warn'],
+    bodyParser: false,
+    abortOnError: false,
+  });
+  if (settings.DEFRAY_CORS_ORIGIN) app.enableCors({ origin: settings.DEFRAY_CORS_ORIGIN, methods: '*', maxAge: 3600 });
+  return app;
+}

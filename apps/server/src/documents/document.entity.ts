@@ -1,0 +1,51 @@
+import type { DocumentKind, DocumentState, Flag, Minor, PayMethod, Role, Status, Step } from '@defray/core';
+import { Column, Entity } from 'typeorm';
+import type { SealedAccount } from '../bank-accounts/bank-account.entity';
+import { CompanyRecord } from '../platform/database/company-record';
+
+/** A copy of one of the payee's saved accounts, or details that someone typed on the document. */
+export interface PayeeAccount extends SealedAccount {
+  accountId: string | null;
+  typedById: string | null;
+}
+
+@Entity('documents')
+export class DocumentEntity extends CompanyRecord implements DocumentState {
+  @Column('text') kind!: DocumentKind;
+  @Column('text', { nullable: true }) number!: string | null;
+  @Column('text') status!: Status;
+  /** What lists show: `typedTitle`, or else a suggestion. */
+  @Column('text') title!: string;
+  @Column('text') typedTitle!: string;
+  @Column('bigint') amount!: Minor;
+  /** Those that its kind raised. The flags about its payee are worked out for each reader. */
+  @Column('text', { array: true }) flags!: Flag[];
+
+  @Column('uuid') filedById!: string;
+  @Column('uuid') applicantId!: string;
+  @Column('uuid') chargeToId!: string;
+  @Column('boolean') chargeToByHand!: boolean;
+  @Column('uuid') payeeId!: string;
+  @Column('boolean') payeeByHand!: boolean;
+  @Column('uuid', { array: true }) travellerIds!: string[];
+
+  /** On a draft, null leaves these two to the payee's saved accounts. Submitting settles both. */
+  @Column('text', { nullable: true }) payMethod!: PayMethod | null;
+  @Column('jsonb', { nullable: true }) account!: PayeeAccount | null;
+
+  @Column('integer') round!: number;
+  @Column('jsonb') steps!: Step[];
+  @Column('uuid', { array: true }) waitingOn!: string[];
+  @Column('text', { nullable: true }) waitingRole!: Role | null;
+  @Column('boolean') everApproved!: boolean;
+  @Column('uuid', { nullable: true }) submittedById!: string | null;
+  @Column('timestamptz', { nullable: true }) submittedAt!: Date | null;
+
+  @Column('integer') version!: number;
+  /** The version at which the draft's own fields were last saved. Editing one of its lines leaves this behind. */
+  @Column('integer') editedVersion!: number;
+  @Column('timestamptz') createdAt!: Date;
+  @Column('timestamptz') updatedAt!: Date;
+}
+
+export type DocumentChanges = Partial<Omit<DocumentEntity, 'companyId' | 'id' | 'kind'>>;

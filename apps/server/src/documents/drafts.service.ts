@@ -1,0 +1,106 @@
+import { refusalOfAction, refusalOfPeople, resolvePeople, type DocumentKind, type DraftChanges } from '@defray/core';
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../platform/clock';
+import type { Caller } from '../platform/http/caller';
+import { checkVersion } from '../platform/http/versions';
+import { enforce, refuse } from '../platform/refused';
+import type { DocumentChanges, DocumentEntity } from './document.entity';
+import { DocumentsService, readableBy } from './documents.service';
+import { PayeeAccounts } from './payee-accounts';
+
+export interface DraftTarget {
+  kind: DocumentKind;
+  id: string;
+  mayCreate: boolean;
+}
+
+function peopleAfter(caller: Caller, draft: DocumentEntity, changes: DraftChanges) {
+  const {
+    applicantId = draft.applicantId,
+    chargeToId = draft.chargeToByHand ? draft.chargeToId : null,
+    payeeId = draft.payeeByHand ? draft.payeeId : null,
+  } = changes;
+  const people = resolvePeople(draft.filedById, { applicantId, chargeToId, payeeId });
+  // Someone who left since they were named blocks submitting, but not the saving of other edits.
+  const changed = (['applicantId', 'chargeToId', 'payeeId'] as const).some((field) => people[field] !== draft[field]);
+  if (changed) enforce(refusalOfPeople(caller, people));
+  return { ...people, chargeToByHand: chargeToId !== null, payeeByHand: payeeId !== null };
+}
+
+/** What saving a draft means for every kind: who may, which version, the four people and the payee's account. */
+@Injectable()
+export class DraftsService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly documents: DocumentsService,
+    private readonly payeeAccounts: PayeeAccounts,
+  ) {}
+
+  /** `saveContent` sees the draft with its new people. It saves the kind's own part, and says what that changes. */
+  async save(
+    caller: Caller,
+    target: DraftTarget,
+    changes: DraftChanges,
+    saveContent: (draft: DocumentEntity) => Promise<DocumentChanges>,
+  ): Promise<string> {
+    const draft = await this.open(caller, target, changes.version);
+    const people = peopleAfter(caller, draft, changes);
+    const kept = people.payeeId === draft.payeeId ? draft.account : null;
+    const account =
+      changes.payeeAccount === undefined
+        ? kept
+        : await this.payeeAccounts.choose(caller, people.payeeId, changes.payeeAccount, kept);
+    const shared = {
+      ...people,
+      account,
+      payMethod: changes.payMethod ?? (changes.payeeAccount ? 'transfer' : draft.payMethod),
+      editedVersion: draft.version + 1,
+    };
+
+    await this.documents.write(draft, { ...shared, ...(await saveContent({ ...draft, ...shared })) });
+    return draft.id;
+  }
+
+  private async open(caller: Caller, { kind, id, mayCreate }: DraftTarget, seenVersion: number | undefined) {
+    const existing = await this.documents.find(caller.companyId, id, { lock: true });
+    if (!existing && mayCreate) return this.blank(caller, kind, id);
+
+    const draft = readableBy(caller, existing);
+    if (draft.kind !== kind) refuse('not_found');
+    enforce(refusalOfAction('edit', caller, draft));
+    checkVersion(seenVersion, draft.version, draft.editedVersion);
+    return draft;
+  }
+
+  private blank({ companyId, userId }: Caller, kind: DocumentKind, id: string): DocumentEntity {
+    const now = this.clock.now();
+    return {
+      ...resolvePeople(userId, {}),
+      companyId,
+      id,
+      kind,
+      number: null,
+      status: 'draft',
+      title: '',
+      typedTitle: '',
+      amount: 0,
+      flags: [],
+      chargeToByHand: false,
+      payeeByHand: false,
+      travellerIds: [],
+      payMethod: null,
+      account: null,
+      round: 0,
+      steps: [],
+      waitingOn: [],
+      waitingRole: null,
+      everApproved: false,
+      submittedById: null,
+      submittedAt: null,
+      version: 0,
+      editedVersion: 0,
+      createdAt: now,
+      updatedAt: now,
+    };
+  }
+}

@@ -1,0 +1,16 @@
+import type { DocumentDetail, Posting, Status } from '@defray/core';
+import type { Caller } from '../platform/http/caller';
+import type { DocumentChanges, DocumentEntity } from './document.entity';
+
+/** What one kind of document adds to the shared workflow. Whatever writes is called with the document locked. */
+export interface KindHandler {
+  view(caller: Caller, document: DocumentEntity): Promise<DocumentDetail>;
+  /** Refuses a draft that is not ready, freezes its content, and says what that changes on the document. */
+  submit(caller: Caller, document: DocumentEntity): Promise<DocumentChanges>;
+  /** Follows a change of status other than by submitting or paying. It may still refuse. */
+  moved(caller: Caller, document: DocumentEntity, from: Status): Promise<void>;
+  /** Lets go of what a draft holds, before it is deleted or discarded. */
+  release(document: DocumentEntity): Promise<void>;
+  /** For a kind that is paid: records the payment on its side, and gives the postings that it debits. */
+  pay?(caller: Caller, document: DocumentEntity, paidOn: string): Promise<Posting[]>;
+}

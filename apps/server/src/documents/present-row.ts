@@ -1,0 +1,45 @@
+import { toDecimal, type DocumentRow, type Flag } from '@defray/core';
+import { shownPartOf } from '../bank-accounts/bank-accounts.service';
+import type { Caller } from '../platform/http/caller';
+import type { DocumentEntity } from './document.entity';
+
+export function presentRow({ company }: Caller, document: DocumentEntity, marks: readonly Flag[] = []): DocumentRow {
+  const {
+    id,
+    kind,
+    number,
+    status,
+    title,
+    filedById,
+    applicantId,
+    chargeToId,
+    payeeId,
+    account,
+    waitingOn,
+    waitingRole,
+    round,
+    version,
+  } = document;
+  return {
+    id,
+    kind,
+    number,
+    status,
+    title,
+    filedById,
+    applicantId,
+    chargeToId,
+    payeeId,
+    waitingOn,
+    waitingRole,
+    round,
+    version,
+    amount: toDecimal(document.amount, company.homeCurrency),
+    payMethod: document.payMethod ?? 'transfer',
+    payeeBank: account && { ...shownPartOf(account), accountId: account.accountId, typedById: account.typedById },
+    flags: [...(payeeId === applicantId ? [] : ['payee_differs' as const]), ...document.flags, ...marks],
+    createdAt: document.createdAt.toISOString(),
+    updatedAt: document.updatedAt.toISOString(),
+    submittedAt: document.submittedAt?.toISOString() ?? null,
+  };
+}

@@ -1,0 +1,35 @@
+import { SessionEntity } from './accounts/session.entity';
+import { UserEntity } from './accounts/user.entity';
+import { BankAccountEntity } from './bank-accounts/bank-account.entity';
+import { ExpenseTypeEntity } from './chart/expense-type.entity';
+import { SubjectEntity } from './chart/subject.entity';
+import { CompanyEntity } from './companies/company.entity';
+import { DelegationEntity } from './delegations/delegation.entity';
+import { DepartmentEntity } from './departments/department.entity';
+import { DocumentEntity } from './documents/document.entity';
+import { FileEntity } from './files/file.entity';
+import { ApprovalFlowEntity } from './flows/approval-flow.entity';
+import { ExpenseLineEntity } from './lines/expense-line.entity';
+import { MemberEntity } from './members/member.entity';
+import { PaymentEntity } from './payments/payment.entity';
+import { ProjectEntity } from './projects/project.entity';
+import { RateEntity } from './rates/rate.entity';
+
+export const ENTITIES = [
+  SessionEntity,
+  UserEntity,
+  BankAccountEntity,
+  ExpenseTypeEntity,
+  SubjectEntity,
+  CompanyEntity,
+  DelegationEntity,
+  DepartmentEntity,
+  DocumentEntity,
+  FileEntity,
+  ApprovalFlowEntity,
+  ExpenseLineEntity,
+  MemberEntity,
+  PaymentEntity,
+  ProjectEntity,
+  RateEntity,
+];

@@ -1,0 +1,13 @@
+import { Column, Entity } from 'typeorm';
+import { CompanyRecord } from '../platform/database/company-record';
+
+/** A file never changes once stored, so records hold a copy of its name, type and size. */
+@Entity('files')
+export class FileEntity extends CompanyRecord {
+  @Column('text') hash!: string;
+  @Column('text') name!: string;
+  @Column('text') mimeType!: string;
+  @Column('integer') size!: number;
+  @Column('uuid') uploadedById!: string;
+  @Column('timestamptz') createdAt!: Date;
+}

@@ -1,0 +1,9 @@
+import type { DocumentKind, FlowStep } from '@defray/core';
+import { Column, Entity, PrimaryColumn } from 'typeorm';
+
+@Entity('approval_flows')
+export class ApprovalFlowEntity {
+  @PrimaryColumn('uuid') companyId!: string;
+  @PrimaryColumn('text') docType!: DocumentKind;
+  @Column('jsonb') steps!: FlowStep[];
+}

@@ -1,0 +1,75 @@
+import { OPEN_STATUSES, toDecimal, type Home, type Minor } from '@defray/core';
+import { Injectable } from '@nestjs/common';
+import sql, { type Sql } from 'sql-template-tag';
+import { BOX_QUERIES, concernsCaller } from '../documents/boxes';
+import { DocumentLists } from '../documents/document-lists';
+import { Database } from '../platform/database/database';
+import type { Caller } from '../platform/http/caller';
+
+const SHOWN_IN_PROGRESS = 5;
+
+interface Tally {
+  count: number;
+  amount: Minor;
+}
+
+interface Figures extends Record<'inbox' | 'toPay' | 'drafts' | 'incoming', Tally> {
+  unreadNotifications: number;
+  bankAccount: boolean;
+  firstClaim: boolean;
+  firstPayment: boolean;
+}
+
+function setupOf({ userId, directory }: Caller, { bankAccount, firstClaim, firstPayment }: Figures): Home['setup'] {
+  const rolesAssigned = (['leader', 'accountant', 'cashier'] as const).some(
+    (role) => directory.holdersOf(role).length > 0,
+  );
+  const setup = { invited: directory.members.size > 1, rolesAssigned, bankAccount, firstClaim };
+  return directory.actsAs(userId, 'admin') && !firstPayment && Object.values(setup).includes(false) ? setup : null;
+}
+
+@Injectable()
+export class HomeService {
+  constructor(
+    private readonly db: Database,
+    private readonly lists: DocumentLists,
+  ) {}
+
+  async view(caller: Caller): Promise<Home> {
+    const { companyId, userId, company } = caller;
+    const isOpen = sql`d.status = ANY(${OPEN_STATUSES})`;
+    const tally = (where: Sql) => sql`(
+      SELECT json_build_object('count', count(*), 'amount', coalesce(sum(d.amount), 0))
+      FROM documents d WHERE d.company_id = ${companyId} AND ${where})`;
+
+    const [figures, inProgress] = await Promise.all([
+      this.db.row<Figures>(sql`SELECT
+        ${tally(BOX_QUERIES.inbox(caller).where)} AS inbox,
+        ${tally(BOX_QUERIES.to_pay(caller).where)} AS to_pay,
+        ${tally(BOX_QUERIES.drafts(caller).where)} AS drafts,
+        ${tally(sql`${BOX_QUERIES.paid_to_me(caller).where} AND ${isOpen}`)} AS incoming,
+        (SELECT count(*) FROM notifications WHERE company_id = ${companyId} AND user_id = ${userId} AND NOT read)
+          AS unread_notifications,
+        EXISTS (SELECT FROM bank_accounts WHERE company_id = ${companyId} AND user_id = ${userId}) AS bank_account,
+        EXISTS (SELECT FROM documents WHERE company_id = ${companyId} AND round > 0) AS first_claim,
+        EXISTS (SELECT FROM payments WHERE company_id = ${companyId}) AS first_payment`),
+      this.lists.page(
+        caller,
+        { where: sql`${concernsCaller(caller)} AND ${isOpen}`, sortAt: sql`d.submitted_at` },
+        { limit: SHOWN_IN_PROGRESS },
+      ),
+    ]);
+
+    const { inbox, toPay, drafts, incoming, unreadNotifications } = figures;
+    return {
+      toApprove: inbox.count,
+      toPay: toPay.count,
+      toPayAmount: toDecimal(toPay.amount, company.homeCurrency),
+      drafts: drafts.count,
+      unreadNotifications,
+      incoming: { count: incoming.count, amount: toDecimal(incoming.amount, company.homeCurrency) },
+      inProgress: inProgress.items,
+      setup: setupOf(caller, figures),
+    };
+  }
+}

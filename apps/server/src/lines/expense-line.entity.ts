@@ -1,0 +1,30 @@
+import type { Minor, StoredFile } from '@defray/core';
+import { Column, Entity } from 'typeorm';
+import { CompanyRecord } from '../platform/database/company-record';
+
+@Entity('expense_lines')
+export class ExpenseLineEntity extends CompanyRecord {
+  /** Counts edits by people. Filing, pricing and flagging leave it alone, so they never outdate a phone's queue. */
+  @Column('integer') version!: number;
+  @Column('uuid', { nullable: true }) claimId!: string | null;
+  @Column('uuid') ownerId!: string;
+  @Column('uuid') createdById!: string;
+  @Column('date') date!: string;
+  @Column('uuid', { nullable: true }) typeId!: string | null;
+  /** Set exactly while the line's claim is beyond draft. */
+  @Column('uuid', { nullable: true }) subjectId!: string | null;
+  @Column('bigint') amount!: Minor;
+  @Column('bigint', { nullable: true }) taxAmount!: Minor | null;
+  @Column('text') currency!: string;
+  @Column('numeric', { nullable: true }) rate!: string | null;
+  @Column('date', { nullable: true }) rateDate!: string | null;
+  @Column('bigint', { nullable: true }) homeAmount!: Minor | null;
+  @Column('text') merchant!: string;
+  @Column('text') note!: string;
+  @Column('text', { nullable: true }) invoiceNo!: string | null;
+  @Column('text', { nullable: true }) invoiceKey!: string | null;
+  @Column('bigint', { nullable: true }) overBy!: Minor | null;
+  @Column('text') overReason!: string;
+  @Column('jsonb') receipts!: StoredFile[];
+  @Column('timestamptz') createdAt!: Date;
+}

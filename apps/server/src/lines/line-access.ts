@@ -1,0 +1,61 @@
+import { mayHandleLine, mayRead, refusalOfAction } from '@defray/core';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import sql, { empty } from 'sql-template-tag';
+import { DocumentsService } from '../documents/documents.service';
+import { FilesService } from '../files/files.service';
+import { Database } from '../platform/database/database';
+import type { Caller } from '../platform/http/caller';
+import { refuse } from '../platform/refused';
+import type { ExpenseLineEntity } from './expense-line.entity';
+
+/** Who may read or change an expense: those it belongs to, and those to whom its claim opens it. */
+@Injectable()
+export class LineAccess implements OnModuleInit {
+  constructor(
+    private readonly db: Database,
+    private readonly documents: DocumentsService,
+    private readonly files: FilesService,
+  ) {}
+
+  onModuleInit() {
+    this.files.addHolder(async (caller, id) => {
+      const lines = await this.db.rows<ExpenseLineEntity>(sql`
+        SELECT * FROM expense_lines
+        WHERE company_id = ${caller.companyId} AND receipts <> '[]' AND receipts @> ${JSON.stringify([{ id }])}`);
+      for (const line of lines) if (await this.mayRead(caller, line)) return true;
+      return false;
+    });
+  }
+
+  async read(caller: Caller, id: string): Promise<ExpenseLineEntity> {
+    const line = await this.find(caller, id);
+    return line && (await this.mayRead(caller, line)) ? line : refuse('not_found');
+  }
+
+  /** Locks an expense that the caller may change, after the draft that it is on. Neither, if the id is new. */
+  async lock(caller: Caller, id: string) {
+    const seen = await this.find(caller, id);
+    if (!seen) return {};
+    const draft = seen.claimId ? await this.documents.find(caller.companyId, seen.claimId, { lock: true }) : undefined;
+    const line = await this.find(caller, id, sql`FOR NO KEY UPDATE`);
+
+    if (!line || !(await this.mayRead(caller, line))) refuse('not_found');
+    if (line.claimId !== seen.claimId) refuse('stale_version');
+    if (draft && draft.status !== 'draft') refuse('line_locked');
+    if (draft && !mayHandleLine(caller, line) && refusalOfAction('edit', caller, draft)) refuse('not_allowed');
+    return { line, draft };
+  }
+
+  private async find({ companyId }: Caller, id: string, lock = empty) {
+    const [line] = await this.db.rows<ExpenseLineEntity>(
+      sql`SELECT * FROM expense_lines WHERE company_id = ${companyId} AND id = ${id} ${lock}`,
+    );
+    return line;
+  }
+
+  private async mayRead(caller: Caller, line: ExpenseLineEntity) {
+    if (mayHandleLine(caller, line)) return true;
+    const claim = line.claimId ? await this.documents.find(caller.companyId, line.claimId) : undefined;
+    return claim !== undefined && mayRead(caller, claim);
+  }
+}

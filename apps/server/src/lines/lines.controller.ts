@@ -1,0 +1,28 @@
+import { Controller } from '@nestjs/common';
+import { Input, Serves, type Call, type Reply } from '../platform/http/call';
+import { LinesService } from './lines.service';
+
+@Controller()
+export class LinesController {
+  constructor(private readonly lines: LinesService) {}
+
+  @Serves('listLines')
+  list(@Input() { caller, query }: Call<'listLines'>): Reply<'listLines'> {
+    return this.lines.listUnfiled(caller, query);
+  }
+
+  @Serves('getLine')
+  view(@Input() { caller, params }: Call<'getLine'>): Reply<'getLine'> {
+    return this.lines.view(caller, params.id);
+  }
+
+  @Serves('saveLine')
+  async save(@Input() { caller, params, body, change }: Call<'saveLine'>): Reply<'saveLine'> {
+    return this.lines.view(caller, await change(() => this.lines.save(caller, params.id, body)));
+  }
+
+  @Serves('deleteLine')
+  async remove(@Input() { caller, params, change }: Call<'deleteLine'>): Reply<'deleteLine'> {
+    await change(() => this.lines.remove(caller, params.id));
+  }
+}

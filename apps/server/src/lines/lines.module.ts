@@ -1,0 +1,19 @@
+import { Module } from '@nestjs/common';
+import { ChartModule } from '../chart/chart.module';
+import { DocumentsModule } from '../documents/documents.module';
+import { FilesModule } from '../files/files.module';
+import { RatesModule } from '../rates/rates.module';
+import { ClaimLines } from './claim-lines';
+import { LineAccess } from './line-access';
+import { LineAppraisal } from './line-appraisal';
+import { LinesController } from './lines.controller';
+import { LinesService } from './lines.service';
+import { Repricing } from './repricing';
+
+@Module({
+  imports: [FilesModule, ChartModule, RatesModule, DocumentsModule],
+  controllers: [LinesController],
+  providers: [ClaimLines, LineAccess, LineAppraisal, LinesService, Repricing],
+  exports: [ClaimLines],
+})
+export class LinesModule {}

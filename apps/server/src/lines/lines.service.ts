@@ -1,0 +1,140 @@
+import {
+  fields,
+  invoiceKeyOf,
+  refusalOfFilingFor,
+  refusalOfLineAmounts,
+  toMinor,
+  type ExpenseLine,
+  type LineInput,
+  type Page,
+} from '@defray/core';
+import { Injectable } from '@nestjs/common';
+import { isEqual } from 'es-toolkit';
+import sql, { empty } from 'sql-template-tag';
+import { z } from 'zod';
+import { Charts } from '../chart/charts';
+import { FilesService } from '../files/files.service';
+import { Clock } from '../platform/clock';
+import { Database } from '../platform/database/database';
+import type { Call } from '../platform/http/call';
+import type { Caller } from '../platform/http/caller';
+import { pageOf, readCursor } from '../platform/http/paging';
+import { checkVersion } from '../platform/http/versions';
+import { enforce, onViolation, refuse } from '../platform/refused';
+import { ClaimLines, fitsOn } from './claim-lines';
+import { ExpenseLineEntity } from './expense-line.entity';
+import { LineAccess } from './line-access';
+import { LineAppraisal } from './line-appraisal';
+import { presentLine } from './present-line';
+
+const CURSOR = z.tuple([fields.calendarDate, fields.timestamp, fields.id]);
+
+function ownerAfter(caller: Caller, before: ExpenseLineEntity | undefined, ownerId = before?.ownerId ?? caller.userId) {
+  if (ownerId === before?.ownerId) return ownerId;
+  // Otherwise a delegate could make someone's receipts their own, and be paid for them.
+  if (before && caller.userId !== before.createdById && caller.userId !== before.ownerId)
+    refuse('not_allowed', { field: 'ownerId' });
+  enforce(refusalOfFilingFor(caller, ownerId, 'ownerId'));
+  return ownerId;
+}
+
+@Injectable()
+export class LinesService {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly charts: Charts,
+    private readonly files: FilesService,
+    private readonly access: LineAccess,
+    private readonly appraisal: LineAppraisal,
+    private readonly claimLines: ClaimLines,
+  ) {}
+
+  async listUnfiled(
+    caller: Caller,
+    { ownerId, limit, cursor }: Call<'listLines'>['query'],
+  ): Promise<Page<ExpenseLine>> {
+    const { companyId, userId, directory, today } = caller;
+    const last = readCursor(CURSOR, cursor);
+    const rows = await this.db.rows<ExpenseLineEntity>(sql`
+      SELECT * FROM expense_lines WHERE company_id = ${companyId} AND claim_id IS NULL
+        AND (created_by_id = ${userId} OR owner_id = ANY(${[userId, ...directory.ownersServedBy(userId, today)]}))
+        ${ownerId ? sql`AND owner_id = ${ownerId}` : empty}
+        ${last ? sql`AND (date, created_at, id) < (${last[0]}, ${last[1]}, ${last[2]})` : empty}
+      ORDER BY date DESC, created_at DESC, id DESC LIMIT ${limit + 1}`);
+    const { items, nextCursor } = pageOf(rows, limit, ({ date, createdAt, id }) => [date, createdAt, id]);
+    return { items: items.map((line) => presentLine(caller, line)), nextCursor };
+  }
+
+  async view(caller: Caller, id: string): Promise<ExpenseLine> {
+    return presentLine(caller, await this.access.read(caller, id));
+  }
+
+  async save(caller: Caller, id: string, input: LineInput): Promise<string> {
+    const { companyId, userId } = caller;
+    const { line: before, draft } = await this.access.lock(caller, id);
+    const entered = await this.readInput(caller, input, before);
+    if (before && isEqual(before, { ...before, ...entered })) return id;
+    if (before) checkVersion(input.version, before.version);
+
+    const line: ExpenseLineEntity = {
+      ...(before ?? { companyId, id, subjectId: null, overBy: null, createdById: userId, createdAt: this.clock.now() }),
+      ...entered,
+      ...(await this.appraisal.priceOf(caller, entered)),
+      claimId: draft && fitsOn(draft, entered) ? draft.id : null,
+      version: (before?.version ?? 0) + 1,
+    };
+    await this.appraisal.flag(caller, [line]);
+    const { manager } = this.db;
+    await (
+      before ? manager.update(ExpenseLineEntity, { companyId, id }, line) : manager.insert(ExpenseLineEntity, line)
+    ).catch(
+      onViolation({
+        expense_lines_id: { code: 'stale_version' },
+        expense_lines_invoice: {
+          code: 'duplicate_invoice',
+          field: 'invoiceNo',
+          params: { invoiceNo: line.invoiceNo ?? '' },
+        },
+      }),
+    );
+    if (draft) await this.claimLines.refresh(caller, draft);
+    return id;
+  }
+
+  async remove(caller: Caller, id: string): Promise<string> {
+    const { line, draft } = await this.access.lock(caller, id);
+    if (!line) refuse('not_found');
+    await this.db.manager.delete(ExpenseLineEntity, { companyId: caller.companyId, id });
+    if (draft) await this.claimLines.refresh(caller, draft);
+    return id;
+  }
+
+  private async readInput(caller: Caller, input: LineInput, before: ExpenseLineEntity | undefined) {
+    const {
+      version,
+      ownerId,
+      receiptPaths,
+      amount,
+      taxAmount,
+      invoiceNo,
+      date = before?.date ?? caller.today,
+      currency = before?.currency ?? caller.company.homeCurrency,
+      ...plain
+    } = input;
+    enforce(refusalOfLineAmounts({ amount, taxAmount, currency }));
+    if (plain.typeId && !(await this.charts.of(caller.company)).types.has(plain.typeId))
+      refuse('type_unknown', { field: 'typeId' });
+    return {
+      ...plain,
+      date,
+      currency,
+      ownerId: ownerAfter(caller, before, ownerId),
+      amount: toMinor(amount, currency),
+      taxAmount: taxAmount === null ? null : toMinor(taxAmount, currency),
+      invoiceNo: invoiceNo || null,
+      invoiceKey: invoiceKeyOf(invoiceNo),
+      receipts: await this.files.attachable(caller, receiptPaths, 'receiptPaths', before?.receipts),
+    };
+  }
+}

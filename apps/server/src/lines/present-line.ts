@@ -1,0 +1,17 @@
+import { toDecimal, type ExpenseLine } from '@defray/core';
+import type { Caller } from '../platform/http/caller';
+import type { ExpenseLineEntity } from './expense-line.entity';
+
+export const presentLine = (
+  { company }: Caller,
+  { companyId, invoiceKey, createdAt, ...line }: ExpenseLineEntity,
+): ExpenseLine => ({
+  ...line,
+  amount: toDecimal(line.amount, line.currency),
+  taxAmount: toDecimal(line.taxAmount, line.currency),
+  homeAmount: toDecimal(line.homeAmount, company.homeCurrency),
+  ratePending: line.rate === null,
+  overStandard: line.overBy !== null,
+  overBy: toDecimal(line.overBy, company.homeCurrency),
+  receiptPaths: line.receipts.map(({ path }) => path),
+});

@@ -1,0 +1,123 @@
+export const organisation = `
+CREATE TABLE departments (
+  company_id uuid NOT NULL REFERENCES companies,
+  id uuid NOT NULL,
+  name text NOT NULL,
+  parent_id uuid,
+  head_user_id uuid,
+  budget_annual bigint CHECK (budget_annual >= 0),
+  archived boolean NOT NULL,
+  PRIMARY KEY (company_id, id),
+  FOREIGN KEY (company_id, parent_id) REFERENCES departments
+);
+CREATE UNIQUE INDEX departments_name ON departments (company_id, coalesce(parent_id, company_id), lower(name))
+  WHERE NOT archived;
+
+CREATE TABLE members (
+  company_id uuid NOT NULL,
+  user_id uuid NOT NULL REFERENCES users,
+  roles text[] NOT NULL,
+  department_id uuid NOT NULL,
+  leader_user_id uuid,
+  status text NOT NULL CHECK (status IN ('active', 'left')),
+  PRIMARY KEY (company_id, user_id),
+  FOREIGN KEY (company_id, department_id) REFERENCES departments,
+  FOREIGN KEY (company_id, leader_user_id) REFERENCES members
+);
+CREATE INDEX ON members (user_id);
+ALTER TABLE departments ADD FOREIGN KEY (company_id, head_user_id) REFERENCES members DEFERRABLE;
+
+ALTER TABLE companies ADD default_department_id uuid NOT NULL,
+  ADD FOREIGN KEY (id, default_department_id) REFERENCES departments DEFERRABLE INITIALLY DEFERRED;
+
+CREATE TABLE projects (
+  company_id uuid NOT NULL REFERENCES companies,
+  id uuid NOT NULL,
+  name text NOT NULL,
+  budget bigint CHECK (budget >= 0),
+  crm_account_id text,
+  active boolean NOT NULL,
+  PRIMARY KEY (company_id, id)
+);
+CREATE UNIQUE INDEX projects_name ON projects (company_id, lower(name)) WHERE active;
+
+CREATE TABLE delegations (
+  company_id uuid NOT NULL,
+  id uuid NOT NULL,
+  owner_id uuid NOT NULL,
+  delegate_id uuid NOT NULL CHECK (delegate_id <> owner_id),
+  ends_on date,
+  given_by_id uuid NOT NULL,
+  PRIMARY KEY (company_id, id),
+  UNIQUE (company_id, owner_id, delegate_id),
+  FOREIGN KEY (company_id, owner_id) REFERENCES members,
+  FOREIGN KEY (company_id, delegate_id) REFERENCES members,
+  FOREIGN KEY (company_id, given_by_id) REFERENCES members
+);
+
+CREATE TABLE bank_accounts (
+  company_id uuid NOT NULL,
+  id uuid NOT NULL,
+  user_id uuid NOT NULL,
+  holder text NOT NULL,
+  bank text NOT NULL,
+  last4 text NOT NULL,
+  sealed_number text NOT NULL,
+  fingerprint text NOT NULL,
+  created_at timestamptz NOT NULL,
+  rank integer NOT NULL,
+  PRIMARY KEY (company_id, id),
+  CONSTRAINT bank_accounts_number UNIQUE (company_id, fingerprint, user_id),
+  FOREIGN KEY (company_id, user_id) REFERENCES members
+);
+CREATE INDEX ON bank_accounts (company_id, user_id);
+
+CREATE TABLE subjects (
+  company_id uuid NOT NULL REFERENCES companies,
+  id uuid NOT NULL,
+  code text NOT NULL,
+  name text NOT NULL,
+  parent_id uuid,
+  control text,
+  archived boolean NOT NULL,
+  PRIMARY KEY (company_id, id),
+  CONSTRAINT subjects_code UNIQUE (company_id, code),
+  CONSTRAINT subjects_control UNIQUE (company_id, control) DEFERRABLE,
+  FOREIGN KEY (company_id, parent_id) REFERENCES subjects DEFERRABLE
+);
+
+CREATE TABLE expense_types (
+  company_id uuid NOT NULL,
+  id uuid NOT NULL,
+  name text NOT NULL,
+  subject_id uuid NOT NULL,
+  icon text NOT NULL,
+  colour text NOT NULL,
+  "order" integer NOT NULL,
+  per_item_limit bigint CHECK (per_item_limit >= 0),
+  per_day_limit bigint CHECK (per_day_limit >= 0),
+  archived boolean NOT NULL,
+  PRIMARY KEY (company_id, id),
+  -- Deferrable, so that two types can swap their subjects.
+  CONSTRAINT expense_types_subject UNIQUE (company_id, subject_id) DEFERRABLE,
+  FOREIGN KEY (company_id, subject_id) REFERENCES subjects
+);
+CREATE UNIQUE INDEX expense_types_name ON expense_types (company_id, lower(name)) WHERE NOT archived;
+
+CREATE TABLE rates (
+  company_id uuid NOT NULL REFERENCES companies,
+  "from" text NOT NULL,
+  "to" text NOT NULL,
+  date date NOT NULL,
+  rate numeric NOT NULL CHECK (rate > 0),
+  PRIMARY KEY (company_id, "from", "to", date)
+);
+CREATE INDEX ON rates (company_id, "to", "from", date);
+
+CREATE TABLE approval_flows (
+  company_id uuid NOT NULL REFERENCES companies,
+  doc_type text NOT NULL,
+  steps jsonb NOT NULL,
+  PRIMARY KEY (company_id, doc_type)
+);
+`;

@@ -1,0 +1,80 @@
+import { join } from 'node:path';
+import pg from 'pg';
+import { DataSource, DefaultNamingStrategy, MigrationExecutor, type DataSourceOptions } from 'typeorm';
+import { lockDataFolder } from '../data-folder';
+import type { Settings } from '../settings';
+import { StartupError } from '../startup-error';
+import { Database } from './database';
+import { startEmbedded } from './embedded';
+import { MIGRATIONS } from './migrations';
+import { columnOf } from './rows-of';
+
+const MIGRATION_LOCK = 0x646566;
+
+// A calendar date must never pass through a Date, which would shift it by the server's time zone.
+pg.types.setTypeParser(pg.types.builtins.DATE, (text) => text);
+pg.types.setTypeParser(pg.types.builtins.INT8, (text) => {
+  if (!Number.isSafeInteger(Number(text))) throw new RangeError(`${text} is too large to stay exact`);
+  return Number(text);
+});
+
+class SnakeCaseColumns extends DefaultNamingStrategy {
+  override columnName(property: string) {
+    return columnOf(property);
+  }
+}
+
+async function connectionTo({ DATABASE_URL, DEFRAY_DATA_DIR }: Settings, inMemory: boolean) {
+  if (DATABASE_URL && !inMemory) return { options: { url: DATABASE_URL, connectTimeoutMS: 10_000 }, stop: undefined };
+
+  const unlock = await lockDataFolder(DEFRAY_DATA_DIR);
+  const embedded = await startEmbedded(inMemory ? undefined : join(DEFRAY_DATA_DIR, 'database'));
+  return {
+    // It has one connection, so the timeout is how long a request may wait for its turn.
+    options: {
+      username: 'postgres',
+      ssl: false,
+      poolSize: 1,
+      connectTimeoutMS: 60_000,
+      extra: { stream: embedded.connect, idleTimeoutMillis: 0 },
+    },
+    stop: () => embedded.stop().finally(unlock),
+  };
+}
+
+/** Servers that start together take turns, so each migration runs once. */
+async function migrate(source: DataSource) {
+  await source.transaction(async ({ queryRunner }) => {
+    await queryRunner?.query('SELECT pg_advisory_xact_lock($1)', [MIGRATION_LOCK]);
+    await new MigrationExecutor(source, queryRunner).executePendingMigrations();
+  });
+}
+
+export async function openDatabase(
+  settings: Settings,
+  entities: DataSourceOptions['entities'],
+  inMemory = false,
+): Promise<Database> {
+  const { options, stop } = await connectionTo(settings, inMemory);
+  const source = new DataSource({
+    type: 'postgres',
+    entities,
+    migrations: MIGRATIONS,
+    namingStrategy: new SnakeCaseColumns(),
+    installExtensions: false,
+    ...options,
+  });
+  const close = async () => {
+    if (source.isInitialized) await source.destroy();
+    await stop?.();
+  };
+
+  try {
+    await migrate(await source.initialize());
+  } catch (cause) {
+    await close();
+    const { message, code } = cause as NodeJS.ErrnoException;
+    throw new StartupError(`The database cannot be opened: ${message || code}`, { cause });
+  }
+  return new Database(source, close);
+}

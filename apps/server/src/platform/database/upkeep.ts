@@ -1,0 +1,41 @@
+import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { HOUR_MS } from '../clock';
+import { Jobs } from '../jobs/jobs';
+import { Keys, SECRET_FILE } from '../keys';
+import { SETTINGS, type Settings } from '../settings';
+import { StartupError } from '../startup-error';
+import { Database } from './database';
+
+@Injectable()
+export class Upkeep implements OnModuleInit {
+  constructor(
+    @Inject(SETTINGS) private readonly settings: Settings,
+    private readonly db: Database,
+    private readonly jobs: Jobs,
+    private readonly keys: Keys,
+  ) {}
+
+  async onModuleInit() {
+    await this.checkSecret();
+    if (this.settings.DATABASE_URL) return;
+    // The embedded database has no background processes to do these.
+    this.jobs.every('vacuum', HOUR_MS, async () => {
+      await this.db.rows(sql`VACUUM ANALYZE`);
+      await this.db.rows(sql`CHECKPOINT`);
+    });
+  }
+
+  /** Under another secret the server would start, and fail only when a cashier opened a bank account. */
+  private async checkSecret() {
+    const ours = this.keys.fingerprint('installation');
+    const { secretCheck } = await this.db.row<{ secretCheck: string }>(sql`
+      INSERT INTO installation (secret_check) VALUES (${ours})
+      ON CONFLICT (id) DO UPDATE SET id = true RETURNING secret_check`);
+    if (secretCheck !== ours) {
+      throw new StartupError(
+        `This database was set up with another secret. Restore ${SECRET_FILE} to DEFRAY_DATA_DIR, or set DEFRAY_SECRET to its content.`,
+      );
+    }
+  }
+}

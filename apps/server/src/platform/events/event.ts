@@ -1,0 +1,25 @@
+export type EventSubject =
+  | 'company'
+  | 'member'
+  | 'department'
+  | 'project'
+  | 'delegation'
+  | 'bank_account'
+  | 'subject'
+  | 'expense_type'
+  | 'rate'
+  | 'document';
+
+/** One thing that happened: a line of a document's timeline, or of the audit trail. */
+export interface CompanyEvent<Before = object, After = object, Detail = object> {
+  id: number;
+  companyId: string;
+  subject: EventSubject;
+  subjectId: string;
+  type: string;
+  actorId: string;
+  at: Date;
+  before: Before;
+  after: After;
+  detail: Detail;
+}

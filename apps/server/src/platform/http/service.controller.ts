@@ -1,0 +1,24 @@
+import { Controller } from '@nestjs/common';
+import { once } from 'es-toolkit';
+import sql from 'sql-template-tag';
+import { Database } from '../database/database';
+import { Serves, type Reply } from './call';
+import { describeApi } from './open-api';
+
+@Controller()
+export class ServiceController {
+  private readonly description = once(describeApi);
+
+  constructor(private readonly db: Database) {}
+
+  @Serves('getHealth')
+  async health(): Reply<'getHealth'> {
+    await this.db.rows(sql`SELECT 1`);
+    return { status: 'ok' };
+  }
+
+  @Serves('getOpenApi')
+  async openApi(): Reply<'getOpenApi'> {
+    return this.description();
+  }
+}

@@ -1,0 +1,49 @@
+import { createCipheriv, createDecipheriv, createHmac, hkdfSync, randomBytes } from 'node:crypto';
+import { existsSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import writeFileAtomic from 'write-file-atomic';
+import type { Settings } from './settings';
+
+const CIPHER = 'aes-256-gcm';
+const NONCE_BYTES = 12;
+const TAG_BYTES = 16;
+
+export const SECRET_FILE = 'secret.key';
+
+/** Every key of an installation, each derived for one purpose from its one secret. */
+export class Keys {
+  private readonly sealing = this.derive('sealing');
+  private readonly fingerprinting = this.derive('fingerprinting');
+
+  private constructor(private readonly secret: string) {}
+
+  static load({ DEFRAY_SECRET, DEFRAY_DATA_DIR }: Settings): Keys {
+    if (DEFRAY_SECRET) return new Keys(DEFRAY_SECRET);
+    const path = join(DEFRAY_DATA_DIR, SECRET_FILE);
+    if (!existsSync(path)) writeFileAtomic.sync(path, randomBytes(32).toString('base64url'), { mode: 0o600 });
+    return new Keys(readFileSync(path, 'utf8').trim());
+  }
+
+  derive(purpose: string): Buffer {
+    return Buffer.from(hkdfSync('sha256', this.secret, 'defray', purpose, 32));
+  }
+
+  seal(text: string): string {
+    const nonce = randomBytes(NONCE_BYTES);
+    const cipher = createCipheriv(CIPHER, this.sealing, nonce);
+    return Buffer.concat([nonce, cipher.update(text), cipher.final(), cipher.getAuthTag()]).toString('base64');
+  }
+
+  unseal(sealed: string): string {
+    const bytes = Buffer.from(sealed, 'base64');
+    const decipher = createDecipheriv(CIPHER, this.sealing, bytes.subarray(0, NONCE_BYTES)).setAuthTag(
+      bytes.subarray(-TAG_BYTES),
+    );
+    return Buffer.concat([decipher.update(bytes.subarray(NONCE_BYTES, -TAG_BYTES)), decipher.final()]).toString();
+  }
+
+  /** Lets equal secrets be matched without being read. */
+  fingerprint(text: string): string {
+    return createHmac('sha256', this.fingerprinting).update(text).digest('base64url');
+  }
+}

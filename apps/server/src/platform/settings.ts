@@ -1,0 +1,43 @@
+import { resolve } from 'node:path';
+import { pickBy } from 'es-toolkit';
+import { z } from 'zod';
+import { StartupError } from './startup-error';
+
+const NOT_A_PORT = 'expected a port number from 0 to 65535';
+
+const address = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'expected IP addresses or ranges, with commas between',
+);
+
+const schema = z.object({
+  PORT: z.coerce.number(NOT_A_PORT).int(NOT_A_PORT).min(0, NOT_A_PORT).max(65_535, NOT_A_PORT).default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  DEFRAY_DATA_DIR: z
+    .string()
+    .default('data')
+    .transform((path) => resolve(path)),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'expected a postgres:// address')
+    .optional(),
+  DEFRAY_SECRET: z.string().min(32, 'expected at least 32 characters').optional(),
+  DEFRAY_TRUST_PROXY: z
+    .string()
+    .transform((list) => list.split(/\s*,\s*/))
+    .pipe(z.array(address))
+    .optional(),
+  DEFRAY_CORS_ORIGIN: z.url('expected an origin such as https://app.example.com').optional(),
+});
+
+export type Settings = z.output<typeof schema>;
+
+export const SETTINGS = Symbol('Settings');
+
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const { data, error } = schema.safeParse(pickBy(environment, Boolean));
+  if (data) return data;
+  throw new StartupError(
+    error.issues.map(({ path, message }) => `${String(path[0])} is not valid: ${message}`).join('; '),
+  );
+}

@@ -1,0 +1,21 @@
+import { Controller } from '@nestjs/common';
+import { Input, Serves, type Call, type Reply } from '../platform/http/call';
+import { RatesService } from './rates.service';
+
+@Controller()
+export class RatesController {
+  constructor(private readonly rates: RatesService) {}
+
+  @Serves('getRate')
+  async find(@Input() { caller, query }: Call<'getRate'>): Reply<'getRate'> {
+    const { from, to = caller.company.homeCurrency, date = caller.today } = query;
+    return (await this.rates.find(caller.companyId, from, to, date)) ?? { from, to, date: null, rate: null };
+  }
+
+  @Serves('saveRate')
+  async save(@Input() { caller, body, change }: Call<'saveRate'>): Reply<'saveRate'> {
+    const { from, to = caller.company.homeCurrency, date = caller.today, rate } = body;
+    await change(() => this.rates.save(caller, { from, to, date, rate }));
+    return this.rates.view(caller, { from, to, date });
+  }
+}

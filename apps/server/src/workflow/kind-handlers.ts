@@ -1,0 +1,20 @@
+import type { DocumentKind } from '@defray/core';
+import { Injectable } from '@nestjs/common';
+import { invariant } from 'es-toolkit';
+import { ClaimsService } from '../claims/claims.service';
+import type { KindHandler } from '../documents/kind-handler';
+
+@Injectable()
+export class KindHandlers {
+  private readonly handlers: Partial<Record<DocumentKind, KindHandler>>;
+
+  constructor(claim: ClaimsService) {
+    this.handlers = { claim };
+  }
+
+  of({ kind }: { kind: DocumentKind }): KindHandler {
+    const handler = this.handlers[kind];
+    invariant(handler, `No handler for ${kind}`);
+    return handler;
+  }
+}

@@ -1,0 +1,76 @@
+import { currentSteps, reassign, waitingOn, type DocumentState, type Role, type TimelineEntry } from '@defray/core';
+import { Injectable } from '@nestjs/common';
+import { intersection, isEqual, pick } from 'es-toolkit';
+import sql from 'sql-template-tag';
+import type { DocumentEvent, TimelineNote } from '../documents/document-event';
+import type { DocumentChanges, DocumentEntity } from '../documents/document.entity';
+import { DocumentsService } from '../documents/documents.service';
+import { Events } from '../platform/events/events';
+import type { Caller } from '../platform/http/caller';
+
+function turnOf({ directory }: Caller, document: DocumentState): { waitingOn: string[]; waitingRole: Role | null } {
+  const people = waitingOn(document, directory);
+  const awaitsPayment = document.status === 'approved' && people.length > 0;
+  return { waitingOn: people, waitingRole: awaitsPayment ? 'cashier' : (currentSteps(document)[0]?.pool ?? null) };
+}
+
+/** Writes a document's move together with whose turn it now is, and with its line of the timeline. */
+@Injectable()
+export class Moves {
+  constructor(
+    private readonly documents: DocumentsService,
+    private readonly events: Events,
+  ) {}
+
+  async make(
+    caller: Caller,
+    document: DocumentEntity,
+    type: TimelineEntry['type'],
+    changes: DocumentChanges,
+    note: TimelineNote = {},
+  ): Promise<void> {
+    const before: DocumentEvent['before'] = pick(document, ['status', 'waitingOn']);
+    await this.documents.write(document, { ...changes, ...turnOf(caller, { ...document, ...changes }) });
+    const after: DocumentEvent['after'] = pick(document, [
+      'kind',
+      'title',
+      'amount',
+      'status',
+      'waitingOn',
+      'filedById',
+      'applicantId',
+      'chargeToId',
+      'payeeId',
+      'travellerIds',
+    ]);
+    await this.events.append(caller, {
+      subject: 'document',
+      subjectId: document.id,
+      type,
+      before,
+      after,
+      detail: { ...note, round: document.round },
+    });
+  }
+
+  /** After a change of members, so that nothing waits for someone who can no longer act. */
+  async rerouteAll(caller: Caller): Promise<void> {
+    for (const document of await this.documents.lockAll(caller.companyId, sql`waiting_on <> '{}'`)) {
+      const steps = document.steps.map((step) =>
+        step.round === document.round ? reassign(step, document, caller.directory) : step,
+      );
+      const turn = turnOf(caller, { ...document, steps });
+      if (intersection(turn.waitingOn, document.waitingOn).length === 0) {
+        await this.make(
+          caller,
+          document,
+          'rerouted',
+          { steps },
+          { forId: turn.waitingOn.length === 1 ? turn.waitingOn[0] : undefined },
+        );
+      } else if (!isEqual([steps, turn.waitingOn], [document.steps, document.waitingOn])) {
+        await this.documents.write(document, { steps, ...turn });
+      }
+    }
+  }
+}

@@ -1,0 +1,167 @@
+import {
+  currentSteps,
+  decide,
+  documentNumber,
+  isInvolved,
+  planRound,
+  refusalOfAction,
+  refusalOfPayMethod,
+  refusalOfPeople,
+  statusOfRound,
+  type Action,
+  type Decision,
+  type DocumentDetail,
+  type PaymentInput,
+  type TimelineEntry,
+} from '@defray/core';
+import { Injectable } from '@nestjs/common';
+import type { TimelineNote } from '../documents/document-event';
+import type { DocumentChanges, DocumentEntity } from '../documents/document.entity';
+import { DocumentsService } from '../documents/documents.service';
+import { PayeeAccounts } from '../documents/payee-accounts';
+import { FlowsService } from '../flows/flows.service';
+import { Directories } from '../members/directories';
+import { PaymentsService } from '../payments/payments.service';
+import { Clock } from '../platform/clock';
+import { Counters } from '../platform/database/counters';
+import type { Caller } from '../platform/http/caller';
+import { checkVersion } from '../platform/http/versions';
+import { enforce } from '../platform/refused';
+import { KindHandlers } from './kind-handlers';
+import { Moves } from './moves';
+
+/** The actions of the state table, for every kind of document. Each takes a document that `lockFor` has cleared. */
+@Injectable()
+export class WorkflowService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly counters: Counters,
+    private readonly directories: Directories,
+    private readonly flows: FlowsService,
+    private readonly documents: DocumentsService,
+    private readonly payeeAccounts: PayeeAccounts,
+    private readonly payments: PaymentsService,
+    private readonly kinds: KindHandlers,
+    private readonly moves: Moves,
+  ) {}
+
+  async view(caller: Caller, id: string): Promise<DocumentDetail> {
+    const document = await this.documents.read(caller, id);
+    return this.kinds.of(document).view(caller, document);
+  }
+
+  async lockFor(action: Action, caller: Caller, id: string, seenVersion?: number): Promise<DocumentEntity> {
+    await this.directories.hold(caller);
+    const document = await this.documents.lock(caller, id);
+    checkVersion(seenVersion, document.version);
+    enforce(refusalOfAction(action, caller, document));
+    return document;
+  }
+
+  async submit(caller: Caller, document: DocumentEntity): Promise<void> {
+    const { companyId, kind } = document;
+    enforce(refusalOfPeople(caller, document));
+    const content = await this.kinds.of(document).submit(caller, document);
+    const { payMethod, account } = await this.payeeAccounts.settle(document);
+    enforce(refusalOfPayMethod(payMethod, account !== null));
+
+    const round = document.round + 1;
+    const submission = { ...document, ...content, round, accountTypedById: account?.typedById ?? null };
+    const steps = [...document.steps, ...planRound(caller, submission, await this.flows.stepsFor(caller, kind))];
+    const year = caller.today.slice(0, 4);
+    const changes = {
+      ...content,
+      payMethod,
+      account,
+      round,
+      steps,
+      status: statusOfRound({ round, steps }),
+      number: document.number ?? documentNumber(kind, year, await this.counters.next(companyId, `${kind} ${year}`)),
+      submittedById: caller.userId,
+      submittedAt: this.clock.now(),
+    };
+    await this.moves.make(caller, document, 'submitted', changes, onBehalf(caller, document.applicantId));
+    await this.payeeAccounts.rememberVouchedFor(caller, document);
+  }
+
+  async accept(
+    caller: Caller,
+    document: DocumentEntity,
+    type: 'confirmed' | 'approved',
+    comment?: string,
+  ): Promise<void> {
+    const step = currentSteps(document).find(({ approverIds }) => approverIds.includes(caller.userId));
+    const steps = this.decided(caller, document, 'approved', comment);
+    const status = statusOfRound({ ...document, steps });
+    const note = {
+      comment: comment || undefined,
+      own: step?.own || undefined,
+      ...(type === 'confirmed' && onBehalf(caller, step?.personId)),
+    };
+    await this.move(
+      caller,
+      document,
+      type,
+      { steps, status, everApproved: document.everApproved || status === 'approved' },
+      note,
+    );
+    if (type === 'confirmed') await this.payeeAccounts.rememberVouchedFor(caller, document);
+  }
+
+  async returnToDraft(
+    caller: Caller,
+    document: DocumentEntity,
+    type: 'rejected' | 'objected' | 'withdrawn' | 'sent_back',
+    comment?: string,
+  ): Promise<void> {
+    const steps = type === 'withdrawn' ? document.steps : this.decided(caller, document, 'rejected', comment);
+    await this.move(caller, document, type, { steps, status: 'draft' }, { comment });
+  }
+
+  async pay(caller: Caller, document: DocumentEntity, input: PaymentInput): Promise<void> {
+    await this.payments.record(caller, document, this.kinds.of(document), input);
+    await this.moves.make(
+      caller,
+      document,
+      'paid',
+      { status: 'paid' },
+      { forId: document.payeeId, own: isInvolved(caller.userId, document) || undefined },
+    );
+  }
+
+  async discard(caller: Caller, document: DocumentEntity): Promise<void> {
+    await this.kinds.of(document).release(document);
+    await this.moves.make(caller, document, 'discarded', { status: 'closed' });
+  }
+
+  async remove(document: DocumentEntity): Promise<string> {
+    await this.kinds.of(document).release(document);
+    await this.documents.remove(document);
+    return document.id;
+  }
+
+  private decided({ userId }: Caller, document: DocumentEntity, decision: Decision['decision'], comment?: string) {
+    return decide(document, {
+      approverId: userId,
+      decision,
+      comment: comment || null,
+      at: this.clock.now().toISOString(),
+    });
+  }
+
+  private async move(
+    caller: Caller,
+    document: DocumentEntity,
+    type: TimelineEntry['type'],
+    changes: DocumentChanges,
+    note: TimelineNote,
+  ) {
+    const from = document.status;
+    await this.moves.make(caller, document, type, changes, note);
+    if (document.status !== from) await this.kinds.of(document).moved(caller, document, from);
+  }
+}
+
+function onBehalf({ userId }: Caller, personId: string | null | undefined): TimelineNote {
+  return personId && personId !== userId ? { forId: personId } : {};
+}

@@ -1,0 +1,4 @@
+// Drives any running server over HTTP. The tests, the demo and the benchmark all set their scenes with it.
+export * from './claims';
+export * from './company';
+export * from './person';

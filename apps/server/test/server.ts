@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import pg from 'pg';
+import { afterAll, expect } from 'vitest';
+import { Clock, createApp, listen, readSettings } from '../src';
+import { Database } from '../src/platform/database/database';
+import { Outbox } from '../src/platform/events/outbox';
+import { verify } from '../src/verify/verify';
+
+class MovableClock extends Clock {
+  private aheadMs = 0;
+
+  override now() {
+    return new Date(Date.now() + this.aheadMs);
+  }
+
+  advance(ms: number) {
+    this.aheadMs += ms;
+  }
+}
+
+/** With DATABASE_URL set, each server gets a database of its own beside the one that it names. */
+async function scratchDatabase() {
+  if (!process.env.DATABASE_URL) return undefined;
+  const admin = new pg.Client(process.env.DATABASE_URL);
+  const name = `defray_test_${randomUUID().replaceAll('-', '')}`;
+  await admin.connect();
+  await admin.query(`CREATE DATABASE ${name}`);
+  return {
+    url: Object.assign(new URL(process.env.DATABASE_URL), { pathname: name }).href,
+    drop: () => admin.query(`DROP DATABASE ${name} WITH (FORCE)`).finally(() => admin.end()),
+  };
+}
+
+/** A real server for one test file. When the file ends, whatever its tests did must have kept every invariant. */
+export async function startServer(environment: Record<string, string> = {}) {
+  const folder = await mkdtemp(join(tmpdir(), 'defray-'));
+  const database = await scratchDatabase();
+  const settings = readSettings({ PORT: '0', DEFRAY_DATA_DIR: folder, DATABASE_URL: database?.url, ...environment });
+  const clock = new MovableClock();
+  const app = await createApp(settings, { clock, inMemory: !database });
+  const url = await listen(app, settings);
+
+  const expectInvariants = async () =>
+    expect((await verify(app)).filter(({ brokenBy }) => brokenBy.length > 0)).toEqual([]);
+  afterAll(() =>
+    expectInvariants().finally(async () => {
+      await app.close();
+      await database?.drop();
+      await rm(folder, { recursive: true });
+    }),
+  );
+  return {
+    app,
+    url,
+    clock,
+    settings,
+    db: app.get(Database),
+    expectInvariants,
+    deliverEvents: () => app.get(Outbox).drain(),
+  };
+}

@@ -1,0 +1,23 @@
+import { globSync } from 'tinyglobby';
+import { basename, isAbsolute } from 'node:path';
+
+const WORKERS = Object.fromEntries(
+  globSync('apps/server/src/**/*-worker.mjs').map((path) => [basename(path, '.mjs'), `./${path}`]),
+);
+
+/**
+ * Rolldown's options for a program that holds the server. It is the one bundler at hand that emits the decorator
+ * metadata that Nest needs. The workspace's own packages are inlined, and each worker lands beside the code that starts it.
+ */
+export const bundleOptions = (entries, dir) => ({
+  input: { ...entries, ...WORKERS },
+  platform: 'node',
+  tsconfig: true,
+  external: (id) =>
+    !id.startsWith('.') &&
+    !id.startsWith('@defray/') &&
+    !id.startsWith('@oxc-project/') &&
+    !id.startsWith('\0') &&
+    !isAbsolute(id),
+  output: { dir, cleanDir: true, entryFileNames: '[name].mjs', chunkFileNames: '[name]-[hash].mjs' },
+});
