@@ -1,8 +1,9 @@
+import { useStore } from '@tanstack/react-form';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { z } from 'zod';
-import { Banner, Button, Sheet, toast } from '@/components/ui';
+import { Banner, Button, confirm, Sheet, toast } from '@/components/ui';
 import { isPassing } from '@/lib/api';
 import { refuse, useForm, useRefusalReason } from '.';
 
@@ -38,13 +39,14 @@ export function useSheetForm<Values, Output>({ send, sent, onClose, ...options }
     // Retry repeats what was sent, so it goes as soon as the form says something else.
     onChange: () => setUnanswered(undefined),
   });
-  return { form, attempt, unanswered, onClose };
+  const edited = useStore(form.store, (state) => !state.isDefaultValue);
+  return { form, attempt, unanswered, edited, onClose };
 }
 
 type ButtonProps = ComponentProps<typeof Button>;
 type SheetForm = ReturnType<typeof useSheetForm>;
 
-type FormSheetProps = Pick<SheetForm, 'unanswered' | 'onClose'> & {
+type FormSheetProps = Pick<SheetForm, 'unanswered' | 'edited' | 'onClose'> & {
   form: Pick<SheetForm['form'], 'AppForm' | 'Submit' | 'Refusal'>;
   title: string;
   subtitle?: string;
@@ -56,12 +58,25 @@ type FormSheetProps = Pick<SheetForm, 'unanswered' | 'onClose'> & {
 };
 
 /** Takes what `useSheetForm` returns. */
-export function FormSheet({ form, unanswered, onClose, title, subtitle, submit, other, children }: FormSheetProps) {
+export function FormSheet(props: FormSheetProps) {
+  const { form, unanswered, edited, onClose, title, subtitle, submit, other, children } = props;
   const { t } = useTranslation();
+
+  async function leave() {
+    const question = {
+      title: t('form.discardQuestion'),
+      confirmLabel: t('form.discard'),
+      cancelLabel: t('form.keepEditing'),
+      danger: true,
+    };
+    if (!edited || (await confirm(question))) onClose();
+  }
+
   return (
     <Sheet
       open
-      onClose={onClose}
+      onClose={leave}
+      held={edited}
       title={title}
       subtitle={subtitle}
       footer={

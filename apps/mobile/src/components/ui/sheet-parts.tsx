@@ -13,6 +13,8 @@ export type SheetProps = {
   footer?: ReactNode;
   /** A tall sheet that does not scroll, for content that holds its own list. */
   fill?: boolean;
+  /** A drag does not take it away, so that `onClose` can ask first. */
+  held?: boolean;
   /** Mounted only while open. A phone draws them at the root, so they take props and not the screen's context. */
   children?: ReactNode;
 };

@@ -33,7 +33,7 @@ export function Sheet({ open, ...props }: SheetProps) {
   return open ? <OpenSheet {...props} /> : null;
 }
 
-function OpenSheet({ title, subtitle, footer, fill, onClose, children }: Omit<SheetProps, 'open'>) {
+function OpenSheet({ title, subtitle, footer, fill, held, onClose, children }: Omit<SheetProps, 'open'>) {
   const modal = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
   const { Footer, footerHeight } = usePinnedFooter(footer);
@@ -78,7 +78,8 @@ function OpenSheet({ title, subtitle, footer, fill, onClose, children }: Omit<Sh
       snapPoints={fill ? TALL : undefined}
       keyboardBehavior={fill ? 'extend' : 'interactive'}
       keyboardBlurBehavior="restore"
-      backdropComponent={Backdrop}
+      enablePanDownToClose={!held}
+      backdropComponent={held ? InertBackdrop : Backdrop}
       footerComponent={Footer}
       backgroundStyle={{ backgroundColor: useColor('page'), borderRadius: 24 }}
       handleIndicatorStyle={{ backgroundColor: useColor('edge') }}
@@ -88,9 +89,11 @@ function OpenSheet({ title, subtitle, footer, fill, onClose, children }: Omit<Sh
   );
 }
 
-function Backdrop(props: BottomSheetBackdropProps) {
+function Backdrop(props: ComponentProps<typeof BottomSheetBackdrop>) {
   return <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />;
 }
+
+const InertBackdrop = (props: BottomSheetBackdropProps) => <Backdrop {...props} pressBehavior="none" />;
 
 type FooterStore = StoreApi<{ content: SheetProps['footer']; height: number }>;
 

@@ -22,7 +22,6 @@ export function CompaniesScreen() {
   const closeSheet = () => setSheet(undefined);
 
   function enter(company: Company) {
-    closeSheet();
     switchCompany(company);
     router.dismissTo(params.next ?? '/');
   }
@@ -54,8 +53,8 @@ export function CompaniesScreen() {
             onPress={() => setSheet('create')}
           />
         </Panel>
-        <JoinCompanySheet open={sheet === 'join'} onClose={closeSheet} onJoined={enter} />
-        <CreateCompanySheet open={sheet === 'create'} onClose={closeSheet} onCreated={enter} />
+        {sheet === 'join' && <JoinCompanySheet onClose={closeSheet} onJoined={enter} />}
+        {sheet === 'create' && <CreateCompanySheet onClose={closeSheet} onCreated={enter} />}
       </Screen>
     </WelcomeFrame>
   );

@@ -2,23 +2,21 @@ import { api, type Company, isCurrency, STARTER_PACKS } from '@defray/core';
 import { getLocales } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useForm, useRefusalReason } from '@/components/form';
-import { Sheet } from '@/components/ui';
+import { FormSheet, useSheetForm } from '@/components/form/form-sheet';
 import { useChange } from '@/lib/query';
 import { useCurrencyOptions } from '@/lib/use-currency-options';
 import { deviceTimeZone, useTimeZoneOptions } from './time-zones';
 
-type Props = { open: boolean; onClose: () => void; onCreated: (company: Company) => void };
+type Props = { onClose: () => void; onCreated: (company: Company) => void };
 
 const schema = api.createCompany.body.extend({ homeCurrency: z.string().min(1) });
 
-function useCompanyForm(onCreated: Props['onCreated']) {
+function useCompanyForm({ onCreated, onClose }: Props) {
   const chinese = useTranslation().i18n.language === 'zh-CN';
-  const reasonOf = useRefusalReason();
   const creation = useChange('createCompany');
   // A browser does not tell its currency, and this choice is too lasting to guess.
   const local = getLocales()[0].currencyCode ?? (chinese ? 'CNY' : '');
-  return useForm({
+  return useSheetForm({
     schema,
     defaultValues: {
       name: '',
@@ -26,14 +24,15 @@ function useCompanyForm(onCreated: Props['onCreated']) {
       timeZone: deviceTimeZone(),
       starterPack: chinese ? 'cn_small_enterprise' : 'general',
     },
-    onSubmit: (body, refuse) =>
-      creation.mutateAsync({ body }).then(onCreated, (error: unknown) => refuse(reasonOf(error))),
+    send: (body) => creation.mutateAsync({ body }).then(onCreated),
+    onClose,
   });
 }
 
-export function CreateCompanySheet({ onCreated, ...sheet }: Props) {
+export function CreateCompanySheet(props: Props) {
   const { t } = useTranslation();
-  const form = useCompanyForm(onCreated);
+  const sheet = useCompanyForm(props);
+  const { form } = sheet;
   const currencies = useCurrencyOptions();
   const timeZones = useTimeZoneOptions();
   const packs = STARTER_PACKS.map((pack) => ({
@@ -42,18 +41,7 @@ export function CreateCompanySheet({ onCreated, ...sheet }: Props) {
     subtitle: t(`companies.packs.${pack}.hint`),
   }));
   return (
-    <Sheet
-      {...sheet}
-      title={t('companies.create.title')}
-      footer={
-        <form.AppForm>
-          <form.Submit label={t('companies.create.action')} className="flex-1" />
-        </form.AppForm>
-      }
-    >
-      <form.AppForm>
-        <form.Refusal />
-      </form.AppForm>
+    <FormSheet {...sheet} title={t('companies.create.title')} submit={{ label: t('companies.create.action') }}>
       <form.AppField name="name">
         {(field) => <field.Text label={t('companies.name')} autoCapitalize="words" />}
       </form.AppField>
@@ -68,6 +56,6 @@ export function CreateCompanySheet({ onCreated, ...sheet }: Props) {
       <form.AppField name="starterPack">
         {(field) => <field.Picker label={t('companies.pack')} options={packs} />}
       </form.AppField>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,34 +1,20 @@
 import { api, type Company } from '@defray/core';
 import { useTranslation } from 'react-i18next';
-import { useForm } from '@/components/form';
-import { Sheet } from '@/components/ui';
-import { useErrorText } from '@/lib/api';
+import { FormSheet, useSheetForm } from '@/components/form/form-sheet';
 import { useChange } from '@/lib/query';
 
-type Props = { open: boolean; onClose: () => void; onJoined: (company: Company) => void };
-
-export function JoinCompanySheet({ onJoined, ...sheet }: Props) {
+export function JoinCompanySheet({ onJoined, onClose }: { onJoined: (company: Company) => void; onClose: () => void }) {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const join = useChange('joinCompany');
-  const form = useForm({
+  const sheet = useSheetForm({
     schema: api.joinCompany.body,
     defaultValues: { inviteCode: '' },
-    onSubmit: (body, refuse) =>
-      join
-        .mutateAsync({ body })
-        .then(onJoined, (error: unknown) => refuse({ field: 'inviteCode', message: errorText(error) })),
+    send: (body) => join.mutateAsync({ body }).then(onJoined),
+    onClose,
   });
+  const { form } = sheet;
   return (
-    <Sheet
-      {...sheet}
-      title={t('companies.join.title')}
-      footer={
-        <form.AppForm>
-          <form.Submit label={t('companies.join.action')} className="flex-1" />
-        </form.AppForm>
-      }
-    >
+    <FormSheet {...sheet} title={t('companies.join.title')} submit={{ label: t('companies.join.action') }}>
       <form.AppField name="inviteCode">
         {(field) => (
           <field.Text
@@ -42,6 +28,6 @@ export function JoinCompanySheet({ onJoined, ...sheet }: Props) {
           />
         )}
       </form.AppField>
-    </Sheet>
+    </FormSheet>
   );
 }

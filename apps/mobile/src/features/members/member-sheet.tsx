@@ -1,49 +1,67 @@
-import type { Member, Role } from '@defray/core';
+import { api, type Member, type Role } from '@defray/core';
 import { xor } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import { useBoundField } from '@/components/form';
-import { Button, CheckboxRow, FieldFrame, Panel, SectionHeader, Sheet } from '@/components/ui';
+import { FormSheet, useSheetForm } from '@/components/form/form-sheet';
+import { CheckboxRow, confirm, FieldFrame, Panel, SectionHeader } from '@/components/ui';
+import { useChange } from '@/lib/query';
 import { useMe } from '@/lib/session';
 import { MemberField } from './member-picker';
 import { useDirectory } from './use-directory';
-import { useMemberForm } from './use-member-form';
 import { GRANTED_ROLES } from './use-role-names';
 
+const schema = api.updateMember.body.omit({ status: true }).required();
+
 export function MemberSheet({ member, onClose }: { member: Member; onClose: () => void }) {
+  const { userId, displayName: name, roles, departmentId, leaderUserId } = member;
   const { t } = useTranslation();
   const me = useMe();
-  const { form, remove, removing } = useMemberForm(member, onClose);
-  const departments = useDirectory()
-    .departments.filter(({ id, archived }) => !archived || id === member.departmentId)
-    .map(({ id, name }) => ({ value: id, label: name }));
+  const update = useChange('updateMember');
+  const removal = useChange('removeMember');
   const active = member.status === 'active';
+  const sheet = useSheetForm({
+    schema,
+    defaultValues: { roles, departmentId, leaderUserId },
+    send: (values) =>
+      update.mutateAsync({ params: { userId }, body: active ? values : { ...values, status: 'active' } }),
+    sent: t('common.saved'),
+    onClose,
+  });
+  const { form } = sheet;
+  const departments = useDirectory()
+    .departments.filter(({ id, archived }) => !archived || id === departmentId)
+    .map((department) => ({ value: department.id, label: department.name }));
+
+  async function remove() {
+    const agreed = await confirm({
+      title: t('members.removeQuestion', { name }),
+      message: t('members.removeEffect'),
+      confirmLabel: t('common.remove'),
+      danger: true,
+    });
+    if (agreed) await sheet.attempt(() => removal.mutateAsync({ params: { userId } }), t('members.removed', { name }));
+  }
 
   return (
-    <Sheet
-      open
-      onClose={onClose}
-      title={member.displayName}
+    <FormSheet
+      {...sheet}
+      title={name}
       subtitle={member.email}
-      footer={
-        <form.AppForm>
-          {active && member.userId !== me.id && (
-            <Button variant="danger" label={t('common.remove')} loading={removing} onPress={remove} />
-          )}
-          <form.Submit label={t(active ? 'common.save' : 'members.letBackIn')} className="flex-1" />
-        </form.AppForm>
+      submit={active ? undefined : { label: t('members.letBackIn') }}
+      other={
+        active && userId !== me.id
+          ? { variant: 'danger', label: t('common.remove'), loading: removal.isPending, onPress: remove }
+          : undefined
       }
     >
-      <form.AppForm>
-        <form.Refusal />
-      </form.AppForm>
       <form.AppField name="departmentId">
         {(field) => <field.Picker label={t('members.department')} options={departments} />}
       </form.AppField>
       <form.AppField name="leaderUserId">{() => <LeaderField userId={member.userId} />}</form.AppField>
       <SectionHeader title={t('members.rolesTitle')} />
       <form.AppField name="roles">{() => <RolesField />}</form.AppField>
-    </Sheet>
+    </FormSheet>
   );
 }
 
