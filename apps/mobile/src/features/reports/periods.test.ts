@@ -1,0 +1,18 @@
+import { changeOf, periodOf } from './periods';
+
+test.each([
+  ['month', '2027-03-31', '2027-03-01 2027-03-31', '2027-02-01 2027-02-28'],
+  ['lastMonth', '2027-01-07', '2026-12-01 2026-12-31', '2026-11-01 2026-11-30'],
+  ['quarter', '2027-02-10', '2027-01-01 2027-03-31', '2026-10-01 2026-11-10'],
+  ['lastQuarter', '2027-01-01', '2026-10-01 2026-12-31', '2026-07-01 2026-09-30'],
+  ['year', '2028-02-29', '2028-01-01 2028-12-31', '2027-01-01 2027-02-28'],
+  ['lastYear', '2027-12-31', '2026-01-01 2026-12-31', '2025-01-01 2025-12-31'],
+])('%s on %s is %s, compared with %s', (name, today, ...spans) => {
+  const { current, previous } = periodOf(name, today);
+  expect([current, previous].map(({ from, to }) => `${from} ${to}`)).toEqual(spans);
+});
+
+test('a change is in whole percent, and there is none from nothing', () => {
+  expect([changeOf('116.00', '100.00'), changeOf('94.00', '100.00')]).toEqual([16, -6]);
+  expect([changeOf('5.00', '0.00'), changeOf('5.00', undefined)]).toEqual([undefined, undefined]);
+});
