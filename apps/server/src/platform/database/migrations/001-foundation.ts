@@ -46,6 +46,7 @@ CREATE TABLE companies (
   delegates_only boolean NOT NULL,
   confirm_charge_to boolean NOT NULL,
   revision uuid NOT NULL,
+  closed_through date,
   created_at timestamptz NOT NULL
 );
 

@@ -42,14 +42,20 @@ CREATE TABLE documents (
   edited_version integer NOT NULL,
   created_at timestamptz NOT NULL,
   updated_at timestamptz NOT NULL,
+  travel_request_id uuid,
+  starts_on date,
+  ends_on date,
+  finished boolean NOT NULL DEFAULT false,
   CONSTRAINT documents_id PRIMARY KEY (company_id, id),
   UNIQUE (company_id, number),
   FOREIGN KEY (company_id, filed_by_id) REFERENCES members,
   FOREIGN KEY (company_id, applicant_id) REFERENCES members,
   FOREIGN KEY (company_id, charge_to_id) REFERENCES members,
   FOREIGN KEY (company_id, payee_id) REFERENCES members,
-  FOREIGN KEY (company_id, submitted_by_id) REFERENCES members
+  FOREIGN KEY (company_id, submitted_by_id) REFERENCES members,
+  FOREIGN KEY (company_id, travel_request_id) REFERENCES documents
 );
+CREATE INDEX ON documents (company_id, travel_request_id) WHERE travel_request_id IS NOT NULL;
 CREATE INDEX ON documents (company_id, applicant_id, created_at, id);
 CREATE INDEX ON documents (company_id, filed_by_id, created_at, id) WHERE filed_by_id <> applicant_id;
 CREATE INDEX ON documents (company_id, charge_to_id, created_at, id) WHERE round > 0;
@@ -82,6 +88,12 @@ CREATE TABLE expense_lines (
   over_reason text NOT NULL,
   receipts jsonb NOT NULL,
   created_at timestamptz NOT NULL,
+  quantity numeric,
+  unit text NOT NULL DEFAULT '',
+  unit_rate numeric,
+  days integer NOT NULL DEFAULT 1 CHECK (days >= 1),
+  custom_values jsonb NOT NULL DEFAULT '[]',
+  tax_deductible boolean NOT NULL DEFAULT false,
   CONSTRAINT expense_lines_id PRIMARY KEY (company_id, id),
   FOREIGN KEY (company_id, claim_id) REFERENCES documents DEFERRABLE INITIALLY DEFERRED,
   FOREIGN KEY (company_id, owner_id) REFERENCES members,

@@ -14,6 +14,7 @@ CREATE TABLE journal_entries (
   FOREIGN KEY (company_id, document_id) REFERENCES documents,
   FOREIGN KEY (company_id, posted_by_id) REFERENCES members
 );
+CREATE INDEX ON journal_entries (company_id, document_id);
 CREATE INDEX ON journal_entries (company_id, date, number);
 
 CREATE TABLE postings (
@@ -80,10 +81,12 @@ CREATE TABLE cost_shares (
   department_id uuid,
   project_id uuid,
   amount bigint NOT NULL,
+  tax bigint NOT NULL DEFAULT 0,
   PRIMARY KEY (company_id, record_id, id),
   FOREIGN KEY (company_id, department_id) REFERENCES departments,
   FOREIGN KEY (company_id, project_id) REFERENCES projects
 );
+CREATE INDEX ON cost_shares (company_id, expense_date) WHERE stage <> 'paid';
 CREATE INDEX ON cost_shares (company_id, paid_on) WHERE stage = 'paid';
 
 CREATE TABLE monthly_totals (

@@ -3,6 +3,8 @@ import { foundation } from './001-foundation';
 import { organisation } from './002-organisation';
 import { documents } from './003-documents';
 import { books } from './004-books';
+import { journal } from './005-journal';
+import { travel } from './006-travel';
 
 /** TypeORM orders migrations by the 13 digits that end their name. */
 const migration = (serial: number, title: string, statements: string) =>
@@ -23,4 +25,6 @@ export const MIGRATIONS = [
   migration(2, 'Organisation', organisation),
   migration(3, 'Documents', documents),
   migration(4, 'Books', books),
+  migration(5, 'Journal', journal),
+  migration(6, 'Travel', travel),
 ];
