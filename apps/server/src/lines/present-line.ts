@@ -1,12 +1,11 @@
 import { toDecimal, type ExpenseLine } from '@defray/core';
+import { pick } from 'es-toolkit';
 import type { Caller } from '../platform/http/caller';
 import type { ExpenseLineEntity } from './expense-line.entity';
 
-export const presentLine = (
-  { company }: Caller,
-  { companyId, invoiceKey, createdAt, ...line }: ExpenseLineEntity,
-): ExpenseLine => ({
-  ...line,
+export const presentLine = ({ company }: Caller, line: ExpenseLineEntity): ExpenseLine => ({
+  ...pick(line, ['id', 'version', 'claimId', 'ownerId', 'createdById', 'date', 'typeId', 'subjectId']),
+  ...pick(line, ['currency', 'rate', 'rateDate', 'merchant', 'note', 'invoiceNo', 'overReason', 'receipts']),
   amount: toDecimal(line.amount, line.currency),
   taxAmount: toDecimal(line.taxAmount, line.currency),
   homeAmount: toDecimal(line.homeAmount, company.homeCurrency),
