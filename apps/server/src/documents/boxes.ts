@@ -1,4 +1,4 @@
-import { BOOKKEEPERS, hasAnyRole, type Box } from '@defray/core';
+import { BOOKKEEPERS, hasAnyRole, peopleServedBy, type Box } from '@defray/core';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Caller } from '../platform/http/caller';
 
@@ -42,7 +42,7 @@ export const BOX_QUERIES: Record<Box, (caller: Caller) => BoxQuery> = {
   drafts: (caller) => byCreation(sql`d.status = 'draft' AND ${authored(caller)}`),
   mine: (caller) => byCreation(sql`(d.applicant_id = ${caller.userId} OR ${travels(caller)})`),
   filed_for_others: (caller) => {
-    const served = caller.directory.ownersServedBy(caller.userId, caller.today);
+    const served = peopleServedBy(caller);
     return byCreation(sql`(${filedForOthers(caller)} OR (d.status = 'draft' AND d.applicant_id = ANY(${served})))`);
   },
   charged_to_me: (caller) => byCreation(chargesCaller(caller)),

@@ -1,6 +1,7 @@
 import {
   fields,
   invoiceKeyOf,
+  peopleServedBy,
   refusalOfFilingFor,
   refusalOfLineAmounts,
   toMinor,
@@ -54,11 +55,11 @@ export class LinesService {
     caller: Caller,
     { ownerId, limit, cursor }: Call<'listLines'>['query'],
   ): Promise<Page<ExpenseLine>> {
-    const { companyId, userId, directory, today } = caller;
+    const { companyId, userId } = caller;
     const last = readCursor(CURSOR, cursor);
     const rows = await this.db.rows<ExpenseLineEntity>(sql`
       SELECT * FROM expense_lines WHERE company_id = ${companyId} AND claim_id IS NULL
-        AND (created_by_id = ${userId} OR owner_id = ANY(${[userId, ...directory.ownersServedBy(userId, today)]}))
+        AND (created_by_id = ${userId} OR owner_id = ANY(${[userId, ...peopleServedBy(caller)]}))
         ${ownerId ? sql`AND owner_id = ${ownerId}` : empty}
         ${last ? sql`AND (date, created_at, id) < (${last[0]}, ${last[1]}, ${last[2]})` : empty}
       ORDER BY date DESC, created_at DESC, id DESC LIMIT ${limit + 1}`);

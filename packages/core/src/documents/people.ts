@@ -31,6 +31,16 @@ export function resolvePeople(filedById: string, chosen: Partial<Record<keyof Pe
 export const isDelegateOf = ({ userId, directory, today }: Actor, ownerId: string) =>
   directory.ownersServedBy(userId, today).includes(ownerId);
 
+/** An accountant winds up the expenses of a member who has left. */
+export const windsUpFor = ({ userId, directory }: Actor, personId: string) =>
+  directory.members.get(personId)?.status === 'left' && directory.actsAs(userId, 'accountant');
+
+/** The others whose unfiled expenses and drafts the actor sees. */
+export const peopleServedBy = (actor: Actor) => [
+  ...actor.directory.ownersServedBy(actor.userId, actor.today),
+  ...[...actor.directory.members.keys()].filter((personId) => windsUpFor(actor, personId)),
+];
+
 /** Whether the actor may file a document, or record an expense, in `personId`'s name. */
 export function refusalOfFilingFor(actor: Actor, personId: string, field: string): Refusal | undefined {
   const { userId, directory, company } = actor;

@@ -1,7 +1,7 @@
 import { assignRole } from '../flows/assignment';
 import type { Step } from '../flows/contract';
 import { BOOKKEEPERS, hasAnyRole, type Role } from '../members/roles';
-import { isDelegateOf, type Actor } from './people';
+import { isDelegateOf, windsUpFor, type Actor } from './people';
 import { currentSteps, stepsOfRound, type DocumentState } from './progress';
 
 type Test = (actor: Actor, document: DocumentState) => boolean;
@@ -22,10 +22,8 @@ const isNamed: Test = ({ userId }, { filedById, applicantId, chargeToId, payeeId
 /** The ways in which a member can stand to a document. */
 export const RELATIONS = {
   /** Its filer or its applicant, or an accountant in place of an applicant who has left. */
-  author: ({ userId, directory }, { filedById, applicantId }) =>
-    userId === filedById ||
-    userId === applicantId ||
-    (!directory.isActive(applicantId) && directory.actsAs(userId, 'accountant')),
+  author: (actor, { filedById, applicantId }) =>
+    [filedById, applicantId].includes(actor.userId) || windsUpFor(actor, applicantId),
   delegate: (actor, { status, applicantId }) => status === 'draft' && isDelegateOf(actor, applicantId),
   namedByAnother: (actor, document) => isNamed(actor, document) && actor.userId !== document.submittedById,
   confirmer: isAskedTo('confirm'),

@@ -1,11 +1,14 @@
-import { isDelegateOf, type Actor } from '../documents/people';
+import { isDelegateOf, windsUpFor, type Actor } from '../documents/people';
 import { refusalOfAmount, toMinor } from '../money/money';
 import type { Refusal } from '../refusals';
 import type { ExpenseLine } from './contract';
 
 /** Who may see an unfiled expense, change it and put it on a claim. */
 export const mayHandleLine = (actor: Actor, { ownerId, createdById }: Pick<ExpenseLine, 'ownerId' | 'createdById'>) =>
-  actor.userId === ownerId || actor.userId === createdById || isDelegateOf(actor, ownerId);
+  actor.userId === ownerId ||
+  actor.userId === createdById ||
+  isDelegateOf(actor, ownerId) ||
+  windsUpFor(actor, ownerId);
 
 /** What stops an expense from being saved at all. */
 export function refusalOfLineAmounts({
