@@ -10,6 +10,7 @@ import { fileRoutes } from './files/contract';
 import { flowRoutes } from './flows/contract';
 import { homeRoutes } from './home/contract';
 import { serviceRoutes } from './http/contract';
+import { importRoutes } from './imports/contract';
 import { lineRoutes } from './lines/contract';
 import { memberRoutes } from './members/contract';
 import { notificationRoutes } from './notifications/contract';
@@ -32,6 +33,7 @@ export const api = {
   ...flowRoutes,
   ...homeRoutes,
   ...serviceRoutes,
+  ...importRoutes,
   ...lineRoutes,
   ...memberRoutes,
   ...notificationRoutes,

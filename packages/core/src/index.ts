@@ -30,6 +30,7 @@ export * from './home/contract';
 export * from './http/client';
 export * from './http/contract';
 export * from './http/route';
+export * from './imports/contract';
 export * from './ledger/voucher';
 export * from './lines/contract';
 export * from './lines/invoice-key';

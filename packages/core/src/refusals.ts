@@ -36,6 +36,28 @@ export const REFUSALS = {
   account_exists: [409, 'You have already saved this account'],
   account_unknown: [422, 'The payee no longer has this account. Choose another'],
 
+  import_unreadable: [422, 'This file is not a table that can be read. Save it as XLSX or CSV'],
+  import_old_excel: [422, 'This is an old .xls workbook, or it has a password. Save it as XLSX or CSV, without one'],
+  import_too_large: [413, 'This workbook holds more than {{limitMb}} MB. Save the one sheet by itself'],
+  import_too_many_rows: [413, 'A file can have up to {{limit}} rows'],
+  import_no_rows: [422, 'This file has no rows under its headings'],
+  import_open_quote: [422, 'A quotation mark in row {{row}} is never closed'],
+  import_column_missing: [422, 'Choose the column that holds “{{column}}”'],
+  import_extra_cells: [
+    422,
+    'This row has more cells than there are headings. Put quotes around a value with a separator',
+  ],
+  import_has_errors: [422, 'Nothing was imported. The first row to fix is {{row}}'],
+  import_outdated: [409, 'Someone changed these records since the preview. Check it again'],
+  cell_required: [422, 'This cell cannot be empty'],
+  cell_too_long: [422, '“{{value}}…” is longer than {{limit}} characters'],
+  cell_not_number: [422, '“{{value}}” is not a number'],
+  cell_not_date: [422, '“{{value}}” is not a date. Write it like 2027-03-14'],
+  cell_not_time: [422, '“{{value}}” is not a time. Write it like 08:05'],
+  cell_not_choice: [422, '“{{value}}” is not one of: {{allowed}}'],
+  cell_ambiguous_number: [422, 'The mark in “{{value}}” could be for decimals or for thousands'],
+  cell_ambiguous_date: [422, '“{{value}}” could have the day or the month first'],
+
   file_empty: [422, 'This file is empty'],
   file_unknown: [422, 'A receipt has not been uploaded'],
 

@@ -14,8 +14,13 @@ import { ServiceController } from './http/service.controller';
 import { Jobs } from './jobs/jobs';
 import { Keys } from './keys';
 import { SETTINGS, type Settings } from './settings';
+import { Imports } from './tables/imports';
+import { ImportsController } from './tables/imports.controller';
 
-@Module({ controllers: [ServiceController], providers: [Upkeep, { provide: APP_FILTER, useClass: ProblemFilter }] })
+@Module({
+  controllers: [ServiceController, ImportsController],
+  providers: [Upkeep, { provide: APP_FILTER, useClass: ProblemFilter }],
+})
 export class PlatformModule {
   static with(settings: Settings, database: Database, clock: Clock): DynamicModule {
     const providers = [
@@ -27,6 +32,7 @@ export class PlatformModule {
       Changes,
       Counters,
       Events,
+      Imports,
       Jobs,
       Outbox,
     ];

@@ -1,0 +1,62 @@
+import { hasAnyRole, type ImportKind, type ImportPreview, type ImportReading, type TableDownload } from '@defray/core';
+import { Injectable } from '@nestjs/common';
+import type { Caller } from '../http/caller';
+import type { Change } from '../http/changes';
+import { refuse } from '../refused';
+import { nameIn } from './cells';
+import type { Columns, ImportDefinition } from './definition';
+import { previewOf } from './preview';
+import { readTable } from './read-table';
+import { tableOf, type Table } from './write-table';
+
+/** The one table importer. A feature registers its definition when its module starts. */
+@Injectable()
+export class Imports {
+  private readonly definitions = new Map<ImportKind, ImportDefinition>();
+
+  register<C extends Columns>(definition: ImportDefinition<C>): void {
+    this.definitions.set(definition.kind, definition as ImportDefinition);
+  }
+
+  async preview(caller: Caller, reading: ImportReading, bytes: Buffer): Promise<ImportPreview> {
+    const definition = this.definitionFor(caller, reading.kind);
+    const table = await readTable(definition.columns, bytes, reading);
+    const planned = table.rows.length > 0 ? (await definition.plan(caller, table.rows)).rows : [];
+    return previewOf(definition.columns, table, planned, reading.language);
+  }
+
+  async apply(caller: Caller, reading: ImportReading & { fingerprint?: string }, bytes: Buffer, change: Change) {
+    const definition = this.definitionFor(caller, reading.kind);
+    const table = await readTable(definition.columns, bytes, reading);
+    const [missing] = table.missing;
+    if (missing) refuse('import_column_missing', { params: { column: nameIn(reading.language, missing.names) } });
+
+    await change(async () => {
+      await definition.lock(caller);
+      const plan = await definition.plan(caller, table.rows);
+      const { rows, fingerprint } = previewOf(definition.columns, table, plan.rows, reading.language);
+      const fault = rows.find(({ status }) => status === 'error' || status === 'conflict');
+      if (fault) refuse('import_has_errors', { params: { row: fault.row ?? fault.label } });
+      if (reading.fingerprint && reading.fingerprint !== fingerprint) refuse('import_outdated');
+      await plan.apply();
+      return definition.kind;
+    });
+  }
+
+  async table(caller: Caller, { kind, language }: TableDownload, content: 'examples' | 'current'): Promise<Table> {
+    const definition = this.definitionFor(caller, kind);
+    return tableOf<Record<string, unknown>>(
+      Object.entries(definition.columns).map(([key, { names, cell }]) => [
+        nameIn(language, names),
+        (values) => (values[key] == null ? null : cell.write(values[key], language)),
+        cell.kind,
+      ]),
+      await definition[content](caller, language),
+    );
+  }
+
+  private definitionFor({ directory, userId }: Caller, kind: ImportKind) {
+    const definition = this.definitions.get(kind) ?? refuse('not_found');
+    return hasAnyRole(directory.rolesOf(userId), definition.roles) ? definition : refuse('not_allowed');
+  }
+}

@@ -1,0 +1,5 @@
+export { cell, nameIn, type CellType, type Names } from './cells';
+export { compareRow } from './definition';
+export type { Columns, ImportDefinition, ImportPlan, PlannedRow, TableRow, Values } from './definition';
+export { Imports } from './imports';
+export { tableFile, tableOf, type ExportColumn, type Table } from './write-table';
