@@ -9,6 +9,8 @@ const shownFolder = () => new Directory(Paths.cache, 'shown');
 const shownFile = ({ id, name }: Pick<StoredFile, 'id' | 'name'>) =>
   new File(shownFolder(), id, name.replace(/[\\/:*?"<>|%#[\]]|^\./g, '_').slice(-80));
 
+export const readPicked = (uri: string) => new File(uri).arrayBuffer();
+
 /** Copies a picked file into the app's own storage, and gives its size in bytes. */
 export async function keepUnsent(id: string, uri: string): Promise<number> {
   const kept = unsentFile(id);

@@ -5,8 +5,10 @@ import { isImage } from './is-image';
 const unsent = createStore('defray-files', 'unsent');
 const shown = new Map<string, string>();
 
+export const readPicked = async (uri: string) => (await fetch(uri)).arrayBuffer();
+
 export async function keepUnsent(id: string, uri: string): Promise<number> {
-  const bytes = await (await fetch(uri)).arrayBuffer();
+  const bytes = await readPicked(uri);
   await set(id, bytes, unsent);
   return bytes.byteLength;
 }

@@ -10,7 +10,7 @@ import {
 import { ApiError } from '../api';
 import { newId } from '../ids';
 import { StorageError } from '../storage-error';
-import { dropUnsent, keepUnsent } from './file-store';
+import { dropUnsent, keepUnsent, readPicked } from './file-store';
 
 // A limit on the area and not on a side keeps a long till roll legible.
 const MAX_PIXELS = 4_000_000;
@@ -51,6 +51,15 @@ export async function pickFiles(source: FileSource): Promise<PickedFile[]> {
     ? launchCameraAsync({ mediaTypes: 'images' })
     : launchImageLibraryAsync({ mediaTypes: 'images', allowsMultipleSelection: true }));
   return (assets ?? []).map(photoOf);
+}
+
+/** One file, for a screen that sends it at once and keeps nothing. */
+export async function pickBytes(): Promise<{ name: string; bytes: ArrayBuffer } | undefined> {
+  const [asset] = (await getDocumentAsync()).assets ?? [];
+  if (!asset) return undefined;
+  if ((asset.size ?? 0) > MAX_FILE_MB * 2 ** 20)
+    throw ApiError.of({ code: 'too_large', params: { limitMb: MAX_FILE_MB } });
+  return { name: asset.name, bytes: await readPicked(asset.uri) };
 }
 
 /** Drawing a photo anew also turns it upright and leaves its location behind. */

@@ -11,6 +11,7 @@ export { default as files } from './files.json';
 export { default as form } from './form.json';
 export { default as format } from './format.json';
 export { default as home } from './home.json';
+export { default as imports } from './imports.json';
 export { default as inbox } from './inbox.json';
 export { default as lines } from './lines.json';
 export { default as members } from './members.json';
