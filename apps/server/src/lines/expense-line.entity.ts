@@ -13,6 +13,8 @@ export class ExpenseLineEntity extends CompanyRecord {
   @Column('uuid', { nullable: true }) typeId!: string | null;
   /** Set exactly while the line's claim is beyond draft. */
   @Column('uuid', { nullable: true }) subjectId!: string | null;
+  /** Frozen with the subject. */
+  @Column('boolean') taxDeductible!: boolean;
   @Column('bigint') amount!: Minor;
   @Column('bigint', { nullable: true }) taxAmount!: Minor | null;
   @Column('text') currency!: string;

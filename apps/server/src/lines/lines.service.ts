@@ -79,7 +79,15 @@ export class LinesService {
     if (before) checkVersion(input.version, before.version);
 
     const line: ExpenseLineEntity = {
-      ...(before ?? { companyId, id, subjectId: null, overBy: null, createdById: userId, createdAt: this.clock.now() }),
+      ...(before ?? {
+        companyId,
+        id,
+        subjectId: null,
+        taxDeductible: false,
+        overBy: null,
+        createdById: userId,
+        createdAt: this.clock.now(),
+      }),
       ...entered,
       ...(await this.appraisal.priceOf(caller, entered)),
       claimId: draft && fitsOn(draft, entered) ? draft.id : null,

@@ -29,10 +29,12 @@ type Recognise = (texts: string[]) => number;
 type Grid = RawCell[][];
 
 const SEPARATORS = [',', ';', '\t', '|'];
+const TOTAL = /^((grand )?total|合\s*计|总\s*计)[:：]?$/i;
 const HEADINGS_WITHIN_ROWS = 50;
 /** Spreadsheets save long runs of empty rows, which do not count towards the limit. */
 const MAX_LINES = 10 * MAX_IMPORT_ROWS;
 
+const tidied = (text: string) => text.replaceAll('\u00A0', ' ').trim();
 const textsOf = (cells: RawCell[]) => cells.map(({ text }) => text);
 const tooManyRows = () => refuse('import_too_many_rows', { params: { limit: MAX_IMPORT_ROWS } });
 
@@ -47,7 +49,7 @@ function findHeadings(grid: Grid, recognise: Recognise) {
 
 function csvCell(field: string): RawCell {
   // Some programs write ="0410", so that Excel keeps the zero.
-  const text = field.trim().replace(/^="([^"]*)"$/, '$1');
+  const text = tidied(field).replace(/^="([^"]*)"$/, '$1');
   return { text: text.startsWith("'") && FORMULA_LIKE.test(text) ? text.slice(1) : text };
 }
 
@@ -74,7 +76,7 @@ function readCsv(bytes: Buffer, recognise: Recognise) {
 function workbookCell(value: unknown): RawCell {
   // Excel shows 15 digits. What it stores beyond them is the noise of binary fractions.
   if (typeof value === 'number') return { text: Big(value.toPrecision(15)).toFixed(), isNumber: true };
-  if (!(value instanceof Date)) return { text: String(value ?? '').trim() };
+  if (!(value instanceof Date)) return { text: tidied(String(value ?? '')) };
   const [date = '', time = ''] = new Date(value.getTime() + 500).toISOString().slice(0, 16).split('T');
   // A time alone is stored as a moment of the calendar's first day.
   if (date < '1905') return { text: time };
@@ -118,6 +120,7 @@ export async function readSheet(bytes: Buffer, recognise: Recognise): Promise<Sh
     .slice(index + 1)
     // A printed report repeats its headings on each page.
     .filter(({ cells }) => cells.some(({ text }, column) => text !== '' && text !== headings[column]));
+  if (TOTAL.test(rows.at(-1)?.cells.find(({ text }) => text)?.text ?? '')) rows.pop();
   if (rows.length === 0) refuse('import_no_rows');
   return rows.length > MAX_IMPORT_ROWS ? tooManyRows() : { headings, rows, separator };
 }

@@ -1,4 +1,5 @@
 import { fields, readTypedAmount, shiftDate, type ImportReading } from '@defray/core';
+import Big from 'big.js';
 
 export type DateOrder = NonNullable<ImportReading['dateOrder']>;
 export type DecimalMark = NonNullable<ImportReading['decimalMark']>;
@@ -17,7 +18,8 @@ export function numberMeanings(text: string): Meanings<DecimalMark> {
   const figure = text
     .normalize('NFKC')
     .replace(/[\s'’\p{Sc}元]/gu, '')
-    .replace(/^\((.+)\)$|^(.+)-$/, '-$1$2');
+    .replace(/^\((.+)\)$|^(.+)-$/, '-$1$2')
+    .replace(/^-?\d(\.\d+)?e[+-]?\d\d?$/i, (scientific) => Big(scientific).toFixed());
   const withPoint = (spelled: string) =>
     /^[+\-−]?(\d*|[1-9]\d{0,2}(,\d{2,3})*,\d{3})(\.\d*)?$/.test(spelled)
       ? fields.decimal.safeParse(readTypedAmount(spelled, 2)).data

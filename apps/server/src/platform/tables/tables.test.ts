@@ -26,7 +26,10 @@ const refusalOf = (file) => read(file).catch(({ refusal }) => refusal);
 
 test.each([
   ['plainly', 'Code,Price,Valid from\n0410,1260.50,2027-03-14'],
-  ['with semicolons and decimal commas', 'Code;Price;Valid from\r\n0410;1.260,50;14.03.2027\r\n'],
+  [
+    'with semicolons, decimal commas and a total',
+    'Code;Price;Valid from\r\n0410;1.260,50;14.03.2027\r\nTotal;1.260,50',
+  ],
   ['under a title, with empty rows', 'Fares, 2027\n\n*CODE\tprice (CNY)\tvalid_from\n\t\t\n0410\t¥1,260.50\t3/14/27'],
   ['with Chinese headings', '\uFEFF生效日期,编码,价格\n2027年3月14日,="0410",１２６０.５０'],
   ['as UTF-16', iconv.encode('Code|Price|Valid from\n0410|1260.50|14-Mar-27', 'utf16')],
