@@ -59,6 +59,14 @@ export const anonymous = (url: string) =>
 export type Person = Client<CallOptions> &
   Credentials & { id: string; name: string; email: string; password: string; session: Session };
 
+type Login = Pick<Person, 'email' | 'password'>;
+
+function personOf(url: string, session: Session, login: Login): Person {
+  const client = createClient<CallOptions>((request, options) => send(person, request, options));
+  const person: Person = { ...client, ...login, url, session, id: session.user.id, name: session.user.displayName };
+  return person;
+}
+
 /** The login is random unless one is given. */
 export async function signUp(
   url: string,
@@ -66,7 +74,9 @@ export async function signUp(
   { email = `${randomUUID()}@example.com`, password = randomUUID() as string } = {},
 ): Promise<Person> {
   const session = await anonymous(url).signUp({ body: { email, password, displayName: name } });
-  const client = createClient<CallOptions>((request, options) => send(person, request, options));
-  const person: Person = { ...client, url, session, id: session.user.id, name, email, password };
-  return person;
+  return personOf(url, session, { email, password });
+}
+
+export async function signIn(url: string, { email, password }: Login): Promise<Person> {
+  return personOf(url, await anonymous(url).signIn({ body: { email, password } }), { email, password });
 }

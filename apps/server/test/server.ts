@@ -1,13 +1,12 @@
-import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import pg from 'pg';
 import { afterAll, expect } from 'vitest';
 import { Clock, createApp, listen, readSettings } from '../src';
 import { Database } from '../src/platform/database/database';
 import { Outbox } from '../src/platform/events/outbox';
 import { verify } from '../src/verify/verify';
+import { scratchDatabase } from './scratch-database';
 
 class MovableClock extends Clock {
   private aheadMs = 0;
@@ -19,19 +18,6 @@ class MovableClock extends Clock {
   advance(ms: number) {
     this.aheadMs += ms;
   }
-}
-
-/** With DATABASE_URL set, each server gets a database of its own beside the one that it names. */
-async function scratchDatabase() {
-  if (!process.env.DATABASE_URL) return undefined;
-  const admin = new pg.Client(process.env.DATABASE_URL);
-  const name = `defray_test_${randomUUID().replaceAll('-', '')}`;
-  await admin.connect();
-  await admin.query(`CREATE DATABASE ${name}`);
-  return {
-    url: Object.assign(new URL(process.env.DATABASE_URL), { pathname: name }).href,
-    drop: () => admin.query(`DROP DATABASE ${name} WITH (FORCE)`).finally(() => admin.end()),
-  };
 }
 
 /** A real server for one test file. When the file ends, whatever its tests did must have kept every invariant. */

@@ -1,0 +1,50 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { anonymous, type Person } from '@defray/server/testing';
+import type { BrowserContext, BrowserContextOptions, LaunchOptions } from '@playwright/test';
+
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export const SIZES = {
+  phone: { viewport: { width: 390, height: 844 }, isMobile: true, hasTouch: true },
+  desktop: { viewport: { width: 1360, height: 860 }, isMobile: false, hasTouch: false },
+} satisfies Record<string, BrowserContextOptions>;
+
+export function launchOptions(): LaunchOptions {
+  const onPath = (process.env.PATH ?? '')
+    .split(delimiter)
+    .flatMap((folder) => CHROMIUM_NAMES.map((name) => join(folder, name)));
+  const executablePath = process.env.CHROMIUM_PATH || onPath.find(existsSync);
+  if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  return {
+    executablePath,
+    args: ['--disable-background-networking', '--disable-component-update', '--disable-gpu', '--disable-quic'],
+  };
+}
+
+/** What a browser holds once the person has signed in and chosen their company. Each call makes a session of its own. */
+export async function signedInState(person: Person): Promise<BrowserContextOptions['storageState']> {
+  const { url, email, password, companyId } = person;
+  const { user, ...tokens } = await anonymous(url).signIn({ body: { email, password } });
+  const company = (await person.listCompanies()).items.find(({ id }) => id === companyId) ?? null;
+  const stored = { session: { version: 1, state: { user, company } }, [`tokens.v1.${user.id}`]: tokens };
+  const localStorage = Object.entries(stored).map(([key, value]) => ({
+    name: `defray\\${key}`,
+    value: JSON.stringify(value),
+  }));
+  return { cookies: [], origins: [{ origin: url, localStorage }] };
+}
+
+/** Reports each console error, uncaught exception and breach of the content security policy. */
+export async function watchForErrors(context: BrowserContext, report: (text: string) => void): Promise<void> {
+  context.on('console', (message) => {
+    if (message.type() === 'error') report(`${message.text()} (${message.location().url})`);
+  });
+  context.on('weberror', (thrown) => report(thrown.error().stack || thrown.error().message));
+  // A breach that the page catches reaches the console in no other way.
+  await context.addInitScript(() =>
+    addEventListener('securitypolicyviolation', ({ violatedDirective, blockedURI }) =>
+      console.error(`Content security policy: ${violatedDirective} blocked ${blockedURI}`),
+    ),
+  );
+}

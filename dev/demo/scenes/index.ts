@@ -1,0 +1,16 @@
+import type { Scene } from '../demo';
+import { claims } from './claims';
+import { company } from './company';
+import { filingForOthers } from './filing-for-others';
+import { history } from './history';
+import { notifications } from './notifications';
+import { rates } from './rates';
+
+export const SCENES: Record<string, Scene> = {
+  claims,
+  company,
+  filingForOthers,
+  history,
+  notifications,
+  rates,
+};

@@ -1,0 +1,51 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+
+export type Environment = Record<string, string | undefined>;
+export type Command = [program: string, ...words: string[]];
+
+export const CLI = 'dist/server/cli.mjs';
+
+/** A developer's shell may name their real database, which no tool here may touch unasked. */
+export const ISOLATED: Environment = { PORT: '0', HOST: '127.0.0.1', DATABASE_URL: '', DEFRAY_SECRET: '' };
+
+const leftovers: (() => void)[] = [];
+process.once('exit', () => leftovers.toReversed().forEach((clear) => clear()));
+
+/** An empty folder that goes when this process does. */
+export function scratchFolder(): string {
+  const folder = mkdtempSync(join(tmpdir(), 'defray-'));
+  leftovers.push(() => rmSync(folder, { recursive: true, force: true, maxRetries: 3 }));
+  return folder;
+}
+
+/** Starts the built product, or another server that announces its address as the product does. */
+export async function launch(settings: Environment, [program, ...words]: Command = [process.execPath, CLI, 'serve']) {
+  const child = spawn(program, words, {
+    env: { ...process.env, ...ISOLATED, ...settings },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const closed = once(child, 'close');
+  leftovers.push(() => child.kill());
+
+  const url = await new Promise<string>((resolve, reject) => {
+    createInterface(child.stdout).on('line', (line) => {
+      const address = /is ready at (\S+)/.exec(line)?.[1];
+      if (address) resolve(address);
+      else console.error(line);
+    });
+    closed.then(() => reject(new Error(`${words.join(' ')} ended before it was ready`)), reject);
+  });
+
+  async function stop() {
+    child.kill();
+    await closed;
+  }
+  return { url, pid: child.pid, stop };
+}
+
+export type Launched = Awaited<ReturnType<typeof launch>>;

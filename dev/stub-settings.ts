@@ -1,0 +1,2 @@
+/** The settings that put stubs in place of outside services, for the demo, the stand-in, the browser tests and the benchmark. */
+export const STUB_SETTINGS: Record<string, string> = {};

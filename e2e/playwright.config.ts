@@ -1,0 +1,21 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions, SIZES } from '../dev/browser';
+
+export default defineConfig({
+  globalSetup: './support/shared-server.ts',
+  outputDir: '../test-results',
+  reporter: 'list',
+  forbidOnly: Boolean(process.env.CI),
+  fullyParallel: true,
+  workers: 2,
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  use: {
+    ...SIZES.phone,
+    launchOptions: launchOptions(),
+    locale: 'en',
+    timezoneId: 'Asia/Shanghai',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+});
