@@ -1,15 +1,13 @@
-import { api, type BankAccount, refusalOfAccountNumber } from '@defray/core';
+import { api, type BankAccount } from '@defray/core';
 import { useTranslation } from 'react-i18next';
 import { FormSheet, useSheetForm } from '@/components/form/form-sheet';
 import { confirm, Panel } from '@/components/ui';
 import { groupedNumber, maskedAccount } from '@/features/documents/account-text';
 import { useChange } from '@/lib/query';
 import { useMe } from '@/lib/session';
+import { AccountNumberField, checkAccountNumber } from './account-number-field';
 
-const schema = api.addBankAccount.body.required().superRefine(({ number }, context) => {
-  const refusal = refusalOfAccountNumber(number, 'number');
-  if (refusal) context.addIssue({ code: 'custom', path: ['number'], message: `refusals.${refusal.code}` });
-});
+const schema = api.addBankAccount.body.required().superRefine(checkAccountNumber);
 
 type BankAccountSheetProps = { account?: BankAccount; first: boolean; onClose: () => void };
 
@@ -57,18 +55,7 @@ export function BankAccountSheet({ account, first, onClose }: BankAccountSheetPr
         }
       }
     >
-      <form.AppField name="number">
-        {(field) => (
-          <field.Text
-            label={t('bankAccounts.number')}
-            hint={t('bankAccounts.numberHint')}
-            autoFocus={!account}
-            autoCapitalize="characters"
-            autoComplete="off"
-            autoCorrect={false}
-          />
-        )}
-      </form.AppField>
+      <form.AppField name="number">{() => <AccountNumberField autoFocus={!account} />}</form.AppField>
       <form.AppField name="bank">{(field) => <field.Text label={t('bankAccounts.bank')} />}</form.AppField>
       <form.AppField name="holder">{(field) => <field.Text label={t('bankAccounts.holder')} />}</form.AppField>
       {!isDefault && (

@@ -56,6 +56,12 @@ export class SyncQueue<States> {
     };
   }
 
+  /** Sends a change that was refused as stale again, over the server's `version`. */
+  insist(id: string, version: number) {
+    const record = this.store.read(id);
+    if (record) this.put(record, { version });
+  }
+
   /** Gives up what the device holds. The server keeps what it has. */
   drop(id: string) {
     this.store.erase(id);

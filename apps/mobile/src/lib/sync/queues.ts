@@ -47,3 +47,6 @@ export const recordsOf = <Name extends keyof States>(records: Records, kind: Nam
 
 /** A deletion that the server refused comes back into view, with the reason. */
 export const isGone = (record: QueuedRecord | undefined) => Boolean(record?.deleted && !record.refusal);
+
+export const isOnlyOnDevice = (record: QueuedRecord | undefined) =>
+  record !== undefined && record.version === undefined;

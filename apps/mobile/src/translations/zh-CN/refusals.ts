@@ -26,6 +26,7 @@ export default {
   department_unknown: '部门不存在或已停用',
   department_cycle: '不能把部门移到它自己或它的下级部门之下',
   department_in_use: '请先移出该部门的成员和下级部门',
+  department_is_default: '新成员默认加入该部门，因此只能改名，不能停用',
   project_unknown: '项目不存在或已结束',
   delegation_to_self: '请选择其他人作为代理人',
   delegation_in_past: '截止日期已过',

@@ -1,0 +1,105 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { fakeCompany, fakeFiling, lineWith } from '@/test/fake-filing';
+import { answer, ME, requestsTo, signInAs } from '@/test/fake-server';
+import { renderInApp } from '@/test/render';
+import { usePreferences } from '@/lib/preferences';
+import { NewClaimScreen } from './new-claim-screen';
+
+jest.mock('expo-router', () => ({
+  ...jest.requireActual('expo-router'),
+  router: { dismissTo: jest.fn() },
+  useNavigation: () => ({ setParams: jest.fn() }),
+  useLocalSearchParams: () => ({ lines: 'all' }),
+  useFocusEffect: (effect) => require('react').useEffect(effect, [effect]),
+}));
+
+async function open() {
+  renderInApp(<NewClaimScreen />);
+  await screen.findByText('1 expense');
+  await screen.findByText('It goes for approval to Ana Silva, then Jun Park.');
+}
+
+async function press(name, role = 'button') {
+  // A sheet that was closed lingers under the next one while it slides away.
+  const control = (await screen.findAllByRole(role, { name })).at(-1);
+  await act(async () => fireEvent.press(control));
+  await act(() => jest.advanceTimersByTimeAsync(100));
+}
+
+async function choose(person, name) {
+  await press(person);
+  await press(name, 'radio');
+}
+
+let server;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  usePreferences.setState({ recent: {} });
+  onlineManager.setOnline(true);
+  await signInAs();
+  fakeCompany();
+  server = fakeFiling();
+  server.lines.set('a', lineWith({ amount: '860.00' }));
+});
+
+test('a form that nobody touched leaves no draft', async () => {
+  await open();
+  screen.unmount();
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(requestsTo('saveClaim')).toEqual([]);
+});
+
+test('C8: the payee follows the applicant, with their own account, and the filer’s expenses can follow too', async () => {
+  answer('listBankAccounts', ({ query: { userId } }) => [
+    { id: `account of ${userId}`, bank: 'ICBC', last4: userId === ME.id ? '1111' : '2222', isDefault: true },
+  ]);
+  await open();
+  await press('Change');
+  await choose(/Paid to/, /1111/);
+  await choose(/^Applicant/, /Omar Haddad/);
+
+  await screen.findByText(
+    /^Omar Haddad’s expense, charged to Omar Haddad \(Sales\) and paid to Omar Haddad at ICBC.*2222/,
+  );
+  await press('Move');
+  await waitFor(
+    () =>
+      expect([...server.claims.values()]).toMatchObject([{ applicantId: 'omar', payeeId: null, payeeAccount: null }]),
+    { timeout: 3000 },
+  );
+  expect(server.lines.get('a').ownerId).toBe('omar');
+});
+
+test('a payee who was chosen by hand stays, and the applicant is asked to confirm', async () => {
+  await open();
+  await press('Change');
+  await choose(/^Payee/, /Lin Wu/);
+  await choose(/^Applicant/, /Omar Haddad/);
+  expect(await screen.findByText(/The money still goes to you\./)).toBeOnTheScreen();
+  expect(screen.getByText(/^Omar Haddad confirms that the money goes to you\./)).toBeOnTheScreen();
+});
+
+test('submit asks how to pay, stops at a total that the user has not seen, and then goes through', async () => {
+  await open();
+  await press('Submit');
+  await press(/Pay in cash/, 'radio');
+  server.lines.set('a', lineWith({ amount: '900.00', version: 2 }));
+  await press('Submit');
+  await screen.findByText('The total is now ¥900.00, not ¥860.00. Check it, then submit again.');
+  expect(requestsTo('submitDocument')).toEqual([]);
+
+  await press('Submit');
+  const [{ id, version, payMethod }] = server.claims.values();
+  await waitFor(() => expect(router.dismissTo).toHaveBeenCalledWith(`/documents/${id}`));
+  expect(payMethod).toBe('cash');
+  expect(requestsTo('submitDocument')).toMatchObject([{ body: { version } }]);
+});
+
+test('offline, submit says what it waits for', async () => {
+  await open();
+  act(() => onlineManager.setOnline(false));
+  expect(screen.getByRole('button', { name: 'Connect to continue' })).toBeDisabled();
+});

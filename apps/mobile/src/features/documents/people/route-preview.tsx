@@ -1,0 +1,69 @@
+import { planRound, type DocumentKind, type People, type Step } from '@defray/core';
+import { compact, partition, uniq, upperFirst } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { Note } from '@/components/ui';
+import { useDirectory } from '@/features/members/use-directory';
+import { useAll } from '@/lib/query';
+import { useNames } from '../use-names';
+import type { Payout } from './use-payout';
+
+type PreviewProps = { kind: DocumentKind; people: People; payout?: Payout };
+
+const MOST_NAMES = 3;
+
+/** One sentence: whose expense it is, who bears it, and who is paid to which account. */
+export function PeopleSummary({ people: { applicantId, chargeToId, payeeId }, payout }: Omit<PreviewProps, 'kind'>) {
+  const { t } = useTranslation();
+  const { myId, nameOf, within } = useNames();
+  const { departmentOf, isReady } = useDirectory();
+  if (!isReady) return null;
+
+  const how = payout?.isCash ? 'cash' : payout?.bank ? 'account' : 'paid';
+  return (
+    <Note icon="users">
+      {t(`people.summary.${payout ? how : 'unpaid'}`, {
+        whose:
+          applicantId === myId ? t('people.summary.yours') : t('people.summary.theirs', { name: nameOf(applicantId) }),
+        chargeTo: within(chargeToId),
+        department: departmentOf(chargeToId)?.name,
+        payee: within(payeeId),
+        account: payout?.text,
+      })}
+    </Note>
+  );
+}
+
+/** Who will confirm and approve if it is submitted now. */
+export function RoutePreview({ kind, people, payout }: PreviewProps) {
+  const { t } = useTranslation();
+  const { myId, within, takers } = useNames();
+  const { actor, isReady } = useDirectory();
+  const flow = useAll('listFlows').data?.find(({ docType }) => docType === kind);
+  if (!flow || !isReady) return null;
+
+  const steps = planRound(
+    actor,
+    { ...people, kind, round: 1, accountTypedById: payout?.typed?.typedById ?? null },
+    flow.steps,
+  );
+  const [confirmations, approvals] = partition(steps, (step) => step.kind === 'confirm');
+  const whoTakes = ({ approverIds, pool }: Step) =>
+    approverIds.length > MOST_NAMES ? takers(approverIds, pool) : approverIds.map(within).join(t('people.route.or'));
+  const isOwn = approvals.every(({ own, approverId }) => own && approverId === myId);
+
+  const sentences = compact([
+    ...confirmations.map((step) => {
+      const basis =
+        step.basis === 'applicant' && kind === 'advance'
+          ? 'advance'
+          : (step.basis as 'applicant' | 'payee' | 'charge_to');
+      return upperFirst(t(`people.route.confirms.${basis}`, { who: whoTakes(step), payee: within(people.payeeId) }));
+    }),
+    isOwn
+      ? t('people.route.own')
+      : t(confirmations.length > 0 ? 'people.route.then' : 'people.route.first', {
+          approvers: uniq(approvals.map(whoTakes)).join(t('people.route.next')),
+        }),
+  ]);
+  return <Note icon="route">{sentences.join(' ')}</Note>;
+}

@@ -1,0 +1,93 @@
+import type { StoredFile } from '@defray/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, View } from 'react-native';
+import { useBoundField } from '@/components/form';
+import { Banner, IconButton, Panel, Row, Text } from '@/components/ui';
+import { useErrorText } from '@/lib/api';
+import { dropUnsent } from '@/lib/files';
+import { useQueue, useRecords } from '@/lib/sync';
+import { ReceiptThumbnail } from './receipt-thumbnail';
+import { ReceiptViewer } from './receipt-viewer';
+import type { Attaching } from './use-attach-files';
+
+const SOURCES = [
+  { source: 'camera', icon: 'camera' },
+  { source: 'gallery', icon: 'image' },
+  { source: 'file', icon: 'paperclip' },
+] as const;
+
+export function ReceiptsField({ attachFrom, isBusy, isCameraDenied, fault }: Attaching) {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  const queue = useQueue();
+  const records = useRecords();
+  const { value: files, onChange } = useBoundField<StoredFile[], View>();
+  const [openId, setOpenId] = useState<string>();
+
+  function stateOf({ id }: StoredFile) {
+    const record = records.get(id);
+    if (!record?.refusal) return t(record ? 'files.onDevice' : 'files.uploaded');
+    return (
+      <Text variant="secondary" tone="danger">
+        {errorText(record.refusal)}
+      </Text>
+    );
+  }
+
+  function remove({ id }: StoredFile) {
+    onChange(files.filter((file) => file.id !== id));
+    // Any other file is still sent, since the saved expense names it until this change is saved too.
+    if (!records.get(id)?.refusal) return;
+    queue.drop(id);
+    void dropUnsent(id);
+  }
+
+  return (
+    <View className="gap-2">
+      <Panel>
+        {files.map((file) => (
+          <Row
+            key={file.id}
+            aria-label={t('files.view', { name: file.name })}
+            leading={<ReceiptThumbnail file={file} />}
+            title={file.name}
+            subtitle={stateOf(file)}
+            onPress={() => setOpenId(file.id)}
+            trailing={
+              <IconButton
+                icon="x"
+                tone="muted"
+                label={t('files.remove', { name: file.name })}
+                onPress={() => remove(file)}
+              />
+            }
+          />
+        ))}
+        <Row
+          title={t(isBusy ? 'files.keeping' : files.length > 0 ? 'files.addAnother' : 'files.add')}
+          trailing={SOURCES.map(({ source, icon }) => (
+            <IconButton
+              key={source}
+              icon={icon}
+              label={t(`files.from.${source}`)}
+              disabled={isBusy}
+              onPress={() => attachFrom(source)}
+            />
+          ))}
+        />
+      </Panel>
+      {isCameraDenied && (
+        <Banner
+          tone="warning"
+          icon="camera"
+          action={{ label: t('files.openSettings'), onPress: () => Linking.openSettings() }}
+        >
+          {t('files.cameraDenied')}
+        </Banner>
+      )}
+      {fault ? <Banner tone="danger">{fault}</Banner> : null}
+      <ReceiptViewer files={files} openId={openId} onClose={() => setOpenId(undefined)} />
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type TextInput } from 'react-native';
+import { cn } from 'tailwind-variants';
+import { useBoundField } from '@/components/form';
+import { Input, Text } from '@/components/ui';
+
+const MAX_LENGTH = 20;
+
+function sizeFor({ length }: string) {
+  if (length <= 7) return 'text-[44px] leading-[56px]';
+  return length <= 10 ? 'text-[30px] leading-[56px]' : 'text-[22px] leading-[56px]';
+}
+
+type AmountFieldProps = { placeholder: string; autoFocus: boolean; currency: ReactNode; onSubmit: () => void };
+
+export function AmountField({ placeholder, autoFocus, currency, onSubmit }: AmountFieldProps) {
+  const { t } = useTranslation();
+  const { value, onChange, error, ref } = useBoundField<string, TextInput>();
+  const figure = cn('font-bold tracking-[-1px]', sizeFor(value));
+  return (
+    <View className="items-center">
+      <View className="max-w-full flex-row items-center gap-2.5">
+        {currency}
+        <View className="min-w-11 shrink">
+          {/* An input does not grow with its text, so this unseen copy gives it its width. */}
+          <Text aria-hidden numberOfLines={1} allowFontScaling={false} className={cn(figure, 'pr-2 opacity-0')}>
+            {value || placeholder}
+          </Text>
+          <Input
+            ref={ref}
+            aria-label={t('lines.amount')}
+            aria-invalid={Boolean(error)}
+            value={value}
+            onChangeText={onChange}
+            onSubmitEditing={onSubmit}
+            placeholder={placeholder}
+            autoFocus={autoFocus}
+            inputMode="decimal"
+            autoComplete="off"
+            maxLength={MAX_LENGTH}
+            allowFontScaling={false}
+            className={cn(figure, 'absolute inset-0 w-full', error && 'text-danger')}
+          />
+        </View>
+      </View>
+      {error ? (
+        <Text role="alert" variant="secondary" tone="danger" className="text-center">
+          {error}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,142 @@
+import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { Linking } from 'react-native';
+import { readUnsent } from '@/lib/files/file-store';
+import { usePreferences } from '@/lib/preferences';
+import { storage } from '@/lib/storage';
+import { queueOf } from '@/lib/sync/queues';
+import { fakeCompany, fakeFiling, lineWith } from '@/test/fake-filing';
+import { answer, COMPANY, ME, signInAs } from '@/test/fake-server';
+import { Providers } from '@/test/render';
+import { ExpenseScreen } from './expense-screen';
+import { NewExpenseScreen } from './new-expense-screen';
+
+jest.mock('expo-image-picker');
+jest.mock('expo-document-picker');
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+
+const ROUTES = { index: () => null, 'expenses/new': NewExpenseScreen, 'expenses/[id]': ExpenseScreen };
+
+async function open(initialUrl = '/expenses/new') {
+  renderRouter(ROUTES, { initialUrl, wrapper: Providers });
+  await screen.findByText('Hotel');
+}
+
+async function press(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+const type = (label, text) => act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+const queued = () => [...queueOf({ userId: ME.id, companyId: COMPANY.id }).store.snapshot().values()];
+
+function fileWith(name, content) {
+  const file = new File(Paths.cache, name);
+  file.write(content);
+  return file;
+}
+
+let server;
+
+beforeEach(async () => {
+  usePreferences.setState({ recent: {} });
+  await signInAs();
+  fakeCompany();
+  server = fakeFiling();
+});
+
+test('an expense over its standard needs a reason, and the next one remembers its type', async () => {
+  await open();
+  await type('Amount', '650');
+  await press('Hotel');
+  expect(screen.getByText('¥150.00 over the Hotel standard of ¥500.00')).toBeOnTheScreen();
+  await press('Save and next');
+  await screen.findByText('Give a reason for going over the standard');
+
+  await type('Reason (required)', 'Fair week');
+  await press('Save and next');
+  await waitFor(() => expect(server.lines.size).toBe(1));
+  await type('Amount', '４２0,5');
+  await press('Save');
+  await waitFor(() =>
+    expect([...server.lines.values()]).toMatchObject([
+      { amount: '650', typeId: 'hotel', overReason: 'Fair week' },
+      { amount: '420.5', typeId: 'hotel', overReason: '' },
+    ]),
+  );
+});
+
+test.each([
+  [{ rate: '7.2', date: '2020-09-01' }, /¥720\.00 at 7\.20 · rate of 1 Sep 2020/],
+  [{ rate: null, date: null }, /Rate pending/],
+])('USD 100 with the rate %j says so', async (rate, text) => {
+  answer('getRate', rate);
+  server.lines.set('a', lineWith({ amount: '100.00', currency: 'USD' }));
+  await open('/expenses/a');
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+});
+
+test('a photo is made smaller and kept with its expense at once, offline and before Save', async () => {
+  fakeFiling(() => Promise.reject(new Error('down')));
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  launchCameraAsync.mockResolvedValue({
+    assets: [{ uri: 'file:///IMG_1.HEIC', fileName: 'IMG_1.HEIC', width: 4000, height: 4000 }],
+  });
+  const image = { release: jest.fn(), saveAsync: async () => ({ uri: fileWith('small.jpg', 'small').uri }) };
+  const context = { resize: jest.fn(), release: jest.fn(), renderAsync: async () => image };
+  ImageManipulator.manipulate.mockReturnValue(context);
+
+  await open('/expenses/new?capture=camera');
+  await screen.findByText('IMG_1.jpg');
+  expect(context.resize).toHaveBeenCalledWith({ width: 2000 });
+  const [file, line] = queued();
+  expect(line.state).toMatchObject({ amount: '0', receipts: [{ id: file.id, mimeType: 'image/jpeg' }] });
+  expect(Buffer.from(await readUnsent(file.id)).toString()).toBe('small');
+});
+
+test('with the camera denied, Settings is offered and a file is still attached byte for byte', async () => {
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+  const assets = [fileWith('empty.pdf', ''), fileWith('invoice.xml', '<Invoice/>')];
+  getDocumentAsync.mockResolvedValue({ assets: assets.map(({ uri, name }) => ({ uri, name })) });
+  await open();
+  await press('Take a photo');
+  await press('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+
+  await press('Attach a file');
+  await screen.findByText('empty.pdf was not attached. This file is empty');
+  await waitFor(() =>
+    expect([...server.files.values()].map((bytes) => Buffer.from(bytes).toString())).toEqual(['<Invoice/>']),
+  );
+});
+
+test('typing that was left unsaved comes back', async () => {
+  await open();
+  await type('Merchant', 'Bund View');
+  await waitFor(() => expect(storage.getAllKeys().join()).toContain('unsaved-expense'));
+  screen.unmount();
+
+  await open();
+  expect(screen.getByLabelText('Merchant')).toHaveDisplayValue('Bund View');
+  await press('Discard');
+  expect(screen.getByLabelText('Merchant')).toHaveDisplayValue('');
+});
+
+test('a full device is said at once, and the form stays', async () => {
+  await open();
+  await type('Amount', '86');
+  await press('Taxi');
+  const write = jest.spyOn(storage, 'set').mockImplementation(() => {
+    throw new Error('No space left');
+  });
+  await press('Save');
+  await screen.findByText(/This device is out of space/);
+  write.mockRestore();
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('86');
+});

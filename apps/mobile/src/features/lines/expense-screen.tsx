@@ -1,0 +1,53 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ErrorState, Screen, SkeletonRows } from '@/components/ui';
+import { useClaimDraft } from '@/features/claims/use-claim-draft';
+import { RefusedChange } from '@/features/sync/refused-change';
+import { useErrorText } from '@/lib/api';
+import { useRoute } from '@/lib/query';
+import { isGone, isOnlyOnDevice, useRecords } from '@/lib/sync';
+import { ExpenseForm } from './expense-form';
+import { valuesOf } from './expense-values';
+import { LineRow } from './line-row';
+import { useKnownLines } from './use-lines';
+
+export function ExpenseScreen() {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  // The claim that it was opened from has a copy of it, which serves offline.
+  const { id, claimId } = useLocalSearchParams<{ id: string; claimId?: string }>();
+  const record = useRecords().get(id);
+  const { data, error, refetch } = useRoute('getLine', { params: { id } }, { enabled: !isOnlyOnDevice(record) });
+  const { document } = useClaimDraft(data?.claimId ?? claimId ?? null);
+  const checked = data ?? document?.lines.find((line) => line.id === id);
+  const saved = useKnownLines(checked && [checked]).linesById.get(id);
+  const [resets, setResets] = useState(0);
+  const reset = () => setResets(resets + 1);
+
+  if (!saved) {
+    const fault = isGone(record) ? { code: 'not_found' } : error;
+    return (
+      <Screen title={t('lines.editTitle')} close="/">
+        {fault ? <ErrorState message={errorText(fault)} onRetry={refetch} /> : <SkeletonRows />}
+      </Screen>
+    );
+  }
+  if (!record && document?.id === saved.claimId && document.status !== 'draft')
+    return <Redirect href={`/documents/${document.id}`} />;
+
+  const theirs = checked && <LineRow line={checked} overline={t('sync.theirs')} position="only" />;
+  return (
+    <ExpenseForm
+      key={`${id} ${resets}`}
+      id={id}
+      slot={id}
+      start={valuesOf(saved)}
+      claimId={saved.claimId}
+      saved={saved}
+      checked={checked}
+      notice={<RefusedChange record={record} theirs={theirs} onSettled={reset} />}
+      onReset={reset}
+    />
+  );
+}

@@ -1,0 +1,118 @@
+import { refusalOfFilingFor, refusalOfLineAmounts, type ExpenseLine, type StoredFile } from '@defray/core';
+import { useStore } from '@tanstack/react-form';
+import { useEffect, useRef, useState } from 'react';
+import { useForm } from '@/components/form';
+import { useExpenseTypes } from '@/features/chart/use-expense-types';
+import { useDirectory } from '@/features/members/use-directory';
+import { useConversion } from '@/features/rates/use-conversion';
+import { useErrorText } from '@/lib/api';
+import { useCompany } from '@/lib/session';
+import type { DeviceLine } from './device-lines';
+import { expenseSchema, previewLine, refusalOfSaving, type Circumstances, type ExpenseValues } from './expense-values';
+import { unsavedExpense } from './unsaved-expense';
+import { useLastChoices } from './use-last-choices';
+import { useLineActions } from './use-line-actions';
+
+export interface ExpenseSource {
+  id: string;
+  start: ExpenseValues;
+  /** Names the form, so that typing that was left unsaved comes back to the same one. */
+  slot: string;
+  claimId: string | null;
+  /** What is being edited, and the server's copy of it. */
+  saved?: DeviceLine;
+  checked?: ExpenseLine;
+}
+
+export function useExpenseForm({ id, start, slot, claimId, saved, checked }: ExpenseSource) {
+  const errorText = useErrorText();
+  const { id: companyId, homeCurrency } = useCompany();
+  const { actor, isReady } = useDirectory();
+  const types = useExpenseTypes({});
+  const { remember } = useLastChoices();
+  const { claim, saveLine, deleteLine } = useLineActions(claimId);
+
+  const [isKept, setKept] = useState(saved !== undefined);
+  const unsaved = unsavedExpense(actor.userId, companyId, isKept ? id : slot);
+  const [restored] = useState(unsaved.read);
+  const editedFrom = useRef<{ version?: number } | null>(restored);
+  const versionSeen = () => (editedFrom.current ??= { version: saved?.version || undefined }).version;
+  const wasSaved = useRef(false);
+
+  const form = useForm({
+    schema: expenseSchema,
+    defaultValues: restored?.values ?? start,
+    onChange: (values) => unsaved.keep({ values, version: versionSeen() }),
+    onSubmit(output, refuse) {
+      const { line } = previewLine(output, circumstances);
+      const isNewOwner = isReady && line.ownerId !== saved?.ownerId;
+      const refusal =
+        refusalOfSaving(line, circumstances.type) ?? (isNewOwner && refusalOfFilingFor(actor, line.ownerId, 'ownerId'));
+      const hasNoChoice = refusal && refusal.code === 'type_required' && types.activeTypes.length === 0;
+      if (refusal && !hasNoChoice) return refuse({ message: errorText(refusal), field: refusal.field });
+      try {
+        keep(line);
+        wasSaved.current = true;
+        remember(line);
+      } catch (error) {
+        refuse({ message: errorText(error) });
+      }
+    },
+  });
+
+  const values = useStore(form.store, (state) => state.values);
+  const conversion = useConversion(values.currency, values.date, saved);
+  const circumstances: Circumstances = {
+    ...conversion,
+    id,
+    claimId,
+    homeCurrency,
+    checked,
+    createdById: saved?.createdById ?? actor.userId,
+    type: types.typeOf(values.typeId),
+    others: claim.lines.filter((other) => other.id !== id),
+  };
+  const preview = previewLine(values, circumstances);
+
+  function keep(line: ExpenseLine) {
+    saveLine(line, versionSeen());
+    unsaved.forget();
+    setKept(true);
+  }
+
+  // The typing goes on while a photo is compressed, so what keeps it must be as of its arrival.
+  const latest = useRef({ keep, line: preview.line });
+  useEffect(() => void (latest.current = { keep, line: preview.line }));
+
+  return {
+    ...preview,
+    form,
+    conversion,
+    isKept,
+    type: circumstances.type,
+    wasRestored: restored !== null,
+    forgetUnsaved: unsaved.forget,
+
+    /** Resolves to whether the expense was saved. */
+    async save() {
+      await form.handleSubmit();
+      return wasSaved.current;
+    },
+
+    /** A receipt saves its expense at once, however little else it has. */
+    attach(file: StoredFile) {
+      const receipts = [...form.state.values.receipts, file];
+      const line = { ...latest.current.line, receipts, receiptPaths: receipts.map(({ path }) => path) };
+      const fallback = { amount: '0', taxAmount: null, homeAmount: null };
+      form.setFieldValue('receipts', receipts);
+      latest.current.keep(refusalOfLineAmounts(line) ? { ...line, ...fallback } : line);
+    },
+
+    remove() {
+      unsaved.forget();
+      deleteLine(saved ?? preview.line);
+    },
+  };
+}
+
+export type ExpenseFormState = ReturnType<typeof useExpenseForm>;
