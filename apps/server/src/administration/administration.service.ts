@@ -25,7 +25,7 @@ export class AdministrationService {
     const company = await this.companies.create(userId, settings);
     await this.departments.createDefault(company, PACKS[starterPack].department);
     await this.members.add(company, userId, ['employee', 'admin']);
-    await this.packs.install(company.id, starterPack);
+    await this.packs.install(company, starterPack);
     await this.flows.installDefaults(company.id);
     return company.id;
   }

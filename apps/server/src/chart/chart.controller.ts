@@ -2,6 +2,7 @@ import { Controller } from '@nestjs/common';
 import { Input, Serves, type Call, type Reply } from '../platform/http/call';
 import { pageOfAll } from '../platform/http/paging';
 import { ExpenseTypesService } from './expense-types.service';
+import { PairActivities } from './pair-activities';
 import { SubjectsService } from './subjects.service';
 
 @Controller()
@@ -9,6 +10,7 @@ export class ChartController {
   constructor(
     private readonly subjects: SubjectsService,
     private readonly types: ExpenseTypesService,
+    private readonly activities: PairActivities,
   ) {}
 
   @Serves('listSubjects')
@@ -41,5 +43,15 @@ export class ChartController {
     @Input() { caller, params, body, change }: Call<'updateExpenseType'>,
   ): Reply<'updateExpenseType'> {
     return this.types.view(caller, await change(() => this.types.update(caller, params.id, body)));
+  }
+
+  @Serves('orderExpenseTypes')
+  async orderExpenseTypes(@Input() { caller, body, change }: Call<'orderExpenseTypes'>): Reply<'orderExpenseTypes'> {
+    await change(() => this.types.putFirst(caller, body.ids));
+  }
+
+  @Serves('getPairActivity')
+  getPairActivity(@Input() { caller, params }: Call<'getPairActivity'>): Reply<'getPairActivity'> {
+    return this.activities.of(caller, params.id);
   }
 }

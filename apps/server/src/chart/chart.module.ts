@@ -1,15 +1,18 @@
 import { Module } from '@nestjs/common';
 import { CompaniesModule } from '../companies/companies.module';
+import { MembersModule } from '../members/members.module';
+import { ChartStore } from './chart-store';
 import { ChartController } from './chart.controller';
 import { Charts } from './charts';
 import { ExpenseTypesService } from './expense-types.service';
 import { PackInstaller } from './pack-installer';
+import { PairActivities } from './pair-activities';
 import { SubjectsService } from './subjects.service';
 
 @Module({
-  imports: [CompaniesModule],
+  imports: [CompaniesModule, MembersModule],
   controllers: [ChartController],
-  providers: [Charts, ExpenseTypesService, PackInstaller, SubjectsService],
-  exports: [Charts, PackInstaller],
+  providers: [Charts, ChartStore, ExpenseTypesService, PackInstaller, PairActivities, SubjectsService],
+  exports: [Charts, ChartStore, ExpenseTypesService, PackInstaller],
 })
 export class ChartModule {}

@@ -1,73 +1,83 @@
 import { randomUUID } from 'node:crypto';
-import { toDecimal, type ExpenseType, type ExpenseTypeChanges } from '@defray/core';
+import { TYPE_DEFAULTS, type ExpenseType, type ExpenseTypeChanges } from '@defray/core';
 import { Injectable } from '@nestjs/common';
-import { readHomeAmount } from '../companies/home-amount';
-import { Revisions } from '../companies/revisions';
+import { difference } from 'es-toolkit';
+import sql from 'sql-template-tag';
+import { Directories } from '../members/directories';
 import { Database } from '../platform/database/database';
-import { Events } from '../platform/events/events';
+import type { Revision } from '../platform/events/events';
 import type { Caller } from '../platform/http/caller';
-import { onViolation, refuse } from '../platform/refused';
-import { Charts, type Chart } from './charts';
-import { ExpenseTypeEntity } from './expense-type.entity';
-
-const BLANK = { icon: 'receipt', colour: 'accent', perItemLimit: null, perDayLimit: null, archived: false } as const;
-
-const present = ({ company }: Caller, { companyId, ...type }: ExpenseTypeEntity): ExpenseType => ({
-  ...type,
-  perItemLimit: toDecimal(type.perItemLimit, company.homeCurrency),
-  perDayLimit: toDecimal(type.perDayLimit, company.homeCurrency),
-});
-
-function checkFree({ types, subjects }: Chart, subjectId: string) {
-  const field = 'subjectId';
-  const subject = subjects.get(subjectId);
-  if (!subject || subject.archived) refuse('subject_unknown', { field });
-  if (subject.control || [...subjects.values()].some(({ parentId }) => parentId === subjectId))
-    refuse('subject_not_pairable', { field });
-  const holder = [...types.values()].find((type) => type.subjectId === subjectId);
-  if (holder) refuse('subject_taken', { field, params: { holder: holder.name, holderId: holder.id } });
-}
+import { enforce, refuse } from '../platform/refused';
+import { ChartStore } from './chart-store';
+import { Charts } from './charts';
+import { presentType } from './present-type';
+import { SubjectsService } from './subjects.service';
 
 @Injectable()
 export class ExpenseTypesService {
   constructor(
     private readonly db: Database,
-    private readonly events: Events,
-    private readonly revisions: Revisions,
+    private readonly directories: Directories,
     private readonly charts: Charts,
+    private readonly store: ChartStore,
+    private readonly subjects: SubjectsService,
   ) {}
 
   async list(caller: Caller): Promise<ExpenseType[]> {
-    return [...(await this.charts.of(caller.company)).types.values()].map((type) => present(caller, type));
+    return [...(await this.charts.of(caller.company)).types.values()].map((type) => presentType(caller, type));
   }
 
   async view(caller: Caller, id: string): Promise<ExpenseType> {
-    return present(caller, (await this.charts.of(caller.company)).types.get(id) ?? refuse('not_found'));
+    return presentType(caller, (await this.charts.of(caller.company)).types.get(id) ?? refuse('not_found'));
   }
 
-  async create(caller: Caller, fields: ExpenseTypeChanges & Pick<ExpenseType, 'name' | 'subjectId'>): Promise<string> {
-    await this.revisions.renew(caller.company);
-    const order = await this.db.manager.countBy(ExpenseTypeEntity, { companyId: caller.companyId });
-    return this.store(caller, null, { ...BLANK, ...fields, id: randomUUID(), order });
+  async create(caller: Caller, fields: ExpenseTypeChanges & Pick<ExpenseType, 'name'>): Promise<string> {
+    if (!fields.subjectId && !fields.subject) refuse('subject_required', { field: 'subjectId' });
+    await this.directories.renew(caller);
+    const order = (await this.charts.of(caller.company)).types.size;
+    const blank = { ...TYPE_DEFAULTS, id: randomUUID(), name: fields.name, subjectId: '', order };
+    return this.pair(caller, { before: null, after: await this.edited(caller, blank, fields) });
   }
 
-  async update(caller: Caller, id: string, changes: ExpenseTypeChanges): Promise<string> {
-    await this.revisions.renew(caller.company);
+  async update(caller: Caller, id: string, { swapWith, ...changes }: ExpenseTypeChanges): Promise<string> {
+    await this.directories.renew(caller);
     const before = await this.view(caller, id);
-    return this.store(caller, before, { ...before, ...changes });
+    return this.pair(caller, { before, after: await this.edited(caller, before, changes) }, swapWith);
   }
 
-  private async store(caller: Caller, before: ExpenseType | null, after: ExpenseType) {
-    if (after.subjectId !== before?.subjectId) checkFree(await this.charts.of(caller.company), after.subjectId);
-    const perItemLimit = readHomeAmount(caller, after.perItemLimit, 'perItemLimit');
-    const perDayLimit = readHomeAmount(caller, after.perDayLimit, 'perDayLimit');
-    await this.db.manager
-      .upsert(ExpenseTypeEntity, { ...after, companyId: caller.companyId, perItemLimit, perDayLimit }, [
-        'companyId',
-        'id',
-      ])
-      .catch(onViolation({ expense_types_name: { code: 'name_taken', field: 'name' } }));
-    await this.events.recordChange(caller, 'expense_type', after.id, before, after);
+  async putFirst(caller: Caller, ids: string[]): Promise<string> {
+    const { companyId } = caller;
+    await this.directories.renew(caller);
+    await this.db.rows(sql`
+      UPDATE expense_types type SET "order" = ranked.place FROM (
+        SELECT id, row_number() OVER (ORDER BY array_position(${ids}::uuid[], id), "order") - 1 AS place
+        FROM expense_types WHERE company_id = ${companyId}
+      ) ranked WHERE type.company_id = ${companyId} AND type.id = ranked.id`);
+    return companyId;
+  }
+
+  private async edited(caller: Caller, type: ExpenseType, { subject, customFields, ...changes }: ExpenseTypeChanges) {
+    for (const id of difference(changes.departmentIds ?? [], type.departmentIds))
+      enforce(caller.directory.refusalOfDepartment(id, 'departmentIds'));
+    return {
+      ...type,
+      ...changes,
+      ...(subject && { subjectId: await this.subjects.create(caller, subject) }),
+      customFields: customFields?.map(({ id = randomUUID(), ...field }) => ({ id, ...field })) ?? type.customFields,
+    };
+  }
+
+  /** A swap names the holder that its author saw, so a subject that has changed hands since is refused. */
+  private async pair(caller: Caller, { before, after }: Revision<ExpenseType>, swapWith?: string) {
+    const revisions = [{ before, after }];
+    if (after.subjectId !== before?.subjectId) {
+      const chart = await this.charts.of(caller.company);
+      enforce(chart.refusalOfPairing(after.subjectId, ({ id }) => id === swapWith));
+      const holder = chart.holderOf(after.subjectId);
+      const other = holder && presentType(caller, holder);
+      if (before && other) revisions.push({ before: other, after: { ...other, subjectId: before.subjectId } });
+    }
+    await this.store.writeTypes(caller, revisions);
     return after.id;
   }
 }

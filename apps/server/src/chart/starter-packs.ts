@@ -1,12 +1,37 @@
-import type { Control, StarterPack, TypeColour, TypeIcon } from '@defray/core';
+import type { Control, CustomField, StarterPack, TypeColour, TypeIcon } from '@defray/core';
+import type { ExpenseTypeEntity } from './expense-type.entity';
 
-type Pair = [code: string, subject: string, type: string, icon: TypeIcon, colour: TypeColour];
+type Allowance = 'km' | 'day';
+
+type Settings = Partial<Pick<ExpenseTypeEntity, 'entry' | 'unit' | 'hint'>> & {
+  allowance?: Allowance;
+  field?: Pick<CustomField, 'label' | 'required'>;
+};
+
+type Pair = [code: string, subject: string, type: string, icon: TypeIcon, colour: TypeColour, settings?: Settings];
 
 interface Pack {
   department: string;
   controls: Record<Control, [code: string, name: string]>;
   groups: { code: string; name: string; pairs: Pair[] }[];
 }
+
+/**
+ * Round figures for a company to start from, by home currency. In any other currency the two types that need one start
+ * archived and without a rate, since a rate of the wrong size would be paid out.
+ */
+export const ALLOWANCES: Record<string, Record<Allowance, string>> = {
+  AUD: { km: '0.8', day: '80' },
+  CAD: { km: '0.6', day: '70' },
+  CHF: { km: '0.7', day: '60' },
+  CNY: { km: '1.2', day: '100' },
+  EUR: { km: '0.3', day: '28' },
+  GBP: { km: '0.25', day: '25' },
+  HKD: { km: '3', day: '300' },
+  JPY: { km: '20', day: '2500' },
+  SGD: { km: '0.6', day: '60' },
+  USD: { km: '0.4', day: '50' },
+};
 
 export const PACKS: Record<StarterPack, Pack> = {
   general: {
@@ -25,16 +50,30 @@ export const PACKS: Record<StarterPack, Pack> = {
         pairs: [
           ['6110', 'Travel meals', 'Meals', 'utensils', 'danger'],
           ['6120', 'Local transport', 'Taxi', 'car-taxi-front', 'warning'],
-          ['6130', 'Lodging', 'Hotel', 'bed-double', 'violet'],
+          ['6130', 'Lodging', 'Hotel', 'bed-double', 'violet', { entry: 'nights' }],
           ['6140', 'Air travel', 'Flights', 'plane', 'info'],
           ['6150', 'Rail travel', 'Train', 'train-front', 'info'],
+          [
+            '6160',
+            'Own car use',
+            'Mileage',
+            'car',
+            'warning',
+            {
+              allowance: 'km',
+              unit: 'km',
+              hint: 'For business trips in your own car',
+              field: { label: 'Route', required: false },
+            },
+          ],
+          ['6170', 'Travel allowances', 'Per diem', 'calendar-days', 'accent', { allowance: 'day', unit: 'day' }],
         ],
       },
       {
         code: '6200',
         name: 'Selling expenses',
         pairs: [
-          ['6210', 'Entertainment', 'Client meals', 'wine', 'danger'],
+          ['6210', 'Entertainment', 'Client meals', 'wine', 'danger', { field: { label: 'Guests', required: false } }],
           ['6220', 'Promotion', 'Gifts', 'gift', 'violet'],
         ],
       },
@@ -66,10 +105,24 @@ export const PACKS: Record<StarterPack, Pack> = {
         pairs: [
           ['5602.01', '差旅费—餐费', '餐费', 'utensils', 'danger'],
           ['5602.02', '市内交通费', '打车', 'car-taxi-front', 'warning'],
-          ['5602.03', '差旅费—住宿', '住宿', 'bed-double', 'violet'],
+          ['5602.03', '差旅费—住宿', '住宿', 'bed-double', 'violet', { entry: 'nights' }],
           ['5602.04', '差旅费—机票', '机票', 'plane', 'info'],
           ['5602.05', '差旅费—火车票', '火车票', 'train-front', 'info'],
-          ['5602.06', '业务招待费', '招待', 'wine', 'danger'],
+          [
+            '5602.11',
+            '差旅费—私车公用',
+            '里程补贴',
+            'car',
+            'warning',
+            {
+              allowance: 'km',
+              unit: '公里',
+              hint: '因公使用私家车时填报',
+              field: { label: '起止地点', required: false },
+            },
+          ],
+          ['5602.12', '差旅费—出差补助', '出差补助', 'calendar-days', 'accent', { allowance: 'day', unit: '天' }],
+          ['5602.06', '业务招待费', '招待', 'wine', 'danger', { field: { label: '招待对象', required: false } }],
           ['5602.07', '办公费', '办公用品', 'printer', 'warning'],
           ['5602.08', '通讯费', '话费', 'smartphone', 'accent'],
           ['5602.09', '职工教育经费', '培训', 'graduation-cap', 'info'],

@@ -8,5 +8,6 @@ export class SubjectEntity extends CompanyRecord {
   @Column('text') name!: string;
   @Column('uuid', { nullable: true }) parentId!: string | null;
   @Column('text', { nullable: true }) control!: Control | null;
+  @Column('boolean') exportUnderParent!: boolean;
   @Column('boolean') archived!: boolean;
 }

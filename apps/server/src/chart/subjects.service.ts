@@ -1,51 +1,48 @@
 import { randomUUID } from 'node:crypto';
-import type { Subject } from '@defray/core';
+import { SUBJECT_DEFAULTS, type NewSubject, type Subject, type SubjectChanges } from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import { Revisions } from '../companies/revisions';
-import { Database } from '../platform/database/database';
-import { Events } from '../platform/events/events';
 import type { Caller } from '../platform/http/caller';
-import { onViolation, refuse } from '../platform/refused';
+import { enforce, refuse } from '../platform/refused';
+import { ChartStore } from './chart-store';
 import { Charts } from './charts';
-import { SubjectEntity } from './subject.entity';
-
-type SubjectFields = Pick<Subject, 'code' | 'name'>;
-
-const present = ({ companyId, ...subject }: SubjectEntity): Subject => subject;
 
 @Injectable()
 export class SubjectsService {
   constructor(
-    private readonly db: Database,
-    private readonly events: Events,
     private readonly revisions: Revisions,
     private readonly charts: Charts,
+    private readonly store: ChartStore,
   ) {}
 
   async list({ company }: Caller): Promise<Subject[]> {
-    return [...(await this.charts.of(company)).subjects.values()].map(present);
+    return [...(await this.charts.of(company)).subjects.values()];
   }
 
   async view({ company }: Caller, id: string): Promise<Subject> {
-    return present((await this.charts.of(company)).subjects.get(id) ?? refuse('not_found'));
+    return (await this.charts.of(company)).subjects.get(id) ?? refuse('not_found');
   }
 
-  async create(caller: Caller, fields: SubjectFields): Promise<string> {
+  async create(caller: Caller, fields: NewSubject): Promise<string> {
     await this.revisions.renew(caller.company);
-    return this.store(caller, null, { ...fields, id: randomUUID(), parentId: null, control: null, archived: false });
-  }
-
-  async update(caller: Caller, id: string, changes: Partial<SubjectFields>): Promise<string> {
-    await this.revisions.renew(caller.company);
-    const before = await this.view(caller, id);
-    return this.store(caller, before, { ...before, ...changes });
-  }
-
-  private async store(caller: Caller, before: Subject | null, after: Subject) {
-    await this.db.manager
-      .upsert(SubjectEntity, { ...after, companyId: caller.companyId }, ['companyId', 'id'])
-      .catch(onViolation({ subjects_code: { code: 'subject_code_taken', field: 'code' } }));
-    await this.events.recordChange(caller, 'subject', after.id, before, after);
+    const chart = await this.charts.of(caller.company);
+    const after = { ...SUBJECT_DEFAULTS, ...fields, id: randomUUID() };
+    enforce(chart.refusalOfSubject(after, await this.store.awaitedSubjectIds(caller)));
+    await this.store.writeSubjects(caller, [{ before: null, after }]);
     return after.id;
+  }
+
+  async update(caller: Caller, id: string, changes: SubjectChanges): Promise<string> {
+    await this.revisions.renew(caller.company);
+    const chart = await this.charts.of(caller.company);
+    const before = chart.subjects.get(id) ?? refuse('not_found');
+    const after = { ...before, ...changes };
+    enforce(chart.refusalOfSubject(after, await this.store.awaitedSubjectIds(caller)));
+
+    const revisions = [{ before, after }];
+    const relieved = changes.control && chart.subjects.get(chart.controlSubjectId(changes.control));
+    if (relieved && relieved !== before) revisions.push({ before: relieved, after: { ...relieved, control: null } });
+    await this.store.writeSubjects(caller, revisions);
+    return id;
   }
 }

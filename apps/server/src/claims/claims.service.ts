@@ -1,7 +1,7 @@
 import { MAX_MINOR, refusalOfClaim, toDecimal, type Claim, type ClaimChanges, type Posting } from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import { invariant } from 'es-toolkit';
-import { Charts } from '../chart/charts';
+import { ExpenseTypesService } from '../chart/expense-types.service';
 import { DocumentViews } from '../documents/document-views';
 import type { DocumentChanges, DocumentEntity } from '../documents/document.entity';
 import { DraftsService, type DraftTarget } from '../documents/drafts.service';
@@ -41,7 +41,7 @@ function shareOf(
 @Injectable()
 export class ClaimsService implements KindHandler {
   constructor(
-    private readonly charts: Charts,
+    private readonly types: ExpenseTypesService,
     private readonly drafts: DraftsService,
     private readonly views: DocumentViews,
     private readonly lines: ClaimLines,
@@ -73,12 +73,13 @@ export class ClaimsService implements KindHandler {
 
   async submit(caller: Caller, claim: DocumentEntity): Promise<DocumentChanges> {
     const { lines, changes } = await this.lines.freeze(caller, claim);
-    const { types } = await this.charts.of(caller.company);
+    const types = new Map((await this.types.list(caller)).map((type) => [type.id, type]));
     enforce(
       refusalOfClaim(
         { ...claim, lines: lines.map((line) => presentLine(caller, line)) },
         types,
         caller.company.homeCurrency,
+        caller.directory,
       ),
     );
     if ((changes.amount ?? 0) > MAX_MINOR) refuse('amount_too_large', { field: 'lineIds' });

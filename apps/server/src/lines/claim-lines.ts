@@ -60,6 +60,7 @@ export class ClaimLines {
     const { types } = await this.charts.of(caller.company);
     const lines = await this.of(draft);
     for (const line of lines) {
+      await this.appraisal.follow(caller, line, types.get(line.typeId ?? ''));
       if (line.rate === null) Object.assign(line, await this.appraisal.priceOf(caller, line));
       line.subjectId = types.get(line.typeId ?? '')?.subjectId ?? null;
     }

@@ -1,4 +1,4 @@
-import type { Minor, StoredFile } from '@defray/core';
+import type { CustomValue, Minor, StoredFile } from '@defray/core';
 import { Column, Entity } from 'typeorm';
 import { CompanyRecord } from '../platform/database/company-record';
 
@@ -16,6 +16,11 @@ export class ExpenseLineEntity extends CompanyRecord {
   /** Frozen with the subject. */
   @Column('boolean') taxDeductible!: boolean;
   @Column('bigint') amount!: Minor;
+  @Column('numeric', { nullable: true }) quantity!: string | null;
+  @Column('text') unit!: string;
+  @Column('numeric', { nullable: true }) unitRate!: string | null;
+  @Column('integer') days!: number;
+  @Column('jsonb') customValues!: CustomValue[];
   @Column('bigint', { nullable: true }) taxAmount!: Minor | null;
   @Column('text') currency!: string;
   @Column('numeric', { nullable: true }) rate!: string | null;

@@ -1,20 +1,43 @@
-import { convert, excessOf, MAX_MINOR, type Spend } from '@defray/core';
+import {
+  convert,
+  excessOf,
+  followType,
+  MAX_DAYS,
+  MAX_MINOR,
+  refusalOfLineAmounts,
+  shiftDate,
+  toMinor,
+  type Spend,
+} from '@defray/core';
 import { Injectable } from '@nestjs/common';
-import { groupBy } from 'es-toolkit';
-import sql from 'sql-template-tag';
+import { groupBy, pick } from 'es-toolkit';
+import sql, { raw } from 'sql-template-tag';
 import { Charts } from '../chart/charts';
+import type { ExpenseTypeEntity } from '../chart/expense-type.entity';
 import { Database } from '../platform/database/database';
-import { rowsOf } from '../platform/database/rows-of';
+import { columnOf, rowsOf } from '../platform/database/rows-of';
 import type { Caller } from '../platform/http/caller';
 import { RatesService } from '../rates/rates.service';
 import type { ExpenseLineEntity } from './expense-line.entity';
+import { presentLine } from './present-line';
 
 type Price = Pick<ExpenseLineEntity, 'rate' | 'rateDate' | 'homeAmount'>;
-type OwnedSpend = Spend & { ownerId: string };
+
+const WORKED_OUT = [
+  ...(['claimId', 'subjectId', 'rate', 'rateDate', 'homeAmount', 'overBy'] as const),
+  ...(['amount', 'taxAmount', 'currency', 'quantity', 'unit', 'unitRate', 'days', 'customValues'] as const),
+];
+const SET_WORKED_OUT = raw(WORKED_OUT.map((property) => `${columnOf(property)} = new.${columnOf(property)}`).join());
 
 const RATE_PENDING: Price = { rate: null, rateDate: null, homeAmount: null };
 
-const dayOf = ({ ownerId, typeId, date }: OwnedSpend) => `${ownerId} ${typeId} ${date}`;
+const allowanceOf = ({ ownerId, typeId }: Spend) => `${ownerId} ${typeId}`;
+
+export const inMinorUnits = ({ amount, taxAmount, ...typed }: ReturnType<typeof followType>) => ({
+  ...typed,
+  amount: toMinor(amount, typed.currency),
+  taxAmount: taxAmount === null ? null : toMinor(taxAmount, typed.currency),
+});
 
 /** What the server works out about expenses: their home amounts, and whether they are over standard. */
 @Injectable()
@@ -36,19 +59,32 @@ export class LineAppraisal {
     return Math.abs(homeAmount) > MAX_MINOR ? RATE_PENDING : { rate: found.rate, rateDate: found.date, homeAmount };
   }
 
+  /** Brings an expense in step with its type as it is now. A quantity that has grown too dear is asked for again. */
+  async follow(caller: Caller, line: ExpenseLineEntity, type: ExpenseTypeEntity | undefined): Promise<void> {
+    const { homeCurrency } = caller.company;
+    const { amount, currency } = line;
+    const entered = presentLine(caller, line);
+    const priced = followType(entered, type, homeCurrency);
+    const typed = refusalOfLineAmounts(priced)
+      ? followType({ ...entered, quantity: null }, type, homeCurrency)
+      : priced;
+    Object.assign(line, inMinorUnits(typed));
+    if (line.amount !== amount || line.currency !== currency) Object.assign(line, await this.priceOf(caller, line));
+  }
+
   /** Sets `overBy` on lines that belong together. A day's total also counts their owner's claims beyond draft. */
   async flag({ company }: Caller, lines: readonly ExpenseLineEntity[]): Promise<void> {
     const { types } = await this.charts.of(company);
     const typeOf = ({ typeId }: Spend) => types.get(typeId ?? '');
     const limitedByDay = lines.filter((line) => typeOf(line)?.perDayLimit != null);
-    const days = groupBy<OwnedSpend, string>(
+    const alike = groupBy<Spend, string>(
       [...limitedByDay, ...(await this.claimedOnDaysOf(company.id, limitedByDay))],
-      dayOf,
+      allowanceOf,
     );
 
     for (const line of lines) {
       const type = typeOf(line);
-      const others = days[dayOf(line)]?.filter((other) => other !== line);
+      const others = alike[allowanceOf(line)]?.filter((other) => other !== line);
       line.overBy = (type && excessOf(line, type, others)?.overBy) ?? null;
     }
   }
@@ -56,27 +92,20 @@ export class LineAppraisal {
   /** Stores what was worked out for locked lines, and the claim that they are on. */
   async store(companyId: string, lines: readonly ExpenseLineEntity[]): Promise<void> {
     if (lines.length === 0) return;
-    const rows = lines.map(({ id, claimId, subjectId, rate, rateDate, homeAmount, overBy }) => ({
-      id,
-      claimId,
-      subjectId,
-      rate,
-      rateDate,
-      homeAmount,
-      overBy,
-    }));
+    const rows = lines.map((line) => pick(line, ['id', ...WORKED_OUT]));
     await this.db.rows(sql`
-      UPDATE expense_lines line SET (claim_id, subject_id, rate, rate_date, home_amount, over_by) =
-        (new.claim_id, new.subject_id, new.rate, new.rate_date, new.home_amount, new.over_by)
+      UPDATE expense_lines line SET ${SET_WORKED_OUT}
       FROM ${rowsOf('expense_lines', rows)} new
       WHERE line.company_id = ${companyId} AND line.id = new.id AND line.id = ANY(${rows.map(({ id }) => id)})`);
   }
 
   private async claimedOnDaysOf(companyId: string, lines: readonly ExpenseLineEntity[]) {
     if (lines.length === 0) return [];
-    return this.db.rows<OwnedSpend>(sql`
-      SELECT owner_id, type_id, date, home_amount FROM expense_lines
+    const dates = lines.flatMap(({ date, days }) => [date, shiftDate(date, days - 1)]).sort();
+    return this.db.rows<Spend>(sql`
+      SELECT owner_id, type_id, date, days, home_amount, custom_values FROM expense_lines
       WHERE company_id = ${companyId} AND subject_id IS NOT NULL AND id <> ALL(${lines.map(({ id }) => id)})
-        AND owner_id = ANY(${lines.map(({ ownerId }) => ownerId)}) AND date = ANY(${lines.map(({ date }) => date)})`);
+        AND owner_id = ANY(${lines.map(({ ownerId }) => ownerId)}) AND type_id = ANY(${lines.map(({ typeId }) => typeId)})
+        AND date BETWEEN ${dates[0]}::date - ${MAX_DAYS}::int AND ${dates.at(-1)} AND date + days > ${dates[0]}`);
   }
 }

@@ -11,6 +11,11 @@ export class LinesController {
     return this.lines.listUnfiled(caller, query);
   }
 
+  @Serves('getHabits')
+  habits(@Input() { caller }: Call<'getHabits'>): Reply<'getHabits'> {
+    return this.lines.habits(caller);
+  }
+
   @Serves('getLine')
   view(@Input() { caller, params }: Call<'getLine'>): Reply<'getLine'> {
     return this.lines.view(caller, params.id);

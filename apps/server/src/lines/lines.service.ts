@@ -1,11 +1,13 @@
 import {
   fields,
+  followType,
+  habitsOf,
   invoiceKeyOf,
   peopleServedBy,
   refusalOfFilingFor,
   refusalOfLineAmounts,
-  toMinor,
   type ExpenseLine,
+  type Habits,
   type LineInput,
   type Page,
 } from '@defray/core';
@@ -25,10 +27,11 @@ import { enforce, onViolation, refuse } from '../platform/refused';
 import { ClaimLines, fitsOn } from './claim-lines';
 import { ExpenseLineEntity } from './expense-line.entity';
 import { LineAccess } from './line-access';
-import { LineAppraisal } from './line-appraisal';
+import { inMinorUnits, LineAppraisal } from './line-appraisal';
 import { presentLine } from './present-line';
 
 const CURSOR = z.tuple([fields.calendarDate, fields.timestamp, fields.id]);
+const HABIT_LINES = 200;
 
 function ownerAfter(caller: Caller, before: ExpenseLineEntity | undefined, ownerId = before?.ownerId ?? caller.userId) {
   if (ownerId === before?.ownerId) return ownerId;
@@ -65,6 +68,14 @@ export class LinesService {
       ORDER BY date DESC, created_at DESC, id DESC LIMIT ${limit + 1}`);
     const { items, nextCursor } = pageOf(rows, limit, ({ date, createdAt, id }) => [date, createdAt, id]);
     return { items: items.map((line) => presentLine(caller, line)), nextCursor };
+  }
+
+  async habits({ companyId, userId }: Caller): Promise<Habits> {
+    return habitsOf(
+      await this.db.rows(sql`
+        SELECT merchant, type_id FROM expense_lines WHERE company_id = ${companyId} AND owner_id = ${userId}
+        ORDER BY date DESC, created_at DESC LIMIT ${HABIT_LINES}`),
+    );
   }
 
   async view(caller: Caller, id: string): Promise<ExpenseLine> {
@@ -125,22 +136,23 @@ export class LinesService {
       ownerId,
       receiptPaths,
       amount,
-      taxAmount,
       invoiceNo,
       date = before?.date ?? caller.today,
       currency = before?.currency ?? caller.company.homeCurrency,
       ...plain
     } = input;
-    enforce(refusalOfLineAmounts({ amount, taxAmount, currency }));
-    if (plain.typeId && !(await this.charts.of(caller.company)).types.has(plain.typeId))
-      refuse('type_unknown', { field: 'typeId' });
+    const type = (await this.charts.of(caller.company)).types.get(plain.typeId ?? '');
+    if (plain.typeId && !type) refuse('type_unknown', { field: 'typeId' });
+    const typed = followType({ ...plain, amount: amount ?? '0', currency }, type, caller.company.homeCurrency);
+    if (amount === undefined && typed.quantity === null) refuse('amount_required', { field: 'amount' });
+    enforce(refusalOfLineAmounts(typed));
+    for (const userId of typed.customValues.flatMap(({ kind, value }) => (kind === 'members' ? value : [])))
+      enforce(caller.directory.refusalOfMember(userId, 'customValues', { mayHaveLeft: true }));
     return {
       ...plain,
+      ...inMinorUnits(typed),
       date,
-      currency,
       ownerId: ownerAfter(caller, before, ownerId),
-      amount: toMinor(amount, currency),
-      taxAmount: taxAmount === null ? null : toMinor(taxAmount, currency),
       invoiceNo: invoiceNo || null,
       invoiceKey: invoiceKeyOf(invoiceNo),
       receipts: await this.files.attachable(caller, receiptPaths, 'receiptPaths', before?.receipts),

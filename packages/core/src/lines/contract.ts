@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { customValue, MAX_CUSTOM_FIELDS } from '../chart/custom-fields';
 import { filePath, storedFile } from '../files/contract';
 import {
   byId,
@@ -15,13 +16,21 @@ import {
 import { defineRoutes } from '../http/route';
 
 export const MAX_RECEIPTS = 20;
+export const MAX_DAYS = 366;
 
 const lineInput = z.strictObject({
   version: version.optional(),
   ownerId: id.optional().describe('Whose expense it is. The caller’s, for a new one'),
   date: calendarDate.optional().describe('Today, for a new one'),
   typeId: id.nullable().default(null),
-  amount: decimalInput.describe('With tax. Negative for a refund'),
+  amount: decimalInput.optional().describe('With tax. Negative for a refund. Worked out, if there is a quantity'),
+  quantity: decimalInput.nullable().default(null).describe('For a type that is paid at the company’s rate'),
+  days: z.int().min(1).max(MAX_DAYS).default(1).describe('For a type that is entered over nights or days, from `date`'),
+  // Room for the values of an earlier type beside those of its own.
+  customValues: z
+    .array(customValue)
+    .max(3 * MAX_CUSTOM_FIELDS)
+    .default([]),
   taxAmount: decimalInput.nullable().default(null),
   currency: currency.optional().describe('The home currency, for a new one'),
   merchant: text(200).default(''),
@@ -42,6 +51,11 @@ export const expenseLine = z.object({
   typeId: id.nullable(),
   subjectId: id.nullable().describe('Frozen when its claim is submitted'),
   amount: decimal,
+  quantity: decimal.nullable(),
+  unit: z.string(),
+  unitRate: decimal.nullable().describe('Follows the type until its claim is submitted'),
+  days: z.int(),
+  customValues: z.array(customValue),
   taxAmount: decimal.nullable(),
   currency: z.string(),
   rate: decimal.nullable(),
@@ -59,6 +73,12 @@ export const expenseLine = z.object({
 });
 export type ExpenseLine = z.infer<typeof expenseLine>;
 
+const habits = z.object({
+  typeIds: z.array(id).describe('Most used first'),
+  merchants: z.array(z.object({ merchant: z.string(), typeId: id })).describe('Each with its last type, newest first'),
+});
+export type Habits = z.infer<typeof habits>;
+
 export const lineRoutes = defineRoutes({
   listLines: {
     method: 'GET',
@@ -67,6 +87,13 @@ export const lineRoutes = defineRoutes({
     access: 'member',
     query: pageQuery(1000, 200).extend({ ownerId: id.optional() }),
     reply: page(expenseLine),
+  },
+  getHabits: {
+    method: 'GET',
+    path: '/lines/habits',
+    summary: 'Read the types and merchants of the caller’s latest expenses',
+    access: 'member',
+    reply: habits,
   },
   getLine: {
     method: 'GET',

@@ -1,35 +1,61 @@
+import { daysBetween } from '../calendar';
+import type { CustomField, CustomValue } from '../chart/custom-fields';
 import { sumOf, type Minor } from '../money/money';
 
 export interface Limits {
   perItemLimit: Minor | null;
   perDayLimit: Minor | null;
+  customFields: readonly CustomField[];
 }
 
 export interface Spend {
+  ownerId: string;
   typeId: string | null;
   date: string;
+  days: number;
   homeAmount: Minor | null;
+  customValues: readonly CustomValue[];
 }
 
 export interface Excess {
   per: 'item' | 'day';
   limit: Minor;
+  /** Over all of the expense's days. */
   overBy: Minor;
 }
 
-/** By how much an expense is over its standard. `others` are the person's other expenses that count toward a day. */
+/** The part at `index` of `count` even parts. The odd minor units go to the first ones. */
+const partOf = (amount: Minor, count: number, index: number) => Math.ceil((amount - index) / count);
+
+/** The owner's part of an expense that they share with the members whom it names. */
+function ownPart({ ownerId, homeAmount, customValues }: Spend, fields: Limits['customFields']): Minor {
+  const sharers = customValues
+    .filter(({ id, kind }) => kind === 'members' && fields.some((field) => field.id === id && field.sharesCost))
+    .flatMap(({ value }) => value);
+  return partOf(homeAmount ?? 0, new Set([ownerId, ...sharers]).size, 0);
+}
+
+/**
+ * By how much an expense is over its standard, once it is divided among its people and over its days. `others` are the
+ * person's other expenses that count toward a day.
+ */
 export function excessOf(
   spend: Spend,
-  { perItemLimit, perDayLimit }: Limits,
+  { perItemLimit, perDayLimit, customFields }: Limits,
   others: readonly Spend[] = [],
 ): Excess | undefined {
-  const amount = spend.homeAmount ?? 0;
+  const amount = ownPart(spend, customFields);
   if (amount <= 0) return undefined;
-  if (perItemLimit !== null && amount > perItemLimit)
-    return { per: 'item', limit: perItemLimit, overBy: amount - perItemLimit };
+  if (perItemLimit !== null && amount > perItemLimit * spend.days)
+    return { per: 'item', limit: perItemLimit, overBy: amount - perItemLimit * spend.days };
   if (perDayLimit === null) return undefined;
 
-  const sameDay = others.filter(({ typeId, date }) => typeId === spend.typeId && date === spend.date);
-  const dayTotal = amount + sumOf(sameDay.map(({ homeAmount }) => homeAmount ?? 0));
-  return dayTotal > perDayLimit ? { per: 'day', limit: perDayLimit, overBy: dayTotal - perDayLimit } : undefined;
+  const dayTotals = new Array<Minor>(spend.days).fill(0);
+  for (const each of [spend, ...others.filter(({ typeId }) => typeId === spend.typeId)]) {
+    const start = daysBetween(spend.date, each.date);
+    for (let day = Math.max(start, 0); day < Math.min(start + each.days, spend.days); day++)
+      dayTotals[day] = (dayTotals[day] ?? 0) + partOf(ownPart(each, customFields), each.days, day - start);
+  }
+  const overBy = sumOf(dayTotals.map((total) => Math.max(total - perDayLimit, 0)));
+  return overBy > 0 ? { per: 'day', limit: perDayLimit, overBy } : undefined;
 }

@@ -22,7 +22,8 @@ function Remark({ line }: { line: DeviceLine }) {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const type = useExpenseTypes().typeOf(line.typeId);
-  const fault = line.subjectId === null && (type || !line.typeId) ? refusalOfLine(line, type) : undefined;
+  const { directory } = useDirectory();
+  const fault = line.subjectId === null && (type || !line.typeId) ? refusalOfLine(line, type, directory) : undefined;
   const lack = fault && LACKS[fault.code];
 
   const text =
