@@ -1,4 +1,4 @@
-import { claimTotal, DEFAULT_FLOWS, fileIdOf, resolvePeople, toDecimal } from '@defray/core';
+import { claimTotal, DEFAULT_FLOWS, fileIdOf, resolvePeople, toDecimal, TYPE_DEFAULTS } from '@defray/core';
 import { answer, ME, refusal } from './fake-server';
 
 /**
@@ -93,6 +93,11 @@ export const lineWith = ({ receipts = [], amount = '10.00', ...fields }) => ({
   amount,
   homeAmount: amount,
   taxAmount: null,
+  quantity: null,
+  unit: '',
+  unitRate: null,
+  days: 1,
+  customValues: [],
   currency: 'CNY',
   merchant: '',
   note: '',
@@ -114,19 +119,10 @@ const member = (userId, displayName, departmentId, leaderUserId = null, role = '
   status: 'active',
 });
 
-const type = (id, name, limits = {}) => ({
-  id,
-  name,
-  icon: 'receipt',
-  colour: 'accent',
-  archived: false,
-  perItemLimit: null,
-  perDayLimit: null,
-  ...limits,
-});
+export const typeWith = (id, name, settings = {}) => ({ ...TYPE_DEFAULTS, id, name, ...settings });
 
 /** The people, types and flows that the filing forms look up. */
-export function fakeCompany() {
+export function fakeCompany(moreTypes = []) {
   answer('listMembers', [
     member(ME.id, ME.displayName, 'sales', 'ana'),
     member('omar', 'Omar Haddad', 'sales', 'ana'),
@@ -136,6 +132,11 @@ export function fakeCompany() {
   answer('listDepartments', [{ id: 'sales', name: 'Sales', parentId: null, headUserId: null, archived: false }]);
   answer('listDelegations', []);
   answer('listBankAccounts', []);
+  answer('getHabits', { typeIds: [], merchants: [] });
   answer('listFlows', DEFAULT_FLOWS);
-  answer('listExpenseTypes', [type('taxi', 'Taxi'), type('hotel', 'Hotel', { perItemLimit: '500.00' })]);
+  answer('listExpenseTypes', [
+    typeWith('taxi', 'Taxi'),
+    typeWith('hotel', 'Hotel', { perItemLimit: '500.00' }),
+    ...moreTypes,
+  ]);
 }

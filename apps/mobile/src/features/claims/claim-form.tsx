@@ -34,7 +34,7 @@ export function ClaimForm({ draft, title }: { draft: ClaimDraft; title: string }
   const refusal =
     isReady && types.isReady
       ? (refusalOfPeople(actor, people) ??
-        refusalOfClaim({ ...people, lines }, types.typesById, homeCurrency) ??
+        refusalOfClaim({ ...people, lines }, types.typesById, homeCurrency, actor.directory) ??
         payout.refusal)
       : undefined;
   // What was said against submitting goes once it is put right.

@@ -11,7 +11,7 @@ import {
   toDecimal,
   toMinor,
 } from '@defray/core';
-import type { Excess, ExpenseLine, ExpenseType, Refusal, StoredFile } from '@defray/core';
+import type { Directory, Excess, ExpenseLine, ExpenseType, Refusal, StoredFile } from '@defray/core';
 import { isEqual, pick } from 'es-toolkit';
 import { z } from 'zod';
 
@@ -73,8 +73,15 @@ type Unchecked = Omit<ExpenseLine, 'overStandard' | 'overBy'>;
 
 function excessFor(line: Unchecked, { type, others, checked, homeCurrency }: Circumstances): Excess | undefined {
   const minor = (amount: string | null | undefined) => (amount ? toMinor(amount, homeCurrency) : null);
-  const spendOf = (of: Unchecked) => ({ ...pick(of, ['typeId', 'date', 'ownerId']), homeAmount: minor(of.homeAmount) });
-  const limits = { perItemLimit: minor(type?.perItemLimit), perDayLimit: minor(type?.perDayLimit) };
+  const spendOf = (of: Unchecked) => ({
+    ...pick(of, ['typeId', 'date', 'ownerId', 'days', 'customValues']),
+    homeAmount: minor(of.homeAmount),
+  });
+  const limits = {
+    perItemLimit: minor(type?.perItemLimit),
+    perDayLimit: minor(type?.perDayLimit),
+    customFields: type?.customFields ?? [],
+  };
 
   const excess = excessOf(spendOf(line), limits, others.map(spendOf));
   const flaggedBy = checked && isEqual(spendOf(checked), spendOf(line)) && minor(checked.overBy);
@@ -96,6 +103,11 @@ export function previewLine(values: ExpenseValues, circumstances: Circumstances)
     ...pick(circumstances, ['id', 'claimId', 'createdById', 'rate', 'rateDate']),
     version: checked?.version ?? 0,
     subjectId: null,
+    quantity: null,
+    unit: '',
+    unitRate: null,
+    days: 1,
+    customValues: [],
     amount,
     // A refund's tax is refunded with it, and a phone's number pad has no minus.
     taxAmount: tax === undefined ? null : amount.startsWith('-') ? tax.replace(/^-?/, '-') : tax,
@@ -110,8 +122,12 @@ export function previewLine(values: ExpenseValues, circumstances: Circumstances)
 }
 
 /** A receipt alone is worth keeping, and so is an expense whose rate has yet to come. */
-export function refusalOfSaving(line: ExpenseLine, type: ExpenseType | undefined): Refusal | undefined {
-  const refusal = refusalOfLineAmounts(line) ?? refusalOfLine(line, type);
+export function refusalOfSaving(
+  line: ExpenseLine,
+  type: ExpenseType | undefined,
+  directory: Directory,
+): Refusal | undefined {
+  const refusal = refusalOfLineAmounts(line) ?? refusalOfLine(line, type, directory);
   const canWait = refusal?.code === 'rate_pending' || (refusal?.code === 'amount_required' && line.receipts.length > 0);
   return canWait ? undefined : refusal;
 }

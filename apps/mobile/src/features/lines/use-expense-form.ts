@@ -47,7 +47,8 @@ export function useExpenseForm({ id, start, slot, claimId, saved, checked }: Exp
       const { line } = previewLine(output, circumstances);
       const isNewOwner = isReady && line.ownerId !== saved?.ownerId;
       const refusal =
-        refusalOfSaving(line, circumstances.type) ?? (isNewOwner && refusalOfFilingFor(actor, line.ownerId, 'ownerId'));
+        refusalOfSaving(line, circumstances.type, actor.directory) ??
+        (isNewOwner && refusalOfFilingFor(actor, line.ownerId, 'ownerId'));
       const hasNoChoice = refusal && refusal.code === 'type_required' && types.activeTypes.length === 0;
       if (refusal && !hasNoChoice) return refuse({ message: errorText(refusal), field: refusal.field });
       try {
