@@ -2,14 +2,14 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState, Money, Segmented, Text, useWide } from '@/components/ui';
-import { DocumentList } from '@/features/documents/document-list';
+import { DocumentList, KEEP_CURRENT } from '@/features/documents/document-list';
 import { useHome } from '@/features/home/use-home';
 import { usePages } from '@/lib/query';
 
 export function CashierScreen() {
   const { t } = useTranslation();
   const box = useLocalSearchParams().box === 'paid' ? 'paid' : 'to_pay';
-  const pages = usePages('listDocuments', { query: { box } });
+  const pages = usePages('listDocuments', { query: { box } }, KEEP_CURRENT);
   const home = useHome().data;
   const waiting = box === 'to_pay';
 

@@ -7,6 +7,10 @@ import { useErrorText } from '@/lib/api';
 import type { usePages } from '@/lib/query';
 import { DocumentView } from './detail/document-view';
 import { DocumentRow, opensInForm, type Purpose } from './document-row';
+import { useRefreshOnReturn } from './use-refresh-on-return';
+
+/** For a queue, which people leave open while they wait for work. */
+export const KEEP_CURRENT = { refetchInterval: 30_000 };
 
 type DocumentListProps = Pick<ComponentProps<typeof Screen>, 'title' | 'back' | 'actions' | 'toolbar'> & {
   pages: ReturnType<typeof usePages<'listDocuments'>>;
@@ -27,6 +31,8 @@ export function DocumentList(props: DocumentListProps) {
   const wide = useWide();
   const focused = useIsFocused();
   const { open } = useLocalSearchParams<{ open?: string }>();
+  useRefreshOnReturn('listDocuments');
+  useRefreshOnReturn('getDocument');
   const select = (id: string | undefined) => router.setParams({ open: id });
 
   // The choice goes into the address, so that a refreshed list never swaps the document under a finger.

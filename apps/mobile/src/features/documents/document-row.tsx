@@ -2,6 +2,7 @@ import type { DocumentRow as Document } from '@defray/core';
 import { compact, upperFirst } from 'es-toolkit';
 import { type Href, router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 import { Avatar, Badge, IconTile, Money, Row, type RowProps, Text } from '@/components/ui';
 import { useFormat } from '@/lib/format';
 import { howPaid } from './account-text';
@@ -14,57 +15,64 @@ export type Purpose = 'follow' | 'decide' | 'pay';
 
 type DocumentRowProps = Pick<RowProps, 'position' | 'selected' | 'onPress'> & { document: Document; purpose?: Purpose };
 
+const ROOM_FOR_PICTURE = 350;
+
 /** A draft that was never submitted has nothing to show but its form. */
 export const opensInForm = ({ round }: Document) => round === 0;
 
 const hrefOf = (document: Document): Href =>
   opensInForm(document) ? kindOf(document).editHref(document.id) : `/documents/${document.id}`;
 
-const joined = (...parts: (string | false | null)[]) => upperFirst(compact(parts).join(' · '));
-
 export function DocumentRow({ document, purpose = 'follow', ...row }: DocumentRowProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { myId, nameOf, within, takers } = useNames();
+  const { myId, nameOf, takers } = useNames();
+  const { width, fontScale } = useWindowDimensions();
   const { kind, number, status, flags, filedById, applicantId, payeeId, waitingOn, waitingRole, updatedAt } = document;
 
   const applicant = filedById === myId ? t('documents.row.for', { name: nameOf(applicantId) }) : nameOf(applicantId);
-  const people = [
-    applicantId !== myId && applicant,
-    filedById !== myId && filedById !== applicantId && t('documents.row.filedBy', { name: within(filedById) }),
-  ];
+  const whose = applicantId !== myId && applicant;
+  const filer =
+    filedById !== myId && filedById !== applicantId && t('documents.row.filedBy', { name: nameOf(filedById) });
   const whereabouts =
     waitingOn.length > 0 ? t('documents.row.with', { who: takers(waitingOn, waitingRole) }) : format.day(updatedAt);
-  const flagsOrAge = (shown: typeof flags) => (shown.length > 0 ? <FlagBadge flags={shown} /> : format.age(updatedAt));
+  const age = format.age(updatedAt);
+  const marks = flags.filter(isAccountFlag).map((flag) => <FlagBadge key={flag} flags={[flag]} />);
+  const flagsOrAge = flags.length > 0 ? <FlagBadge flags={flags} /> : age;
+  const marksOrAge = marks.length > 0 ? marks : age;
 
   const parts: Record<Purpose, () => Partial<RowProps>> = {
     follow: () => ({
       leading: <IconTile name={kindOf(document).icon} />,
       subtitle: (
-        <Text variant="secondary" numberOfLines={4}>
-          {joined(whereabouts, ...people)}
-          {flags.map((flag) => (
-            <Text key={flag} variant="secondary">
-              {' · '}
-              <Text variant="secondary" weight="semibold" tone={FLAG_TONES[flag]}>
+        <>
+          <Facts facts={[whose, filer, whereabouts]} />
+          <View className="flex-row flex-wrap gap-x-2">
+            {flags.map((flag) => (
+              <Text key={flag} variant="secondary" weight="semibold" tone={FLAG_TONES[flag]}>
                 {t(`documents.flags.${flag}`)}
               </Text>
-            </Text>
-          ))}
-        </Text>
+            ))}
+          </View>
+        </>
       ),
       badge: <StatusBadge document={document} />,
     }),
     decide: () => ({
       leading: <Avatar id={applicantId} name={nameOf(applicantId)} />,
-      subtitle: joined(t(`documents.kinds.${kind}`), ...people),
-      badge: status === 'submitted' ? <Badge tone="info" label={t('inbox.toConfirm')} /> : flagsOrAge(flags),
+      subtitle: <Facts facts={[compact([t(`documents.kinds.${kind}`), whose]).join(' · '), filer]} />,
+      badge: status === 'submitted' ? <Badge tone="info" label={t('inbox.toConfirm')} /> : flagsOrAge,
     }),
     pay: () => ({
       leading: <Avatar id={payeeId} name={nameOf(payeeId)} />,
       title: nameOf(payeeId),
-      subtitle: joined(number, howPaid(document, t)),
-      badge: status === 'approved' ? flagsOrAge(flags.filter(isAccountFlag)) : format.day(updatedAt),
+      subtitle: (
+        <>
+          <Text variant="secondary">{howPaid(document, t)}</Text>
+          <Facts facts={[number]} />
+        </>
+      ),
+      badge: status === 'approved' ? marksOrAge : t('documents.row.recorded', { date: format.shortDate(updatedAt) }),
     }),
   };
 
@@ -74,7 +82,17 @@ export function DocumentRow({ document, purpose = 'follow', ...row }: DocumentRo
       value={<Money amount={document.amount} />}
       onPress={() => router.push(hrefOf(document))}
       {...parts[purpose]()}
+      {...(width / fontScale < ROOM_FOR_PICTURE && { leading: null })}
       {...row}
     />
   );
+}
+
+/** A line each, so that no name breaks in the middle. */
+function Facts({ facts }: { facts: (string | false | null)[] }) {
+  return compact(facts).map((fact) => (
+    <Text key={fact} variant="secondary" numberOfLines={2}>
+      {upperFirst(fact)}
+    </Text>
+  ));
 }

@@ -1,14 +1,14 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Segmented } from '@/components/ui';
-import { DocumentList } from '@/features/documents/document-list';
+import { DocumentList, KEEP_CURRENT } from '@/features/documents/document-list';
 import { useHome } from '@/features/home/use-home';
 import { usePages } from '@/lib/query';
 
 export function InboxScreen() {
   const { t } = useTranslation();
   const box = useLocalSearchParams().box === 'history' ? 'history' : 'inbox';
-  const pages = usePages('listDocuments', { query: { box } });
+  const pages = usePages('listDocuments', { query: { box } }, KEEP_CURRENT);
   const home = useHome().data;
   const waiting = box === 'inbox';
 

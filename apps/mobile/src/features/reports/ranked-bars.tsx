@@ -10,7 +10,8 @@ type Bar = { key: string; label: string; amount: string; before: string | undefi
 type RankedBarsProps = { bars: Bar[]; legend: { current: string; previous: string } };
 
 const FIRST_BARS = 25;
-const THINNEST_PERCENT = 1;
+const THINNEST_PERCENT = 2;
+const LARGEST_CHANGE = 999;
 
 /** Largest first, each over a thin bar for the period before. */
 export function RankedBars({ bars, legend }: RankedBarsProps) {
@@ -29,7 +30,7 @@ export function RankedBars({ bars, legend }: RankedBarsProps) {
       {ranked.slice(0, shown).map(({ key, label, amount, before }) => (
         <View key={key} accessible className="gap-1">
           <View className="flex-row items-baseline gap-2.5">
-            <Text weight="semibold" numberOfLines={2} className="flex-1">
+            <Text weight="semibold" numberOfLines={2} className="min-w-0 flex-1">
               {label}
             </Text>
             <Change percent={changeOf(amount, before)} />
@@ -57,7 +58,7 @@ function Change({ percent }: { percent: number | undefined }) {
   if (percent === 0) return <Text variant="secondary">0%</Text>;
   return (
     <Text variant="secondary" tone={percent > 0 ? 'warning' : 'accent'}>
-      {percent > 0 ? `+${percent}%` : `−${-percent}%`}
+      {percent > LARGEST_CHANGE ? `>${LARGEST_CHANGE}%` : `${percent > 0 ? '+' : '−'}${Math.abs(percent)}%`}
     </Text>
   );
 }

@@ -17,6 +17,7 @@ import {
   SkeletonRows,
   Text,
 } from '@/components/ui';
+import { useRefreshOnReturn } from '@/features/documents/use-refresh-on-return';
 import { useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
 import { useRoute } from '@/lib/query';
@@ -36,6 +37,7 @@ export function ReportsScreen() {
   const { unit, running, current, previous } = periodOf(chosen, today);
   const { data: report, error, refetch } = useRoute('getSpendingReport', { query: { by, ...current } });
   const { data: earlier } = useRoute('getSpendingReport', { query: { by, ...previous } });
+  useRefreshOnReturn('getSpendingReport');
 
   function nameOf({ from }: Span) {
     const year = from.slice(0, 4);
@@ -77,7 +79,7 @@ export function ReportsScreen() {
         </Banner>
       )}
       <View className="min-h-20 justify-center px-0.5">
-        <View className="flex-row flex-wrap items-end justify-between gap-x-3">
+        <View className="flex-row flex-wrap items-end justify-between gap-x-3 gap-y-1">
           <View>
             <Text variant="secondary">{t('reports.paidIn', { period })}</Text>
             {report && <Money amount={report.total} variant="display" />}
@@ -89,7 +91,10 @@ export function ReportsScreen() {
           <Text variant="secondary">
             {change === 0
               ? t('reports.same', { period: before })
-              : t(change > 0 ? 'reports.more' : 'reports.less', { percent: Math.abs(change), period: before })}
+              : t(change > 0 ? 'reports.more' : 'reports.less', {
+                  percent: Math.abs(change).toLocaleString('en'),
+                  period: before,
+                })}
           </Text>
         )}
       </View>

@@ -32,12 +32,12 @@ export function PaySheet({ document, send, onClose }: PaySheetProps) {
       subtitle={document.number ?? undefined}
       submit={{ label: t('documents.pay.submit', { amount: format.money(amount) }) }}
     >
+      <Money amount={amount} variant="display" />
       <Panel>
         <Row
           leading={<Avatar id={payeeId} name={nameOf(payeeId)} />}
           overline={t('documents.people.payeeId')}
-          title={nameOf(payeeId)}
-          value={<Money amount={amount} />}
+          title={<Text weight="semibold">{nameOf(payeeId)}</Text>}
         />
         <Account document={document} />
       </Panel>

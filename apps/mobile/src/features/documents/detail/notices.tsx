@@ -29,6 +29,7 @@ export function ConfirmationNotice({ document }: NoticeProps) {
   if (!step || !document.actions.includes('confirm')) return null;
 
   const typedById = document.payMethod === 'transfer' && document.payeeBank?.typedById;
+  const onePerson = [document.chargeToId, document.payeeId].every((id) => id === document.applicantId);
   const facts = {
     amount: format.money(document.amount),
     applicant: within(document.applicantId),
@@ -38,7 +39,7 @@ export function ConfirmationNotice({ document }: NoticeProps) {
   };
   return (
     <Banner icon="user-check">
-      {t('documents.confirming.facts', facts)}
+      {t(onePerson ? 'documents.confirming.own' : 'documents.confirming.facts', facts)}
       {typedById && typedById !== document.payeeId && step.personId === document.payeeId
         ? `\n${t('documents.confirming.typed', { typist: within(typedById), number: groupedNumber(document.payeeAccount ?? '') })}`
         : null}

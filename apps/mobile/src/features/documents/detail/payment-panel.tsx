@@ -9,10 +9,11 @@ import { useNames } from '../use-names';
 export function PaymentPanel({ document }: { document: DocumentBase }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { within } = useNames();
+  const { nameOf, within } = useNames();
   const { payeeId, payment } = document;
   const cash = document.payMethod === 'cash';
   const { holder, typedById } = (!cash && document.payeeBank) || {};
+  const heldBy = holder && holder !== nameOf(payeeId) && t('documents.pay.holder', { name: holder });
   const typist = typedById && typedById !== payeeId && t('documents.payment.typedBy', { name: within(typedById) });
 
   return (
@@ -21,7 +22,7 @@ export function PaymentPanel({ document }: { document: DocumentBase }) {
         leading={<IconTile name={cash ? 'banknote' : 'landmark'} tone="muted" />}
         overline={t('documents.payment.to', { name: within(payeeId) })}
         title={howPaid(document, t)}
-        subtitle={compact([holder, typist]).join(' · ')}
+        subtitle={compact([heldBy, typist]).join(' · ')}
       />
       {payment && (
         <Row

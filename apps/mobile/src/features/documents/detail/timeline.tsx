@@ -79,7 +79,7 @@ export function Timeline({ document }: { document: DocumentBase }) {
         <Entry
           {...turn(!running)}
           title={upperFirst(running ? takers([], 'cashier') : takers(waitingOn, waitingRole))}
-          notes={[t('documents.timeline.pays', { name: within(document.payeeId) })]}
+          notes={[t('documents.payment.to', { name: within(document.payeeId) })]}
         />
       )}
     </Panel>
@@ -96,7 +96,7 @@ function Entry({ icon, tone, title, when, notes }: EntryProps) {
       </View>
       <View className="flex-1 pt-1">
         <View className="flex-row items-baseline gap-3">
-          <Text weight="semibold" className="flex-1">
+          <Text weight="semibold" className="min-w-0 flex-1">
             {title}
           </Text>
           {when ? (

@@ -12,7 +12,7 @@ export function useEventText() {
     const deed = t(`documents.timeline.did.${type}`, { actor });
     if (!forId || forId === actorId) return deed;
     const other = within(forId);
-    return type === 'submitted' || type === 'paid'
+    return type === 'submitted' || type === 'paid' || type === 'rerouted'
       ? t(`documents.timeline.didFor.${type}`, { actor, other })
       : t('documents.timeline.didFor.other', { deed, other });
   }
