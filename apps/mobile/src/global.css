@@ -17,19 +17,19 @@
   --font-bold: 'Inter_700Bold';
 
   --text-xs: 0.75rem;
-  --text-xs--line-height: calc(16 / 12);
+  --text-xs--line-height: 1rem;
   --text-sm: 0.8125rem;
-  --text-sm--line-height: calc(18 / 13);
+  --text-sm--line-height: 1.125rem;
   --text-base: 0.9375rem;
-  --text-base--line-height: calc(20 / 15);
+  --text-base--line-height: 1.25rem;
   --text-lg: 1rem;
-  --text-lg--line-height: calc(22 / 16);
+  --text-lg--line-height: 1.375rem;
   --text-xl: 1.25rem;
-  --text-xl--line-height: calc(26 / 20);
+  --text-xl--line-height: 1.625rem;
   --text-2xl: 1.625rem;
-  --text-2xl--line-height: calc(32 / 26);
+  --text-2xl--line-height: 2rem;
   --text-4xl: 2.125rem;
-  --text-4xl--line-height: calc(42 / 34);
+  --text-4xl--line-height: 2.625rem;
 }
 
 @layer theme {

@@ -3,21 +3,21 @@ import { sortBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-const COMMON = ['CNY', 'USD', 'EUR', 'GBP', 'JPY', 'HKD', 'SGD'];
-
-const ORDERED = sortBy(CURRENCIES, [({ code }) => (COMMON.includes(code) ? COMMON.indexOf(code) : COMMON.length)]);
-
 /** Every currency as a picker's option, the common ones first. */
 export function useCurrencyOptions() {
-  const { language } = useTranslation().i18n;
+  const { t, i18n } = useTranslation();
   return useMemo(() => {
-    // Hermes has no display names, so a phone shows ISO's English ones.
+    const common: Record<string, string> = t('format.currencies', { returnObjects: true });
+    const first = Object.keys(common);
+    // Hermes has no display names, so a phone shows ISO's English ones for the rest.
     const names =
-      'DisplayNames' in Intl ? new Intl.DisplayNames(language, { type: 'currency', fallback: 'none' }) : undefined;
-    return ORDERED.map(({ code, name }) => ({
-      value: code,
-      label: `${code} · ${names?.of(code) ?? name}`,
-      keywords: name,
-    }));
-  }, [language]);
+      'DisplayNames' in Intl ? new Intl.DisplayNames(i18n.language, { type: 'currency', fallback: 'none' }) : undefined;
+    return sortBy(CURRENCIES, [({ code }) => (code in common ? first.indexOf(code) : first.length)]).map(
+      ({ code, name }) => ({
+        value: code,
+        label: `${code} · ${common[code] ?? names?.of(code) ?? name}`,
+        keywords: name,
+      }),
+    );
+  }, [t, i18n.language]);
 }

@@ -25,7 +25,7 @@ export function CountDot({ count }: { count: number }) {
   return (
     <View aria-hidden className="pointer-events-none absolute -top-1.5 left-3 w-10 items-start">
       <View className="min-w-4 items-center rounded-full bg-info px-1">
-        <Text variant="caption" weight="semibold" tone="page" maxFontSizeMultiplier={1.2}>
+        <Text weight="semibold" tone="page" maxFontSizeMultiplier={1.2} className="text-[11px] leading-4">
           {count > 99 ? '99+' : count}
         </Text>
       </View>

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { useFormat } from '@/lib/format';
 import { Text, type TextProps } from './text';
 
@@ -8,10 +9,17 @@ type MoneyProps = Omit<TextProps, 'children'> & {
   currency?: string;
 };
 
+const SHRINK_TO_FIT = Platform.select({ native: { numberOfLines: 1, adjustsFontSizeToFit: true } });
+
 export function Money({ amount, currency, variant, ...props }: MoneyProps) {
   const format = useFormat();
   return (
-    <Text variant={variant} weight={variant ? undefined : 'semibold'} tabular={variant !== 'display'} {...props}>
+    <Text
+      variant={variant}
+      weight={variant ? undefined : 'semibold'}
+      {...(variant === 'display' ? SHRINK_TO_FIT : { tabular: true })}
+      {...props}
+    >
       {format.money(amount, currency)}
     </Text>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type AccessibilityProps, Pressable, View } from 'react-native';
+import { type AccessibilityProps, PixelRatio, Platform, Pressable, View } from 'react-native';
 import { tv } from 'tailwind-variants';
 import { Icon } from './icon';
 import { Divider } from './panel';
@@ -55,6 +55,9 @@ export type RowProps = Pick<AccessibilityProps, 'role' | 'aria-label' | 'aria-ch
   onLongPress?: () => void;
 };
 
+/** With less room than this for the title, as with large text or a long amount, the value moves under it. */
+const TITLE_ROOM = Platform.select({ native: { minWidth: 88 * Math.min(2, PixelRatio.getFontScale()) } });
+
 function Slot({ children, ...style }: TextProps) {
   if (children === '') return null;
   return typeof children === 'string' || typeof children === 'number' ? <Text {...style}>{children}</Text> : children;
@@ -67,25 +70,27 @@ export function Row(props: RowProps) {
   const content = (
     <>
       {leading}
-      <View className="flex-1">
-        <Slot variant="secondary">{overline}</Slot>
-        <Slot weight="semibold" tone={press.disabled ? 'muted' : 'ink'} numberOfLines={2}>
-          {title}
-        </Slot>
-        <Slot variant="secondary" numberOfLines={3}>
-          {subtitle}
-        </Slot>
-      </View>
-      {Boolean(value || badge) && (
-        <View className="max-w-[50%] items-end gap-0.5">
-          <Slot weight="semibold" tabular className="text-right">
-            {value}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5">
+        <View className="flex-1 web:min-w-[min(100%,5.5rem)]" style={TITLE_ROOM}>
+          <Slot variant="secondary">{overline}</Slot>
+          <Slot weight="semibold" tone={press.disabled ? 'muted' : 'ink'} numberOfLines={2}>
+            {title}
           </Slot>
-          <Slot variant="secondary" numberOfLines={2} className="text-right">
-            {badge}
+          <Slot variant="secondary" numberOfLines={3}>
+            {subtitle}
           </Slot>
         </View>
-      )}
+        {Boolean(value || badge) && (
+          <View className="ml-auto max-w-full items-end gap-0.5">
+            <Slot weight="semibold" tabular className="max-w-full text-right">
+              {value}
+            </Slot>
+            <Slot variant="secondary" numberOfLines={2} className="max-w-36 text-right">
+              {badge}
+            </Slot>
+          </View>
+        )}
+      </View>
       {chevron && <Icon name="chevron-right" tone="muted" size={18} />}
     </>
   );

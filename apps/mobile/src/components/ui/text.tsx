@@ -4,7 +4,7 @@ import { tv, type VariantProps } from 'tailwind-variants';
 const text = tv({
   variants: {
     variant: {
-      display: 'text-4xl font-bold tracking-[-0.8px] text-ink',
+      display: 'text-4xl font-bold tracking-[-0.8px] text-ink web:text-[length:min(2.125rem,11vw)] web:leading-[1.25]',
       figure: 'text-2xl font-bold tracking-[-0.5px] text-ink',
       title: 'text-xl font-bold tracking-[-0.3px] text-ink',
       large: 'text-lg font-semibold text-ink',
@@ -31,5 +31,12 @@ const text = tv({
 export type TextProps = NativeTextProps & VariantProps<typeof text>;
 
 export function Text({ variant, weight, tone, tabular, className, ...props }: TextProps) {
-  return <NativeText className={text({ variant, weight, tone, tabular, className })} {...props} />;
+  return (
+    <NativeText
+      // The one large number is easy to read already, and must not break across lines.
+      maxFontSizeMultiplier={variant === 'display' ? 1.2 : undefined}
+      className={text({ variant, weight, tone, tabular, className })}
+      {...props}
+    />
+  );
 }

@@ -12,24 +12,17 @@ const STEPS = [
 
 export function SetupChecklist({ setup }: { setup: NonNullable<Home['setup']> }) {
   const { t } = useTranslation();
-  const done = STEPS.filter(({ step }) => setup[step]).length;
+  const left = STEPS.filter(({ step }) => !setup[step]);
   return (
     <>
-      <SectionHeader title={t('home.setup.title', { done, total: STEPS.length })} />
+      <SectionHeader title={t('home.setup.title', { done: STEPS.length - left.length, total: STEPS.length })} />
       <Panel>
-        {STEPS.map(({ step, href }) => (
+        {left.map(({ step, href }) => (
           <Row
             key={step}
-            leading={
-              <Icon
-                name={setup[step] ? 'circle-check' : 'circle-dashed'}
-                tone={setup[step] ? 'accent' : 'muted'}
-                size={22}
-              />
-            }
+            leading={<Icon name="circle-dashed" tone="muted" size={22} />}
             title={t(`home.setup.${step}`)}
-            subtitle={!setup[step] && t(`home.setup.${step}Hint`)}
-            badge={setup[step] && t('home.setup.done')}
+            subtitle={t(`home.setup.${step}Hint`)}
             chevron
             onPress={() => router.push(href)}
           />
