@@ -13,7 +13,8 @@ import { messageOfIssue } from './messages';
 export { revealField, useBoundField } from './bound-field';
 export { useRefusalReason } from './use-refusal-reason';
 
-z.config({ customError: messageOfIssue });
+// The web app's content security policy forbids the code that zod would otherwise try to generate.
+z.config({ customError: messageOfIssue, jitless: true });
 
 const { useAppForm } = createFormHook({
   fieldContext,

@@ -35,7 +35,7 @@ export function InvitePanel() {
       <View className="flex-row items-center">
         <View className="flex-1">
           <Text variant="secondary">{t('companies.inviteCode')}</Text>
-          <Text variant="figure" selectable>
+          <Text variant="title" selectable className="tracking-[1px]">
             {code}
           </Text>
         </View>
