@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Platform, Pressable, ScrollView, View } from 'react-native';
+import { createContext, type ReactNode, type RefObject, use, useEffect, useRef, useState } from 'react';
+import { type LayoutChangeEvent, Platform, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { cn } from 'tailwind-variants';
 import type { Action } from './button';
 import { Icon, type IconName } from './icon';
@@ -13,12 +13,29 @@ type ChipProps = Action & {
   dropdown?: boolean;
 };
 
+const Scroller = createContext<RefObject<ScrollView | null> | undefined>(undefined);
+
+/** Enough of the next chip to show that the row goes on. */
+const PEEK = 48;
+
+/** Brings a chosen chip into view when it lies beyond the screen's edge. Returns the chip's `onLayout`. */
+function useInView(selected: boolean | undefined) {
+  const scroller = use(Scroller);
+  const { width } = useWindowDimensions();
+  const [end, setEnd] = useState(0);
+  useEffect(() => {
+    if (selected && end > width) scroller?.current?.scrollTo({ x: end - width + PEEK, animated: false });
+  }, [selected, end, width, scroller]);
+  return ({ nativeEvent: { layout } }: LayoutChangeEvent) => setEnd(layout.x + layout.width);
+}
+
 export function Chip({ label, onPress, icon, selected, dropdown }: ChipProps) {
   const tone = selected ? 'page' : 'ink';
   return (
     <Pressable
       role="button"
       {...(Platform.OS === 'web' ? { 'aria-pressed': selected } : { 'aria-selected': selected })}
+      onLayout={useInView(selected)}
       onPress={() => onPress()}
       className={cn('min-h-11 justify-center rounded-full web:-outline-offset-2', PRESSABLE)}
     >
