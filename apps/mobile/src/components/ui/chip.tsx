@@ -54,16 +54,18 @@ export function Chip({ label, onPress, icon, selected, dropdown }: ChipProps) {
 
 /** Scrolls from edge to edge under a thumb, and wraps where there is a mouse. */
 export function ChipRow({ children }: { children: ReactNode }) {
+  const scroller = useRef<ScrollView>(null);
   if (useWide()) return <View className="-my-1 flex-row flex-wrap gap-x-1.5">{children}</View>;
   return (
     <ScrollView
+      ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="-mx-4 -my-1 shrink-0 grow-0"
       contentContainerClassName="gap-1.5 px-4"
     >
-      {children}
+      <Scroller value={scroller}>{children}</Scroller>
     </ScrollView>
   );
 }
