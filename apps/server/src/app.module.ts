@@ -9,6 +9,7 @@ import { DelegationsModule } from './delegations/delegations.module';
 import { DepartmentsModule } from './departments/departments.module';
 import { DocumentsModule } from './documents/documents.module';
 import { FilesModule } from './files/files.module';
+import { FlightsModule } from './flights/flights.module';
 import { FlowsModule } from './flows/flows.module';
 import { HomeModule } from './home/home.module';
 import { LedgerModule } from './ledger/ledger.module';
@@ -38,6 +39,7 @@ import { WorkflowModule } from './workflow/workflow.module';
     DocumentsModule,
     LedgerModule,
     SharesModule,
+    FlightsModule,
     LinesModule,
     ClaimsModule,
     PaymentsModule,

@@ -8,6 +8,7 @@ import { DelegationEntity } from './delegations/delegation.entity';
 import { DepartmentEntity } from './departments/department.entity';
 import { DocumentEntity } from './documents/document.entity';
 import { FileEntity } from './files/file.entity';
+import { FarePolicyEntity, SheetFareEntity, SourceSwitchEntity } from './flights/flights.entity';
 import { ApprovalFlowEntity } from './flows/approval-flow.entity';
 import { ExpenseLineEntity } from './lines/expense-line.entity';
 import { MemberEntity } from './members/member.entity';
@@ -32,4 +33,7 @@ export const ENTITIES = [
   PaymentEntity,
   ProjectEntity,
   RateEntity,
+  FarePolicyEntity,
+  SheetFareEntity,
+  SourceSwitchEntity,
 ];

@@ -7,6 +7,7 @@ import { delegationRoutes } from './delegations/contract';
 import { departmentRoutes } from './departments/contract';
 import { documentRoutes } from './documents/contract';
 import { fileRoutes } from './files/contract';
+import { flightRoutes } from './flights/contract';
 import { flowRoutes } from './flows/contract';
 import { homeRoutes } from './home/contract';
 import { serviceRoutes } from './http/contract';
@@ -30,6 +31,7 @@ export const api = {
   ...departmentRoutes,
   ...documentRoutes,
   ...fileRoutes,
+  ...flightRoutes,
   ...flowRoutes,
   ...homeRoutes,
   ...serviceRoutes,

@@ -82,6 +82,16 @@ export const REFUSALS = {
   receipt_required: [422, 'This {{name}} expense needs a receipt'],
   invoice_no_required: [422, 'This {{name}} expense needs an invoice number'],
 
+  place_unknown: [422, '“{{value}}” does not name one city or airport. Use its three-letter code'],
+  fare_same_place: [422, 'A flight goes from one city to another'],
+  fare_flight_number: [422, '“{{value}}” is not a flight number such as CA1501'],
+  fare_weekdays: [422, '“{{value}}” is not a list of weekdays. Write it like 135 or Mon-Fri'],
+  fare_currency: [422, '“{{value}}” is not a currency code such as CNY'],
+  fare_not_positive: [422, 'A fare must be above zero'],
+  fare_validity: [422, 'The fare ends before it starts'],
+  fare_arrival: [422, 'By the clocks of these airports, the flight lands before it leaves'],
+  fare_repeated: [422, 'Row {{row}} already gives this fare'],
+
   rate_invalid: [422, 'A rate is above zero and between two different currencies'],
   rate_pending: [422, 'Rate pending: there is no {{currency}} rate on or before this expense’s date'],
 

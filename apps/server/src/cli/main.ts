@@ -17,6 +17,12 @@ program
   .description('check that the books, the documents and the files agree')
   .action(async () => (await import('./verify')).printVerification(readSettings(process.env)));
 
+program
+  .command('read')
+  .argument('<file...>')
+  .description('print what Defray reads in each file, as one JSON line')
+  .action(async (files: string[]) => (await import('./read')).printReadings(files));
+
 program.parseAsync().catch((error: unknown) => {
   console.error(error instanceof StartupError ? error.message : error);
   process.exit(1);

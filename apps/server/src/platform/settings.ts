@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import { pickBy } from 'es-toolkit';
 import { z } from 'zod';
+import { fareEndpoints } from './fare-endpoints';
 import { StartupError } from './startup-error';
 
 const NOT_A_PORT = 'expected a port number from 0 to 65535';
@@ -22,6 +23,11 @@ const schema = z.object({
     .regex(/^postgres(ql)?:\/\//, 'expected a postgres:// address')
     .optional(),
   DEFRAY_SECRET: z.string().min(32, 'expected at least 32 characters').optional(),
+  DEFRAY_FARE_SOURCES: fareEndpoints.default([]),
+  DEFRAY_FARE_MODULE: z.string().optional(),
+  // The app gives up on any call after 15 s.
+  DEFRAY_FARE_DEADLINE_MS: z.coerce.number().int().min(100).max(12_000).default(6000),
+  DEFRAY_FARE_CACHE_SECONDS: z.coerce.number().int().min(0).max(3600).default(300),
   DEFRAY_TRUST_PROXY: z
     .string()
     .transform((list) => list.split(/\s*,\s*/))

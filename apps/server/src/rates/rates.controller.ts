@@ -12,6 +12,11 @@ export class RatesController {
     return (await this.rates.find(caller.companyId, from, to, date)) ?? { from, to, date: null, rate: null };
   }
 
+  @Serves('listRates')
+  list(@Input() { caller, query }: Call<'listRates'>): Reply<'listRates'> {
+    return this.rates.list(caller, query);
+  }
+
   @Serves('saveRate')
   async save(@Input() { caller, body, change }: Call<'saveRate'>): Reply<'saveRate'> {
     const { from, to = caller.company.homeCurrency, date = caller.today, rate } = body;

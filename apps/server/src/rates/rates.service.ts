@@ -1,10 +1,12 @@
-import { pickRate, roundRate, type Rate } from '@defray/core';
+import { fields, pickRate, roundRate, type Page, type PageQuery, type Rate } from '@defray/core';
 import { Injectable } from '@nestjs/common';
-import sql from 'sql-template-tag';
+import sql, { empty } from 'sql-template-tag';
+import { z } from 'zod';
 import { Revisions } from '../companies/revisions';
 import { Database } from '../platform/database/database';
 import { Events } from '../platform/events/events';
 import type { Caller } from '../platform/http/caller';
+import { pageOf, readCursor } from '../platform/http/paging';
 import { refuse } from '../platform/refused';
 import { RateEntity } from './rate.entity';
 
@@ -34,6 +36,19 @@ export class RatesService {
       WHERE company_id = ${companyId} AND date <= ${date} AND ("from" IN (${from}, ${to}) OR "to" IN (${from}, ${to}))
       ORDER BY "from", "to", date DESC`;
     return pickRate(from === to ? [] : await this.db.rows(latestOfEachPair), from, to, date);
+  }
+
+  async list(
+    { companyId }: Caller,
+    { limit, cursor, currency }: PageQuery & { currency?: string },
+  ): Promise<Page<Rate>> {
+    const [date, from, to] = readCursor(z.tuple([fields.calendarDate, fields.currency, fields.currency]), cursor) ?? [];
+    const rates = await this.db.rows<Rate>(sql`
+      SELECT "from", "to", date, rate FROM rates WHERE company_id = ${companyId}
+        ${currency ? sql`AND ${currency} IN ("from", "to")` : empty}
+        ${date ? sql`AND (date < ${date} OR date = ${date} AND ("from", "to") > (${from}, ${to}))` : empty}
+      ORDER BY date DESC, "from", "to" LIMIT ${limit + 1}`);
+    return pageOf(rates, limit, (last) => [last.date, last.from, last.to]);
   }
 
   async view({ companyId }: Caller, key: Omit<Rate, 'rate'>): Promise<Rate> {

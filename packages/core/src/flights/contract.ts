@@ -180,4 +180,11 @@ export const flightRoutes = defineRoutes({
     query: pageQuery(200).extend({ search: text(100).optional().describe('A place, a flight number or a platform') }),
     reply: page(sheetFare).extend({ total: z.int() }),
   },
+  removeSheetFares: {
+    method: 'DELETE',
+    path: '/sheet-fares',
+    summary: 'Take one platform’s fares off the fare sheet',
+    access: ADMINS,
+    query: z.object({ platform: name }),
+  },
 });

@@ -1,3 +1,4 @@
+import { compact, groupBy, uniq } from 'es-toolkit';
 import type { Cabin, Flight, Offer } from './contract';
 import { carrierOf, changesOf, readFlightNumber } from './flight-number';
 import { cheapestFirst, rankFlights } from './ranking';
@@ -35,17 +36,28 @@ export function quotedFlight({ id, platform, price, currency, homePrice, ...quot
 
 const operatingNumberOf = ({ operatedBy }: Flight) => (operatedBy && operatedBy.length > 2 ? operatedBy : undefined);
 
-/**
- * Two listings that share a name are one flight. Equal times alone prove nothing, since rivals on a busy route do
- * leave at the same minute, but one airline does not.
- */
-function namesOf(listing: Flight): string[] {
-  const { flightNo, operatedBy, depart, from, to, stops } = listing;
-  const day = depart.slice(0, 10);
-  const names = [`${flightNo} ${day}`];
-  if (operatingNumberOf(listing)) names.push(`${operatedBy} ${day}`);
-  if (from && to && stops === 0) names.push(`${carrierOf(operatedBy ?? flightNo)} ${from} ${to} ${depart}`);
-  return names;
+const mayBeSame = (a: string | null, b: string | null) => !a || !b || a === b;
+
+/** For a codeshare that names only its operator: that airline's one flight of the same minute and airports. */
+function operatingNumberAmong(leavingTogether: Flight[], { operatedBy, from, to }: Flight) {
+  const [only, other] = uniq(
+    leavingTogether
+      .filter((flight) => flight.carrier === operatedBy && mayBeSame(flight.from, from) && mayBeSame(flight.to, to))
+      .filter(({ flightNo }) => changesOf(flightNo) === 0)
+      .map(({ flightNo }) => flightNo),
+  );
+  return other ? undefined : only;
+}
+
+/** Listings that share a name are one flight. Equal times alone prove nothing: rivals do leave at the same minute. */
+function namesOf(listing: Flight, leavingTogether: Flight[] = []): string[] {
+  const { carrier, flightNo, operatedBy, depart, offers } = listing;
+  const isCodeshare = operatedBy && operatedBy !== carrier;
+  const operating =
+    isCodeshare &&
+    (operatingNumberOf(listing) ?? (changesOf(flightNo) === 0 && operatingNumberAmong(leavingTogether, listing)));
+  const numbers = uniq(compact([flightNo, operating, ...offers.map((offer) => offer.flightNo)]));
+  return numbers.map((number) => `${number} ${depart.slice(0, 10)}`);
 }
 
 type Listings = [Flight, ...Flight[]];
@@ -59,8 +71,9 @@ function groupsOf(listings: readonly Flight[]): Listings[] {
     if (root !== name) links.set(name, root);
     return root;
   };
+  const byDeparture = groupBy(listings, ({ depart }) => depart);
   const named = listings.map((listing) => {
-    const [name = '', ...others] = namesOf(listing);
+    const [name = '', ...others] = namesOf(listing, byDeparture[listing.depart]);
     for (const other of others) if (rootOf(other) !== rootOf(name)) links.set(rootOf(name), rootOf(other));
     return { listing, name };
   });

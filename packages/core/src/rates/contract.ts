@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { calendarDate, currency, decimal, decimalInput } from '../http/fields';
+import { calendarDate, currency, decimal, decimalInput, page, pageQuery } from '../http/fields';
 import { defineRoutes } from '../http/route';
 import { BOOKKEEPERS } from '../members/roles';
 
@@ -25,6 +25,14 @@ export const rateRoutes = defineRoutes({
     access: 'member',
     query: pair,
     reply: rate.extend({ date: calendarDate.nullable(), rate: decimal.nullable() }),
+  },
+  listRates: {
+    method: 'GET',
+    path: '/rates/table',
+    summary: 'List the rates as they were entered, the newest first',
+    access: 'member',
+    query: pageQuery(200).extend({ currency: currency.optional() }),
+    reply: page(rate),
   },
   saveRate: {
     method: 'POST',

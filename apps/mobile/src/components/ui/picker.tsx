@@ -1,4 +1,4 @@
-import { compact, xor } from 'es-toolkit';
+import { compact, uniqBy, xor } from 'es-toolkit';
 import { Fragment, type ReactElement, type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { rememberChoice, usePreferences } from '@/lib/preferences';
@@ -34,6 +34,8 @@ export type PickerSource = {
   /** Names the list under which recent choices are remembered, and shown first. */
   recentKey?: string;
   searchLabel?: string;
+  /** Offers what was typed as a last option, where the list cannot hold every answer. */
+  typedOption?: (typed: string) => PickerOption;
   /** A button under the list, such as "New project" or "No leader". */
   action?: Action;
   /** Why the options did not load. */
@@ -106,7 +108,7 @@ type SearchableOptionsProps = PickerSource & {
 const textOf = ({ label, subtitle = '', keywords = '' }: PickerOption) => `${label} ${subtitle} ${keywords}`;
 
 function SearchableOptions(props: SearchableOptionsProps) {
-  const { options, recentKey = '', searchLabel, loadError, onRetry, renderOption, onChoose } = props;
+  const { options, recentKey = '', searchLabel, typedOption, loadError, onRetry, renderOption, onChoose } = props;
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed).trim();
@@ -114,11 +116,15 @@ function SearchableOptions(props: SearchableOptionsProps) {
   const [recentValues] = useState(() => usePreferences.getState().recent[recentKey] ?? []);
 
   const headings = { recent: t('common.recent'), more: t('common.more') };
-  const found = options && search(options, query, textOf);
+  const matching = (text: string) => {
+    const listed = search(options ?? [], text, textOf);
+    return text && typedOption ? uniqBy([...listed, typedOption(text)], ({ value }) => value) : listed;
+  };
+  const found = options && matching(query);
   const recent = query ? [] : compact(recentValues.map((value) => options?.find((option) => option.value === value)));
 
   function chooseFirst() {
-    const first = search(options ?? [], typed, textOf).find((option) => !option.disabled);
+    const first = matching(typed.trim()).find((option) => !option.disabled);
     if (typed && first) onChoose(first.value);
   }
 

@@ -18,6 +18,7 @@ export { default as lines } from './lines.json';
 export { default as members } from './members.json';
 export { default as notifications } from './notifications.json';
 export { default as people } from './people.json';
+export { default as places } from './places.json';
 export { default as profile } from './profile.json';
 export { default as projects } from './projects.json';
 export { default as rates } from './rates.json';

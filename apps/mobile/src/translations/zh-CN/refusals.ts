@@ -80,6 +80,16 @@ export default {
   receipt_required: '这笔“{{name}}”费用需要附上票据',
   invoice_no_required: '这笔“{{name}}”费用需要填写发票号码',
 
+  place_unknown: '无法确定“{{value}}”是哪个城市或机场，请使用三字代码',
+  fare_same_place: '出发城市和到达城市不能相同',
+  fare_flight_number: '“{{value}}”不是航班号，示例：CA1501',
+  fare_weekdays: '无法识别班期“{{value}}”，请写成 135 或 周一至周五',
+  fare_currency: '“{{value}}”不是币种代码，示例：CNY',
+  fare_not_positive: '票价必须大于零',
+  fare_validity: '截止日期早于生效日期',
+  fare_arrival: '按两地机场的当地时间，到达早于起飞',
+  fare_repeated: '第 {{row}} 行已有这条票价',
+
   rate_invalid: '汇率须大于零，且两种货币不能相同',
   rate_pending: '汇率待定：费用发生日及之前没有 {{currency}} 汇率',
 

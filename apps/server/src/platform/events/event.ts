@@ -8,6 +8,9 @@ export type EventSubject =
   | 'subject'
   | 'expense_type'
   | 'rate'
+  | 'fare_policy'
+  | 'fare_source'
+  | 'fare_sheet'
   | 'document';
 
 /** One thing that happened: a line of a document's timeline, or of the audit trail. */

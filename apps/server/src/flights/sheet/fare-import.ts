@@ -1,0 +1,201 @@
+import {
+  ADMINS,
+  loadPlaces,
+  minutesBetween,
+  readFlightNumber,
+  refusalOfAmount,
+  shiftDate,
+  toDecimal,
+  toMinor,
+  type Places,
+  type TableLanguage,
+} from '@defray/core';
+import { Injectable } from '@nestjs/common';
+import { attempt, isEqual, uniq } from 'es-toolkit';
+import { Revisions } from '../../companies/revisions';
+import type { Caller } from '../../platform/http/caller';
+import { enforce, refuse, Refused } from '../../platform/refused';
+import {
+  compareRow,
+  Imports,
+  type ImportDefinition,
+  type ImportPlan,
+  type PlannedRow,
+  type TableRow,
+  type Values,
+} from '../../platform/tables';
+import { FARE_COLUMNS } from './fare-columns';
+import { FareSheet, type NewFare } from './fare-sheet';
+import { EVERY_DAY } from './weekdays';
+
+type FareColumns = typeof FARE_COLUMNS;
+type FareValues = Values<FareColumns>;
+
+function readFare(values: FareValues, places: Places, { company, today }: Caller): NewFare {
+  const about = (field: 'from' | 'to' | 'flightNo') => ({ field, params: { value: values[field] } });
+  const endAt = (field: 'from' | 'to') => {
+    const airport = places.findAirport(values[field]);
+    const place = airport ?? places.find(values[field]) ?? refuse('place_unknown', about(field));
+    return { ...place, stored: airport?.code ?? place.city };
+  };
+  const [from, to] = [endAt('from'), endAt('to')];
+  if (from.city === to.city && from.timeZone === to.timeZone) refuse('fare_same_place', { field: 'to' });
+
+  const currency = values.currency ?? company.homeCurrency;
+  enforce(refusalOfAmount(values.price, currency, 'price'));
+  const price = toMinor(values.price, currency);
+  if (price <= 0) refuse('fare_not_positive', { field: 'price' });
+
+  const validFrom = values.validFrom ?? values.date ?? null;
+  const validTo = values.validTo ?? values.date ?? null;
+  if (validFrom && validTo && validTo < validFrom) refuse('fare_validity', { field: 'validTo' });
+
+  const arriveTime = values.arrival?.slice(0, 5) ?? null;
+  const arriveDays = values.arrival?.[5] ? Number(values.arrival.slice(5)) : null;
+  if (arriveDays !== null) {
+    const day = validFrom ?? today;
+    const arrive = `${shiftDate(day, arriveDays)}T${arriveTime}`;
+    if (minutesBetween(`${day}T${values.departTime}`, from.timeZone, arrive, to.timeZone) <= 0)
+      refuse('fare_arrival', { field: 'arrival' });
+  }
+
+  return {
+    from: from.stored,
+    to: to.stored,
+    flightNo:
+      readFlightNumber(values.flightNo, values.carrier ?? '') ?? refuse('fare_flight_number', about('flightNo')),
+    operatedBy: values.operatedBy ?? null,
+    departTime: values.departTime,
+    arriveTime,
+    arriveDays,
+    stops: values.stops ? Number(values.stops) : null,
+    validFrom,
+    validTo,
+    weekdays: values.weekdays ?? EVERY_DAY,
+    platform: values.platform ?? company.name,
+    price: toDecimal(price, currency),
+    currency,
+    cabin: values.cabin ?? 'economy',
+    baggage: values.baggage ?? null,
+    refund: values.refund ?? null,
+  };
+}
+
+const valuesOf = ({ arriveTime, arriveDays, stops, ...fare }: NewFare): FareValues => ({
+  ...fare,
+  arrival: arriveDays === null ? arriveTime : `${arriveTime}${arriveDays < 0 ? '' : '+'}${arriveDays}`,
+  stops: stops === null ? null : (String(stops) as FareValues['stops']),
+});
+
+const platformOf = (fare: NewFare) => fare.platform.toLowerCase();
+
+/** What makes two rows the same fare, whatever their price. */
+const keyOf = (fare: NewFare) =>
+  [
+    platformOf(fare),
+    fare.from,
+    fare.to,
+    fare.flightNo,
+    fare.cabin,
+    fare.validFrom,
+    fare.validTo,
+    fare.weekdays,
+    fare.baggage,
+    fare.refund,
+  ].join('\n');
+
+const wordsOf = ({ flightNo, from, to, platform, price, currency }: FareValues) => ({
+  label: `${flightNo} ${from} → ${to}`,
+  detail: [platform, currency, price].filter(Boolean).join(' '),
+});
+
+/** A file replaces the fares of the platforms that it names, so that each agency can send a sheet of its own. */
+@Injectable()
+export class FareImport implements ImportDefinition<FareColumns> {
+  readonly kind = 'fares';
+  readonly roles = ADMINS;
+  readonly columns = FARE_COLUMNS;
+
+  constructor(
+    imports: Imports,
+    private readonly revisions: Revisions,
+    private readonly sheet: FareSheet,
+  ) {
+    imports.register(this);
+  }
+
+  examples({ company, today }: Caller, language: TableLanguage): FareValues[] {
+    const [platform, refund] = language === 'en' ? ['Contract', 'Free change'] : ['协议价', '免费改签'];
+    const terms = {
+      platform,
+      refund,
+      baggage: '20 kg',
+      cabin: 'economy',
+      currency: company.homeCurrency,
+      validFrom: today,
+      validTo: shiftDate(today, 180),
+    } as const;
+    return [
+      {
+        ...terms,
+        from: 'PEK',
+        to: 'SHA',
+        flightNo: 'CA1501',
+        departTime: '08:00',
+        arrival: '10:10',
+        price: '1380',
+        weekdays: '12345',
+      },
+      {
+        ...terms,
+        from: 'LHR',
+        to: 'PEK',
+        flightNo: 'CA938',
+        departTime: '20:25',
+        arrival: '14:20+1',
+        price: '6200',
+        weekdays: EVERY_DAY,
+      },
+    ];
+  }
+
+  lock({ company }: Caller): Promise<void> {
+    return this.revisions.renew(company);
+  }
+
+  async current(caller: Caller): Promise<FareValues[]> {
+    return (await this.sheet.all(caller)).map(valuesOf);
+  }
+
+  async plan(caller: Caller, given: TableRow<FareColumns>[]): Promise<ImportPlan> {
+    const places = await loadPlaces();
+    const stored = new Map((await this.sheet.all(caller)).map((fare) => [keyOf(fare), fare]));
+    const kept = new Map<string, { row: number; fare: NewFare }>();
+
+    const rows = given.map(({ row, values }): PlannedRow => {
+      const [error, fare] = attempt(() => readFare(values, places, caller));
+      if (error instanceof Refused) return { row, status: 'error', ...wordsOf(values), refusal: error.refusal };
+      if (!fare) throw error;
+
+      const [key, after] = [keyOf(fare), valuesOf(fare)];
+      const [earlier, before] = [kept.get(key), stored.get(key)];
+      if (earlier) {
+        const status = isEqual(earlier.fare, fare) ? 'skipped' : 'conflict';
+        return { row, status, ...wordsOf(after), refusal: { code: 'fare_repeated', params: { row: earlier.row } } };
+      }
+      kept.set(key, { row, fare });
+      return { row, ...wordsOf(after), ...compareRow(FARE_COLUMNS, before && valuesOf(before), after) };
+    });
+
+    const fares = [...kept.values()].map(({ fare }) => fare);
+    const platforms = new Set(fares.map(platformOf));
+    const replaced = [...stored.values()].filter((fare) => platforms.has(platformOf(fare)));
+    const removed = replaced
+      .filter((fare) => !kept.has(keyOf(fare)))
+      .map((fare): PlannedRow => ({ row: null, status: 'removed', ...wordsOf(valuesOf(fare)) }));
+    return {
+      rows: [...rows, ...removed],
+      apply: () => this.sheet.replace(caller, uniq([...replaced, ...fares].map(({ platform }) => platform)), fares),
+    };
+  }
+}

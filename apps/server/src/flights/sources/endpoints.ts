@@ -1,0 +1,64 @@
+import { attempt } from 'es-toolkit';
+import type { HttpEndpoint, NdcEndpoint } from '../../platform/fare-endpoints';
+import { MAX_XML_MB, readXml, Unreadable } from '../../platform/xml';
+import { airShoppingRequest } from '../ndc/request';
+import { readAirShopping, recordsOf } from '../ndc/response';
+import { SourceRefusal, type FareSource, type SearchFares } from './fare-source';
+
+async function download(url: URL | string, init: RequestInit): Promise<Buffer> {
+  // A redirect would lead to a host that the settings do not name.
+  const response = await fetch(url, { ...init, redirect: 'manual' });
+  if (!response.ok) {
+    await response.body?.cancel();
+    throw new SourceRefusal(`HTTP ${response.status}`);
+  }
+  const chunks: Uint8Array[] = [];
+  let size = 0;
+  for await (const chunk of response.body ?? []) {
+    size += chunk.length;
+    if (size > MAX_XML_MB * 2 ** 20) throw new Unreadable(`The reply is larger than ${MAX_XML_MB} MB`);
+    chunks.push(chunk);
+  }
+  return Buffer.concat(chunks);
+}
+
+function headersOf(defaults: Record<string, string>, own: Record<string, string>) {
+  const headers = new Headers(defaults);
+  for (const [name, value] of Object.entries(own)) headers.set(name, value);
+  return headers;
+}
+
+const searchHttp =
+  (endpoint: HttpEndpoint): SearchFares =>
+  async ({ from, to, date, currency }, signal) => {
+    const url = new URL(endpoint.url);
+    const airports = { fromAirports: from.airports.join(), toAirports: to.airports.join() };
+    for (const [name, value] of Object.entries({ from: from.code, to: to.code, date, currency, ...airports }))
+      url.searchParams.set(name, value);
+    const bytes = await download(url, { headers: headersOf({ accept: 'application/json' }, endpoint.headers), signal });
+    const [error, reply] = attempt<{ items?: unknown } | null, Error>(() =>
+      JSON.parse(new TextDecoder().decode(bytes)),
+    );
+    if (error) throw new Unreadable('The reply is not JSON');
+    return reply?.items ?? reply;
+  };
+
+const searchNdc =
+  (endpoint: NdcEndpoint): SearchFares =>
+  async (request, signal) => {
+    const type = `${endpoint.soap ? 'text' : 'application'}/xml; charset=utf-8`;
+    const headers = headersOf({ 'content-type': type }, endpoint.headers);
+    const body = airShoppingRequest(endpoint, request);
+    const reply = readAirShopping(readXml(await download(endpoint.url, { method: 'POST', headers, body, signal })));
+    if (!reply) throw new Unreadable('The reply is not an AirShoppingRS');
+    if (reply.offers.length === 0 && reply.errors.length > 0) throw new SourceRefusal(reply.errors.join('; '));
+    return recordsOf(reply);
+  };
+
+export const endpointSource = (endpoint: HttpEndpoint | NdcEndpoint): FareSource => ({
+  id: `${endpoint.kind}:${endpoint.name}`,
+  name: endpoint.name,
+  kind: endpoint.kind,
+  companies: endpoint.companies,
+  search: endpoint.kind === 'http' ? searchHttp(endpoint) : searchNdc(endpoint),
+});

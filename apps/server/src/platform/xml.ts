@@ -1,0 +1,79 @@
+import { XMLParser } from 'fast-xml-parser';
+import { SyntaxValidator } from 'fast-xml-validator';
+
+export const MAX_XML_MB = 10;
+const MAX_DEPTH = 60;
+
+/** A file or a reply that is not what it should be. Its message says why, and is safe to show. */
+export class Unreadable extends Error {}
+
+type Node = Record<string, unknown>;
+
+/** Names are local, since senders choose their own prefixes. A path is names joined by `/`. */
+export class XmlElement {
+  constructor(
+    readonly name: string,
+    private readonly node: Node,
+  ) {}
+
+  get text(): string {
+    return String(this.node['#text'] ?? '').trim();
+  }
+
+  get children(): XmlElement[] {
+    return Object.keys(this.node).flatMap((name) => this.named(name));
+  }
+
+  attribute(name: string): string | undefined {
+    return this.node[`@${name}`] as string | undefined;
+  }
+
+  /** What lies at each of the paths, in their order. */
+  all(...paths: string[]): XmlElement[] {
+    const step = (elements: XmlElement[], name: string) => elements.flatMap((element) => element.named(name));
+    return paths.flatMap((path) => path.split('/').reduce(step, [this]));
+  }
+
+  first(...paths: string[]): XmlElement | undefined {
+    return this.all(...paths)[0];
+  }
+
+  textAt(...paths: string[]): string | undefined {
+    return this.all(...paths).find(({ text }) => text)?.text;
+  }
+
+  private named(name: string) {
+    const nodes = this.node[name];
+    return Array.isArray(nodes) ? nodes.map((node: Node) => new XmlElement(name, node)) : [];
+  }
+}
+
+const parser = new XMLParser({
+  ignoreAttributes: false,
+  attributeNamePrefix: '@',
+  removeNSPrefix: true,
+  ignoreDeclaration: true,
+  ignorePiTags: true,
+  parseTagValue: false,
+  alwaysCreateTextNode: true,
+  // This is also what decodes numeric references such as &#233;.
+  htmlEntities: true,
+  maxNestedTags: MAX_DEPTH,
+  jPath: false,
+  isArray: (_name, _path, _isLeaf, isAttribute) => !isAttribute,
+});
+
+/** The root element of a UTF-8 document. A DOCTYPE is refused, so no entity is ever defined, let alone fetched. */
+export function readXml(bytes: Uint8Array): XmlElement {
+  if (bytes.length > MAX_XML_MB * 2 ** 20) throw new Unreadable(`The XML is larger than ${MAX_XML_MB} MB`);
+  const text = new TextDecoder().decode(bytes).trim();
+  if (/<!DOCTYPE/i.test(text)) throw new Unreadable('This is a web page, or XML with a DOCTYPE, which is not read');
+  try {
+    SyntaxValidator.validate(text);
+    const [root] = new XmlElement('', parser.parse(text)).children;
+    if (root) return root;
+  } catch (cause) {
+    throw new Unreadable(`This is not readable XML: ${(cause as Error).message.slice(0, 200)}`, { cause });
+  }
+  throw new Unreadable('The XML is empty');
+}
