@@ -26,7 +26,7 @@ export function launchOptions(): LaunchOptions {
 export async function signedInState(person: Person): Promise<BrowserContextOptions['storageState']> {
   const { url, email, password, companyId } = person;
   const { user, ...tokens } = await anonymous(url).signIn({ body: { email, password } });
-  const company = (await person.listCompanies()).items.find(({ id }) => id === companyId) ?? null;
+  const company = (await person.listCompanies()).items.find(({ id }) => !companyId || id === companyId) ?? null;
   const stored = { session: { version: 1, state: { user, company } }, [`tokens.v1.${user.id}`]: tokens };
   const localStorage = Object.entries(stored).map(([key, value]) => ({
     name: `defray\\${key}`,

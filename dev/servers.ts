@@ -25,12 +25,19 @@ export function scratchFolder(): string {
 
 /** Starts the built product, or another server that announces its address as the product does. */
 export async function launch(settings: Environment, [program, ...words]: Command = [process.execPath, CLI, 'serve']) {
+  // npm's shell passes no signal on, so it gets a process group, which is stopped whole as a terminal would.
+  const detached = program === 'npm';
   const child = spawn(program, words, {
+    detached,
     env: { ...process.env, ...ISOLATED, ...settings },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const closed = once(child, 'close');
-  leftovers.push(() => child.kill());
+  function kill() {
+    if (child.pid && child.exitCode === null && child.signalCode === null)
+      process.kill(detached ? -child.pid : child.pid);
+  }
+  leftovers.push(kill);
 
   const url = await new Promise<string>((resolve, reject) => {
     createInterface(child.stdout).on('line', (line) => {
@@ -42,7 +49,7 @@ export async function launch(settings: Environment, [program, ...words]: Command
   });
 
   async function stop() {
-    child.kill();
+    kill();
     await closed;
   }
   return { url, pid: child.pid, stop };

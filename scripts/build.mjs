@@ -1,12 +1,12 @@
-// Builds whichever of the server and the web app is missing or stale: `node scripts/build.mjs [server] [web]`.
+// Builds what is missing or stale: `node scripts/build.mjs [server] [web] [phones]`, by default the first two.
 import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import { resolve } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { globSync } from 'tinyglobby';
-import { bundleOptions } from './bundle.mjs';
+import { bundleOptions, SERVER_ENTRIES } from './bundle.mjs';
+import { expoCommand } from './expo.mjs';
 
 const SHARED_SOURCES = [
   'package.json',
@@ -24,19 +24,25 @@ const NOT_SOURCES = [
   '**/{android,ios,test}/**',
 ];
 
-async function buildServer() {
+async function buildServer(folder) {
   const { build } = await import('rolldown');
-  await build(bundleOptions({ cli: './apps/server/src/cli/main.ts' }, 'dist/server'));
+  await build(bundleOptions(SERVER_ENTRIES, folder));
 }
 
-function buildWeb() {
-  const expo = createRequire(resolve('apps/mobile/package.json')).resolve('expo/bin/cli');
-  execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', resolve('dist/web')], {
-    cwd: 'apps/mobile',
-    stdio: 'inherit',
-    env: { ...process.env, NODE_ENV: 'production', DEFRAY_WEB_BASE: '/app', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-  });
-  for (const path of globSync('dist/web/**/*.{js,css,ttf}')) {
+const exportApp = (folder, words, settings) =>
+  execFileSync(
+    ...expoCommand(['export', '--output-dir', resolve(folder), ...words], { NODE_ENV: 'production', ...settings }),
+  );
+
+function buildPhones(folder) {
+  // Hermes ships no compiler for Linux on Arm.
+  const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+  exportApp(folder, ['--platform', 'ios', '--platform', 'android', ...bytecode]);
+}
+
+function buildWeb(folder) {
+  exportApp(folder, ['--platform', 'web'], { DEFRAY_WEB_BASE: '/app' });
+  for (const path of globSync(`${folder}/**/*.{js,css,ttf}`)) {
     const bytes = readFileSync(path);
     writeFileSync(`${path}.gz`, gzipSync(bytes, { level: 9 }));
     writeFileSync(`${path}.br`, brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }));
@@ -44,11 +50,18 @@ function buildWeb() {
 }
 
 const TARGETS = {
-  server: { says: 'Building the server…', sources: 'apps/server/**', build: buildServer },
+  server: { says: 'Building the server…', sources: 'apps/server/**', folder: 'dist/server', build: buildServer },
   web: {
     says: 'Building the web app. The first time takes a minute or two…',
     sources: 'apps/mobile/**',
+    folder: 'dist/web',
     build: buildWeb,
+  },
+  phones: {
+    says: 'Bundling the app for iOS and Android…',
+    sources: 'apps/mobile/**',
+    folder: '.cache/phones',
+    build: buildPhones,
   },
 };
 
@@ -59,16 +72,16 @@ function fingerprintOf(sources) {
   return hash.digest('hex');
 }
 
-const named = process.argv.slice(2);
-for (const [name, { says, sources, build }] of Object.entries(TARGETS)) {
-  if (named.length > 0 && !named.includes(name)) continue;
+const named = process.argv.length > 2 ? process.argv.slice(2) : ['server', 'web'];
+for (const [name, { says, sources, folder, build }] of Object.entries(TARGETS)) {
+  if (!named.includes(name)) continue;
   const stamp = `.cache/built/${name}`;
   const fingerprint = fingerprintOf(sources);
-  if (existsSync(`dist/${name}`) && existsSync(stamp) && readFileSync(stamp, 'utf8') === fingerprint) continue;
+  if (existsSync(folder) && existsSync(stamp) && readFileSync(stamp, 'utf8') === fingerprint) continue;
 
   console.log(says);
   mkdirSync('.cache/built', { recursive: true });
   writeFileSync(stamp, 'unfinished');
-  await build();
+  await build(folder);
   writeFileSync(stamp, fingerprint);
 }

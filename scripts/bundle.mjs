@@ -1,6 +1,8 @@
 import { globSync } from 'tinyglobby';
 import { basename, isAbsolute } from 'node:path';
 
+export const SERVER_ENTRIES = { cli: './apps/server/src/cli/main.ts' };
+
 const WORKERS = Object.fromEntries(
   globSync('apps/server/src/**/*-worker.mjs').map((path) => [basename(path, '.mjs'), `./${path}`]),
 );
@@ -8,6 +10,7 @@ const WORKERS = Object.fromEntries(
 /**
  * Rolldown's options for a program that holds the server. It is the one bundler at hand that emits the decorator
  * metadata that Nest needs. The workspace's own packages are inlined, and each worker lands beside the code that starts it.
+ * @type {(entries: Record<string, string>, dir: string) => import('rolldown').BuildOptions}
  */
 export const bundleOptions = (entries, dir) => ({
   input: { ...entries, ...WORKERS },

@@ -52,12 +52,13 @@ export async function photograph(browser: Browser, sitting: Sitting): Promise<st
     storageState: person && (await signedInState(person)),
   });
   const findings = new Set<string>();
+  await watchForErrors(context, (text) => findings.add(text));
+  const page = await context.newPage();
   try {
-    await watchForErrors(context, (text) => findings.add(text));
-    const page = await context.newPage();
     await page.goto(address);
     await page.getByRole('heading').first().waitFor();
     await page.waitForLoadState('networkidle');
+    page.setDefaultTimeout(10_000);
     await prepare?.(stageOf(page, language));
     for (const theme of themes) {
       await page.emulateMedia({ colorScheme: theme });
@@ -67,6 +68,7 @@ export async function photograph(browser: Browser, sitting: Sitting): Promise<st
     }
   } catch (error) {
     findings.add(String(error));
+    await page.screenshot({ path: `screens/${name}.${size}.failed.${language}.png` });
   }
   await context.close();
   return [...findings];
