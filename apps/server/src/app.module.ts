@@ -12,6 +12,7 @@ import { FilesModule } from './files/files.module';
 import { FlightsModule } from './flights/flights.module';
 import { FlowsModule } from './flows/flows.module';
 import { HomeModule } from './home/home.module';
+import { JournalModule } from './journal/journal.module';
 import { LedgerModule } from './ledger/ledger.module';
 import { LinesModule } from './lines/lines.module';
 import { MembersModule } from './members/members.module';
@@ -20,6 +21,7 @@ import { PaymentsModule } from './payments/payments.module';
 import { ProjectsModule } from './projects/projects.module';
 import { RatesModule } from './rates/rates.module';
 import { ReportsModule } from './reports/reports.module';
+import { ReviewModule } from './review/review.module';
 import { SharesModule } from './shares/shares.module';
 import { WorkflowModule } from './workflow/workflow.module';
 
@@ -44,6 +46,8 @@ import { WorkflowModule } from './workflow/workflow.module';
     ClaimsModule,
     PaymentsModule,
     WorkflowModule,
+    ReviewModule,
+    JournalModule,
     AdministrationModule,
     HomeModule,
     ReportsModule,

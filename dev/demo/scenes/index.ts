@@ -3,6 +3,7 @@ import { claims } from './claims';
 import { company } from './company';
 import { filingForOthers } from './filing-for-others';
 import { history } from './history';
+import { journal } from './journal';
 import { notifications } from './notifications';
 import { rates } from './rates';
 
@@ -11,6 +12,7 @@ export const SCENES: Record<string, Scene> = {
   company,
   filingForOthers,
   history,
+  journal,
   notifications,
   rates,
 };

@@ -12,12 +12,14 @@ import { flowRoutes } from './flows/contract';
 import { homeRoutes } from './home/contract';
 import { serviceRoutes } from './http/contract';
 import { importRoutes } from './imports/contract';
+import { journalRoutes } from './journal/contract';
 import { lineRoutes } from './lines/contract';
 import { memberRoutes } from './members/contract';
 import { notificationRoutes } from './notifications/contract';
 import { projectRoutes } from './projects/contract';
 import { rateRoutes } from './rates/contract';
 import { reportRoutes } from './reports/contract';
+import { reviewRoutes } from './review/contract';
 import { workflowRoutes } from './workflow/contract';
 
 /** The route table. Validation, access checks, OpenAPI and every client come from it. */
@@ -36,12 +38,14 @@ export const api = {
   ...homeRoutes,
   ...serviceRoutes,
   ...importRoutes,
+  ...journalRoutes,
   ...lineRoutes,
   ...memberRoutes,
   ...notificationRoutes,
   ...projectRoutes,
   ...rateRoutes,
   ...reportRoutes,
+  ...reviewRoutes,
   ...workflowRoutes,
 };
 

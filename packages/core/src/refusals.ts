@@ -36,6 +36,11 @@ export const REFUSALS = {
   account_exists: [409, 'You have already saved this account'],
   account_unknown: [422, 'The payee no longer has this account. Choose another'],
 
+  period_closed: [422, 'The books are closed through {{date}}. Choose a later date'],
+  period_not_over: [422, 'Only a period that has ended can be closed'],
+  nothing_to_export: [422, 'There is nothing left to export here'],
+  batch_too_large: [422, 'A batch holds up to {{limit}} vouchers. Export a month at a time'],
+
   import_unreadable: [422, 'This file is not a table that can be read. Save it as XLSX or CSV'],
   import_old_excel: [422, 'This is an old .xls workbook, or it has a password. Save it as XLSX or CSV, without one'],
   import_too_large: [413, 'This workbook holds more than {{limitMb}} MB. Save the one sheet by itself'],

@@ -1,6 +1,15 @@
-import { MAX_MINOR, refusalOfClaim, toDecimal, type Claim, type ClaimChanges, type Posting } from '@defray/core';
+import {
+  MAX_MINOR,
+  refusalOfClaim,
+  toDecimal,
+  type Claim,
+  type ClaimChanges,
+  type Cost,
+  deductibleTaxOf,
+  splitBy,
+} from '@defray/core';
 import { Injectable } from '@nestjs/common';
-import { invariant } from 'es-toolkit';
+import { groupBy, invariant } from 'es-toolkit';
 import { ExpenseTypesService } from '../chart/expense-types.service';
 import { DocumentViews } from '../documents/document-views';
 import type { DocumentChanges, DocumentEntity } from '../documents/document.entity';
@@ -18,11 +27,8 @@ const defaultTarget = ({ directory }: Caller, { chargeToId }: DocumentEntity) =>
   projectId: null,
 });
 
-function shareOf(
-  caller: Caller,
-  claim: DocumentEntity,
-  { id, date, typeId, subjectId, homeAmount }: ExpenseLineEntity,
-): Share {
+function shareOf(caller: Caller, claim: DocumentEntity, line: ExpenseLineEntity): Share {
+  const { id, date, typeId, subjectId, homeAmount } = line;
   const { applicantId, chargeToId, payeeId } = claim;
   return {
     ...defaultTarget(caller, claim),
@@ -35,7 +41,13 @@ function shareOf(
     chargeToId,
     payeeId,
     amount: homeAmount ?? 0,
+    tax: deductibleTaxOf(line, caller.company.homeCurrency),
   };
+}
+
+function costOf({ lineId, subjectId, amount, tax, departmentId, projectId, chargeToId }: Share): Cost {
+  invariant(subjectId, `A share of line ${lineId} has no subject`);
+  return { subjectId, amount, tax, departmentId, projectId, personId: chargeToId };
 }
 
 @Injectable()
@@ -102,12 +114,27 @@ export class ClaimsService implements KindHandler {
     return this.lines.unfile(claim);
   }
 
-  async pay(_caller: Caller, claim: DocumentEntity, paidOn: string): Promise<Posting[]> {
-    const shares = await this.shares.advance(claim, { stage: 'paid', paidOn });
-    return shares.map(({ subjectId, amount, departmentId, projectId, chargeToId }) => {
-      invariant(subjectId, `A share of claim ${claim.id} has no subject`);
-      return { subjectId, amount, departmentId, projectId, personId: chargeToId };
+  async pay(_caller: Caller, claim: DocumentEntity, paidOn: string): Promise<Cost[]> {
+    return (await this.shares.advance(claim, { stage: 'paid', paidOn })).map(costOf);
+  }
+
+  async unpaidCosts(claim: DocumentEntity): Promise<Cost[]> {
+    return (await this.shares.unpaidOf(claim)).map(costOf);
+  }
+
+  /** Stores the changed lines of a submitted claim. Their shares keep their targets and their proportions. */
+  async restate(caller: Caller, claim: DocumentEntity, lines: ExpenseLineEntity[]): Promise<DocumentChanges> {
+    const held = groupBy(await this.shares.unpaidOf(claim), ({ lineId }) => lineId ?? '');
+    const shares = lines.flatMap((line) => {
+      const { id, typeId, subjectId, homeAmount } = line;
+      const own = held[id] ?? [];
+      const weights = own.map(({ amount }) => amount);
+      const amounts = splitBy(homeAmount ?? 0, weights);
+      const taxes = splitBy(deductibleTaxOf(line, caller.company.homeCurrency), amounts);
+      return own.map((share, at) => ({ ...share, typeId, subjectId, amount: amounts[at] ?? 0, tax: taxes[at] ?? 0 }));
     });
+    await this.shares.replace(claim, shares, { stage: claim.status === 'approved' ? 'approved' : 'pending' });
+    return { ...(await this.lines.sumUp(caller, claim, lines)), title: claim.title };
   }
 
   private async allocationsOf(caller: Caller, claim: DocumentEntity): Promise<Claim['allocations']> {

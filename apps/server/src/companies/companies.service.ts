@@ -62,6 +62,7 @@ export class CompaniesService {
       inviteCode: newInviteCode(),
       delegatesOnly: false,
       confirmChargeTo: false,
+      closedThrough: null,
       defaultDepartmentId: randomUUID(),
       revision: randomUUID(),
       createdAt: this.clock.now(),

@@ -11,6 +11,7 @@ export class CompanyEntity {
   @Column('boolean') confirmChargeTo!: boolean;
   /** Where new members start. */
   @Column('uuid') defaultDepartmentId!: string;
+  @Column('date', { nullable: true }) closedThrough!: string | null;
   @Column('uuid') revision!: string;
   @Column('timestamptz') createdAt!: Date;
 }

@@ -1,7 +1,7 @@
 import type { Minor, Move, TimelineEntry } from '@defray/core';
 import type { CompanyEvent } from '../platform/events/event';
 
-export type TimelineNote = Pick<TimelineEntry, 'forId' | 'comment' | 'own'>;
+export type TimelineNote = Pick<TimelineEntry, 'forId' | 'comment' | 'own' | 'changes'>;
 
 /** A line of a document's timeline. It holds the document as it then stood, which is what people are told about. */
 export interface DocumentEvent extends CompanyEvent<

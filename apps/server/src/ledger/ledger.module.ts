@@ -1,8 +1,9 @@
 import { Module } from '@nestjs/common';
 import { LedgerService } from './ledger.service';
+import { Vouchers } from './vouchers';
 
 @Module({
-  providers: [LedgerService],
-  exports: [LedgerService],
+  providers: [LedgerService, Vouchers],
+  exports: [LedgerService, Vouchers],
 })
 export class LedgerModule {}

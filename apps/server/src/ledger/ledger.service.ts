@@ -5,8 +5,9 @@ import sql from 'sql-template-tag';
 import { Clock } from '../platform/clock';
 import { Counters } from '../platform/database/counters';
 import { Database } from '../platform/database/database';
-import { rowsOf } from '../platform/database/rows-of';
 import type { Caller } from '../platform/http/caller';
+import { refuse } from '../platform/refused';
+import { postingRows } from './vouchers';
 
 interface NewEntry {
   kind: 'payment';
@@ -25,13 +26,17 @@ export class LedgerService {
     private readonly counters: Counters,
   ) {}
 
-  /** Each posting keeps its subject's code and name of the day, so that editing the chart never changes a voucher. */
-  async post({ companyId, userId }: Caller, { kind, date, documentId, memo, postings }: NewEntry): Promise<string> {
+  /** The caller holds the company's settings, so that the period cannot close meanwhile. */
+  async post(
+    { companyId, userId, company: { closedThrough } }: Caller,
+    { kind, date, documentId, memo, postings }: NewEntry,
+  ): Promise<string> {
+    if (closedThrough && date <= closedThrough)
+      refuse('period_closed', { field: 'paidOn', params: { date: closedThrough } });
     if (sumOf(postings.map(({ amount }) => amount)) !== 0)
       throw new Error(`The entry for ${documentId} does not balance`);
     const id = randomUUID();
     const number = await this.counters.next(companyId, 'journal');
-    const numbered = postings.map((posting, index) => ({ ...posting, position: index + 1 }));
 
     await this.db.rows(sql`
       WITH entry AS (
@@ -41,10 +46,7 @@ export class LedgerService {
       )
       INSERT INTO postings (company_id, entry_id, position, subject_id, subject_code, subject_name, amount,
         department_id, project_id, person_id)
-      SELECT entry.company_id, entry.id, p.position, p.subject_id, s.code, s.name, p.amount,
-        p.department_id, p.project_id, p.person_id
-      FROM entry CROSS JOIN ${rowsOf('postings', numbered)} p
-      LEFT JOIN subjects s ON s.company_id = entry.company_id AND s.id = p.subject_id`);
+      SELECT entry.company_id, entry.id, p.* FROM entry, ${postingRows(companyId, postings)} p`);
     return id;
   }
 }

@@ -63,12 +63,17 @@ export class ClaimLines {
       await this.appraisal.follow(caller, line, types.get(line.typeId ?? ''));
       if (line.rate === null) Object.assign(line, await this.appraisal.priceOf(caller, line));
       line.subjectId = types.get(line.typeId ?? '')?.subjectId ?? null;
+      line.taxDeductible = types.get(line.typeId ?? '')?.taxDeductible ?? false;
     }
     return { lines, changes: await this.sumUp(caller, draft, lines) };
   }
 
   async thaw({ companyId, id }: DocumentEntity): Promise<void> {
-    await this.db.manager.update(ExpenseLineEntity, { companyId, claimId: id }, { subjectId: null });
+    await this.db.manager.update(
+      ExpenseLineEntity,
+      { companyId, claimId: id },
+      { subjectId: null, taxDeductible: false },
+    );
   }
 
   async unfile({ companyId, id }: DocumentEntity): Promise<void> {
@@ -82,7 +87,8 @@ export class ClaimLines {
       ) locked ORDER BY date, created_at, id`);
   }
 
-  private async sumUp(
+  /** Flags and stores `lines`, and says what follows from them for their claim. */
+  async sumUp(
     caller: Caller,
     draft: DocumentEntity,
     lines: ExpenseLineEntity[],

@@ -24,7 +24,17 @@ import { presentLine } from './present-line';
 type Price = Pick<ExpenseLineEntity, 'rate' | 'rateDate' | 'homeAmount'>;
 
 const WORKED_OUT = [
-  ...(['claimId', 'subjectId', 'rate', 'rateDate', 'homeAmount', 'overBy'] as const),
+  ...([
+    'version',
+    'claimId',
+    'typeId',
+    'subjectId',
+    'taxDeductible',
+    'rate',
+    'rateDate',
+    'homeAmount',
+    'overBy',
+  ] as const),
   ...(['amount', 'taxAmount', 'currency', 'quantity', 'unit', 'unitRate', 'days', 'customValues'] as const),
 ];
 const SET_WORKED_OUT = raw(WORKED_OUT.map((property) => `${columnOf(property)} = new.${columnOf(property)}`).join());

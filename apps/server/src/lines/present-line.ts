@@ -6,7 +6,7 @@ import type { ExpenseLineEntity } from './expense-line.entity';
 export const presentLine = ({ company }: Caller, line: ExpenseLineEntity): ExpenseLine => ({
   ...pick(line, ['id', 'version', 'claimId', 'ownerId', 'createdById', 'date', 'typeId', 'subjectId']),
   ...pick(line, ['currency', 'rate', 'rateDate', 'merchant', 'note', 'invoiceNo', 'overReason', 'receipts']),
-  ...pick(line, ['quantity', 'unit', 'unitRate', 'days', 'customValues']),
+  ...pick(line, ['quantity', 'unit', 'unitRate', 'days', 'customValues', 'taxDeductible']),
   amount: toDecimal(line.amount, line.currency),
   taxAmount: toDecimal(line.taxAmount, line.currency),
   homeAmount: toDecimal(line.homeAmount, company.homeCurrency),

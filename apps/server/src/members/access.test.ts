@@ -3,7 +3,17 @@ import { api, fields, ROLES, type Problem, type Route } from '@defray/core';
 import { PATH_METADATA } from '@nestjs/common/constants.js';
 import { MetadataScanner, ModulesContainer } from '@nestjs/core';
 import { expect, test } from 'vitest';
-import { accountNumber, foundCompany, send, signUp, staffedCompany, submitClaim, type Credentials } from '../../test';
+import {
+  accountNumber,
+  approveAll,
+  foundCompany,
+  on,
+  send,
+  signUp,
+  staffedCompany,
+  submitClaim,
+  type Credentials,
+} from '../../test';
 import { startServer } from '../../test/server';
 import { routeOf } from '../platform/http/call';
 
@@ -14,6 +24,7 @@ const { admin: outsider } = await foundCompany(await signUp(server.url, 'Outside
 
 const receipt = await employee.uploadFile({ params: { id: randomUUID() }, body: Buffer.from('receipt') });
 const claim = await submitClaim(employee, {}, { receiptPaths: [receipt.path] });
+await staff.cashier.payDocument(on(await approveAll(await submitClaim(employee), [staff.leader, staff.accountant])));
 
 /** A real record of the company for each collection, so that an outsider's 404 means "hidden" and not "absent". */
 const RECORDS: Record<string, string> = {
@@ -24,6 +35,7 @@ const RECORDS: Record<string, string> = {
   documents: claim.id,
   'expense-types': staff.typeNamed('Taxi').id,
   files: receipt.id,
+  journal: (await admin.createJournalBatch()).id,
   lines: claim.lines[0].id,
   members: employee.id,
   projects: (await admin.createProject({ body: { name: 'Atlas' } })).id,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { paymentVoucher, sumOf, type PaymentInput } from '@defray/core';
+import { paymentVoucher, sumOf, type Cost, type PaymentInput, type Posting } from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import { invariant } from 'es-toolkit';
 import { Charts } from '../chart/charts';
@@ -19,6 +19,16 @@ export class PaymentsService {
     private readonly ledger: LedgerService,
   ) {}
 
+  /** The voucher of a payment, for its preview and for the ledger alike. */
+  async postingsFor({ company }: Caller, { account, payeeId }: DocumentEntity, costs: Cost[]): Promise<Posting[]> {
+    const chart = await this.charts.of(company);
+    return paymentVoucher(costs, {
+      sourceSubjectId: chart.controlSubjectId(account ? 'bank' : 'cash'),
+      inputTaxSubjectId: chart.controlSubjectId('input_tax'),
+      payeeId,
+    });
+  }
+
   async record(
     caller: Caller,
     document: DocumentEntity,
@@ -30,13 +40,12 @@ export class PaymentsService {
     const costs = (await handler.pay?.(caller, document, paidOn)) ?? [];
     invariant(sumOf(costs.map((cost) => cost.amount)) === amount, `The costs of ${documentId} differ from its total`);
 
-    const source = (await this.charts.of(caller.company)).controlSubjectId(account ? 'bank' : 'cash');
     const entryId = await this.ledger.post(caller, {
       kind: 'payment',
       date: paidOn,
       documentId,
       memo: `${document.number} ${document.title}`,
-      postings: paymentVoucher(costs, source, payeeId),
+      postings: await this.postingsFor(caller, document, costs),
     });
     await this.db.manager.insert(PaymentEntity, {
       companyId,

@@ -18,6 +18,8 @@ export interface Share {
   departmentId: string | null;
   projectId: string | null;
   amount: Minor;
+  /** The part of `amount` that is deductible tax. */
+  tax: Minor;
 }
 
 export type Stage = { stage: 'pending' | 'approved'; paidOn?: undefined } | { stage: 'paid'; paidOn: string };
@@ -28,7 +30,7 @@ interface RecordKey {
 }
 
 const SHARE_COLUMNS = raw(`source, line_id, expense_date, type_id, subject_id, applicant_id, charge_to_id, payee_id,
-  department_id, project_id, amount`);
+  department_id, project_id, amount, tax`);
 
 /** Cost shares feed budgets and reports. Paid ones are never removed. */
 @Injectable()
@@ -43,6 +45,12 @@ export class SharesService {
   /** Moves a record's unpaid shares to another stage. */
   advance(record: RecordKey, stage: Stage): Promise<Share[]> {
     return this.write(record, sql`(SELECT * FROM removed ORDER BY id) kept`, stage);
+  }
+
+  unpaidOf({ companyId, id }: RecordKey): Promise<Share[]> {
+    return this.db.rows(sql`
+      SELECT ${SHARE_COLUMNS} FROM cost_shares
+      WHERE company_id = ${companyId} AND record_id = ${id} AND stage <> 'paid' ORDER BY id`);
   }
 
   totalsByTarget({ companyId, id }: RecordKey): Promise<Pick<Share, 'departmentId' | 'projectId' | 'amount'>[]> {

@@ -13,6 +13,6 @@ import { WorkflowService } from './workflow.service';
   imports: [MembersModule, FlowsModule, DocumentsModule, ClaimsModule, PaymentsModule],
   controllers: [WorkflowController],
   providers: [KindHandlers, Moves, WorkflowService],
-  exports: [Moves],
+  exports: [KindHandlers, Moves, WorkflowService],
 })
 export class WorkflowModule {}

@@ -17,6 +17,7 @@ const anApproverDecided: Rule['unless'] = (document) =>
 
 const RULES = {
   edit: { from: ['draft'], by: ['author', 'delegate'] },
+  recode: { from: OPEN_STATUSES, by: ['accountant'], kinds: ['claim'] },
   delete: { from: ['draft'], by: ['author'], unless: ({ round }) => round > 0 && 'once_submitted' },
   discard: { from: ['draft'], by: ['author'], unless: ({ round }) => round === 0 && 'never_submitted' },
   submit: { from: ['draft'], by: ['author'] },
@@ -32,6 +33,9 @@ const RULES = {
 export type Action = keyof typeof RULES;
 
 export const ACTIONS = Object.keys(RULES) as Action[];
+
+/** The actions that change part of a submitted document, and leave it where it is. */
+export type Amendment = Extract<Action, 'recode'>;
 
 export function refusalOfAction(action: Action, actor: Actor, document: DocumentState): Refusal | undefined {
   const { from, by, kinds, unless }: Rule = RULES[action];

@@ -68,11 +68,22 @@ export const documentRow = z.object({
 });
 export type DocumentRow = z.infer<typeof documentRow>;
 
+const fieldChange = z.object({
+  field: z.enum(['type', 'subject', 'tax']),
+  lineId: id,
+  label: z.string().describe('What the expense was called then'),
+  before: z.string().nullable(),
+  after: z.string().nullable(),
+  currency: z.string().optional().describe('Set where the values are amounts'),
+});
+export type FieldChange = z.infer<typeof fieldChange>;
+
 const timelineEntry = z.object({
   id: z.int(),
   type: z.enum([
     'submitted',
     'confirmed',
+    'amended',
     'approved',
     'rejected',
     'objected',
@@ -87,6 +98,7 @@ const timelineEntry = z.object({
   round: z.int(),
   forId: id.optional().describe('The other person concerned: who was filed for, confirmed for or paid'),
   comment: z.string().optional(),
+  changes: z.array(fieldChange).optional(),
   own: z.boolean().optional().describe('An admin with nobody else to turn to acted on their own document'),
 });
 export type TimelineEntry = z.infer<typeof timelineEntry>;

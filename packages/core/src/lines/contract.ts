@@ -57,6 +57,7 @@ export const expenseLine = z.object({
   days: z.int(),
   customValues: z.array(customValue),
   taxAmount: decimal.nullable(),
+  taxDeductible: z.boolean().describe('Frozen with the subject, and false until then'),
   currency: z.string(),
   rate: decimal.nullable(),
   rateDate: calendarDate.nullable(),

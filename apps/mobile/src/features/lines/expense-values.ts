@@ -103,6 +103,7 @@ export function previewLine(values: ExpenseValues, circumstances: Circumstances)
     ...pick(circumstances, ['id', 'claimId', 'createdById', 'rate', 'rateDate']),
     version: checked?.version ?? 0,
     subjectId: null,
+    taxDeductible: false,
     quantity: null,
     unit: '',
     unitRate: null,

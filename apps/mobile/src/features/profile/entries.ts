@@ -1,5 +1,5 @@
 import type { MenuEntry } from '@/components/menu';
-import { SETTINGS_ROLES } from '@/features/settings/entries';
+import { JOURNAL, SETTINGS_ROLES } from '@/features/settings/entries';
 
 /** Shown to whoever pays, which roles alone do not tell. */
 export const CASHIER_DESK: MenuEntry = {
@@ -11,6 +11,7 @@ export const CASHIER_DESK: MenuEntry = {
 };
 
 export const PROFILE_ENTRIES: MenuEntry[] = [
+  JOURNAL,
   {
     href: '/profile/accounts',
     icon: 'landmark',

@@ -1,6 +1,15 @@
-import { ADMINS } from '@defray/core';
+import { ADMINS, BOOKKEEPERS } from '@defray/core';
 import { uniq } from 'es-toolkit';
 import type { MenuEntry } from '@/components/menu';
+
+export const JOURNAL: Required<MenuEntry> = {
+  href: '/journal',
+  icon: 'book-open',
+  tone: 'violet',
+  title: 'journal.title',
+  hint: 'journal.summary',
+  roles: BOOKKEEPERS,
+};
 
 export const SETTINGS: Required<MenuEntry>[] = [
   {
@@ -35,6 +44,7 @@ export const SETTINGS: Required<MenuEntry>[] = [
     hint: 'delegations.filing.summary',
     roles: ADMINS,
   },
+  JOURNAL,
 ];
 
 /** Whoever has a setting to open. */

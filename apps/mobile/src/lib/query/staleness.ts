@@ -9,7 +9,7 @@ export const ALSO_STALE: Partial<Record<Entity, Entity[]>> = {
   companies: ['home'],
   delegations: DOCUMENT_VIEWS,
   departments: ['members', 'documents', 'reports'],
-  documents: [...DOCUMENT_VIEWS, 'notifications', 'reports'],
+  documents: [...DOCUMENT_VIEWS, 'journal', 'notifications', 'reports'],
   'expense-types': [...DOCUMENT_VIEWS, 'subjects', 'reports'],
   lines: DOCUMENT_VIEWS,
   members: [...DOCUMENT_VIEWS, 'companies', 'departments', 'delegations'],

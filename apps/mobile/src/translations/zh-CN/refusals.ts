@@ -37,6 +37,11 @@ export default {
   account_exists: '你已保存过该账户',
   account_unknown: '收款人已没有该账户，请另选一个',
 
+  period_closed: '已结账至 {{date}}，请选择之后的日期',
+  period_not_over: '期间结束后才能结账',
+  nothing_to_export: '没有可导出的内容',
+  batch_too_large: '每批最多 {{limit}} 张凭证，请按月导出',
+
   import_unreadable: '无法按表格读取该文件，请另存为 XLSX 或 CSV',
   import_old_excel: '这是旧版 .xls 文件或设有密码，请另存为不带密码的 XLSX 或 CSV',
   import_too_large: '工作簿内容超过 {{limitMb}} MB，请单独保存要导入的工作表',

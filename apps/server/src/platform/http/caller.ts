@@ -8,6 +8,8 @@ export interface CallerCompany extends Omit<Company, 'roles' | 'inviteCode' | 'c
   /** Changes with every setting of the company. Null once this request has begun to change one. */
   revision: string | null;
   defaultDepartmentId: string;
+  /** The last day on which the ledger takes no entries. */
+  closedThrough: string | null;
 }
 
 /** An active member, as the guard found them for this request. */

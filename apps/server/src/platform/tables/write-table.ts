@@ -2,6 +2,7 @@ import { TABLE_MIME_TYPES, type TableFormat } from '@defray/core';
 import { StreamableFile } from '@nestjs/common';
 import { stringify } from 'csv-stringify/sync';
 import { clamp } from 'es-toolkit';
+import { unzipSync, zipSync } from 'fflate';
 import writeXlsxFile, { type Cell } from 'write-excel-file/node';
 
 export type CellKind = 'text' | 'decimal' | 'date';
@@ -41,17 +42,19 @@ const XLSX_CELLS: Record<CellKind, (text: string) => Cell> = {
 /** A Chinese character is as wide as two letters. */
 const widthOf = (text = '') => text.replace(/[\u2E80-\uFFEF]/g, 'xx').length;
 
-function toXlsx({ columns, rows }: Table) {
+async function toXlsx({ columns, rows }: Table) {
   const widths = columns.map(({ heading }, index) =>
     rows.reduce((widest, row) => Math.max(widest, widthOf(row[index])), widthOf(heading)),
   );
-  return writeXlsxFile(
+  const workbook = await writeXlsxFile(
     [
       columns.map(({ heading }): Cell => ({ type: String, value: heading, fontWeight: 'bold' })),
       ...rows.map((row) => columns.map(({ kind }, index) => (row[index] ? XLSX_CELLS[kind](row[index]) : null))),
     ],
     { stickyRowsCount: 1, columns: widths.map((width) => ({ width: clamp(width + 2, 8, 50) })) },
   ).toBuffer();
+  // Packed again without the time of writing, so that the same table is always the same file.
+  return Buffer.from(zipSync(unzipSync(workbook), { mtime: '2000-01-01T00:00', level: 3 }));
 }
 
 export const writeTable = async (table: Table, format: TableFormat): Promise<Buffer> =>

@@ -10,7 +10,7 @@ import { useFormat } from '@/lib/format';
 import { linesOf, useQueue, useRecords } from '@/lib/sync';
 import { kindOf } from '../kinds';
 import { ActionButton, type Failure, type Perform } from './action-button';
-import { ACTION_TABLE } from './action-table';
+import { ACTION_TABLE, type BarAction } from './action-table';
 
 type ActionBarProps = {
   document: DocumentDetail;
@@ -20,7 +20,7 @@ type ActionBarProps = {
   onNext?: () => void;
 };
 
-const ORDER = Object.keys(ACTION_TABLE) as Action[];
+const ORDER = Object.keys(ACTION_TABLE) as BarAction[];
 const OUTDATED = ['stale_version', 'wrong_status', 'step_decided'];
 
 /** The second half of a double tap must not land on the button, or the document, that comes next. */

@@ -1,4 +1,7 @@
-import type { Action, RouteName } from '@defray/core';
+import type { Action, Amendment, RouteName } from '@defray/core';
+
+/** An amendment is offered beside what it changes. */
+export type BarAction = Exclude<Action, Amendment>;
 
 type Look = { variant: 'primary' | 'secondary' | 'danger' };
 
@@ -21,14 +24,14 @@ export const ACTION_TABLE = {
   confirm: { route: 'confirmDocument', variant: 'primary' },
   approve: { route: 'approveDocument', variant: 'primary' },
   pay: { route: 'payDocument', variant: 'primary', asks: 'payment' },
-} as const satisfies Record<Action, Look | ServerAction>;
+} as const satisfies Record<BarAction, Look | ServerAction>;
 
 type Table = typeof ACTION_TABLE;
 
-export type ActionWith<Shape> = { [Name in Action]: Table[Name] extends Shape ? Name : never }[Action];
+export type ActionWith<Shape> = { [Name in BarAction]: Table[Name] extends Shape ? Name : never }[BarAction];
 
 export function asks<const Need extends ServerAction['asks']>(
-  action: Action,
+  action: BarAction,
   need: Need,
 ): action is ActionWith<{ asks: Need }> {
   const row = ACTION_TABLE[action];

@@ -2,9 +2,10 @@ import type { Claim, ExpenseLine } from '@defray/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner, Note, Panel, SectionHeader, Sheet, useWide } from '@/components/ui';
+import { Banner, Button, Note, Panel, SectionHeader, Sheet, useWide } from '@/components/ui';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
 import { LineRow } from '@/features/lines/line-row';
+import { RecodeSheet } from '@/features/review/recode-sheet';
 import { CostPanel } from './cost-panel';
 import { DocumentLayout } from './document-layout';
 import { LineDetails } from './line-details';
@@ -20,9 +21,23 @@ export function ClaimBody({ document }: { document: Claim }) {
   const [beside, setBeside] = useState(useWide());
   const [openId, setOpenId] = useState<string>();
   const [shown, setShown] = useState(FIRST_LINES);
+  const [recoded, setRecoded] = useState<ExpenseLine>();
   const { lines } = document;
   const chosen = lines.find(({ id }) => id === openId);
   const aside = beside ? (chosen ?? lines.find(({ receipts }) => receipts.length > 0) ?? lines[0]) : undefined;
+  const recodeButton = (line: ExpenseLine | undefined, className?: string) =>
+    document.actions.includes('recode') && (
+      <Button
+        variant="secondary"
+        icon="pencil-line"
+        label={t('review.recode')}
+        className={className}
+        onPress={() => {
+          if (!beside) setOpenId(undefined);
+          setRecoded(line);
+        }}
+      />
+    );
 
   return (
     <View
@@ -53,15 +68,18 @@ export function ClaimBody({ document }: { document: Claim }) {
       {aside && (
         <View className="top-0 w-[40%] gap-3 web:sticky">
           <LineDetails key={aside.id} line={aside} beside />
+          {recodeButton(aside)}
         </View>
       )}
       <Sheet
         open={Boolean(chosen) && !beside}
         onClose={() => setOpenId(undefined)}
         title={chosen?.merchant || typeOf(chosen?.typeId)?.name || t('documents.line.expense')}
+        footer={recodeButton(chosen, 'flex-1')}
       >
         {chosen && <LineDetails line={chosen} />}
       </Sheet>
+      {recoded && <RecodeSheet claim={document} line={recoded} onClose={() => setRecoded(undefined)} />}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SectionHeader } from '@/components/ui';
+import { DocumentVouchers } from '@/features/review/document-vouchers';
 import { AccountNotices, ConfirmationNotice, PayeeNotice, ReturnNotice } from './notices';
 import { PaymentPanel } from './payment-panel';
 import { PeopleSummary } from './people-summary';
@@ -28,6 +29,7 @@ export function DocumentLayout({ document, notices, children }: DocumentLayoutPr
       <PeopleSummary document={document} />
       {children}
       {isPayable(document.kind) && <PaymentPanel document={document} />}
+      {isPayable(document.kind) && <DocumentVouchers document={document} />}
       {document.timeline.length > 0 && (
         <>
           <SectionHeader title={t('documents.timeline.title')} />

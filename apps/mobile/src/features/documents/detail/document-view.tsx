@@ -7,6 +7,7 @@ import { Banner, ErrorState, goBack, Money, Screen, Skeleton, SkeletonRows } fro
 import { refusalOf, useErrorText } from '@/lib/api';
 import { useRoute } from '@/lib/query';
 import { ActionBar } from '../actions/action-bar';
+import { ACTION_TABLE } from '../actions/action-table';
 import { StatusBadge } from '../badges';
 import { kindOf } from '../kinds';
 import { WhatChanged } from './what-changed';
@@ -59,7 +60,11 @@ export function DocumentView({ id, back, ...exits }: DocumentViewProps) {
       back={back}
       width="full"
       onRefresh={refetch}
-      footer={data.actions.length > 0 && <ActionBar document={data} onOutdated={setOutdated} {...exits} />}
+      footer={
+        data.actions.some((action) => action in ACTION_TABLE) && (
+          <ActionBar document={data} onOutdated={setOutdated} {...exits} />
+        )
+      }
     >
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <Money amount={data.amount} variant="display" />

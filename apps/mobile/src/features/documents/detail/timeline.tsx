@@ -20,6 +20,7 @@ const MARKS: Record<TimelineEntry['type'], Mark> = {
   submitted: DONE,
   confirmed: DONE,
   approved: DONE,
+  amended: { icon: 'pencil-line', tone: 'info' },
   paid: { icon: 'banknote', tone: 'accent' },
   rejected: REFUSED,
   objected: REFUSED,
@@ -34,7 +35,7 @@ export function Timeline({ document }: { document: DocumentBase }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { within, takers } = useNames();
-  const { deedOf } = useEventText();
+  const { deedOf, changesOf } = useEventText();
   const { timeline, status, waitingOn, waitingRole } = document;
 
   const running = status === 'submitted' || status === 'in_approval';
@@ -61,6 +62,7 @@ export function Timeline({ document }: { document: DocumentBase }) {
             title={deedOf(event)}
             when={format.moment(event.at)}
             notes={[
+              ...changesOf(event),
               event.comment && t('documents.quote', { comment: event.comment }),
               event.own && t('documents.timeline.own'),
             ]}

@@ -13,9 +13,11 @@ export function WhatChanged({ before, after }: Record<'before' | 'after', Docume
   const { t } = useTranslation();
   const { money } = useFormat();
   const { within } = useNames();
-  const { withReason } = useEventText();
+  const { withReason, changesOf } = useEventText();
   const changes = compact([
-    ...differenceBy(after.timeline, before.timeline, ({ id }) => id).map(withReason),
+    ...differenceBy(after.timeline, before.timeline, ({ id }) => id).map((event) =>
+      [withReason(event), ...changesOf(event)].join(' · '),
+    ),
     before.amount !== after.amount &&
       t('documents.changed.amount', { before: money(before.amount), after: money(after.amount) }),
     ...NAMED_PEOPLE.filter((field) => before[field] !== after[field]).map((field) =>

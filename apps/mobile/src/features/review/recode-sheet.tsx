@@ -1,0 +1,94 @@
+import { minorDigits, readTypedAmount, type Claim, type ExpenseLine } from '@defray/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { FormSheet, useSheetForm } from '@/components/form/form-sheet';
+import { IconTile, toast } from '@/components/ui';
+import { useExpenseTypes } from '@/features/chart/use-expense-types';
+import { refusalOf, useErrorText } from '@/lib/api';
+import { useFormat } from '@/lib/format';
+import { useAll, useChange } from '@/lib/query';
+
+/** A refund's tax is negative too, but it is typed without the sign, which a decimal keypad lacks. */
+const schemaFor = ({ amount, currency }: ExpenseLine) =>
+  z.object({
+    typeId: z.string(),
+    taxAmount: z.string().transform((typed, context) => {
+      if (typed.trim() === '') return null;
+      const size = readTypedAmount(typed, minorDigits(currency))?.replace('-', '');
+      if (size === undefined) context.addIssue('review.notAnAmount');
+      return amount.startsWith('-') ? `-${size}` : size;
+    }),
+    comment: z.string().max(2000),
+  });
+
+type RecodeSheetProps = { claim: Claim; line: ExpenseLine; onClose: () => void };
+
+export function RecodeSheet({ claim, line, onClose }: RecodeSheetProps) {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const errorText = useErrorText();
+  const { activeTypes, typeOf } = useExpenseTypes();
+  const subjects = new Map(useAll('listSubjects').data?.map(({ id, code, name }) => [id, `${code} ${name}`]));
+  const recode = useChange('recodeLine');
+  const [version] = useState(claim.version);
+
+  const sheet = useSheetForm({
+    schema: schemaFor(line),
+    defaultValues: { typeId: line.typeId ?? '', taxAmount: line.taxAmount?.replace('-', '') ?? '', comment: '' },
+    async send(changes) {
+      try {
+        await recode.mutateAsync({ params: { id: claim.id, lineId: line.id }, body: { ...changes, version } });
+        toast(t('common.saved'));
+      } catch (error) {
+        // The sheet then closes, onto the claim as it now is.
+        if (refusalOf(error)?.code !== 'stale_version') throw error;
+        toast(t('review.notSaved', { cause: errorText(error) }), { tone: 'danger' });
+      }
+    },
+    onClose,
+  });
+  const { form } = sheet;
+
+  const own = typeOf(line.typeId);
+  const subjectOf = (typeId: string) => subjects.get((typeId === line.typeId ? line : typeOf(typeId))?.subjectId ?? '');
+  const options = [...(own?.archived ? [own] : []), ...activeTypes].map(({ id, name, icon, colour }) => ({
+    value: id,
+    label: name,
+    subtitle: subjectOf(id),
+    leading: <IconTile name={icon} tone={colour} />,
+  }));
+
+  return (
+    <FormSheet
+      {...sheet}
+      title={t('review.recode')}
+      subtitle={[line.merchant, money(line.amount, line.currency)].filter(Boolean).join(' · ')}
+    >
+      <form.AppField name="typeId">
+        {(field) => (
+          <field.Picker label={t('documents.line.type')} options={options} hint={subjectOf(field.state.value)} />
+        )}
+      </form.AppField>
+      <form.Subscribe
+        selector={({ values: { typeId } }) => (typeId === line.typeId ? line : typeOf(typeId))?.taxDeductible}
+      >
+        {(deductible) => (
+          <form.AppField name="taxAmount">
+            {(field) => (
+              <field.Text
+                label={t('review.tax', { currency: line.currency })}
+                inputMode="decimal"
+                placeholder={t('common.none')}
+                hint={t(deductible ? 'review.deductible' : 'review.notDeductible')}
+              />
+            )}
+          </form.AppField>
+        )}
+      </form.Subscribe>
+      <form.AppField name="comment">
+        {(field) => <field.Text label={t('review.comment')} placeholder={t('common.optional')} />}
+      </form.AppField>
+    </FormSheet>
+  );
+}

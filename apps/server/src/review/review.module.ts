@@ -1,0 +1,17 @@
+import { Module } from '@nestjs/common';
+import { ChartModule } from '../chart/chart.module';
+import { ClaimsModule } from '../claims/claims.module';
+import { DocumentsModule } from '../documents/documents.module';
+import { LedgerModule } from '../ledger/ledger.module';
+import { LinesModule } from '../lines/lines.module';
+import { PaymentsModule } from '../payments/payments.module';
+import { WorkflowModule } from '../workflow/workflow.module';
+import { ReviewController } from './review.controller';
+import { ReviewService } from './review.service';
+
+@Module({
+  imports: [ChartModule, DocumentsModule, LedgerModule, LinesModule, ClaimsModule, PaymentsModule, WorkflowModule],
+  controllers: [ReviewController],
+  providers: [ReviewService],
+})
+export class ReviewModule {}

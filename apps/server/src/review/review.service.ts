@@ -1,0 +1,63 @@
+import { isInvolved, OPEN_STATUSES, type Amendment, type FieldChange } from '@defray/core';
+import { Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { ClaimsService } from '../claims/claims.service';
+import { DocumentsService } from '../documents/documents.service';
+import { Vouchers } from '../ledger/vouchers';
+import { ClaimLines } from '../lines/claim-lines';
+import type { ExpenseLineEntity } from '../lines/expense-line.entity';
+import { PaymentsService } from '../payments/payments.service';
+import type { Reply } from '../platform/http/call';
+import type { Caller } from '../platform/http/caller';
+import { KindHandlers } from '../workflow/kind-handlers';
+import { Moves } from '../workflow/moves';
+import { WorkflowService } from '../workflow/workflow.service';
+
+interface AmendmentRequest {
+  action: Amendment;
+  claimId: string;
+  version?: number;
+  comment?: string;
+}
+
+/** Changes the lines that it is given, and says what it changed. */
+type Edit = (lines: ExpenseLineEntity[]) => Promise<FieldChange[]>;
+
+@Injectable()
+export class ReviewService {
+  constructor(
+    private readonly documents: DocumentsService,
+    private readonly vouchers: Vouchers,
+    private readonly lines: ClaimLines,
+    private readonly claims: ClaimsService,
+    private readonly payments: PaymentsService,
+    private readonly kinds: KindHandlers,
+    private readonly moves: Moves,
+    private readonly workflow: WorkflowService,
+  ) {}
+
+  /** The one way to change a submitted claim without a new round. Its steps stay, and its flags and shares follow. */
+  async amend(caller: Caller, { action, claimId, version, comment }: AmendmentRequest, edit: Edit): Promise<string> {
+    const claim = await this.workflow.lockFor(action, caller, claimId, version);
+    const lines = await this.lines.of(claim);
+    const changes = await edit(lines);
+    if (changes.length > 0)
+      await this.moves.make(caller, claim, 'amended', await this.claims.restate(caller, claim, lines), {
+        changes,
+        comment: comment || undefined,
+        own: isInvolved(caller.userId, claim) || undefined,
+      });
+    return claimId;
+  }
+
+  async vouchersOf(caller: Caller, id: string): Reply<'getVouchers'> {
+    const document = await this.documents.read(caller, id);
+    const isOpen = OPEN_STATUSES.some((status) => status === document.status);
+    const costs = isOpen ? await this.kinds.of(document).unpaidCosts?.(document) : undefined;
+    const postings = costs && (await this.payments.postingsFor(caller, document, costs));
+    return {
+      posted: await this.vouchers.posted(caller, sql`e.document_id = ${id}`, 'ASC'),
+      preview: postings ? await this.vouchers.unposted(caller, postings) : null,
+    };
+  }
+}
