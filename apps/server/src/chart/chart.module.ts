@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { CompaniesModule } from '../companies/companies.module';
 import { MembersModule } from '../members/members.module';
+import { ChartImport } from './chart-import';
 import { ChartStore } from './chart-store';
 import { ChartController } from './chart.controller';
 import { Charts } from './charts';
@@ -12,7 +13,7 @@ import { SubjectsService } from './subjects.service';
 @Module({
   imports: [CompaniesModule, MembersModule],
   controllers: [ChartController],
-  providers: [Charts, ChartStore, ExpenseTypesService, PackInstaller, PairActivities, SubjectsService],
+  providers: [ChartImport, Charts, ChartStore, ExpenseTypesService, PackInstaller, PairActivities, SubjectsService],
   exports: [Charts, ChartStore, ExpenseTypesService, PackInstaller],
 })
 export class ChartModule {}

@@ -1,0 +1,160 @@
+import { chainFrom, type Refusal, type Subject, type TableLanguage } from '@defray/core';
+import { compact } from 'es-toolkit';
+import { cell, compareRow, type Columns, type PlannedRow, type TableRow, type Values } from '../platform/tables';
+import type { Chart } from './charts';
+import type { DraftChart } from './draft-chart';
+
+// What Kingdee, Yonyou, Xero, QuickBooks, ERPNext and DATEV call these two columns.
+export const CODE_NAMES = [
+  'Subject code',
+  '科目编码',
+  '科目代码',
+  '科目编号',
+  'Account code',
+  'Account number',
+  'Account no',
+  'Subject id',
+  'Code',
+  'Number',
+  '编码',
+  '代码',
+  '编号',
+  'Konto',
+] as const;
+export const SUBJECT_NAMES = ['Subject name', '科目名称', 'Account name', '会计科目', 'Kontenbeschriftung'] as const;
+
+export const SUBJECT_COLUMNS = {
+  code: { names: [...CODE_NAMES, 'Account #'], cell: cell.text(40), required: 'heading' },
+  name: { names: [...SUBJECT_NAMES, 'Name', '名称', 'Full name'], cell: cell.text(100), required: true },
+  parent: {
+    names: [
+      'Parent',
+      '上级科目',
+      'Parent code',
+      'Parent account number',
+      'Parent account',
+      '上级科目编码',
+      '上级编码',
+      '父级科目',
+    ],
+    cell: cell.text(200),
+  },
+  exportUnderParent: { names: ['Export under parent', '按上级科目导出'], cell: cell.yesNo },
+} satisfies Columns;
+
+type Row = TableRow<typeof SUBJECT_COLUMNS>;
+
+export const SUBJECT_EXAMPLES: Record<TableLanguage, Row['values'][]> = {
+  en: [
+    { code: '6400', name: 'Vehicle costs' },
+    { code: '6410', name: 'Parking and tolls', parent: '6400', exportUnderParent: false },
+  ],
+  'zh-CN': [
+    { code: '5603', name: '财务费用' },
+    { code: '5603.01', name: '手续费', parent: '5603', exportUnderParent: false },
+  ],
+};
+
+export const subjectValues = (
+  { subjects }: Chart,
+  { code, name, parentId, exportUnderParent }: Subject,
+): Values<typeof SUBJECT_COLUMNS> => ({
+  code,
+  name,
+  parent: subjects.get(parentId ?? '')?.code ?? null,
+  exportUnderParent,
+});
+
+interface Entry extends Row {
+  subject: Subject;
+  fault?: Pick<PlannedRow, 'status' | 'refusal'>;
+  remark?: Refusal;
+}
+
+/** Finds a parent by its code or its name. Of namesakes, it is the one that the child's code points to. */
+function parentFinder(draft: DraftChart, entries: Entry[]) {
+  const byName = (subjects: Iterable<Subject>) => {
+    const only = new Map<string, Subject | null>();
+    for (const subject of subjects) only.set(subject.name, only.has(subject.name) ? null : subject);
+    return only;
+  };
+  const named = new Map([...byName(draft.chart.subjects.values()), ...byName(entries.map(({ subject }) => subject))]);
+  return (child: Subject, text: string) =>
+    draft.withCode(text) ?? draft.parentsByCode(child.code).find(({ name }) => name === text) ?? named.get(text);
+}
+
+/** A subject that is posted to takes no sub-subjects, so those meant for it go to the nearest one above that does. */
+function placeAll(draft: DraftChart, entries: Entry[]) {
+  const { subjects } = draft.chart;
+  const findParent = parentFinder(draft, entries);
+  const wished = new Map<string, string | null>();
+
+  for (const entry of entries) {
+    const { subject, values } = entry;
+    if (values.parent === undefined && draft.stored.subjects.has(subject.id)) continue;
+    const isTop = values.parent === null || values.parent === '0' || values.parent === values.code;
+    const parent = values.parent ? findParent(subject, values.parent) : draft.parentsByCode(subject.code)[0];
+    if (!isTop && values.parent && !parent)
+      entry.fault = {
+        status: 'error',
+        refusal: { code: 'subject_parent_unclear', field: 'parent', params: { parent: values.parent } },
+      };
+    const parentId = isTop || !parent ? null : parent.id;
+    if (parentId === subject.parentId) continue;
+    wished.set(subject.id, parentId);
+    // All leave their places first, or a file that turns a branch upside down would look like a loop.
+    draft.move(subject, undefined);
+  }
+
+  for (const entry of entries.filter(({ subject }) => wished.has(subject.id))) {
+    const above = (id: string) => (wished.has(id) ? wished.get(id) : subjects.get(id)?.parentId);
+    const chain = compact(chainFrom(above(entry.subject.id), above).map((id) => subjects.get(id)));
+    const parent = chain.find((candidate) => draft.takesChildren(candidate));
+    const refusal = draft.move(entry.subject, parent);
+    if (refusal) entry.fault = { status: 'conflict', refusal: { ...refusal, field: 'parent' } };
+    if (chain[0] && chain[0] !== parent)
+      entry.remark = { code: 'subject_placed_beside', params: { code: chain[0].code } };
+  }
+}
+
+export function planSubjects(draft: DraftChart, rows: Row[]): PlannedRow[] {
+  const entries = new Map<string, Entry>();
+  const setAside: PlannedRow[] = [];
+
+  for (const { row, values } of rows) {
+    const { code, name, exportUnderParent } = values;
+    const earlier = entries.get(draft.withCode(code ?? '')?.id ?? '');
+    if (!code) setAside.push({ row, label: name, status: 'skipped', refusal: { code: 'subject_code_missing' } });
+    else if (earlier)
+      setAside.push({
+        row,
+        label: `${code} ${name}`,
+        status: earlier.values.name === name ? 'skipped' : 'conflict',
+        refusal: { code: 'listed_twice', field: 'code', params: { row: earlier.row } },
+      });
+    else {
+      const subject = draft.set(code, {
+        name,
+        ...(exportUnderParent !== undefined && { exportUnderParent: exportUnderParent ?? false }),
+      });
+      entries.set(subject.id, { row, values, subject });
+    }
+  }
+  placeAll(draft, [...entries.values()]);
+
+  const { stored, chart } = draft;
+  const planned = [...entries.values()].map(({ row, subject, fault, remark }): PlannedRow => {
+    const before = stored.subjects.get(subject.id);
+    const after = chart.subjects.get(subject.id) ?? subject;
+    const holder = before?.name === after.name ? undefined : stored.holderOf(subject.id);
+    return {
+      row,
+      label: `${subject.code} ${subject.name}`,
+      ...compareRow(SUBJECT_COLUMNS, before && subjectValues(stored, before), subjectValues(chart, after)),
+      // In another chart the same code can mean something else, and the type would go on posting to it.
+      refusal: holder ? { code: 'subject_taken', params: { holder: holder.name } } : remark,
+      ...fault,
+    };
+  });
+  return [...planned, ...setAside];
+}
