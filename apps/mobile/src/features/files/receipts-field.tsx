@@ -17,7 +17,13 @@ const SOURCES = [
   { source: 'file', icon: 'paperclip' },
 ] as const;
 
-export function ReceiptsField({ attachFrom, isBusy, isCameraDenied, fault }: Attaching) {
+export function ReceiptsField({
+  attachFrom,
+  isBusy,
+  isCameraDenied,
+  fault,
+  required,
+}: Attaching & { required?: boolean }) {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const queue = useQueue();
@@ -66,6 +72,7 @@ export function ReceiptsField({ attachFrom, isBusy, isCameraDenied, fault }: Att
         ))}
         <Row
           title={t(isBusy ? 'files.keeping' : files.length > 0 ? 'files.addAnother' : 'files.add')}
+          subtitle={required && files.length === 0 && t('lines.neededToSubmit')}
           trailing={SOURCES.map(({ source, icon }) => (
             <IconButton
               key={source}

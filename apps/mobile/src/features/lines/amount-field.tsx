@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { cn } from 'tailwind-variants';
 import { useBoundField } from '@/components/form';
@@ -12,10 +11,16 @@ function sizeFor({ length }: string) {
   return length <= 10 ? 'text-[30px] leading-[56px]' : 'text-[22px] leading-[56px]';
 }
 
-type AmountFieldProps = { placeholder: string; autoFocus: boolean; currency: ReactNode; onSubmit: () => void };
+type AmountFieldProps = {
+  label: string;
+  placeholder: string;
+  autoFocus: boolean;
+  currency?: ReactNode;
+  unit?: string;
+  onSubmit?: () => void;
+};
 
-export function AmountField({ placeholder, autoFocus, currency, onSubmit }: AmountFieldProps) {
-  const { t } = useTranslation();
+export function AmountField({ label, placeholder, autoFocus, currency, unit, onSubmit }: AmountFieldProps) {
   const { value, onChange, error, ref } = useBoundField<string, TextInput>();
   const figure = cn('font-bold tracking-[-1px]', sizeFor(value));
   return (
@@ -29,7 +34,7 @@ export function AmountField({ placeholder, autoFocus, currency, onSubmit }: Amou
           </Text>
           <Input
             ref={ref}
-            aria-label={t('lines.amount')}
+            aria-label={label}
             aria-invalid={Boolean(error)}
             value={value}
             onChangeText={onChange}
@@ -43,6 +48,11 @@ export function AmountField({ placeholder, autoFocus, currency, onSubmit }: Amou
             className={cn(figure, 'absolute inset-0 w-full', error && 'text-danger')}
           />
         </View>
+        {unit ? (
+          <Text variant="title" tone="muted" className="-ml-2 pt-3">
+            {unit}
+          </Text>
+        ) : null}
       </View>
       {error ? (
         <Text role="alert" variant="secondary" tone="danger" className="text-center">

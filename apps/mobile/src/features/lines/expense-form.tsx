@@ -1,23 +1,16 @@
-import { toDecimal } from '@defray/core';
 import type { Href } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Banner, Button, goBack, IconButton, Screen, toast } from '@/components/ui';
-import { ReceiptsField } from '@/features/files/receipts-field';
+import { Banner, Button, Chip, ChipRow, goBack, IconButton, Screen, toast } from '@/components/ui';
 import { useAttachFiles } from '@/features/files/use-attach-files';
 import { useDirectory } from '@/features/members/use-directory';
-import { ConversionNote } from '@/features/rates/conversion-note';
 import { useOnline } from '@/lib/api';
-import { useFormat } from '@/lib/format';
-import { useCompany } from '@/lib/session';
-import { AmountField } from './amount-field';
-import { CurrencyChip } from './currency-chip';
+import { ExpenseFields } from './expense-fields';
 import type { ExpenseValues } from './expense-values';
-import { InvoiceFields } from './invoice-fields';
 import { OwnerLine } from './owner-line';
 import { TypeChips } from './type-chips';
 import { useExpenseForm, type ExpenseSource } from './use-expense-form';
+import { useTypeChoice } from './use-type-choice';
 
 type ExpenseFormProps = ExpenseSource & {
   opensCamera?: boolean;
@@ -29,14 +22,13 @@ type ExpenseFormProps = ExpenseSource & {
 
 export function ExpenseForm({ opensCamera = false, notice, onReset, onNext, ...source }: ExpenseFormProps) {
   const { t } = useTranslation();
-  const format = useFormat();
   const online = useOnline();
-  const { homeCurrency } = useCompany();
   const { actor, nameOf } = useDirectory();
-  const { form, line, excess, type, conversion, ...expense } = useExpenseForm(source);
+  const expense = useExpenseForm(source);
+  const { form, line } = expense;
+  const types = useTypeChoice(expense, !source.saved);
   const attaching = useAttachFiles(line.receipts.length, expense.attach);
   const parent: Href = source.claimId ? `/claims/${source.claimId}` : '/';
-  const money = (minor: number) => format.money(toDecimal(minor, homeCurrency));
 
   const openCamera = useEffectEvent(() => attaching.attachFrom('camera'));
   useEffect(() => {
@@ -89,49 +81,36 @@ export function ExpenseForm({ opensCamera = false, notice, onReset, onNext, ...s
         <form.Refusal />
       </form.AppForm>
 
-      <View className="gap-1 pb-2">
-        <form.AppField name="amount">
-          {() => (
-            <AmountField
-              placeholder={toDecimal(0, line.currency)}
-              autoFocus={!opensCamera && source.start.amount === ''}
-              currency={<form.AppField name="currency">{() => <CurrencyChip />}</form.AppField>}
-              onSubmit={() => save()}
-            />
-          )}
-        </form.AppField>
-        <ConversionNote conversion={conversion} currency={line.currency} homeAmount={line.homeAmount} />
-      </View>
-      <form.AppField name="typeId">{() => <TypeChips />}</form.AppField>
-
-      {excess && (
-        <>
-          <Banner tone="danger" icon="flag">
-            {t(`lines.over.${excess.per}`, {
-              amount: money(excess.overBy),
-              limit: money(excess.limit),
-              type: type?.name,
-            })}
-          </Banner>
-          <form.AppField name="overReason">{(field) => <field.Text label={t('lines.reason')} />}</form.AppField>
-        </>
-      )}
-
-      <View className="gap-3 wide:flex-row">
-        <form.AppField name="date">
-          {(field) => <field.Date label={t('lines.date')} className="wide:flex-1" />}
-        </form.AppField>
-        <form.AppField name="merchant">
-          {(field) => (
-            <field.Text label={t('lines.merchant')} placeholder={t('common.optional')} className="wide:flex-2" />
-          )}
-        </form.AppField>
-      </View>
-      <form.AppField name="note">
-        {(field) => <field.Text label={t('lines.note')} placeholder={t('common.optional')} />}
-      </form.AppField>
-      <form.AppField name="receipts">{() => <ReceiptsField {...attaching} />}</form.AppField>
-      <InvoiceFields form={form} saved={source.saved} />
+      <ExpenseFields
+        {...expense}
+        attaching={attaching}
+        saved={source.saved}
+        autoFocus={!opensCamera && source.start.amount === ''}
+        onSubmit={() => save()}
+        typeChoice={
+          <form.AppField name="typeId">
+            {() => <TypeChips ownerId={line.ownerId} offered={types.offered} onChoose={types.choose} />}
+          </form.AppField>
+        }
+        onMerchant={types.followMerchant}
+        merchantSuggestions={
+          types.suggestions.length > 0 && (
+            <ChipRow>
+              {types.suggestions.map(({ merchant, type }) => (
+                <Chip
+                  key={merchant}
+                  icon={type.icon}
+                  label={`${merchant} · ${type.name}`}
+                  onPress={() => {
+                    form.setFieldValue('merchant', merchant);
+                    types.choose(type.id);
+                  }}
+                />
+              ))}
+            </ChipRow>
+          )
+        }
+      />
       <form.AppField name="ownerId">{() => <OwnerLine fixed={source.claimId !== null} />}</form.AppField>
     </Screen>
   );

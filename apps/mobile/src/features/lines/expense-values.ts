@@ -3,48 +3,73 @@ import {
   convert,
   excessOf,
   fields,
+  followType,
   minorDigits,
   readTypedAmount,
   refusalOfAmount,
   refusalOfLine,
   refusalOfLineAmounts,
+  spansDays,
   toDecimal,
   toMinor,
 } from '@defray/core';
-import type { Directory, Excess, ExpenseLine, ExpenseType, Refusal, StoredFile } from '@defray/core';
-import { isEqual, pick } from 'es-toolkit';
+import type { Directory, Excess, ExpenseLine, ExpenseType, Refusal, RefusalCode, StoredFile } from '@defray/core';
+import { isEqual, omit, pick } from 'es-toolkit';
 import { z } from 'zod';
+import { customValuesOf, entriesOf, readNumber, valueIn, type CustomEntries } from './custom-values';
 
-const { merchant, note, overReason, invoiceNo } = api.saveLine.body.shape;
+const { merchant, note, overReason, invoiceNo, days } = api.saveLine.body.shape;
 
 const readAmount = (typed: string, currency: string) => readTypedAmount(typed, minorDigits(currency));
 const isBlank = (typed: string) => /^\s*-?\s*$/.test(typed);
 
-/** What the form holds. Amounts stay text while they are typed. */
-export const expenseSchema = z
-  .object({
-    amount: z.string(),
-    currency: z.string(),
-    typeId: z.string().nullable(),
-    overReason: overReason.unwrap(),
-    date: fields.calendarDate,
-    merchant: merchant.unwrap(),
-    note: note.unwrap(),
-    invoiceNo: invoiceNo.unwrap().unwrap(),
-    taxAmount: z.string(),
-    ownerId: z.string(),
-    receipts: z.custom<StoredFile[]>(),
-  })
-  .superRefine((values, context) => {
-    for (const field of ['amount', 'taxAmount'] as const)
-      if (!isBlank(values[field]) && !readAmount(values[field], values.currency))
-        context.addIssue({ code: 'custom', path: [field], message: 'lines.unreadableAmount' });
+const readDays = (typed: string) => days.safeParse(Number(readNumber(typed))).data;
+const readQuantity = (typed: string) => fields.decimal.safeParse(readNumber(typed)).data;
+
+/** What the form holds. Numbers stay text while they are typed. */
+const expenseValues = z.object({
+  amount: z.string(),
+  quantity: z.string(),
+  days: z.string(),
+  currency: z.string(),
+  typeId: z.string().nullable(),
+  overReason: overReason.unwrap(),
+  date: fields.calendarDate,
+  merchant: merchant.unwrap(),
+  note: note.unwrap(),
+  invoiceNo: invoiceNo.unwrap().unwrap(),
+  taxAmount: z.string(),
+  ownerId: z.string(),
+  receipts: z.custom<StoredFile[]>(),
+  custom: z.custom<CustomEntries['custom']>(),
+  earlier: z.custom<CustomEntries['earlier']>(),
+});
+
+export type ExpenseValues = z.input<typeof expenseValues>;
+
+/** Only the fields that the chosen type shows can be at fault. */
+export const expenseSchema = (typeOf: (typeId: string | null) => ExpenseType | undefined) =>
+  expenseValues.superRefine((values, context) => {
+    const type = typeOf(values.typeId);
+    const fault = (path: string[], message = 'lines.unreadableAmount') =>
+      context.addIssue({ code: 'custom', path, message });
+
+    if (type?.entry === 'quantity') {
+      if (!isBlank(values.quantity) && !readQuantity(values.quantity)) fault(['quantity']);
+    } else
+      for (const field of ['amount', 'taxAmount'] as const)
+        if (!isBlank(values[field]) && !readAmount(values[field], values.currency)) fault([field]);
+    if (spansDays(type) && !readDays(values.days)) fault(['days'], 'lines.unreadableDays');
+    for (const field of type?.customFields ?? [])
+      if (field.kind === 'number' && !isBlank(String(values.custom[field.id] ?? '')) && !valueIn(values, field))
+        fault(['custom', field.id]);
   });
 
-export type ExpenseValues = z.input<typeof expenseSchema>;
-
 export const BLANK_VALUES = {
+  ...entriesOf([]),
   amount: '',
+  quantity: '',
+  days: '1',
   overReason: '',
   merchant: '',
   note: '',
@@ -56,6 +81,9 @@ export const BLANK_VALUES = {
 export const valuesOf = (line: ExpenseLine): ExpenseValues => ({
   ...pick(line, ['currency', 'typeId', 'overReason', 'date', 'merchant', 'note', 'ownerId', 'receipts']),
   amount: Number(line.amount) === 0 ? '' : line.amount,
+  quantity: line.quantity ?? '',
+  days: String(line.days),
+  ...entriesOf(line.customValues),
   taxAmount: line.taxAmount ?? '',
   invoiceNo: line.invoiceNo ?? '',
 });
@@ -89,29 +117,38 @@ function excessFor(line: Unchecked, { type, others, checked, homeCurrency }: Cir
   return { per: 'day', limit: limits.perDayLimit, overBy: flaggedBy };
 }
 
-/** The expense that the server will make of these values, worked out by the same rules. */
-export function previewLine(values: ExpenseValues, circumstances: Circumstances) {
-  const { currency, receipts } = values;
-  const { rate, homeCurrency, checked } = circumstances;
+function measuredBy(values: ExpenseValues, { type, homeCurrency }: Circumstances) {
+  const { currency } = values;
   const amount = readAmount(values.amount, currency) ?? '0';
   const tax = readAmount(values.taxAmount, currency);
+  const entered = {
+    amount,
+    currency,
+    // A refund's tax is refunded with it, and a phone's number pad has no minus.
+    taxAmount: tax === undefined ? null : amount.startsWith('-') ? tax.replace(/^-?/, '-') : tax,
+    quantity: readQuantity(values.quantity) ?? null,
+    days: readDays(values.days) ?? 1,
+    customValues: customValuesOf(values, type?.customFields),
+  };
+  return followType(entered, type, homeCurrency);
+}
+
+/** The expense that the server will make of these values, worked out by the same rules. */
+export function previewLine(values: ExpenseValues, circumstances: Circumstances) {
+  const { receipts } = values;
+  const { rate, homeCurrency, checked } = circumstances;
+  const measured = measuredBy(values, circumstances);
+  const { amount, currency } = measured;
   const converts = rate !== null && !refusalOfAmount(amount, currency);
   const homeMinor = converts ? convert(toMinor(amount, currency), currency, rate, homeCurrency) : null;
 
   const unchecked: Unchecked = {
-    ...values,
+    ...omit(values, ['custom', 'earlier']),
+    ...measured,
     ...pick(circumstances, ['id', 'claimId', 'createdById', 'rate', 'rateDate']),
     version: checked?.version ?? 0,
     subjectId: null,
     taxDeductible: false,
-    quantity: null,
-    unit: '',
-    unitRate: null,
-    days: 1,
-    customValues: [],
-    amount,
-    // A refund's tax is refunded with it, and a phone's number pad has no minus.
-    taxAmount: tax === undefined ? null : amount.startsWith('-') ? tax.replace(/^-?/, '-') : tax,
     invoiceNo: values.invoiceNo || null,
     ratePending: rate === null,
     homeAmount: toDecimal(Number.isSafeInteger(homeMinor) ? homeMinor : null, homeCurrency),
@@ -122,13 +159,16 @@ export function previewLine(values: ExpenseValues, circumstances: Circumstances)
   return { line: { ...unchecked, overStandard: excess !== undefined, overBy } satisfies ExpenseLine, excess };
 }
 
-/** A receipt alone is worth keeping, and so is an expense whose rate has yet to come. */
+const STILL_TO_COME: RefusalCode[] = ['rate_pending', 'receipt_required', 'invoice_no_required'];
+
+/** A receipt alone is worth keeping, and so is an expense whose rate or proof has yet to come. */
 export function refusalOfSaving(
   line: ExpenseLine,
   type: ExpenseType | undefined,
   directory: Directory,
 ): Refusal | undefined {
   const refusal = refusalOfLineAmounts(line) ?? refusalOfLine(line, type, directory);
-  const canWait = refusal?.code === 'rate_pending' || (refusal?.code === 'amount_required' && line.receipts.length > 0);
+  const lacksFigure = refusal?.code === 'amount_required' || refusal?.code === 'quantity_required';
+  const canWait = refusal && (STILL_TO_COME.includes(refusal.code) || (lacksFigure && line.receipts.length > 0));
   return canWait ? undefined : refusal;
 }

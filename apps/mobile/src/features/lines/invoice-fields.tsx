@@ -6,8 +6,15 @@ import { useErrorText } from '@/lib/api';
 import type { DeviceLine } from './device-lines';
 import type { ExpenseFormState } from './use-expense-form';
 
+type InvoiceFieldsProps = Pick<ExpenseFormState, 'form'> & {
+  saved?: DeviceLine;
+  required: boolean;
+  /** An amount that the company's rate sets has no tax, and is no refund. */
+  hasAmount: boolean;
+};
+
 /** What few expenses need stays folded away until one has it. */
-export function InvoiceFields({ form, saved }: Pick<ExpenseFormState, 'form'> & { saved?: DeviceLine }) {
+export function InvoiceFields({ form, saved, required, hasAmount }: InvoiceFieldsProps) {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const { amount, invoiceNo, taxAmount } = form.state.values;
@@ -15,8 +22,12 @@ export function InvoiceFields({ form, saved }: Pick<ExpenseFormState, 'form'> & 
   const [open, setOpen] = useState(false);
   if (!open && (invoiceNo || taxAmount || isRefund)) setOpen(true);
 
-  if (!open)
-    return <TextLink label={t('lines.moreFields')} onPress={() => setOpen(true)} className="-my-2 self-start px-0.5" />;
+  if (!open && !required)
+    return (
+      hasAmount && (
+        <TextLink label={t('lines.moreFields')} onPress={() => setOpen(true)} className="-my-2 self-start px-0.5" />
+      )
+    );
 
   const isStillRefused =
     saved?.refusal?.code === 'duplicate_invoice' && invoiceKeyOf(saved.invoiceNo) === invoiceKeyOf(invoiceNo);
@@ -26,24 +37,28 @@ export function InvoiceFields({ form, saved }: Pick<ExpenseFormState, 'form'> & 
         {(field) => (
           <field.Text
             label={t('lines.invoiceNo')}
-            placeholder={t('common.optional')}
+            placeholder={t(required ? 'lines.neededToSubmit' : 'common.optional')}
             autoCapitalize="characters"
             autoCorrect={false}
             {...(isStillRefused && { error: errorText(saved.refusal) })}
           />
         )}
       </form.AppField>
-      <form.AppField name="taxAmount">
-        {(field) => <field.Text label={t('lines.tax')} placeholder={t('common.optional')} inputMode="decimal" />}
-      </form.AppField>
-      <Panel>
-        <SwitchRow
-          title={t('lines.refund')}
-          subtitle={t('lines.refundEffect')}
-          checked={isRefund}
-          onChange={(refund) => form.setFieldValue('amount', amount.replace(/^-?/, refund ? '-' : ''))}
-        />
-      </Panel>
+      {hasAmount && (
+        <>
+          <form.AppField name="taxAmount">
+            {(field) => <field.Text label={t('lines.tax')} placeholder={t('common.optional')} inputMode="decimal" />}
+          </form.AppField>
+          <Panel>
+            <SwitchRow
+              title={t('lines.refund')}
+              subtitle={t('lines.refundEffect')}
+              checked={isRefund}
+              onChange={(refund) => form.setFieldValue('amount', amount.replace(/^-?/, refund ? '-' : ''))}
+            />
+          </Panel>
+        </>
+      )}
     </>
   );
 }

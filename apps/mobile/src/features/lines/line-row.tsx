@@ -3,16 +3,24 @@ import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { IconTile, Money, Row, Text, type RowProps } from '@/components/ui';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
+import { useTypeText } from '@/features/chart/use-type-text';
 import { useDirectory } from '@/features/members/use-directory';
 import { useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
 import { useCompany, useMe } from '@/lib/session';
 import type { DeviceLine } from './device-lines';
 
-const LACKS: Partial<Record<RefusalCode, 'amount' | 'type' | 'reason' | 'rate'>> = {
+const LACKS: Partial<
+  Record<RefusalCode, 'amount' | 'type' | 'reason' | 'rate' | 'quantity' | 'value' | 'receipt' | 'invoiceNo'>
+> = {
   amount_required: 'amount',
   type_required: 'type',
   type_archived: 'type',
+  type_not_for_department: 'type',
+  quantity_required: 'quantity',
+  custom_value_required: 'value',
+  receipt_required: 'receipt',
+  invoice_no_required: 'invoiceNo',
   over_reason_required: 'reason',
   rate_pending: 'rate',
 };
@@ -28,7 +36,7 @@ function Remark({ line }: { line: DeviceLine }) {
 
   const text =
     (line.refusal && errorText(line.refusal)) ??
-    (lack && t(`lines.lacks.${lack}`)) ??
+    (lack && t(`lines.lacks.${lack}`, { label: fault.params?.label })) ??
     (line.overStandard && t('lines.overStandard'));
   if (!text) return null;
   return (
@@ -43,12 +51,14 @@ export function useLineRowProps(line: DeviceLine, assumedOwnerId?: string) {
   const { t } = useTranslation();
   const format = useFormat();
   const me = useMe();
+  const { measureOf } = useTypeText();
   const { homeCurrency } = useCompany();
   const { nameOf } = useDirectory();
   const type = useExpenseTypes().typeOf(line.typeId);
 
   const details = compact([
     format.day(line.date),
+    measureOf(line, type),
     line.currency !== homeCurrency && line.homeAmount !== null && format.money(line.amount, line.currency),
     line.ownerId !== (assumedOwnerId ?? me.id) && t('lines.forPerson', { name: nameOf(line.ownerId) }),
     line.localOnly && t('lines.onDevice'),

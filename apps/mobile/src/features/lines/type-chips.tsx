@@ -1,32 +1,39 @@
-import { compact, uniq } from 'es-toolkit';
+import { refusalOfTypeChoice, type ExpenseType } from '@defray/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBoundField } from '@/components/form';
-import { Chip, FieldFrame, IconTile, PickerSheet } from '@/components/ui';
+import { Banner, Chip, FieldFrame, IconTile, PickerSheet } from '@/components/ui';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
-import { useFormat } from '@/lib/format';
-import { useLastChoices } from './use-last-choices';
+import { useTypeText } from '@/features/chart/use-type-text';
+import { useDirectory } from '@/features/members/use-directory';
+import { useErrorText } from '@/lib/api';
 
 const CHIPS = 5;
 
-/** The types used last, then the company's first ones. The rest are under More. */
-export function TypeChips() {
+type TypeChipsProps = { ownerId: string; offered: ExpenseType[] | undefined; onChoose: (typeId: string) => void };
+
+/** The first of the offered types. The rest are under More. */
+export function TypeChips({ ownerId, offered, onChoose }: TypeChipsProps) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const { value, onChange, error, ref } = useBoundField<string | null, View>();
-  const { activeTypes, typeOf, isReady } = useExpenseTypes();
-  const { typeIds } = useLastChoices();
+  const errorText = useErrorText();
+  const { termsOf } = useTypeText();
+  const { directory } = useDirectory();
+  const { value, error, ref } = useBoundField<string | null, View>();
   const [open, setOpen] = useState(false);
 
-  const recent = compact(typeIds.map(typeOf)).filter(({ archived }) => !archived);
-  const usual = uniq([...recent, ...activeTypes]).slice(0, CHIPS);
-  const chosen = typeOf(value);
-  const shown = chosen && !usual.includes(chosen) ? [chosen, ...usual.slice(0, CHIPS - 1)] : usual;
-  const limit = (amount: string) => ({ limit: format.money(amount, undefined, { trim: true }) });
+  const usual = offered?.slice(0, CHIPS) ?? [];
+  const chosen = useExpenseTypes().typeOf(value);
+  const unusable = chosen && refusalOfTypeChoice(ownerId, chosen, directory);
+  const shown = chosen && !unusable && !usual.includes(chosen) ? [chosen, ...usual.slice(0, CHIPS - 1)] : usual;
 
   return (
-    <FieldFrame error={error}>
+    <FieldFrame error={unusable ? undefined : error}>
+      {unusable && (
+        <Banner tone={error ? 'danger' : 'warning'} className="mb-2">
+          {errorText(unusable)}
+        </Banner>
+      )}
       <View
         ref={ref}
         role="group"
@@ -35,7 +42,7 @@ export function TypeChips() {
         className="-my-1 flex-row flex-wrap gap-x-1.5 web:outline-none"
       >
         {shown.map(({ id, name, icon }) => (
-          <Chip key={id} label={name} icon={icon} selected={id === value} onPress={() => onChange(id)} />
+          <Chip key={id} label={name} icon={icon} selected={id === value} onPress={() => onChoose(id)} />
         ))}
         <Chip label={t('common.more')} onPress={() => setOpen(true)} />
       </View>
@@ -44,15 +51,13 @@ export function TypeChips() {
         onClose={() => setOpen(false)}
         title={t('lines.type')}
         value={value}
-        onChange={onChange}
-        options={(isReady && open ? activeTypes : undefined)?.map((type) => ({
+        onChange={onChoose}
+        options={(open ? offered : undefined)?.map((type) => ({
           value: type.id,
           label: type.name,
           leading: <IconTile name={type.icon} tone={type.colour} />,
-          subtitle: compact([
-            type.perItemLimit && t('lines.limit.item', limit(type.perItemLimit)),
-            type.perDayLimit && t('lines.limit.day', limit(type.perDayLimit)),
-          ]).join(' · '),
+          subtitle: termsOf(type) || type.hint,
+          keywords: type.hint,
         }))}
       />
     </FieldFrame>

@@ -7,9 +7,9 @@ import { useDirectory } from '@/features/members/use-directory';
 import { useConversion } from '@/features/rates/use-conversion';
 import { useErrorText } from '@/lib/api';
 import { useCompany } from '@/lib/session';
+import { unsavedForm } from '@/lib/unsaved-form';
 import type { DeviceLine } from './device-lines';
 import { expenseSchema, previewLine, refusalOfSaving, type Circumstances, type ExpenseValues } from './expense-values';
-import { unsavedExpense } from './unsaved-expense';
 import { useLastChoices } from './use-last-choices';
 import { useLineActions } from './use-line-actions';
 
@@ -24,6 +24,12 @@ export interface ExpenseSource {
   checked?: ExpenseLine;
 }
 
+interface Unsaved {
+  values: ExpenseValues;
+  /** The server's version when the typing began. */
+  version?: number;
+}
+
 export function useExpenseForm({ id, start, slot, claimId, saved, checked }: ExpenseSource) {
   const errorText = useErrorText();
   const { id: companyId, homeCurrency } = useCompany();
@@ -33,14 +39,14 @@ export function useExpenseForm({ id, start, slot, claimId, saved, checked }: Exp
   const { claim, saveLine, deleteLine } = useLineActions(claimId);
 
   const [isKept, setKept] = useState(saved !== undefined);
-  const unsaved = unsavedExpense(actor.userId, companyId, isKept ? id : slot);
+  const unsaved = unsavedForm<Unsaved>('unsaved-expense.v1', actor.userId, companyId, isKept ? id : slot);
   const [restored] = useState(unsaved.read);
   const editedFrom = useRef<{ version?: number } | null>(restored);
   const versionSeen = () => (editedFrom.current ??= { version: saved?.version || undefined }).version;
   const wasSaved = useRef(false);
 
   const form = useForm({
-    schema: expenseSchema,
+    schema: expenseSchema(types.typeOf),
     defaultValues: restored?.values ?? start,
     onChange: (values) => unsaved.keep({ values, version: versionSeen() }),
     onSubmit(output, refuse) {
@@ -62,7 +68,8 @@ export function useExpenseForm({ id, start, slot, claimId, saved, checked }: Exp
   });
 
   const values = useStore(form.store, (state) => state.values);
-  const conversion = useConversion(values.currency, values.date, saved);
+  const type = types.typeOf(values.typeId);
+  const conversion = useConversion(type?.entry === 'quantity' ? homeCurrency : values.currency, values.date, saved);
   const circumstances: Circumstances = {
     ...conversion,
     id,
@@ -70,7 +77,7 @@ export function useExpenseForm({ id, start, slot, claimId, saved, checked }: Exp
     homeCurrency,
     checked,
     createdById: saved?.createdById ?? actor.userId,
-    type: types.typeOf(values.typeId),
+    type,
     others: claim.lines.filter((other) => other.id !== id),
   };
   const preview = previewLine(values, circumstances);
@@ -104,7 +111,7 @@ export function useExpenseForm({ id, start, slot, claimId, saved, checked }: Exp
     attach(file: StoredFile) {
       const receipts = [...form.state.values.receipts, file];
       const line = { ...latest.current.line, receipts, receiptPaths: receipts.map(({ path }) => path) };
-      const fallback = { amount: '0', taxAmount: null, homeAmount: null };
+      const fallback = { amount: '0', quantity: null, taxAmount: null, homeAmount: null };
       form.setFieldValue('receipts', receipts);
       latest.current.keep(refusalOfLineAmounts(line) ? { ...line, ...fallback } : line);
     },

@@ -1,6 +1,7 @@
 export { default as accounts } from './accounts.json';
 export { default as bankAccounts } from './bank-accounts.json';
 export { default as cashier } from './cashier.json';
+export { default as chart } from './chart.json';
 export { default as claims } from './claims.json';
 export { default as common } from './common.json';
 export { default as companies } from './companies.json';

@@ -1,0 +1,134 @@
+import { proofFor, spansDays, toDecimal } from '@defray/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { cn } from 'tailwind-variants';
+import { Banner, Note, Text } from '@/components/ui';
+import { useTypeText } from '@/features/chart/use-type-text';
+import { ReceiptsField } from '@/features/files/receipts-field';
+import type { Attaching } from '@/features/files/use-attach-files';
+import { ConversionNote } from '@/features/rates/conversion-note';
+import { useFormat } from '@/lib/format';
+import { useCompany } from '@/lib/session';
+import { AmountField } from './amount-field';
+import { CurrencyChip } from './currency-chip';
+import { CustomFields } from './custom-fields';
+import type { DeviceLine } from './device-lines';
+import { InvoiceFields } from './invoice-fields';
+import type { ExpenseFormState } from './use-expense-form';
+
+type ExpenseFieldsProps = Pick<ExpenseFormState, 'form' | 'line' | 'type' | 'excess' | 'conversion'> & {
+  typeChoice: ReactNode;
+  attaching: Attaching;
+  saved?: DeviceLine;
+  autoFocus?: boolean;
+  onSubmit?: () => void;
+  onMerchant?: (merchant: string) => void;
+  merchantSuggestions?: ReactNode;
+};
+
+/** An expense's fields as its type shapes them, in the expense form and in the type editor's preview. */
+export function ExpenseFields(props: ExpenseFieldsProps) {
+  const { form, line, type, typeChoice, attaching, saved, onMerchant, merchantSuggestions } = props;
+  const { t } = useTranslation();
+  const proof = proofFor(line, type);
+  return (
+    <>
+      <Figure {...props} />
+      {typeChoice}
+      {type?.hint ? <Note>{type.hint}</Note> : null}
+      <OverStandard {...props} />
+
+      <View className={cn('gap-3', spansDays(type) && 'flex-row')}>
+        <form.AppField name="date">
+          {(field) => <field.Date label={t('lines.date')} className={spansDays(type) ? 'flex-3' : undefined} />}
+        </form.AppField>
+        {spansDays(type) && (
+          <form.AppField name="days">
+            {(field) => (
+              <field.Text
+                label={t(type?.entry === 'nights' ? 'lines.nights' : 'lines.days')}
+                inputMode="numeric"
+                selectTextOnFocus
+                className="flex-2"
+              />
+            )}
+          </form.AppField>
+        )}
+      </View>
+      <CustomFields form={form} type={type} />
+      {(type?.entry !== 'quantity' || line.merchant !== '') && (
+        <form.AppField name="merchant" listeners={{ onChange: ({ value }) => onMerchant?.(value) }}>
+          {(field) => <field.Text label={t('lines.merchant')} placeholder={t('common.optional')} />}
+        </form.AppField>
+      )}
+      {merchantSuggestions}
+      <form.AppField name="note">
+        {(field) => <field.Text label={t('lines.note')} placeholder={t('common.optional')} />}
+      </form.AppField>
+      <form.AppField name="receipts">{() => <ReceiptsField {...attaching} required={proof.receipt} />}</form.AppField>
+      <InvoiceFields form={form} saved={saved} required={proof.invoiceNo} hasAmount={type?.entry !== 'quantity'} />
+    </>
+  );
+}
+
+function Figure({ form, line, type, conversion, autoFocus = false, onSubmit }: ExpenseFieldsProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { rateText } = useTypeText();
+
+  if (type?.entry === 'quantity')
+    return (
+      <View key="quantity" className="gap-1 pb-2">
+        <form.AppField name="quantity">
+          {() => (
+            <AmountField {...{ autoFocus, onSubmit }} label={t('lines.quantity')} placeholder="0" unit={type.unit} />
+          )}
+        </form.AppField>
+        <Text role="status" variant="secondary" className="text-center">
+          <Text variant="secondary" weight="bold" tone="ink">
+            {format.money(line.quantity === null ? 0 : line.amount)}
+          </Text>
+          {` · ${rateText(type)}`}
+        </Text>
+      </View>
+    );
+
+  return (
+    <View key="amount" className="gap-1 pb-2">
+      <form.AppField name="amount">
+        {() => (
+          <AmountField
+            {...{ autoFocus, onSubmit }}
+            label={t('lines.amount')}
+            placeholder={toDecimal(0, line.currency)}
+            currency={<form.AppField name="currency">{() => <CurrencyChip />}</form.AppField>}
+          />
+        )}
+      </form.AppField>
+      <ConversionNote conversion={conversion} currency={line.currency} homeAmount={line.homeAmount} />
+    </View>
+  );
+}
+
+function OverStandard({ form, type, excess }: ExpenseFieldsProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { homeCurrency } = useCompany();
+  const { limitText } = useTypeText();
+  if (!excess) return null;
+
+  const limit = toDecimal(excess.limit, homeCurrency);
+  return (
+    <>
+      <Banner tone="danger" icon="flag">
+        {t(`lines.over.${spansDays(type) ? 'item' : excess.per}`, {
+          amount: format.money(toDecimal(excess.overBy, homeCurrency)),
+          limit: spansDays(type) ? limitText(type, excess.per, limit) : format.money(limit),
+          type: type?.name,
+        })}
+      </Banner>
+      <form.AppField name="overReason">{(field) => <field.Text label={t('lines.reason')} />}</form.AppField>
+    </>
+  );
+}
