@@ -23,6 +23,7 @@ import { RatesModule } from './rates/rates.module';
 import { ReportsModule } from './reports/reports.module';
 import { ReviewModule } from './review/review.module';
 import { SharesModule } from './shares/shares.module';
+import { TravelRequestsModule } from './travel-requests/travel-requests.module';
 import { WorkflowModule } from './workflow/workflow.module';
 
 @Module({
@@ -43,6 +44,7 @@ import { WorkflowModule } from './workflow/workflow.module';
     SharesModule,
     FlightsModule,
     LinesModule,
+    TravelRequestsModule,
     ClaimsModule,
     PaymentsModule,
     WorkflowModule,

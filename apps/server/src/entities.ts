@@ -15,6 +15,7 @@ import { MemberEntity } from './members/member.entity';
 import { PaymentEntity } from './payments/payment.entity';
 import { ProjectEntity } from './projects/project.entity';
 import { RateEntity } from './rates/rate.entity';
+import { TravelRequestEntity } from './travel-requests/travel-request.entity';
 
 export const ENTITIES = [
   SessionEntity,
@@ -36,4 +37,5 @@ export const ENTITIES = [
   FarePolicyEntity,
   SheetFareEntity,
   SourceSwitchEntity,
+  TravelRequestEntity,
 ];

@@ -2,3 +2,4 @@
 export * from './claims';
 export * from './company';
 export * from './person';
+export * from './trips';

@@ -6,6 +6,7 @@ import { history } from './history';
 import { journal } from './journal';
 import { notifications } from './notifications';
 import { rates } from './rates';
+import { travelRequests } from './travel-requests';
 
 export const SCENES: Record<string, Scene> = {
   claims,
@@ -15,4 +16,5 @@ export const SCENES: Record<string, Scene> = {
   journal,
   notifications,
   rates,
+  travelRequests,
 };

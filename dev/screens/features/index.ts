@@ -4,6 +4,7 @@ import { claims } from './claims';
 import { filingForOthers } from './filing-for-others';
 import { journal } from './journal';
 import { settings } from './settings';
+import { travelRequests } from './travel-requests';
 
 export const SCREENS: Screens = {
   ...accounts,
@@ -11,4 +12,5 @@ export const SCREENS: Screens = {
   ...filingForOthers,
   ...journal,
   ...settings,
+  ...travelRequests,
 };

@@ -20,6 +20,7 @@ import { projectRoutes } from './projects/contract';
 import { rateRoutes } from './rates/contract';
 import { reportRoutes } from './reports/contract';
 import { reviewRoutes } from './review/contract';
+import { travelRequestRoutes } from './travel-requests/contract';
 import { workflowRoutes } from './workflow/contract';
 
 /** The route table. Validation, access checks, OpenAPI and every client come from it. */
@@ -46,6 +47,7 @@ export const api = {
   ...rateRoutes,
   ...reportRoutes,
   ...reviewRoutes,
+  ...travelRequestRoutes,
   ...workflowRoutes,
 };
 

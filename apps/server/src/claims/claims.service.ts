@@ -7,6 +7,7 @@ import {
   type Cost,
   deductibleTaxOf,
   splitBy,
+  type TripSummary,
 } from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import { groupBy, invariant } from 'es-toolkit';
@@ -21,17 +22,23 @@ import { presentLine } from '../lines/present-line';
 import type { Caller } from '../platform/http/caller';
 import { enforce, refuse } from '../platform/refused';
 import { SharesService, type Share } from '../shares/shares.service';
+import { TripLinks } from '../travel-requests/trip-links';
 
-const defaultTarget = ({ directory }: Caller, { chargeToId }: DocumentEntity) => ({
-  departmentId: directory.members.get(chargeToId)?.departmentId ?? null,
-  projectId: null,
+const defaultTarget = ({ directory }: Caller, { chargeToId }: DocumentEntity, trip: TripSummary | null) => ({
+  departmentId: trip?.deptId ?? directory.members.get(chargeToId)?.departmentId ?? null,
+  projectId: trip?.projectId ?? null,
 });
 
-function shareOf(caller: Caller, claim: DocumentEntity, line: ExpenseLineEntity): Share {
+function shareOf(
+  caller: Caller,
+  target: Pick<Share, 'departmentId' | 'projectId'>,
+  claim: DocumentEntity,
+  line: ExpenseLineEntity,
+): Share {
   const { id, date, typeId, subjectId, homeAmount } = line;
   const { applicantId, chargeToId, payeeId } = claim;
   return {
-    ...defaultTarget(caller, claim),
+    ...target,
     source: 'line',
     lineId: id,
     expenseDate: date,
@@ -58,25 +65,32 @@ export class ClaimsService implements KindHandler {
     private readonly views: DocumentViews,
     private readonly lines: ClaimLines,
     private readonly shares: SharesService,
+    private readonly trips: TripLinks,
   ) {}
 
   save(caller: Caller, target: Omit<DraftTarget, 'kind'>, changes: ClaimChanges): Promise<string> {
     return this.drafts.save(caller, { ...target, kind: 'claim' }, changes, async (draft) => {
       const typedTitle = changes.title ?? draft.typedTitle;
-      return { typedTitle, ...(await this.lines.arrange(caller, { ...draft, typedTitle }, changes.lineIds)) };
+      const { travelRequestId = draft.travelRequestId } = changes;
+      const claim = { ...draft, typedTitle, travelRequestId };
+      if (travelRequestId !== draft.travelRequestId) await this.trips.check(caller, claim);
+      return { typedTitle, travelRequestId, ...(await this.lines.arrange(caller, claim, changes.lineIds)) };
     });
   }
 
   async view(caller: Caller, claim: DocumentEntity): Promise<Claim> {
+    const trip = await this.trips.tripOf(caller, claim);
     const [base, lines, allocations] = await Promise.all([
       this.views.base(caller, claim),
       this.lines.of(claim),
-      this.allocationsOf(caller, claim),
+      this.allocationsOf(caller, claim, trip),
     ]);
     return {
       ...base,
       kind: 'claim',
       typedTitle: claim.typedTitle,
+      travelRequestId: claim.travelRequestId,
+      trip,
       totalHome: base.amount,
       lines: lines.map((line) => presentLine(caller, line)),
       allocations,
@@ -84,6 +98,8 @@ export class ClaimsService implements KindHandler {
   }
 
   async submit(caller: Caller, claim: DocumentEntity): Promise<DocumentChanges> {
+    await this.trips.check(caller, claim);
+    const target = defaultTarget(caller, claim, await this.trips.tripOf(caller, claim));
     const { lines, changes } = await this.lines.freeze(caller, claim);
     const types = new Map((await this.types.list(caller)).map((type) => [type.id, type]));
     enforce(
@@ -97,7 +113,7 @@ export class ClaimsService implements KindHandler {
     if ((changes.amount ?? 0) > MAX_MINOR) refuse('amount_too_large', { field: 'lineIds' });
     await this.shares.replace(
       claim,
-      lines.map((line) => shareOf(caller, claim, line)),
+      lines.map((line) => shareOf(caller, target, claim, line)),
     );
     return changes;
   }
@@ -137,14 +153,19 @@ export class ClaimsService implements KindHandler {
     return { ...(await this.lines.sumUp(caller, claim, lines)), title: claim.title };
   }
 
-  private async allocationsOf(caller: Caller, claim: DocumentEntity): Promise<Claim['allocations']> {
+  private async allocationsOf(
+    caller: Caller,
+    claim: DocumentEntity,
+    trip: TripSummary | null,
+  ): Promise<Claim['allocations']> {
     const totals =
       claim.status === 'draft'
-        ? [{ ...defaultTarget(caller, claim), amount: claim.amount }]
+        ? [{ ...defaultTarget(caller, claim, trip), amount: claim.amount }]
         : await this.shares.totalsByTarget(claim);
     return totals.map(({ departmentId, projectId, amount }) => ({
       targetType: projectId ? 'project' : 'dept',
       targetId: projectId ?? departmentId ?? '',
+      ...(projectId && departmentId && { deptId: departmentId }),
       amount: toDecimal(amount, caller.company.homeCurrency),
     }));
   }

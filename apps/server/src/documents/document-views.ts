@@ -1,4 +1,4 @@
-import { actionsFor, stepsOfRound, toDecimal, type DocumentBase, type Minor } from '@defray/core';
+import { actionsFor, stepsOfRound, toDecimal, type DocumentBase, type DocumentState, type Minor } from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../platform/database/database';
@@ -20,7 +20,7 @@ export class DocumentViews {
     private readonly payeeAccounts: PayeeAccounts,
   ) {}
 
-  async base(caller: Caller, stored: DocumentEntity): Promise<DocumentBase> {
+  async base(caller: Caller, stored: DocumentEntity & Pick<DocumentState, 'linked'>): Promise<DocumentBase> {
     const [settled, marks, timeline, payment] = await Promise.all([
       this.payeeAccounts.settle(stored),
       this.payeeAccounts.marksFor(caller, [stored]),

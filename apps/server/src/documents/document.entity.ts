@@ -29,6 +29,12 @@ export class DocumentEntity extends CompanyRecord implements DocumentState {
   @Column('boolean') payeeByHand!: boolean;
   @Column('uuid', { array: true }) travellerIds!: string[];
 
+  /** The trip that a claim or an advance links to. */
+  @Column('uuid', { nullable: true }) travelRequestId!: string | null;
+  @Column('date', { nullable: true }) startsOn!: string | null;
+  @Column('date', { nullable: true }) endsOn!: string | null;
+  @Column('boolean') finished!: boolean;
+
   /** On a draft, null leaves these two to the payee's saved accounts. Submitting settles both. */
   @Column('text', { nullable: true }) payMethod!: PayMethod | null;
   @Column('jsonb', { nullable: true }) account!: PayeeAccount | null;

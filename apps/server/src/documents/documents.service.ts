@@ -34,6 +34,14 @@ export class DocumentsService {
     return readableBy(caller, await this.find(caller.companyId, id, { lock: true }));
   }
 
+  /** A trip's claims and advances, the oldest first. */
+  async linkedTo({ companyId, id, kind, everApproved }: DocumentEntity): Promise<DocumentEntity[]> {
+    if (kind !== 'travel_request' || !everApproved) return [];
+    return this.db.rows(
+      sql`SELECT * FROM documents WHERE company_id = ${companyId} AND travel_request_id = ${id} ORDER BY created_at, id`,
+    );
+  }
+
   /** For upkeep on nobody's behalf. Locking in id order keeps two such passes from deadlocking. */
   lockAll(companyId: string, condition: Sql): Promise<DocumentEntity[]> {
     return this.db.rows(

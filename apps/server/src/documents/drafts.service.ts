@@ -41,7 +41,7 @@ export class DraftsService {
     caller: Caller,
     target: DraftTarget,
     changes: DraftChanges,
-    saveContent: (draft: DocumentEntity) => Promise<DocumentChanges>,
+    saveContent: (draft: DocumentEntity, before: DocumentEntity) => Promise<DocumentChanges>,
   ): Promise<string> {
     const draft = await this.open(caller, target, changes.version);
     const people = peopleAfter(caller, draft, changes);
@@ -57,7 +57,7 @@ export class DraftsService {
       editedVersion: draft.version + 1,
     };
 
-    await this.documents.write(draft, { ...shared, ...(await saveContent({ ...draft, ...shared })) });
+    await this.documents.write(draft, { ...shared, ...(await saveContent({ ...draft, ...shared }, draft)) });
     return draft.id;
   }
 
@@ -88,6 +88,10 @@ export class DraftsService {
       chargeToByHand: false,
       payeeByHand: false,
       travellerIds: [],
+      travelRequestId: null,
+      startsOn: null,
+      endsOn: null,
+      finished: false,
       payMethod: null,
       account: null,
       round: 0,

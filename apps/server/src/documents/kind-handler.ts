@@ -8,9 +8,9 @@ export interface KindHandler {
   /** Refuses a draft that is not ready, freezes its content, and says what that changes on the document. */
   submit(caller: Caller, document: DocumentEntity): Promise<DocumentChanges>;
   /** Follows a change of status other than by submitting or paying. It may still refuse. */
-  moved(caller: Caller, document: DocumentEntity, from: Status): Promise<void>;
+  moved?(caller: Caller, document: DocumentEntity, from: Status): Promise<void>;
   /** Lets go of what a draft holds, before it is deleted or discarded. */
-  release(document: DocumentEntity): Promise<void>;
+  release?(document: DocumentEntity): Promise<void>;
   /** For a kind that is paid: records the payment on its side, and gives the costs that it debits. */
   pay?(caller: Caller, document: DocumentEntity, paidOn: string): Promise<Cost[]>;
   /** What `pay` would give now. */

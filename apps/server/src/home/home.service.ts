@@ -1,4 +1,4 @@
-import { OPEN_STATUSES, toDecimal, type Home, type Minor } from '@defray/core';
+import { OPEN_STATUSES, shiftDate, toDecimal, TRIP_LAPSES_AFTER_DAYS, type Home, type Minor } from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import sql, { type Sql } from 'sql-template-tag';
 import { BOX_QUERIES, concernsCaller } from '../documents/boxes';
@@ -38,6 +38,8 @@ export class HomeService {
   async view(caller: Caller): Promise<Home> {
     const { companyId, userId, company } = caller;
     const isOpen = sql`d.status = ANY(${OPEN_STATUSES})`;
+    const isPastTrip = sql`(d.kind = 'travel_request' AND d.status = 'approved'
+      AND (d.finished OR d.ends_on < ${shiftDate(caller.today, -TRIP_LAPSES_AFTER_DAYS)}))`;
     const tally = (where: Sql) => sql`(
       SELECT json_build_object('count', count(*), 'amount', coalesce(sum(d.amount), 0))
       FROM documents d WHERE d.company_id = ${companyId} AND ${where})`;
@@ -55,7 +57,7 @@ export class HomeService {
         EXISTS (SELECT FROM payments WHERE company_id = ${companyId}) AS first_payment`),
       this.lists.page(
         caller,
-        { where: sql`${concernsCaller(caller)} AND ${isOpen}`, sortAt: sql`d.submitted_at` },
+        { where: sql`${concernsCaller(caller)} AND ${isOpen} AND NOT ${isPastTrip}`, sortAt: sql`d.submitted_at` },
         { limit: SHOWN_IN_PROGRESS },
       ),
     ]);

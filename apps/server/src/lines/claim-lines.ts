@@ -96,8 +96,9 @@ export class ClaimLines {
   ): Promise<DocumentChanges> {
     await this.appraisal.flag(caller, lines);
     await this.appraisal.store(draft.companyId, [...lines, ...dropped]);
+    const trip = draft.travelRequestId ? await this.documents.find(draft.companyId, draft.travelRequestId) : undefined;
     return {
-      title: draft.typedTitle || suggestTitle(lines, (await this.charts.of(caller.company)).types),
+      title: draft.typedTitle || trip?.title || suggestTitle(lines, (await this.charts.of(caller.company)).types),
       amount: sumOf(lines.map(({ homeAmount }) => homeAmount ?? 0)),
       flags: lines.some(({ overBy }) => overBy !== null) ? ['over_standard'] : [],
     };

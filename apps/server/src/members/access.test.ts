@@ -40,6 +40,7 @@ const RECORDS: Record<string, string> = {
   members: employee.id,
   projects: (await admin.createProject({ body: { name: 'Atlas' } })).id,
   subjects: staff.typeNamed('Taxi').subjectId,
+  'travel-requests': (await employee.saveTravelRequest()).id,
 };
 
 /** Between them, these fit every route that addresses a record. */

@@ -7,5 +7,6 @@ import { ProjectsService } from './projects.service';
   imports: [CompaniesModule],
   controllers: [ProjectsController],
   providers: [ProjectsService],
+  exports: [ProjectsService],
 })
 export class ProjectsModule {}

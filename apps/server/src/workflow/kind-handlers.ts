@@ -3,13 +3,14 @@ import { Injectable } from '@nestjs/common';
 import { invariant } from 'es-toolkit';
 import { ClaimsService } from '../claims/claims.service';
 import type { KindHandler } from '../documents/kind-handler';
+import { TravelRequestsService } from '../travel-requests/travel-requests.service';
 
 @Injectable()
 export class KindHandlers {
   private readonly handlers: Partial<Record<DocumentKind, KindHandler>>;
 
-  constructor(claim: ClaimsService) {
-    this.handlers = { claim };
+  constructor(claim: ClaimsService, trip: TravelRequestsService) {
+    this.handlers = { claim, travel_request: trip };
   }
 
   of({ kind }: { kind: DocumentKind }): KindHandler {

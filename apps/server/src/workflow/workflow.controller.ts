@@ -68,6 +68,16 @@ export class WorkflowController {
     );
   }
 
+  @Serves('cancelDocument')
+  cancel(@Input() call: Call<'cancelDocument'>) {
+    return this.act('cancel', call, (document) => this.workflow.cancel(call.caller, document));
+  }
+
+  @Serves('finishDocument')
+  finish(@Input() call: Call<'finishDocument'>) {
+    return this.act('finish', call, (document) => this.workflow.finish(call.caller, document));
+  }
+
   @Serves('payDocument')
   pay(@Input() call: Call<'payDocument'>) {
     return this.act('pay', call, (document) => this.workflow.pay(call.caller, document, call.body));

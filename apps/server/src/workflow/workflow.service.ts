@@ -3,6 +3,7 @@ import {
   decide,
   documentNumber,
   isInvolved,
+  OPEN_STATUSES,
   planRound,
   refusalOfAction,
   refusalOfPayMethod,
@@ -15,6 +16,7 @@ import {
   type TimelineEntry,
 } from '@defray/core';
 import { Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
 import type { TimelineNote } from '../documents/document-event';
 import type { DocumentChanges, DocumentEntity } from '../documents/document.entity';
 import { DocumentsService } from '../documents/documents.service';
@@ -54,7 +56,7 @@ export class WorkflowService {
     await this.directories.hold(caller);
     const document = await this.documents.lock(caller, id);
     checkVersion(seenVersion, document.version);
-    enforce(refusalOfAction(action, caller, document));
+    enforce(refusalOfAction(action, caller, { ...document, linked: await this.documents.linkedTo(document) }));
     return document;
   }
 
@@ -129,13 +131,26 @@ export class WorkflowService {
     );
   }
 
+  async cancel(caller: Caller, document: DocumentEntity): Promise<void> {
+    const unpaidAdvances = await this.documents.lockAll(
+      document.companyId,
+      sql`travel_request_id = ${document.id} AND kind = 'advance' AND status = ANY(${OPEN_STATUSES})`,
+    );
+    for (const cancelled of [document, ...unpaidAdvances])
+      await this.moves.make(caller, cancelled, 'cancelled', { status: 'closed' });
+  }
+
+  finish(caller: Caller, document: DocumentEntity): Promise<void> {
+    return this.moves.make(caller, document, 'finished', { finished: true });
+  }
+
   async discard(caller: Caller, document: DocumentEntity): Promise<void> {
-    await this.kinds.of(document).release(document);
+    await this.kinds.of(document).release?.(document);
     await this.moves.make(caller, document, 'discarded', { status: 'closed' });
   }
 
   async remove(document: DocumentEntity): Promise<string> {
-    await this.kinds.of(document).release(document);
+    await this.kinds.of(document).release?.(document);
     await this.documents.remove(document);
     return document.id;
   }
@@ -158,7 +173,7 @@ export class WorkflowService {
   ) {
     const from = document.status;
     await this.moves.make(caller, document, type, changes, note);
-    if (document.status !== from) await this.kinds.of(document).moved(caller, document, from);
+    if (document.status !== from) await this.kinds.of(document).moved?.(caller, document, from);
   }
 }
 

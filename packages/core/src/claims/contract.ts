@@ -3,12 +3,14 @@ import { documentBase, draftFields, payeeFields } from '../documents/contract';
 import { byId, decimal, id, text } from '../http/fields';
 import { defineRoutes } from '../http/route';
 import { expenseLine } from '../lines/contract';
+import { tripSummary } from '../travel-requests/contract';
 
 export const MAX_CLAIM_LINES = 1000;
 
 const claimChanges = draftFields.extend({
   ...payeeFields.shape,
-  title: text(200).optional().describe('Suggested from the expenses while it is empty'),
+  title: text(200).optional().describe('Suggested from the trip or the expenses while it is empty'),
+  travelRequestId: id.nullable().optional().describe('An approved trip that the applicant is on'),
   lineIds: z.array(id).max(MAX_CLAIM_LINES).optional(),
 });
 export type ClaimChanges = z.output<typeof claimChanges>;
@@ -16,9 +18,18 @@ export type ClaimChanges = z.output<typeof claimChanges>;
 export const claim = documentBase.extend({
   kind: z.literal('claim'),
   typedTitle: z.string().describe('Empty while `title` is a suggestion'),
+  travelRequestId: id.nullable(),
+  trip: tripSummary.nullable(),
   totalHome: decimal,
   lines: z.array(expenseLine),
-  allocations: z.array(z.object({ targetType: z.enum(['dept', 'project']), targetId: id, amount: decimal })),
+  allocations: z.array(
+    z.object({
+      targetType: z.enum(['dept', 'project']),
+      targetId: id,
+      deptId: id.optional().describe('The department under which a project’s share counts too'),
+      amount: decimal,
+    }),
+  ),
 });
 export type Claim = z.infer<typeof claim>;
 

@@ -1,5 +1,5 @@
 import type { Refusal, RefusalCode } from '../refusals';
-import { OPEN_STATUSES, type DocumentKind, type Status } from './kinds';
+import { isBeyondDraft, isOpen, OPEN_STATUSES, type DocumentKind, type Status } from './kinds';
 import type { Actor } from './people';
 import { stepsOfRound, type DocumentState } from './progress';
 import { RELATIONS, type Relation } from './relations';
@@ -15,6 +15,16 @@ interface Rule {
 const anApproverDecided: Rule['unless'] = (document) =>
   stepsOfRound(document).some(({ kind, decision }) => kind === 'approve' && decision !== 'pending') && 'step_decided';
 
+const somethingBuildsOnIt: Rule['unless'] = ({ linked = [] }) =>
+  linked.some(({ status }) => isBeyondDraft(status)) && 'trip_in_use';
+
+const isFinished = ({ finished = false }: DocumentState) => finished && 'wrong_status';
+
+const tookPlace: Rule['unless'] = (trip) =>
+  trip.linked?.some(({ kind, status }) => kind === 'claim' && isOpen(status))
+    ? 'trip_being_claimed'
+    : isFinished(trip);
+
 const RULES = {
   edit: { from: ['draft'], by: ['author', 'delegate'] },
   recode: { from: OPEN_STATUSES, by: ['accountant'], kinds: ['claim'] },
@@ -23,11 +33,14 @@ const RULES = {
   submit: { from: ['draft'], by: ['author'] },
   withdraw: { from: ['submitted', 'in_approval'], by: ['author'], unless: anApproverDecided },
   confirm: { from: ['submitted'], by: ['confirmer'] },
-  object: { from: OPEN_STATUSES, by: ['namedByAnother', 'confirmer'] },
+  object: { from: OPEN_STATUSES, by: ['namedByAnother', 'confirmer'], unless: somethingBuildsOnIt },
   approve: { from: ['in_approval'], by: ['approver'] },
   reject: { from: ['in_approval'], by: ['approver'] },
-  send_back: { from: ['approved'], by: ['cashier', 'accountant'] },
+  send_back: { from: ['approved'], by: ['cashier', 'accountant'], unless: somethingBuildsOnIt },
   pay: { from: ['approved'], by: ['cashier'], kinds: ['claim', 'advance'] },
+  cancel: { from: ['approved'], by: ['author'], kinds: ['travel_request'], unless: tookPlace },
+  finish: { from: ['approved'], by: ['author'], kinds: ['travel_request'], unless: isFinished },
+  claim_expenses: { from: ['approved'], by: ['author', 'traveller'], kinds: ['travel_request'] },
 } satisfies Record<string, Rule>;
 
 export type Action = keyof typeof RULES;

@@ -33,7 +33,15 @@ export const payeeFields = z
 
 export type DraftChanges = z.output<typeof draftFields> & z.output<typeof payeeFields>;
 
-const flag = z.enum(['payee_differs', 'over_standard', 'new_account', 'shared_account']);
+const flag = z.enum([
+  'payee_differs',
+  'over_standard',
+  'new_account',
+  'shared_account',
+  'fare_outside_policy',
+  'self_reported_fare',
+  'lowest_fare',
+]);
 export type Flag = z.infer<typeof flag>;
 
 export const documentRow = z.object({
@@ -57,6 +65,9 @@ export const documentRow = z.object({
       typedById: id.nullable().describe('Who typed it, if it is not a saved account'),
     })
     .nullable(),
+  start: calendarDate.nullable().describe('Of a trip'),
+  end: calendarDate.nullable(),
+  finished: z.boolean().describe('A trip that was marked finished stays approved, so late claims can link to it'),
   waitingOn: z.array(id).describe('Who can confirm, approve or pay it now'),
   waitingRole: z.enum(ROLES).nullable().describe('Their role, if it waits for no one by name'),
   flags: z.array(flag),
@@ -91,6 +102,8 @@ const timelineEntry = z.object({
     'sent_back',
     'paid',
     'discarded',
+    'cancelled',
+    'finished',
     'rerouted',
   ]),
   actorId: id,

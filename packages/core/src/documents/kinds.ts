@@ -7,6 +7,10 @@ export type Status = (typeof STATUSES)[number];
 /** Submitted, and neither paid nor closed yet. */
 export const OPEN_STATUSES = ['submitted', 'in_approval', 'approved'] as const satisfies Status[];
 
+export const isOpen = (status: Status) => OPEN_STATUSES.some((open) => open === status);
+
+export const isBeyondDraft = (status: Status) => status !== 'draft' && status !== 'closed';
+
 const PREFIXES: Record<DocumentKind, string> = { claim: 'CL', travel_request: 'TR', advance: 'AD' };
 
 export const documentNumber = (kind: DocumentKind, year: string, serial: number) =>

@@ -13,6 +13,10 @@ export interface DocumentState extends Parties {
   steps: Step[];
   travellerIds: string[];
   everApproved: boolean;
+  /** Of a trip: whether it was marked finished. */
+  finished?: boolean;
+  /** Of a trip: the claims and advances that link to it. */
+  linked?: readonly { kind: DocumentKind; status: Status }[];
 }
 
 type Progress = Pick<DocumentState, 'status' | 'round' | 'steps'>;

@@ -26,6 +26,7 @@ export const RELATIONS = {
     [filedById, applicantId].includes(actor.userId) || windsUpFor(actor, applicantId),
   delegate: (actor, { status, applicantId }) => status === 'draft' && isDelegateOf(actor, applicantId),
   namedByAnother: (actor, document) => isNamed(actor, document) && actor.userId !== document.submittedById,
+  traveller: ({ userId }, { travellerIds }) => travellerIds.includes(userId),
   confirmer: isAskedTo('confirm'),
   approver: isAskedTo('approve'),
   cashier: worksOnItAs('cashier'),
@@ -42,7 +43,7 @@ export function mayRead(actor: Actor, document: DocumentState): boolean {
   const roles = directory.rolesOf(userId);
   return (
     isNamed(actor, document) ||
-    document.travellerIds.includes(userId) ||
+    RELATIONS.traveller(actor, document) ||
     stepsOfRound(document).some(({ approverIds }) => approverIds.includes(userId)) ||
     document.steps.some(({ decision, approverId }) => decision !== 'pending' && approverId === userId) ||
     hasAnyRole(roles, BOOKKEEPERS) ||

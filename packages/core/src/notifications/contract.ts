@@ -21,6 +21,7 @@ const notification = z.object({
     'objected',
     'sent_back',
     'withdrawn',
+    'cancelled',
     'you_were_paid',
     'paid',
     'delegation_received',

@@ -52,6 +52,7 @@ function news({ type, after }: Move): Notice[] {
     case 'objected':
     case 'sent_back':
     case 'withdrawn':
+    case 'cancelled':
       return tell(type, filedById, applicantId, payeeId, chargeToId, ...travellerIds);
     case 'paid':
       return [...tell('you_were_paid', payeeId), ...tell('paid', filedById, applicantId)];

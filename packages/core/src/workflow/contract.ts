@@ -2,8 +2,9 @@ import { z } from 'zod';
 import { claim } from '../claims/contract';
 import { byId, calendarDate, text, version } from '../http/fields';
 import { defineRoutes } from '../http/route';
+import { travelRequest } from '../travel-requests/contract';
 
-const documentDetail = z.discriminatedUnion('kind', [claim]);
+const documentDetail = z.discriminatedUnion('kind', [claim, travelRequest]);
 export type DocumentDetail = z.infer<typeof documentDetail>;
 
 const comment = text(2000);
@@ -52,5 +53,7 @@ export const workflowRoutes = defineRoutes({
   approveDocument: action('approve', 'Approve the current step', seen.extend({ comment: comment.optional() })),
   rejectDocument: action('reject', 'Reject the current step, which returns the document to draft', withReason),
   sendBackDocument: action('send-back', 'Return an approved document to draft', withReason),
+  cancelDocument: action('cancel', 'Cancel an approved trip, which closes its unpaid advances', seen),
+  finishDocument: action('finish', 'Mark an approved trip finished', seen),
   payDocument: action('pay', 'Record the payment and post it to the ledger', payment),
 });

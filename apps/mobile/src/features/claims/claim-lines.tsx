@@ -3,8 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, IconTile, Panel, Row, SectionHeader, toast } from '@/components/ui';
 import type { DeviceLine } from '@/features/lines/device-lines';
-import { useLineRowProps } from '@/features/lines/line-row';
+import { useLineRowProps, type LineRemark } from '@/features/lines/line-row';
 import { useUnfiledLines } from '@/features/lines/use-lines';
+import { useQuoteRemarks } from '@/features/travel-requests/use-quote-remarks';
 import { AddLinesSheet } from './add-lines-sheet';
 import { StrayLines } from './stray-lines';
 import type { ClaimDraft } from './use-claim-draft';
@@ -13,6 +14,7 @@ export function ClaimLines({ draft }: { draft: ClaimDraft }) {
   const { t } = useTranslation();
   const [isAdding, setAdding] = useState(false);
   const { id, fields, lines } = draft;
+  const remarks = useQuoteRemarks(lines, draft.trip);
   const addable = useUnfiledLines().lines.filter(
     (line) => line.ownerId === fields.applicantId && !fields.lineIds.includes(line.id),
   );
@@ -33,7 +35,7 @@ export function ClaimLines({ draft }: { draft: ClaimDraft }) {
       <StrayLines draft={draft} />
       <Panel>
         {lines.map((line) => (
-          <ClaimLine key={line.id} line={line} draft={draft} />
+          <ClaimLine key={line.id} line={line} remark={remarks.get(line.id)} draft={draft} />
         ))}
         {lines.length === 0 && (
           <Row
@@ -52,9 +54,9 @@ export function ClaimLines({ draft }: { draft: ClaimDraft }) {
   );
 }
 
-function ClaimLine({ line, draft }: { line: DeviceLine; draft: ClaimDraft }) {
+function ClaimLine({ line, remark, draft }: { line: DeviceLine; remark?: LineRemark; draft: ClaimDraft }) {
   const { t } = useTranslation();
-  const row = useLineRowProps(line, draft.fields.applicantId);
+  const row = useLineRowProps(line, draft.fields.applicantId, remark);
 
   function open() {
     draft.ensureSaved();

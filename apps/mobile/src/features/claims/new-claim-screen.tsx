@@ -1,10 +1,11 @@
-import { MAX_CLAIM_LINES } from '@defray/core';
-import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { belongsToTrip, isOnTrip, MAX_CLAIM_LINES } from '@defray/core';
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDraftInAddress, useNewDraftId } from '@/features/documents/draft-gate';
 import { useUsualPayMethod } from '@/features/documents/people/use-usual-pay-method';
 import { useUnfiledLines } from '@/features/lines/use-lines';
-import { newId } from '@/lib/ids';
+import { useRoute } from '@/lib/query';
 import { useMe } from '@/lib/session';
 import { ClaimEditor } from './claim-screen';
 import { useClaimDraft } from './use-claim-draft';
@@ -12,19 +13,25 @@ import { useClaimDraft } from './use-claim-draft';
 export function NewClaimScreen() {
   const { t } = useTranslation();
   const me = useMe();
-  const navigation = useNavigation<{ setParams(params: { draft: string }): void }>();
-  const params = useLocalSearchParams<{ lines?: string; applicantId?: string; draft?: string }>();
-  const [id] = useState(() => params.draft ?? newId());
+  const params = useLocalSearchParams<{ lines?: string; applicantId?: string; trip?: string }>();
+  const { id, isNamed } = useNewDraftId();
+  const linked = useRoute('getDocument', { params: { id: params.trip ?? '' } }, { enabled: Boolean(params.trip) }).data;
+  const trip = linked?.kind === 'travel_request' ? linked : undefined;
 
   const unfiled = useUnfiledLines().lines;
-  const offered = params.lines === 'all' ? unfiled : [];
+  const offered = unfiled.filter((line) => (trip ? belongsToTrip(line, trip) : params.lines === 'all'));
+  const traveller = trip && (isOnTrip(trip, me.id) ? me.id : trip.applicantId);
   // A delegate with no expenses of their own means those of the person they file for.
   const applicantId =
-    params.applicantId ?? (offered.find(({ ownerId }) => ownerId === me.id) ?? offered[0])?.ownerId ?? me.id;
+    params.applicantId ??
+    traveller ??
+    (offered.find(({ ownerId }) => ownerId === me.id) ?? offered[0])?.ownerId ??
+    me.id;
   const start = {
     title: '',
     applicantId,
-    chargeToId: null,
+    travelRequestId: trip?.id ?? null,
+    chargeToId: trip && trip.chargeToId !== applicantId ? trip.chargeToId : null,
     payeeId: null,
     payMethod: useUsualPayMethod(applicantId).payMethod,
     payeeAccount: null,
@@ -33,13 +40,8 @@ export function NewClaimScreen() {
       .slice(0, MAX_CLAIM_LINES)
       .map((line) => line.id),
   };
-  const draft = useClaimDraft(id, params.draft ? undefined : start);
-
-  // From its first change the address names the draft, so that a reload finds it.
-  const isSaved = draft.record !== undefined;
-  useEffect(() => {
-    if (isSaved) navigation.setParams({ draft: id });
-  }, [isSaved, id, navigation]);
+  const draft = useClaimDraft(id, isNamed ? undefined : start);
+  useDraftInAddress(draft);
 
   const dropIfEmpty = useEffectEvent(() => {
     const left = draft.readStored();

@@ -2,7 +2,7 @@ import type { DocumentRow, Flag, Status } from '@defray/core';
 import { useTranslation } from 'react-i18next';
 import { Badge, type Tone } from '@/components/ui';
 
-const STATUS_TONES: Record<Status | 'returned', Tone> = {
+const STATUS_TONES: Record<Status | 'returned' | 'finished', Tone> = {
   draft: 'muted',
   returned: 'warning',
   submitted: 'info',
@@ -10,6 +10,7 @@ const STATUS_TONES: Record<Status | 'returned', Tone> = {
   approved: 'accent',
   paid: 'accent',
   repaid: 'accent',
+  finished: 'muted',
   closed: 'muted',
 };
 
@@ -18,6 +19,9 @@ export const FLAG_TONES: Record<Flag, Tone> = {
   shared_account: 'danger',
   payee_differs: 'warning',
   new_account: 'warning',
+  fare_outside_policy: 'warning',
+  self_reported_fare: 'info',
+  lowest_fare: 'accent',
 };
 
 export const isAccountFlag = (flag: Flag) => flag === 'new_account' || flag === 'shared_account';
@@ -26,7 +30,7 @@ export const isReturned = ({ status, round }: DocumentRow) => status === 'draft'
 
 export function StatusBadge({ document }: { document: DocumentRow }) {
   const { t } = useTranslation();
-  const status = isReturned(document) ? 'returned' : document.status;
+  const status = isReturned(document) ? 'returned' : document.finished ? 'finished' : document.status;
   return (
     <Badge
       label={t(`documents.status.${status}`)}

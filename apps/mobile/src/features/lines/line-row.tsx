@@ -1,7 +1,7 @@
 import { refusalOfLine, type RefusalCode } from '@defray/core';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { IconTile, Money, Row, Text, type RowProps } from '@/components/ui';
+import { IconTile, Money, Row, Text, type RowProps, type Tone } from '@/components/ui';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
 import { useTypeText } from '@/features/chart/use-type-text';
 import { useDirectory } from '@/features/members/use-directory';
@@ -46,8 +46,11 @@ function Remark({ line }: { line: DeviceLine }) {
   );
 }
 
+/** What its claim has to say about an expense. */
+export type LineRemark = { text: string; tone: Tone };
+
 /** What a row shows of an expense. Its owner is named unless it is `assumedOwnerId`, the user by default. */
-export function useLineRowProps(line: DeviceLine, assumedOwnerId?: string) {
+export function useLineRowProps(line: DeviceLine, assumedOwnerId?: string, remark?: LineRemark) {
   const { t } = useTranslation();
   const format = useFormat();
   const me = useMe();
@@ -72,14 +75,19 @@ export function useLineRowProps(line: DeviceLine, assumedOwnerId?: string) {
       <>
         <Text variant="secondary">{details.join(' · ')}</Text>
         <Remark line={line} />
+        {remark && (
+          <Text variant="secondary" weight="semibold" tone={remark.tone}>
+            {remark.text}
+          </Text>
+        )}
       </>
     ),
     value: Number(line.amount) !== 0 && <Money amount={amount.amount} currency={amount.currency} />,
   } satisfies RowProps;
 }
 
-type LineRowProps = Partial<RowProps> & { line: DeviceLine; assumedOwnerId?: string };
+type LineRowProps = Partial<RowProps> & { line: DeviceLine; assumedOwnerId?: string; remark?: LineRemark };
 
-export function LineRow({ line, assumedOwnerId, ...row }: LineRowProps) {
-  return <Row {...useLineRowProps(line, assumedOwnerId)} {...row} />;
+export function LineRow({ line, assumedOwnerId, remark, ...row }: LineRowProps) {
+  return <Row {...useLineRowProps(line, assumedOwnerId, remark)} {...row} />;
 }

@@ -23,6 +23,7 @@ const KINDS: Record<NotificationKind, { icon: IconName; tone: Tone; href?: Href 
   objected: { icon: 'flag', tone: 'danger' },
   sent_back: { icon: 'undo-2', tone: 'danger' },
   withdrawn: { icon: 'undo-2', tone: 'warning' },
+  cancelled: { icon: 'x', tone: 'warning' },
   you_were_paid: { icon: 'banknote', tone: 'accent' },
   paid: { icon: 'banknote', tone: 'accent' },
   delegation_received: { icon: 'users', tone: 'violet', href: '/profile/delegations' },

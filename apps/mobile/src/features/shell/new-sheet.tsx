@@ -5,6 +5,13 @@ import { Sheet } from '@/components/ui';
 const ENTRIES: MenuEntry[] = [
   { href: '/expenses/new', icon: 'camera', tone: 'warning', title: 'shell.new.expense', hint: 'shell.new.expenseHint' },
   { href: '/claims/new', icon: 'receipt-text', tone: 'accent', title: 'shell.new.claim', hint: 'shell.new.claimHint' },
+  {
+    href: '/travel-requests/new',
+    icon: 'plane',
+    tone: 'info',
+    title: 'documents.kinds.travel_request',
+    hint: 'trips.newHint',
+  },
 ];
 
 export function NewSheet({ open, onClose }: { open: boolean; onClose: () => void }) {

@@ -9,7 +9,7 @@ export const ALSO_STALE: Partial<Record<Entity, Entity[]>> = {
   companies: ['home'],
   delegations: DOCUMENT_VIEWS,
   departments: ['members', 'documents', 'reports'],
-  documents: [...DOCUMENT_VIEWS, 'journal', 'notifications', 'reports'],
+  documents: [...DOCUMENT_VIEWS, 'journal', 'notifications', 'reports', 'travel-requests'],
   'expense-types': [...DOCUMENT_VIEWS, 'subjects', 'reports'],
   lines: DOCUMENT_VIEWS,
   members: [...DOCUMENT_VIEWS, 'companies', 'departments', 'delegations'],
@@ -17,4 +17,5 @@ export const ALSO_STALE: Partial<Record<Entity, Entity[]>> = {
   projects: ['reports'],
   rates: DOCUMENT_VIEWS,
   subjects: ['expense-types'],
+  'travel-requests': ['documents', 'home'],
 };

@@ -1,3 +1,4 @@
+import { inputOfLeg, screenshotsOf, type TripPlan } from '@defray/core';
 import type { DocumentDetail, ExpenseLine, PayMethod, StoredFile } from '@defray/core';
 import { pick } from 'es-toolkit';
 import { client, refusalOf, type CallOptions } from '../api';
@@ -27,7 +28,14 @@ export interface Draft<Fields extends DraftPeople = DraftPeople & Partial<DraftP
 
 export interface ClaimFields extends DraftPeople, DraftPayee {
   title: string;
+  travelRequestId: string | null;
   lineIds: string[];
+}
+
+export interface TripFields extends DraftPeople, TripPlan {
+  /** Null follows the charge-to person. */
+  deptId: string | null;
+  projectId: string | null;
 }
 
 /** A kind of draft has its document kind's name. */
@@ -35,6 +43,7 @@ export interface States {
   file: StoredFile;
   line: ExpenseLine;
   claim: Draft<ClaimFields>;
+  travel_request: Draft<TripFields>;
 }
 
 export interface Owner {
@@ -107,5 +116,9 @@ export function kindsFor(owner: Owner): { [Name in keyof States]: Kind<States[Na
       },
     },
     claim: draftKind<ClaimFields>(client.saveClaim, ({ lineIds }) => lineIds),
+    travel_request: draftKind<TripFields>(
+      ({ body }, options) => client.saveTravelRequest({ body: { ...body, legs: body.legs.map(inputOfLeg) } }, options),
+      ({ legs }) => screenshotsOf(legs).map(({ id }) => id),
+    ),
   };
 }

@@ -60,6 +60,10 @@ export function ActionBar({ document, onOutdated, onGone, onNext }: ActionBarPro
   const unsent =
     document.actions.includes('submit') && [document, ...linesOf(document)].some(({ id }) => records.has(id));
   const offered = ORDER.filter((action) => document.actions.includes(action) && !(unsent && action === 'submit'));
+  const forms = {
+    edit: kindOf(document).editHref(document.id),
+    claim_expenses: `/claims/new?trip=${document.id}` as const,
+  };
   const failed = failure?.version === document.version ? failure : undefined;
   return (
     <View className="flex-1 gap-2.5">
@@ -89,8 +93,8 @@ export function ActionBar({ document, onOutdated, onGone, onNext }: ActionBarPro
             disabled: running !== undefined && running !== action,
             className: variant === 'primary' ? 'grow-4 wide:grow-0 wide:px-8' : 'grow wide:grow-0 wide:px-5',
           };
-          return action === 'edit' ? (
-            <Button key={action} {...button} onPress={() => router.push(kindOf(document).editHref(document.id))} />
+          return action === 'edit' || action === 'claim_expenses' ? (
+            <Button key={action} {...button} onPress={() => router.push(forms[action])} />
           ) : (
             <ActionButton key={action} {...{ action, document, button, perform }} onFail={setFailure} />
           );

@@ -19,11 +19,14 @@ export const ACTION_TABLE = {
   object: { route: 'objectToDocument', variant: 'danger', asks: 'reason' },
   reject: { route: 'rejectDocument', variant: 'danger', asks: 'reason' },
   send_back: { route: 'sendBackDocument', variant: 'danger', asks: 'reason' },
+  cancel: { route: 'cancelDocument', variant: 'danger', asks: 'consent' },
+  finish: { route: 'finishDocument', variant: 'secondary', asks: 'consent' },
   edit: { variant: 'secondary' },
   submit: { route: 'submitDocument', variant: 'primary' },
   confirm: { route: 'confirmDocument', variant: 'primary' },
   approve: { route: 'approveDocument', variant: 'primary' },
   pay: { route: 'payDocument', variant: 'primary', asks: 'payment' },
+  claim_expenses: { variant: 'primary' },
 } as const satisfies Record<BarAction, Look | ServerAction>;
 
 type Table = typeof ACTION_TABLE;

@@ -1,4 +1,5 @@
 import type { Claim, ExpenseLine } from '@defray/core';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +7,8 @@ import { Banner, Button, Note, Panel, SectionHeader, Sheet, useWide } from '@/co
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
 import { LineRow } from '@/features/lines/line-row';
 import { RecodeSheet } from '@/features/review/recode-sheet';
+import { TripRow } from '@/features/travel-requests/trip-link';
+import { useQuoteRemarks } from '@/features/travel-requests/use-quote-remarks';
 import { CostPanel } from './cost-panel';
 import { DocumentLayout } from './document-layout';
 import { LineDetails } from './line-details';
@@ -22,7 +25,8 @@ export function ClaimBody({ document }: { document: Claim }) {
   const [openId, setOpenId] = useState<string>();
   const [shown, setShown] = useState(FIRST_LINES);
   const [recoded, setRecoded] = useState<ExpenseLine>();
-  const { lines } = document;
+  const { lines, trip } = document;
+  const remarks = useQuoteRemarks(lines, trip);
   const chosen = lines.find(({ id }) => id === openId);
   const aside = beside ? (chosen ?? lines.find(({ receipts }) => receipts.length > 0) ?? lines[0]) : undefined;
   const recodeButton = (line: ExpenseLine | undefined, className?: string) =>
@@ -46,6 +50,9 @@ export function ClaimBody({ document }: { document: Claim }) {
     >
       <View className="flex-1">
         <DocumentLayout document={document} notices={<Excesses lines={lines} />}>
+          {trip && (
+            <TripRow trip={trip} onPress={trip.readable ? () => router.push(`/documents/${trip.id}`) : undefined} />
+          )}
           <SectionHeader
             title={t('documents.expenses', { count: lines.length })}
             action={lines.length > shown ? { label: t('common.seeAll'), onPress: () => setShown(Infinity) } : undefined}
@@ -57,6 +64,7 @@ export function ClaimBody({ document }: { document: Claim }) {
                 key={line.id}
                 line={line}
                 assumedOwnerId={document.applicantId}
+                remark={remarks.get(line.id)}
                 selected={line === aside && lines.length > 1}
                 onPress={() => setOpenId(line.id)}
               />

@@ -13,12 +13,13 @@ export function CostPanel({ allocations }: Pick<Claim, 'allocations'>) {
 
   return (
     <Panel>
-      {allocations.map(({ targetType, targetId, amount }) => (
+      {allocations.map(({ targetType, targetId, deptId, amount }) => (
         <Row
           key={targetId}
           leading={<IconTile name={targetType === 'dept' ? 'building' : 'folder-kanban'} tone="muted" />}
           overline={t('documents.cost')}
           title={targets[targetType]?.find(({ id }) => id === targetId)?.name}
+          subtitle={departments?.find(({ id }) => id === deptId)?.name}
           value={<Money amount={amount} />}
         />
       ))}

@@ -27,6 +27,8 @@ const MARKS: Record<TimelineEntry['type'], Mark> = {
   sent_back: REFUSED,
   withdrawn: { icon: 'undo-2', tone: 'warning' },
   discarded: { icon: 'trash', tone: 'muted' },
+  cancelled: { icon: 'x', tone: 'muted' },
+  finished: DONE,
   rerouted: { icon: 'route', tone: 'muted' },
 };
 

@@ -9,10 +9,15 @@ import type { Payout } from './use-payout';
 
 type PreviewProps = { kind: DocumentKind; people: People; payout?: Payout };
 
+type SummaryProps = Omit<PreviewProps, 'kind'> & {
+  /** What bears the cost, where that is not the charge-to person's department. */
+  targets?: string;
+};
+
 const MOST_NAMES = 3;
 
 /** One sentence: whose expense it is, who bears it, and who is paid to which account. */
-export function PeopleSummary({ people: { applicantId, chargeToId, payeeId }, payout }: Omit<PreviewProps, 'kind'>) {
+export function PeopleSummary({ people: { applicantId, chargeToId, payeeId }, payout, targets }: SummaryProps) {
   const { t } = useTranslation();
   const { myId, nameOf, within } = useNames();
   const { departmentOf, isReady } = useDirectory();
@@ -25,7 +30,7 @@ export function PeopleSummary({ people: { applicantId, chargeToId, payeeId }, pa
         whose:
           applicantId === myId ? t('people.summary.yours') : t('people.summary.theirs', { name: nameOf(applicantId) }),
         chargeTo: within(chargeToId),
-        department: departmentOf(chargeToId)?.name,
+        department: targets ?? departmentOf(chargeToId)?.name,
         payee: within(payeeId),
         account: payout?.text,
       })}

@@ -1,0 +1,1 @@
+export { LegFlightsScreen as default } from '@/features/travel-requests/leg-flights-screen';

@@ -1,0 +1,218 @@
+import { FLIGHT_ORDERS, judgeFare, lowestFare, rankFlights, TRIP_LIMITS } from '@defray/core';
+import type { FareChoice, FlightOrder, Leg, Minor, Quote, SourceAnswer } from '@defray/core';
+import { compact, partition, pick } from 'es-toolkit';
+import type { Href } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner, Button, Chip, ChipRow, EmptyState, IconButton, List, Note, Screen, toast } from '@/components/ui';
+import type { IconName } from '@/components/ui';
+import { useFareTerms } from '@/features/places/use-fare-terms';
+import { useFormat } from '@/lib/format';
+import { useCompany } from '@/lib/session';
+import { CompareFooter } from './compare-footer';
+import { DayStrip } from './day-strip';
+import { FilterSheet } from './filter-sheet';
+import { FlightCard } from './flight-card';
+import { filterFlights, NO_FILTER, type FlightFilter } from './flight-filter';
+import { QuoteSheet } from './quote-sheet';
+import { SettleSheet, type LegFare } from './settle-sheet';
+import { useFareText } from './use-fare-text';
+import { useFares, type Lack } from './use-fares';
+
+type FlightCompareProps = {
+  /** With the day that is shown, which becomes the leg's own once it is settled. */
+  leg: Leg & { date: string };
+  about: string[];
+  back: Href;
+  totalWith: (choice: FareChoice | null) => Minor;
+  onDate: (date: string) => void;
+  onChange: (changes: Pick<Leg, 'quotes' | 'choice'>) => void;
+  onSettle: (fare: LegFare) => void;
+};
+
+type OpenSheet = { name: 'filter' } | { name: 'quote'; quote?: Quote } | { name: 'settle'; choice: FareChoice | null };
+
+const LACK_ICONS: Record<Lack, IconName> = {
+  offline: 'cloud-off',
+  noAirport: 'train-front',
+  noSources: 'plane',
+  noFlights: 'calendar-days',
+};
+
+export function FlightCompare({ leg, about, back, totalWith, onDate, onChange, onSettle }: FlightCompareProps) {
+  const { t } = useTranslation();
+  const { homeCurrency } = useCompany();
+  const { routeOf } = useFareText();
+  const { cabinName } = useFareTerms();
+  const query = pick(leg, ['from', 'to', 'date']);
+  const { items, sources, policy, lack, isLoading, refetch, choose } = useFares(query, leg.quotes);
+  const [order, setOrder] = useState<FlightOrder>('time');
+  const [filter, setFilter] = useState<FlightFilter>({ ...NO_FILTER, cabin: leg.choice?.offer.cabin ?? 'economy' });
+  const [selectedId, setSelectedId] = useState(leg.choice?.offer.id);
+  const [sheet, setSheet] = useState<OpenSheet>();
+  const close = () => setSheet(undefined);
+
+  const { cabin, mostStops, dayParts, carriers } = filter;
+  const flights = rankFlights(filterFlights(items, filter), order);
+  const lowestPrice = lowestFare(filterFlights(items, { ...NO_FILTER, cabin }))?.offer.homePrice;
+  const selected = selectedId === undefined ? undefined : choose(selectedId);
+  const retry = lack === 'offline' ? { label: t('common.retry'), onPress: refetch } : undefined;
+
+  /** Quotes are part of the comparison, so a choice that was made before is judged again. */
+  function replaceQuote(id: string | undefined, quote?: Quote) {
+    const quotes = compact([...leg.quotes.filter((other) => other.id !== id), quote]);
+    const { choice } = leg;
+    const isOfThisDay = choice?.flight.depart.startsWith(leg.date);
+    const judged = choice && isOfThisDay ? choose(choice.offer.id, quotes) : undefined;
+    onChange({ quotes, choice: judged ?? (choice?.offer.id === id ? null : choice) });
+    if (!quote) return;
+    setSelectedId(quote.id);
+    setFilter({ ...NO_FILTER, cabin: quote.cabin });
+  }
+
+  function addQuote() {
+    if (leg.quotes.length < TRIP_LIMITS.quotes) setSheet({ name: 'quote' });
+    else toast(t('compare.quote.tooMany', { limit: TRIP_LIMITS.quotes }), { tone: 'danger' });
+  }
+
+  return (
+    <Screen
+      title={routeOf(leg)}
+      subtitle={compact([...about, cabin && cabinName(cabin)]).join(' · ')}
+      back={back}
+      scroll={false}
+      actions={
+        items.length > 0 && (
+          <IconButton
+            icon="sliders-horizontal"
+            label={t('compare.filter.title')}
+            count={compact([mostStops !== undefined, dayParts.length, carriers.length]).length}
+            onPress={() => setSheet({ name: 'filter' })}
+            className="-mr-2"
+          />
+        )
+      }
+      toolbar={
+        <>
+          <DayStrip query={query} cabin={cabin} lowest={lowestPrice} onDate={onDate} />
+          {(items.length > 0 || isLoading) && (
+            <ChipRow>
+              {FLIGHT_ORDERS.map((value) => (
+                <Chip
+                  key={value}
+                  label={t(`compare.orders.${value}`)}
+                  selected={value === order}
+                  onPress={() => setOrder(value)}
+                />
+              ))}
+              <Chip
+                label={t('compare.direct')}
+                selected={mostStops === 0}
+                onPress={() => setFilter({ ...filter, mostStops: mostStops === 0 ? undefined : 0 })}
+              />
+            </ChipRow>
+          )}
+        </>
+      }
+      footer={
+        items.length > 0 && (
+          <CompareFooter
+            choice={selected}
+            total={totalWith(selected ?? null)}
+            onChoose={(choice) =>
+              choice.breaches.length > 0
+                ? setSheet({ name: 'settle', choice })
+                : onSettle({ choice, reason: '', estimate: null })
+            }
+          />
+        )
+      }
+    >
+      <List
+        key={`${leg.date} ${order}`}
+        items={isLoading ? undefined : flights}
+        keyOf={({ flightNo }) => flightNo}
+        onRefresh={refetch}
+        header={
+          lack &&
+          items.length > 0 && (
+            <Banner tone={retry ? 'warning' : 'muted'} icon={LACK_ICONS[lack]} action={retry}>
+              {t(`compare.lacks.${lack}.title`)}
+            </Banner>
+          )
+        }
+        renderItem={(flight) => (
+          <FlightCard
+            {...{ flight, selectedId, lowestPrice }}
+            breachesOf={(offer) => judgeFare({ flight, offer }, items, policy, homeCurrency).breaches}
+            onSelect={setSelectedId}
+            onEditQuote={(quoteId) => setSheet({ name: 'quote', quote: leg.quotes.find(({ id }) => id === quoteId) })}
+          />
+        )}
+        empty={
+          lack && items.length === 0 ? (
+            <EmptyState
+              icon={LACK_ICONS[lack]}
+              tone={retry ? 'warning' : 'info'}
+              title={t(`compare.lacks.${lack}.title`)}
+              message={t(`compare.lacks.${lack}.hint`)}
+              action={retry}
+            />
+          ) : (
+            <EmptyState
+              icon="search"
+              tone="muted"
+              title={t('compare.filter.nothing')}
+              action={{ label: t('documents.filter.clear'), onPress: () => setFilter(NO_FILTER) }}
+            />
+          )
+        }
+        footer={
+          <View className={flights.length > 0 && !isLoading ? '-mt-3 gap-3' : 'gap-3'}>
+            <SourcesNote sources={sources} />
+            <View className="flex-row flex-wrap gap-2.5">
+              <Button compact variant="secondary" label={t('compare.quote.add')} onPress={addQuote} className="grow" />
+              <Button
+                compact
+                variant="secondary"
+                label={t('compare.estimate.enter')}
+                onPress={() => setSheet({ name: 'settle', choice: null })}
+                className="grow"
+              />
+            </View>
+          </View>
+        }
+      />
+      {sheet?.name === 'filter' && <FilterSheet flights={items} filter={filter} onChange={setFilter} onClose={close} />}
+      {sheet?.name === 'settle' && <SettleSheet leg={leg} choice={sheet.choice} onSettle={onSettle} onClose={close} />}
+      {sheet?.name === 'quote' && (
+        <QuoteSheet
+          date={leg.date}
+          quote={sheet.quote}
+          flight={selected?.flight}
+          onSave={(quote) => replaceQuote(quote.id, quote)}
+          onRemove={() => replaceQuote(sheet.quote?.id)}
+          onClose={close}
+        />
+      )}
+    </Screen>
+  );
+}
+
+/** The comparison is as old as its oldest answer. */
+function SourcesNote({ sources }: { sources: SourceAnswer[] }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [oldest] = sources.map(({ at }) => at).sort();
+  if (!oldest) return null;
+  const [answered, silent] = partition(sources, ({ status }) => status === 'answered');
+  return (
+    <Note icon="clock">
+      {compact([
+        t('compare.answered', { answered: answered.length, count: sources.length, time: format.time(oldest) }),
+        silent.length > 0 && t('compare.silent', { names: format.list(silent.map(({ name }) => name)) }),
+      ]).join(t('compare.sentenceBreak'))}
+    </Note>
+  );
+}

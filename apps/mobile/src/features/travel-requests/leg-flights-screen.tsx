@@ -1,0 +1,61 @@
+import { faresTotal, fields as contractFields, type Leg } from '@defray/core';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { goBack, toast } from '@/components/ui';
+import { DraftGate } from '@/features/documents/draft-gate';
+import { FlightCompare } from '@/features/flights/flight-compare';
+import { useFormat } from '@/lib/format';
+import { useCompany } from '@/lib/session';
+import { withLeg } from './itinerary';
+import { useTripDraft, type TripDraft } from './use-trip-draft';
+
+/** Flight compare for a draft trip, one leg after another. */
+export function LegFlightsScreen() {
+  const { t } = useTranslation();
+  const draft = useTripDraft(useLocalSearchParams<{ trip: string }>().trip);
+  return (
+    <DraftGate draft={draft} title={t('compare.title')}>
+      {(fields) => <LegFlights draft={{ ...draft, fields }} />}
+    </DraftGate>
+  );
+}
+
+const awaitsFare = ({ from, to, date, choice, estimate }: Leg) => from && to && date && !choice && estimate === null;
+
+function LegFlights({ draft: { id, fields: trip, update } }: { draft: TripDraft }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { homeCurrency } = useCompany();
+  const params = useLocalSearchParams<{ leg?: string; date?: string }>();
+  const index = Number(params.leg ?? 0);
+  const leg = trip.legs[index];
+  const date = contractFields.calendarDate.safeParse(params.date).data ?? leg?.date ?? trip.end;
+  const form = `/travel-requests/${id}` as const;
+  if (!leg?.from || !leg.to || !date) return <Redirect href={form} />;
+
+  const changed = (changes: Partial<Leg>) => withLeg(trip, index, (current) => ({ ...current, ...changes }));
+
+  function settle(fare: Pick<Leg, 'date' | 'choice' | 'reason' | 'estimate'>) {
+    update(changed(fare));
+    if (fare.date && leg?.date && fare.date !== leg.date) toast(t('trips.legMoved', { date: format.date(fare.date) }));
+    const next = trip.legs.findIndex((other, at) => at > index && awaitsFare(other));
+    if (next < 0) goBack(form);
+    else router.setParams({ leg: next, date: undefined });
+  }
+
+  return (
+    <FlightCompare
+      key={index}
+      leg={{ ...leg, date }}
+      about={[
+        ...(trip.legs.length > 1 ? [t('compare.legOf', { number: index + 1, total: trip.legs.length })] : []),
+        t('trips.travellerCount', { count: trip.travellerIds.length }),
+      ]}
+      back={form}
+      totalWith={(choice) => faresTotal({ ...trip, ...changed({ choice }) }, homeCurrency)}
+      onDate={(day) => router.setParams({ date: day })}
+      onChange={(changes) => update(changed(changes))}
+      onSettle={(fare) => settle({ ...fare, date })}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import { daysBetween, faresTotal, toDecimal, type TravelRequest } from '@defray/core';
+import { compact } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { Banner, IconTile, Money, Panel, Row, SectionHeader, Text } from '@/components/ui';
+import { DocumentLayout } from '@/features/documents/detail/document-layout';
+import { useNames } from '@/features/documents/use-names';
+import { ChoiceReview } from '@/features/flights/choice-review';
+import { useFareText } from '@/features/flights/use-fare-text';
+import { useFormat } from '@/lib/format';
+import { useCompany } from '@/lib/session';
+import { LegRow } from './leg-row';
+import { TripSpending } from './trip-spending';
+import { useTargetNames } from './use-target-names';
+
+export function TripBody({ document: trip }: { document: TravelRequest }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { homeCurrency } = useCompany();
+  const { leading } = useNames();
+  const { breachesOf } = useFareText();
+  const targetsOf = useTargetNames();
+  const { start, end, legs, travellerIds } = trip;
+
+  const breaches = legs.flatMap(({ choice, reason }) => {
+    const text = choice && breachesOf(choice);
+    if (!text) return [];
+    return reason ? t('documents.notices.withReason', { text, reason }) : text;
+  });
+  const notice = breaches.length > 0 && (
+    <Banner tone="warning" icon="flag">
+      {breaches.join('\n')}
+    </Banner>
+  );
+
+  return (
+    <DocumentLayout document={trip} notices={notice}>
+      <TripSpending trip={trip} />
+      <SectionHeader
+        title={compact([
+          t('trips.itinerary'),
+          start && end && format.dateRange(start, end),
+          start && end && t('format.days', { count: daysBetween(start, end) + 1 }),
+        ]).join(' · ')}
+      />
+      {legs.map((leg, index) => (
+        <Panel key={index}>
+          <LegRow leg={leg} unchosen={{ title: t('trips.noFlight') }} />
+          {leg.choice && <ChoiceReview leg={leg} choice={leg.choice} />}
+        </Panel>
+      ))}
+      <SectionHeader title={t('trips.estimate')} />
+      <Panel>
+        <Row
+          leading={<IconTile name="users" tone="muted" />}
+          overline={t('trips.faresFor', { count: travellerIds.length })}
+          title={<Text weight="semibold">{format.list(travellerIds.map(leading))}</Text>}
+          value={<Money amount={toDecimal(faresTotal(trip, homeCurrency), homeCurrency)} />}
+        />
+        <Row
+          leading={<IconTile name="bed-double" tone="muted" />}
+          title={t('trips.otherCosts')}
+          value={<Money amount={trip.otherCosts} />}
+        />
+        <Row
+          leading={<IconTile name="building" tone="muted" />}
+          overline={t('documents.cost')}
+          title={targetsOf(trip)}
+          value={<Money amount={trip.estCost} />}
+        />
+      </Panel>
+    </DocumentLayout>
+  );
+}

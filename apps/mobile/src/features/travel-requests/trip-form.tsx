@@ -1,0 +1,87 @@
+import { refusalOfPeople, refusalOfTrip, resolvePeople, TRIP_LIMITS, type Refusal } from '@defray/core';
+import { isEqual } from 'es-toolkit';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput, View } from 'react-native';
+import { DraftScreen } from '@/features/documents/draft-screen';
+import { DraftTextField } from '@/features/documents/draft-text-field';
+import { PeoplePanel } from '@/features/documents/people/people-panel';
+import { RoutePreview } from '@/features/documents/people/route-preview';
+import { useSubmitDraft } from '@/features/documents/use-submit-draft';
+import { MemberField } from '@/features/members/member-picker';
+import { useDirectory } from '@/features/members/use-directory';
+import type { DraftPeople } from '@/lib/sync';
+import { CostTargets, OtherCosts } from './cost-fields';
+import { ItineraryFields } from './itinerary-fields';
+import { Fault, useFieldFault } from './use-field-fault';
+import type { TripDraft } from './use-trip-draft';
+import { useUsualOrigin } from './use-usual-origin';
+
+export function TripForm({ draft, title }: { draft: TripDraft; title: string }) {
+  const { id, fields, amount, document, update } = draft;
+  const { t } = useTranslation();
+  const { actor, directory, isReady } = useDirectory();
+  const usualOrigin = useUsualOrigin();
+  const submission = useSubmitDraft(id);
+  const [unreadCosts, setUnreadCosts] = useState<Refusal>();
+  const people = resolvePeople(document?.filedById ?? actor.userId, fields);
+
+  const refusal = isReady
+    ? (refusalOfPeople(actor, people) ?? refusalOfTrip(fields, directory) ?? unreadCosts)
+    : undefined;
+  const { reset } = submission;
+  useEffect(reset, [reset, refusal?.code, refusal?.field]);
+
+  function submit() {
+    if (!refusal) usualOrigin.remember(fields.legs[0]?.from ?? '');
+    submission.submit({ refusal, recordIds: [], seen: { amount, people, last4: undefined } });
+  }
+
+  function changePeople(changes: Partial<DraftPeople>) {
+    const travelsAlone = isEqual(fields.travellerIds, [fields.applicantId]);
+    update({ ...changes, ...(travelsAlone && { travellerIds: [changes.applicantId ?? fields.applicantId] }) });
+  }
+
+  return (
+    <DraftScreen draft={draft} title={title} caption={t('trips.estimate')} submission={submission} onSubmit={submit}>
+      <Fault value={submission.refusal}>
+        <PeoplePanel kind="travel_request" chosen={fields} people={people} onChange={changePeople} />
+        <Purpose draft={draft} />
+        <ItineraryFields draft={draft} />
+        <Travellers draft={draft} />
+        <CostTargets draft={draft} chargeToId={people.chargeToId} />
+        <OtherCosts draft={draft} onRefusal={setUnreadCosts} />
+        <RoutePreview kind="travel_request" people={people} />
+      </Fault>
+    </DraftScreen>
+  );
+}
+
+function Purpose({ draft: { fields, update } }: { draft: TripDraft }) {
+  const { t } = useTranslation();
+  return (
+    <DraftTextField
+      {...useFieldFault<TextInput>('purpose')}
+      label={t('trips.purpose')}
+      placeholder={t('trips.purposeHint')}
+      maxLength={TRIP_LIMITS.purpose}
+      value={fields.purpose}
+      onChangeText={(purpose) => update({ purpose })}
+    />
+  );
+}
+
+function Travellers({ draft: { fields, update } }: { draft: TripDraft }) {
+  const { t } = useTranslation();
+  return (
+    <MemberField
+      {...useFieldFault<View>('travellerIds')}
+      multiple
+      label={t('trips.travellers')}
+      value={fields.travellerIds}
+      onChange={(ids) =>
+        update({ travellerIds: ids.length > 0 ? ids.slice(0, TRIP_LIMITS.travellers) : [fields.applicantId] })
+      }
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import { checkAgainstQuotes, toDecimal, type ExpenseLine, type TripSummary } from '@defray/core';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useExpenseTypes } from '@/features/chart/use-expense-types';
+import type { LineRemark } from '@/features/lines/line-row';
+import { useFormat } from '@/lib/format';
+import { useCompany } from '@/lib/session';
+
+/** Quoted against claimed, for each flight among a claim's expenses, by its id. */
+export function useQuoteRemarks(lines: readonly ExpenseLine[], trip: TripSummary | null | undefined) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { homeCurrency } = useCompany();
+  const { typesById } = useExpenseTypes();
+
+  return useMemo(() => {
+    const money = (minor: number) =>
+      format.money(toDecimal(Math.abs(minor), homeCurrency), homeCurrency, { trim: true });
+    const remarks = new Map<string, LineRemark>();
+    for (const [id, { quoted, above }] of trip ? checkAgainstQuotes(lines, trip, typesById, homeCurrency) : []) {
+      const outcome = above > 0 ? 'above' : above < 0 ? 'below' : 'same';
+      const text = t(`trips.quoted.${quoted === 0 ? 'none' : outcome}`, {
+        amount: money(above),
+        quoted: money(quoted),
+      });
+      remarks.set(id, { text, tone: above > 0 ? 'warning' : 'accent' });
+    }
+    return remarks;
+  }, [lines, trip, typesById, homeCurrency, format, t]);
+}

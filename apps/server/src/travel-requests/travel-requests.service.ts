@@ -1,0 +1,177 @@
+import { fareFlags, faresTotal, loadPlaces, MAX_MINOR, mayRead, refusalOfTrip, sumOf, toDecimal } from '@defray/core';
+import {
+  isBeyondDraft,
+  screenshotsOf,
+  type Leg,
+  type TravelRequest,
+  type TripChanges,
+  type TripPlan,
+} from '@defray/core';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { compact, isEqual, pick, uniq } from 'es-toolkit';
+import sql from 'sql-template-tag';
+import { readHomeAmount } from '../companies/home-amount';
+import { DocumentViews } from '../documents/document-views';
+import type { DocumentChanges, DocumentEntity } from '../documents/document.entity';
+import { DocumentsService } from '../documents/documents.service';
+import { DraftsService, type DraftTarget } from '../documents/drafts.service';
+import type { KindHandler } from '../documents/kind-handler';
+import { presentRow } from '../documents/present-row';
+import { FilesService } from '../files/files.service';
+import { Database } from '../platform/database/database';
+import type { Caller } from '../platform/http/caller';
+import { enforce, refuse } from '../platform/refused';
+import { ProjectsService } from '../projects/projects.service';
+import { TravelRequestEntity } from './travel-request.entity';
+
+const BLANK = {
+  cities: [],
+  legs: [],
+  otherCosts: 0,
+  deptId: null,
+  deptByHand: false,
+  projectId: null,
+  screenshotIds: [],
+};
+
+const departmentOf = ({ directory }: Caller, { status, chargeToId }: DocumentEntity, trip: TravelRequestEntity) =>
+  trip.deptByHand || status !== 'draft' ? trip.deptId : (directory.members.get(chargeToId)?.departmentId ?? null);
+
+const planOf = ({ company }: Caller, document: DocumentEntity, trip: TravelRequestEntity): TripPlan => ({
+  purpose: document.title,
+  start: document.startsOn,
+  end: document.endsOn,
+  travellerIds: document.travellerIds,
+  legs: trip.legs,
+  otherCosts: toDecimal(trip.otherCosts, company.homeCurrency),
+});
+
+/** An applicant who travels alone is replaced together with the applicant. */
+function travellersAfter({ directory }: Caller, before: DocumentEntity, applicantId: string, named?: string[]) {
+  for (const userId of named ?? []) enforce(directory.refusalOfMember(userId, 'travellerIds', { mayHaveLeft: true }));
+  const kept = named ?? (isEqual(before.travellerIds, [before.applicantId]) ? [] : before.travellerIds);
+  return kept.length > 0 ? uniq(kept) : [applicantId];
+}
+
+async function citiesOf(legs: readonly Leg[]) {
+  const places = await loadPlaces();
+  return compact(legs.flatMap(({ from, to }) => [from, to]))
+    .map((place) => places.find(place)?.city ?? place)
+    .filter((city, index, cities) => city !== cities[index - 1]);
+}
+
+@Injectable()
+export class TravelRequestsService implements KindHandler, OnModuleInit {
+  constructor(
+    private readonly db: Database,
+    private readonly files: FilesService,
+    private readonly projects: ProjectsService,
+    private readonly documents: DocumentsService,
+    private readonly drafts: DraftsService,
+    private readonly views: DocumentViews,
+  ) {}
+
+  onModuleInit() {
+    this.files.addHolder(async (caller, fileId) => {
+      const trips = await this.db.rows<DocumentEntity>(sql`
+        SELECT d.* FROM documents d JOIN travel_requests USING (company_id, id)
+        WHERE company_id = ${caller.companyId} AND screenshot_ids <> '{}' AND screenshot_ids @> ${[fileId]}`);
+      return trips.some((trip) => mayRead(caller, trip));
+    });
+  }
+
+  async stored({ companyId, id }: Pick<DocumentEntity, 'companyId' | 'id'>): Promise<TravelRequestEntity> {
+    const [trip] = await this.db.rows<TravelRequestEntity>(
+      sql`SELECT * FROM travel_requests WHERE company_id = ${companyId} AND id = ${id}`,
+    );
+    return trip ?? { ...BLANK, companyId, id };
+  }
+
+  /** `newLegs` come from `TripLegs`, never from a client. */
+  save(caller: Caller, target: Omit<DraftTarget, 'kind'>, changes: TripChanges, newLegs?: Leg[]): Promise<string> {
+    const { homeCurrency } = caller.company;
+    return this.drafts.save(caller, { ...target, kind: 'travel_request' }, changes, async (draft, before) => {
+      const trip = await this.stored(draft);
+      const legs = newLegs ?? trip.legs;
+      const legDates = compact(changes.legs?.map(({ date }) => date) ?? []);
+      const {
+        purpose = draft.title,
+        start = legDates[0] ?? draft.startsOn,
+        end = compact([legDates.at(-1), draft.endsOn])
+          .sort()
+          .at(-1) ?? null,
+        deptId = trip.deptByHand ? trip.deptId : null,
+        projectId = trip.projectId,
+      } = changes;
+      // One that was archived since it was chosen blocks submitting, but not the saving of other edits.
+      await this.checkTargets(
+        caller,
+        deptId === trip.deptId ? null : deptId,
+        projectId === trip.projectId ? null : projectId,
+      );
+
+      const travellerIds = travellersAfter(caller, before, draft.applicantId, changes.travellerIds);
+      const fares = faresTotal({ legs, travellerIds }, homeCurrency);
+      const estCost = readHomeAmount(caller, changes.estCost ?? null, 'estCost');
+      const otherCosts =
+        readHomeAmount(caller, changes.otherCosts ?? null, 'otherCosts') ??
+        (estCost === null ? trip.otherCosts : Math.max(0, estCost - fares));
+      if (fares + otherCosts > MAX_MINOR) refuse('amount_too_large', { field: 'otherCosts' });
+
+      const cities = changes.legs ? await citiesOf(legs) : (changes.cities ?? trip.cities);
+      const screenshotIds = screenshotsOf(legs).map(({ id }) => id);
+      await this.db.manager.upsert(
+        TravelRequestEntity,
+        { ...trip, cities, legs, otherCosts, deptId, deptByHand: deptId !== null, projectId, screenshotIds },
+        ['companyId', 'id'],
+      );
+      return {
+        title: purpose,
+        typedTitle: purpose,
+        startsOn: start,
+        endsOn: end,
+        travellerIds,
+        amount: fares + otherCosts,
+        flags: fareFlags(legs, homeCurrency),
+      };
+    });
+  }
+
+  async view(caller: Caller, document: DocumentEntity): Promise<TravelRequest> {
+    const [trip, linked] = await Promise.all([this.stored(document), this.documents.linkedTo(document)]);
+    const base = await this.views.base(caller, { ...document, linked });
+    const [choice] = trip.legs.flatMap((leg) => leg.choice ?? []);
+    const claimed = linked.filter(({ kind, status }) => kind === 'claim' && isBeyondDraft(status));
+    return {
+      ...base,
+      ...planOf(caller, document, trip),
+      ...pick(trip, ['cities', 'deptByHand', 'projectId']),
+      kind: 'travel_request',
+      deptId: departmentOf(caller, document, trip),
+      estCost: base.amount,
+      flightChoice: choice
+        ? {
+            ...pick(choice.flight, ['carrier', 'flightNo', 'depart']),
+            ...pick(choice.offer, ['platform', 'price', 'currency']),
+          }
+        : null,
+      actual: toDecimal(sumOf(claimed.map(({ amount }) => amount)), caller.company.homeCurrency),
+      linked: linked.filter((other) => mayRead(caller, other)).map((other) => presentRow(caller, other)),
+    };
+  }
+
+  async submit(caller: Caller, document: DocumentEntity): Promise<DocumentChanges> {
+    const trip = await this.stored(document);
+    const deptId = departmentOf(caller, document, trip);
+    enforce(refusalOfTrip(planOf(caller, document, trip), caller.directory));
+    await this.checkTargets(caller, deptId, trip.projectId);
+    await this.db.manager.update(TravelRequestEntity, pick(trip, ['companyId', 'id']), { deptId });
+    return { finished: false };
+  }
+
+  private async checkTargets(caller: Caller, deptId: string | null, projectId: string | null) {
+    if (deptId) enforce(caller.directory.refusalOfDepartment(deptId, 'deptId'));
+    if (projectId && !(await this.projects.list(caller)).some(({ id, active }) => id === projectId && active))
+      refuse('project_unknown', { field: 'projectId' });
+  }
+}
