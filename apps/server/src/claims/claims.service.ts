@@ -23,6 +23,7 @@ import type { Caller } from '../platform/http/caller';
 import { enforce, refuse } from '../platform/refused';
 import { SharesService, type Share } from '../shares/shares.service';
 import { TripLinks } from '../travel-requests/trip-links';
+import { TripShares } from '../travel-requests/trip-shares';
 
 const defaultTarget = ({ directory }: Caller, { chargeToId }: DocumentEntity, trip: TripSummary | null) => ({
   departmentId: trip?.deptId ?? directory.members.get(chargeToId)?.departmentId ?? null,
@@ -66,6 +67,7 @@ export class ClaimsService implements KindHandler {
     private readonly lines: ClaimLines,
     private readonly shares: SharesService,
     private readonly trips: TripLinks,
+    private readonly tripShares: TripShares,
   ) {}
 
   save(caller: Caller, target: Omit<DraftTarget, 'kind'>, changes: ClaimChanges): Promise<string> {
@@ -111,18 +113,16 @@ export class ClaimsService implements KindHandler {
       ),
     );
     if ((changes.amount ?? 0) > MAX_MINOR) refuse('amount_too_large', { field: 'lineIds' });
-    await this.shares.replace(
-      claim,
-      lines.map((line) => shareOf(caller, target, claim, line)),
-    );
+    const shares = lines.map((line) => shareOf(caller, target, claim, line));
+    await this.tripShares.around(caller, claim, () => this.shares.replace(claim, shares));
     return changes;
   }
 
-  async moved(_caller: Caller, claim: DocumentEntity): Promise<void> {
+  async moved(caller: Caller, claim: DocumentEntity): Promise<void> {
     if (claim.status === 'approved') await this.shares.advance(claim, { stage: 'approved' });
     if (claim.status === 'draft') {
       await this.lines.thaw(claim);
-      await this.shares.replace(claim, []);
+      await this.tripShares.around(caller, claim, () => this.shares.replace(claim, []));
     }
   }
 
@@ -149,7 +149,8 @@ export class ClaimsService implements KindHandler {
       const taxes = splitBy(deductibleTaxOf(line, caller.company.homeCurrency), amounts);
       return own.map((share, at) => ({ ...share, typeId, subjectId, amount: amounts[at] ?? 0, tax: taxes[at] ?? 0 }));
     });
-    await this.shares.replace(claim, shares, { stage: claim.status === 'approved' ? 'approved' : 'pending' });
+    const stage = claim.status === 'approved' ? 'approved' : 'pending';
+    await this.tripShares.around(caller, claim, () => this.shares.replace(claim, shares, { stage }));
     return { ...(await this.lines.sumUp(caller, claim, lines)), title: claim.title };
   }
 

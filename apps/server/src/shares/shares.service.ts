@@ -7,7 +7,7 @@ import { monthlyTotalsOf, TOTALS_KEY } from './monthly-totals';
 
 /** The part of a cost that one department or project bears. */
 export interface Share {
-  source: 'line';
+  source: 'line' | 'trip';
   lineId: string | null;
   expenseDate: string;
   typeId: string | null;

@@ -4,15 +4,17 @@ import { FilesModule } from '../files/files.module';
 import { FlightsModule } from '../flights/flights.module';
 import { ProjectsModule } from '../projects/projects.module';
 import { RatesModule } from '../rates/rates.module';
+import { SharesModule } from '../shares/shares.module';
 import { TravelRequestsController } from './travel-requests.controller';
 import { TravelRequestsService } from './travel-requests.service';
 import { TripLegs } from './trip-legs';
 import { TripLinks } from './trip-links';
+import { TripShares } from './trip-shares';
 
 @Module({
-  imports: [ProjectsModule, FilesModule, RatesModule, DocumentsModule, FlightsModule],
+  imports: [ProjectsModule, FilesModule, RatesModule, DocumentsModule, SharesModule, FlightsModule],
   controllers: [TravelRequestsController],
-  providers: [TravelRequestsService, TripLegs, TripLinks],
-  exports: [TravelRequestsService, TripLinks],
+  providers: [TravelRequestsService, TripLegs, TripLinks, TripShares],
+  exports: [TravelRequestsService, TripLinks, TripShares],
 })
 export class TravelRequestsModule {}

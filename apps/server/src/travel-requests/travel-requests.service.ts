@@ -23,6 +23,7 @@ import type { Caller } from '../platform/http/caller';
 import { enforce, refuse } from '../platform/refused';
 import { ProjectsService } from '../projects/projects.service';
 import { TravelRequestEntity } from './travel-request.entity';
+import { TripShares } from './trip-shares';
 
 const BLANK = {
   cities: [],
@@ -69,6 +70,7 @@ export class TravelRequestsService implements KindHandler, OnModuleInit {
     private readonly documents: DocumentsService,
     private readonly drafts: DraftsService,
     private readonly views: DocumentViews,
+    private readonly shares: TripShares,
   ) {}
 
   onModuleInit() {
@@ -166,7 +168,12 @@ export class TravelRequestsService implements KindHandler, OnModuleInit {
     enforce(refusalOfTrip(planOf(caller, document, trip), caller.directory));
     await this.checkTargets(caller, deptId, trip.projectId);
     await this.db.manager.update(TravelRequestEntity, pick(trip, ['companyId', 'id']), { deptId });
+    await this.shares.refresh(caller, { ...document, status: 'submitted', finished: false });
     return { finished: false };
+  }
+
+  moved(caller: Caller, document: DocumentEntity): Promise<void> {
+    return this.shares.refresh(caller, document);
   }
 
   private async checkTargets(caller: Caller, deptId: string | null, projectId: string | null) {

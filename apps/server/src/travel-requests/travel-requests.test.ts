@@ -5,6 +5,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { approveAll, approvedTrip, draftClaim, draftTrip, legWith, on } from '../../test';
 import { staffedCompany, submitClaim, submitTrip } from '../../test';
 import { startServer } from '../../test/server';
+import { Jobs } from '../platform/jobs/jobs';
 
 const server = await startServer();
 const { admin, leader, accountant, cashier, employee, hire } = await staffedCompany(server.url);
@@ -320,5 +321,47 @@ describe('an approved trip', () => {
     });
     expect(await isOnHome()).toBe(false);
     expect(await submitClaim(employee, { travelRequestId: trip.id })).toMatchObject({ status: 'in_approval' });
+  });
+});
+
+describe('what is left of the estimate', () => {
+  const heldFor = ({ id }: { id: string }) =>
+    server.db.rows(sql`SELECT * FROM cost_shares WHERE record_id = ${id} AND source = 'trip'`);
+
+  test('is a cost share from submitting, and shrinks and grows with the claims', async () => {
+    const trip = await draftTrip(employee, { deptId: sales.id, projectId: atlas.id, estCost: 3000 });
+    expect(await heldFor(trip)).toEqual([]);
+    await employee.submitDocument(on(trip));
+    expect(await heldFor(trip)).toMatchObject([
+      { stage: 'pending', amount: 300000, departmentId: sales.id, projectId: atlas.id, expenseDate: '2031-03-04' },
+    ]);
+    await leader.approveDocument(on(trip));
+    await submitClaim(employee, { travelRequestId: trip.id }, { amount: 1260 });
+    expect(await heldFor(trip)).toMatchObject([{ stage: 'approved', amount: 174000 }]);
+
+    const second = await submitClaim(employee, { travelRequestId: trip.id }, { amount: 1800 });
+    expect(await heldFor(trip)).toEqual([]);
+    await employee.withdrawDocument(on(second));
+    expect(await heldFor(trip)).toMatchObject([{ amount: 174000 }]);
+  });
+
+  test.each(['withdrawDocument', 'cancelDocument', 'finishDocument'] as const)('is let go by %s', async (action) => {
+    const trip = await submitTrip(employee, { estCost: 500 });
+    if (action !== 'withdrawDocument') await leader.approveDocument(on(trip));
+    expect(await heldFor(trip)).toHaveLength(1);
+    await employee[action](on(trip));
+    expect(await heldFor(trip)).toEqual([]);
+  });
+
+  test('is let go once the trip is 60 days past', async () => {
+    const endedDaysAgo = async (days: number) => {
+      const trip = await approvedTrip(employee, [leader], { estCost: 500 });
+      await server.db.rows(sql`UPDATE documents SET ends_on = current_date - ${days}::int WHERE id = ${trip.id}`);
+      return trip;
+    };
+    const [recent, past] = [await endedDaysAgo(58), await endedDaysAgo(63)];
+    await server.db.rows(sql`DELETE FROM jobs`);
+    await server.app.get(Jobs).runDue();
+    expect([await heldFor(recent), await heldFor(past)]).toMatchObject([[{ amount: 50000 }], []]);
   });
 });

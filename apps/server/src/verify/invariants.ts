@@ -1,5 +1,6 @@
 import sql, { type Sql } from 'sql-template-tag';
 import { monthlyTotalsOf, TOTALS_KEY } from '../shares/monthly-totals';
+import { SPENT_ON_TRIP } from '../travel-requests/trip-shares';
 
 const BEYOND_DRAFT = sql`d.kind = 'claim' AND d.status NOT IN ('draft', 'closed')`;
 
@@ -23,6 +24,12 @@ export const INVARIANTS: Record<string, Sql> = {
       FROM expense_lines l JOIN documents d ON d.company_id = l.company_id AND d.id = l.claim_id WHERE ${BEYOND_DRAFT}
       UNION ALL SELECT company_id, line_id, -amount FROM cost_shares WHERE source = 'line'
     ) both_sides GROUP BY company_id, id HAVING sum(amount) <> 0`,
+
+  'A trip’s share is what is left of its estimate': sql`
+    SELECT s.record_id AS id FROM cost_shares s
+      JOIN documents d ON d.company_id = s.company_id AND d.id = s.record_id
+      JOIN travel_requests ON travel_requests.company_id = d.company_id AND travel_requests.id = d.id
+    WHERE d.finished OR d.status IN ('draft', 'closed') OR s.amount <> d.amount - ${SPENT_ON_TRIP}`,
 
   'Monthly totals equal their shares': sql`
     SELECT concat_ws(' ', ${TOTALS_KEY}) AS id FROM (

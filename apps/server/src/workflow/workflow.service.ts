@@ -136,12 +136,13 @@ export class WorkflowService {
       document.companyId,
       sql`travel_request_id = ${document.id} AND kind = 'advance' AND status = ANY(${OPEN_STATUSES})`,
     );
-    for (const cancelled of [document, ...unpaidAdvances])
-      await this.moves.make(caller, cancelled, 'cancelled', { status: 'closed' });
+    for (const advance of unpaidAdvances) await this.moves.make(caller, advance, 'cancelled', { status: 'closed' });
+    await this.move(caller, document, 'cancelled', { status: 'closed' }, {});
   }
 
-  finish(caller: Caller, document: DocumentEntity): Promise<void> {
-    return this.moves.make(caller, document, 'finished', { finished: true });
+  async finish(caller: Caller, document: DocumentEntity): Promise<void> {
+    await this.moves.make(caller, document, 'finished', { finished: true });
+    await this.kinds.of(document).moved?.(caller, document, document.status);
   }
 
   async discard(caller: Caller, document: DocumentEntity): Promise<void> {

@@ -21,9 +21,7 @@ const somethingBuildsOnIt: Rule['unless'] = ({ linked = [] }) =>
 const isFinished = ({ finished = false }: DocumentState) => finished && 'wrong_status';
 
 const tookPlace: Rule['unless'] = (trip) =>
-  trip.linked?.some(({ kind, status }) => kind === 'claim' && isOpen(status))
-    ? 'trip_being_claimed'
-    : isFinished(trip);
+  trip.linked?.some(({ kind, status }) => kind === 'claim' && isOpen(status)) ? 'trip_being_claimed' : isFinished(trip);
 
 const RULES = {
   edit: { from: ['draft'], by: ['author', 'delegate'] },

@@ -49,7 +49,10 @@ export function ActionButton({ action, document, button, perform, onFail }: Acti
       !asks(action, 'consent') ||
       (await confirm({
         title: t(`documents.actions.${action}.title`, { amount: format.money(document.amount) }),
-        message: t(`documents.actions.${action}.effect`, { context: document.kind as string }),
+        message:
+          action === 'delete' || action === 'discard'
+            ? t(`documents.actions.${action}.effect`, { context: document.kind })
+            : t(`documents.actions.${action}.effect`),
         cancelLabel: action === 'cancel' ? t('documents.actions.cancel.keep') : undefined,
         confirmLabel: button.label,
         danger: button.variant === 'danger',

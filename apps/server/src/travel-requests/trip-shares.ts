@@ -1,0 +1,85 @@
+import { dateIn, isOpen, shiftDate, TRIP_LAPSES_AFTER_DAYS, type Minor } from '@defray/core';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import type { DocumentEntity } from '../documents/document.entity';
+import { DocumentsService } from '../documents/documents.service';
+import { Clock, HOUR_MS } from '../platform/clock';
+import { Database } from '../platform/database/database';
+import { Jobs } from '../platform/jobs/jobs';
+import { SharesService, type Share } from '../shares/shares.service';
+import type { TravelRequestEntity } from './travel-request.entity';
+
+/** For a row of `travel_requests`: the total of its claims beyond draft, which are those that have shares. */
+export const SPENT_ON_TRIP = sql`(
+  SELECT coalesce(sum(s.amount), 0)::bigint FROM cost_shares s
+  WHERE s.company_id = travel_requests.company_id AND s.record_id = ANY(ARRAY(
+    SELECT id FROM documents WHERE company_id = travel_requests.company_id AND travel_request_id = travel_requests.id)))`;
+
+type Day = { today: string };
+
+/** Keeps what is left of each open trip's estimate in the cost shares, where budgets count it. */
+@Injectable()
+export class TripShares implements OnModuleInit {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly jobs: Jobs,
+    private readonly documents: DocumentsService,
+    private readonly shares: SharesService,
+  ) {}
+
+  onModuleInit() {
+    this.jobs.every('release the estimates of past trips', HOUR_MS, () => this.releaseLapsed());
+  }
+
+  /** Wraps any write to the shares of a record that may link to a trip. The trip is locked before the totals are. */
+  async around<Result>(
+    day: Day,
+    { companyId, travelRequestId }: Pick<DocumentEntity, 'companyId' | 'travelRequestId'>,
+    write: () => Promise<Result>,
+  ): Promise<Result> {
+    const trip = travelRequestId && (await this.documents.find(companyId, travelRequestId, { lock: true }));
+    const result = await write();
+    if (trip) await this.refresh(day, trip);
+    return result;
+  }
+
+  /** Takes a locked trip. */
+  async refresh({ today }: Day, trip: DocumentEntity): Promise<void> {
+    const { companyId, id, status, startsOn, endsOn, applicantId, chargeToId } = trip;
+    const { deptId, projectId, spent } = await this.db.row<TravelRequestEntity & { spent: Minor }>(sql`
+      SELECT dept_id, project_id, ${SPENT_ON_TRIP} AS spent
+      FROM travel_requests WHERE company_id = ${companyId} AND id = ${id}`);
+    const isOver = trip.finished || !endsOn || shiftDate(endsOn, TRIP_LAPSES_AFTER_DAYS) < today;
+    const left: Share = {
+      source: 'trip',
+      lineId: null,
+      expenseDate: startsOn ?? today,
+      typeId: null,
+      subjectId: null,
+      applicantId,
+      chargeToId,
+      payeeId: null,
+      departmentId: deptId,
+      projectId,
+      amount: isOpen(status) && !isOver ? trip.amount - spent : 0,
+      tax: 0,
+    };
+    await this.shares.replace(trip, left.amount > 0 ? [left] : [], {
+      stage: status === 'approved' ? 'approved' : 'pending',
+    });
+  }
+
+  private async releaseLapsed() {
+    const latestEnd = shiftDate(dateIn('UTC', this.clock.now()), -TRIP_LAPSES_AFTER_DAYS);
+    const trips = await this.db.rows<{ companyId: string; travelRequestId: string; timeZone: string }>(sql`
+      SELECT d.company_id, d.id AS travel_request_id, c.time_zone
+      FROM cost_shares s JOIN documents d ON d.company_id = s.company_id AND d.id = s.record_id
+        JOIN companies c ON c.id = d.company_id
+      WHERE s.stage <> 'paid' AND s.source = 'trip' AND d.ends_on <= ${latestEnd}`);
+    for (const trip of trips) {
+      const today = dateIn(trip.timeZone, this.clock.now());
+      await this.db.transaction(() => this.around({ today }, trip, () => Promise.resolve()));
+    }
+  }
+}
