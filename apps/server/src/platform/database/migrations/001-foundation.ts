@@ -15,7 +15,11 @@ CREATE TABLE users (
   display_name text NOT NULL,
   pinyin text NOT NULL,
   password_hash text NOT NULL,
-  created_at timestamptz NOT NULL
+  created_at timestamptz NOT NULL,
+  language text NOT NULL DEFAULT 'en',
+  phone text,
+  push_tokens text[] NOT NULL DEFAULT '{}',
+  topics jsonb NOT NULL DEFAULT '{}'
 );
 
 CREATE TABLE sessions (
@@ -47,7 +51,10 @@ CREATE TABLE companies (
   confirm_charge_to boolean NOT NULL,
   revision uuid NOT NULL,
   closed_through date,
-  created_at timestamptz NOT NULL
+  created_at timestamptz NOT NULL,
+  card_amounts boolean NOT NULL DEFAULT false,
+  legal_name text NOT NULL DEFAULT '',
+  tax_id text NOT NULL DEFAULT ''
 );
 
 CREATE TABLE counters (

@@ -13,6 +13,15 @@ CREATE TABLE departments (
 CREATE UNIQUE INDEX departments_name ON departments (company_id, coalesce(parent_id, company_id), lower(name))
   WHERE NOT archived;
 
+CREATE TABLE grades (
+  company_id uuid NOT NULL REFERENCES companies,
+  id uuid NOT NULL,
+  name text NOT NULL,
+  created_at timestamptz NOT NULL,
+  PRIMARY KEY (company_id, id)
+);
+CREATE UNIQUE INDEX grades_name ON grades (company_id, lower(name));
+
 CREATE TABLE members (
   company_id uuid NOT NULL,
   user_id uuid NOT NULL REFERENCES users,
@@ -20,9 +29,11 @@ CREATE TABLE members (
   department_id uuid NOT NULL,
   leader_user_id uuid,
   status text NOT NULL CHECK (status IN ('active', 'left')),
+  grade_id uuid,
   PRIMARY KEY (company_id, user_id),
   FOREIGN KEY (company_id, department_id) REFERENCES departments,
-  FOREIGN KEY (company_id, leader_user_id) REFERENCES members
+  FOREIGN KEY (company_id, leader_user_id) REFERENCES members,
+  FOREIGN KEY (company_id, grade_id) REFERENCES grades
 );
 CREATE INDEX ON members (user_id);
 ALTER TABLE departments ADD FOREIGN KEY (company_id, head_user_id) REFERENCES members DEFERRABLE;
@@ -107,6 +118,8 @@ CREATE TABLE expense_types (
   department_ids uuid[] NOT NULL DEFAULT '{}',
   tax_deductible boolean NOT NULL DEFAULT false,
   custom_fields jsonb NOT NULL DEFAULT '[]',
+  grade_limits jsonb NOT NULL DEFAULT '{}',
+  person_limits jsonb NOT NULL DEFAULT '{}',
   PRIMARY KEY (company_id, id),
   -- Deferrable, so that two types can swap their subjects.
   CONSTRAINT expense_types_subject UNIQUE (company_id, subject_id) DEFERRABLE,
@@ -122,12 +135,36 @@ CREATE TABLE rates (
   rate numeric NOT NULL CHECK (rate > 0),
   PRIMARY KEY (company_id, "from", "to", date)
 );
-CREATE INDEX ON rates (company_id, "to", "from", date);
+CREATE INDEX ON rates (company_id, date);
+
+-- Public rates, which all companies share.
+CREATE TABLE feed_rates (
+  "from" text NOT NULL,
+  "to" text NOT NULL,
+  date date NOT NULL,
+  rate numeric NOT NULL CHECK (rate > 0),
+  PRIMARY KEY ("from", "to", date)
+);
 
 CREATE TABLE approval_flows (
   company_id uuid NOT NULL REFERENCES companies,
   doc_type text NOT NULL,
   steps jsonb NOT NULL,
+  mode text NOT NULL DEFAULT 'fixed',
   PRIMARY KEY (company_id, doc_type)
+);
+
+CREATE TABLE stand_ins (
+  company_id uuid NOT NULL,
+  user_id uuid NOT NULL,
+  stand_in_id uuid NOT NULL CHECK (stand_in_id <> user_id),
+  starts_on date NOT NULL,
+  ends_on date NOT NULL CHECK (ends_on >= starts_on),
+  named_by_id uuid NOT NULL,
+  in_force boolean NOT NULL,
+  PRIMARY KEY (company_id, user_id),
+  FOREIGN KEY (company_id, user_id) REFERENCES members,
+  FOREIGN KEY (company_id, stand_in_id) REFERENCES members,
+  FOREIGN KEY (company_id, named_by_id) REFERENCES members
 );
 `;

@@ -8,9 +8,12 @@ CREATE TABLE files (
   size integer NOT NULL,
   uploaded_by_id uuid NOT NULL,
   created_at timestamptz NOT NULL,
+  reading jsonb,
+  read_due_at timestamptz,
   PRIMARY KEY (company_id, id),
   FOREIGN KEY (company_id, uploaded_by_id) REFERENCES members
 );
+CREATE INDEX ON files (read_due_at) WHERE read_due_at IS NOT NULL;
 
 CREATE TABLE documents (
   company_id uuid NOT NULL,
@@ -46,6 +49,20 @@ CREATE TABLE documents (
   starts_on date,
   ends_on date,
   finished boolean NOT NULL DEFAULT false,
+  returned_as jsonb,
+  allocation_mode text,
+  allocations jsonb NOT NULL DEFAULT '[]',
+  default_bearer jsonb,
+  budget_alerted boolean NOT NULL DEFAULT false,
+  policy_version integer,
+  offsets jsonb NOT NULL DEFAULT '[]',
+  pay_run_id uuid,
+  booked_on date,
+  settle_by date,
+  outstanding bigint NOT NULL DEFAULT 0,
+  reserved bigint NOT NULL DEFAULT 0 CHECK (reserved BETWEEN 0 AND outstanding),
+  due bigint NOT NULL DEFAULT 0 CHECK (due BETWEEN 0 AND outstanding),
+  thread jsonb,
   CONSTRAINT documents_id PRIMARY KEY (company_id, id),
   UNIQUE (company_id, number),
   FOREIGN KEY (company_id, filed_by_id) REFERENCES members,
@@ -63,6 +80,9 @@ CREATE INDEX ON documents (company_id, payee_id, created_at, id) WHERE round > 0
 CREATE INDEX ON documents (company_id, updated_at, id) WHERE round > 0;
 CREATE INDEX ON documents (company_id, submitted_at, id) WHERE waiting_on <> '{}';
 CREATE INDEX ON documents USING gin (traveller_ids) WHERE traveller_ids <> '{}';
+CREATE INDEX ON documents (company_id, ends_on) WHERE kind = 'travel_request' AND NOT finished;
+CREATE INDEX ON documents (company_id, applicant_id) WHERE outstanding > 0;
+CREATE INDEX ON documents USING gin ((thread -> 'unread')) WHERE thread IS NOT NULL;
 
 CREATE TABLE expense_lines (
   company_id uuid NOT NULL,
@@ -94,6 +114,11 @@ CREATE TABLE expense_lines (
   days integer NOT NULL DEFAULT 1 CHECK (days >= 1),
   custom_values jsonb NOT NULL DEFAULT '[]',
   tax_deductible boolean NOT NULL DEFAULT false,
+  cut jsonb,
+  allocations jsonb NOT NULL DEFAULT '[]',
+  shared_with_ids uuid[] NOT NULL DEFAULT '{}',
+  card_amount bigint,
+  table_rate numeric,
   CONSTRAINT expense_lines_id PRIMARY KEY (company_id, id),
   FOREIGN KEY (company_id, claim_id) REFERENCES documents DEFERRABLE INITIALLY DEFERRED,
   FOREIGN KEY (company_id, owner_id) REFERENCES members,
@@ -106,6 +131,7 @@ CREATE INDEX ON expense_lines (company_id, owner_id, date);
 CREATE INDEX ON expense_lines (company_id, date) WHERE subject_id IS NULL;
 CREATE UNIQUE INDEX expense_lines_invoice ON expense_lines (company_id, invoice_key) WHERE invoice_key IS NOT NULL;
 CREATE INDEX ON expense_lines USING gin (receipts jsonb_path_ops) WHERE receipts <> '[]';
+CREATE INDEX ON expense_lines (company_id, date, amount) WHERE merchant <> '';
 
 CREATE TABLE notifications (
   company_id uuid NOT NULL,
@@ -114,9 +140,13 @@ CREATE TABLE notifications (
   kind text NOT NULL,
   person_id uuid,
   read boolean NOT NULL,
+  document_id uuid,
+  details jsonb NOT NULL DEFAULT '{}',
+  pending boolean NOT NULL DEFAULT false,
   PRIMARY KEY (company_id, user_id, event_id),
   FOREIGN KEY (company_id, user_id) REFERENCES members,
   FOREIGN KEY (company_id, event_id) REFERENCES events
 );
 CREATE INDEX ON notifications (company_id, user_id) WHERE NOT read;
+CREATE INDEX ON notifications (company_id, document_id) WHERE pending;
 `;

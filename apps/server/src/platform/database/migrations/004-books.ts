@@ -9,13 +9,17 @@ CREATE TABLE journal_entries (
   memo text NOT NULL,
   posted_by_id uuid NOT NULL,
   posted_at timestamptz NOT NULL,
+  reverses_id uuid,
+  reason text,
   PRIMARY KEY (company_id, id),
   UNIQUE (company_id, number),
   FOREIGN KEY (company_id, document_id) REFERENCES documents,
-  FOREIGN KEY (company_id, posted_by_id) REFERENCES members
+  FOREIGN KEY (company_id, posted_by_id) REFERENCES members,
+  FOREIGN KEY (company_id, reverses_id) REFERENCES journal_entries
 );
 CREATE INDEX ON journal_entries (company_id, document_id);
 CREATE INDEX ON journal_entries (company_id, date, number);
+CREATE UNIQUE INDEX ON journal_entries (company_id, reverses_id) WHERE reverses_id IS NOT NULL;
 
 CREATE TABLE postings (
   company_id uuid NOT NULL,
@@ -28,13 +32,16 @@ CREATE TABLE postings (
   department_id uuid,
   project_id uuid,
   person_id uuid,
+  advance_id uuid,
   PRIMARY KEY (company_id, entry_id, position),
   FOREIGN KEY (company_id, entry_id) REFERENCES journal_entries,
   FOREIGN KEY (company_id, subject_id) REFERENCES subjects,
   FOREIGN KEY (company_id, department_id) REFERENCES departments,
   FOREIGN KEY (company_id, project_id) REFERENCES projects,
-  FOREIGN KEY (company_id, person_id) REFERENCES members
+  FOREIGN KEY (company_id, person_id) REFERENCES members,
+  FOREIGN KEY (company_id, advance_id) REFERENCES documents
 );
+CREATE INDEX ON postings (company_id, advance_id) WHERE advance_id IS NOT NULL;
 
 CREATE FUNCTION refuse_rewrite() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
@@ -42,6 +49,23 @@ BEGIN
 END $$;
 CREATE TRIGGER append_only BEFORE UPDATE OR DELETE ON journal_entries FOR EACH ROW EXECUTE FUNCTION refuse_rewrite();
 CREATE TRIGGER append_only BEFORE UPDATE OR DELETE ON postings FOR EACH ROW EXECUTE FUNCTION refuse_rewrite();
+
+CREATE TABLE paying_accounts (
+  company_id uuid NOT NULL,
+  id uuid NOT NULL,
+  holder text NOT NULL,
+  bank text NOT NULL,
+  last4 text NOT NULL,
+  sealed_number text NOT NULL,
+  fingerprint text NOT NULL,
+  bic text NOT NULL,
+  subject_id uuid NOT NULL,
+  archived boolean NOT NULL,
+  created_at timestamptz NOT NULL,
+  PRIMARY KEY (company_id, id),
+  CONSTRAINT paying_accounts_number UNIQUE (company_id, fingerprint),
+  FOREIGN KEY (company_id, subject_id) REFERENCES subjects
+);
 
 CREATE TABLE payments (
   company_id uuid NOT NULL,
@@ -55,14 +79,19 @@ CREATE TABLE payments (
   reference text NOT NULL,
   paid_by_id uuid NOT NULL,
   entry_id uuid NOT NULL,
+  paying_account_id uuid,
+  proofs jsonb NOT NULL DEFAULT '[]',
+  reversed boolean NOT NULL DEFAULT false,
   PRIMARY KEY (company_id, id),
   FOREIGN KEY (company_id, document_id) REFERENCES documents,
   FOREIGN KEY (company_id, payee_id) REFERENCES members,
   FOREIGN KEY (company_id, paid_by_id) REFERENCES members,
-  FOREIGN KEY (company_id, entry_id) REFERENCES journal_entries
+  FOREIGN KEY (company_id, entry_id) REFERENCES journal_entries,
+  FOREIGN KEY (company_id, paying_account_id) REFERENCES paying_accounts
 );
-CREATE UNIQUE INDEX payments_once ON payments (company_id, document_id);
 CREATE INDEX ON payments (company_id, account_fingerprint, payee_id);
+CREATE UNIQUE INDEX payments_once ON payments (company_id, document_id) WHERE NOT reversed;
+CREATE INDEX ON payments USING gin (proofs jsonb_path_ops) WHERE proofs <> '[]';
 
 CREATE TABLE cost_shares (
   company_id uuid NOT NULL,
@@ -100,4 +129,6 @@ CREATE TABLE monthly_totals (
   amount bigint NOT NULL,
   PRIMARY KEY (company_id, dimension, basis, stage, source, month, key_id)
 ) WITH (fillfactor = 70);
+CREATE INDEX ON monthly_totals (company_id, key_id, month)
+  WHERE basis = 'expense' AND dimension IN ('department', 'project');
 `;

@@ -5,6 +5,9 @@ import { documents } from './003-documents';
 import { books } from './004-books';
 import { journal } from './005-journal';
 import { travel } from './006-travel';
+import { control } from './007-control';
+import { cashier } from './008-cashier';
+import { messages } from './009-messages';
 
 /** TypeORM orders migrations by the 13 digits that end their name. */
 const migration = (serial: number, title: string, statements: string) =>
@@ -27,4 +30,7 @@ export const MIGRATIONS = [
   migration(4, 'Books', books),
   migration(5, 'Journal', journal),
   migration(6, 'Travel', travel),
+  migration(7, 'Control', control),
+  migration(8, 'Cashier', cashier),
+  migration(9, 'Messages', messages),
 ];
