@@ -31,7 +31,7 @@ test('the server is built from the product’s own source alone', () => {
   const modules = [
     ...contentsOf('dist/server')
       .toString()
-      .matchAll(/^\/\/#region (.+)$/gm),
+      .matchAll(/^\/\/ (\S+\.ts)$/gm),
   ].map(([, path]) => String(path));
   expect(modules).toContain('apps/server/src/create-app.ts');
   expect(modules.filter((path) => /^(dev|e2e|bench)\/|[/.]test[/.]/.test(path))).toEqual([]);
