@@ -1,5 +1,6 @@
 // The same four flights on every route and day.
 
+/** @type {(platform: string, price: number, baggage: string, refund: string, cabin?: string) => object} */
 const offer = (platform, price, baggage, refund, cabin) => ({
   platform,
   price,
@@ -43,6 +44,7 @@ const TIMETABLE = [
 
 export default () => ({
   name: 'Sample fares',
+  /** @type {import('../../apps/server/src/flights/sources/fare-source').SearchFares} */
   search: async ({ from, to, date }) =>
     TIMETABLE.map(({ flightNo, times: [leaves, lands], offers }) => ({
       carrier: flightNo.slice(0, 2),

@@ -58,6 +58,7 @@ export * from './places/places';
 export * from './projects/contract';
 export * from './rates/contract';
 export * from './rates/pick-rate';
+export * from './rates/price';
 export * from './refusals';
 export * from './reports/contract';
 export * from './review/contract';

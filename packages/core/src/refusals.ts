@@ -95,13 +95,22 @@ export const REFUSALS = {
   fare_same_place: [422, 'A flight goes from one city to another'],
   fare_flight_number: [422, '“{{value}}” is not a flight number such as CA1501'],
   fare_weekdays: [422, '“{{value}}” is not a list of weekdays. Write it like 135 or Mon-Fri'],
-  fare_currency: [422, '“{{value}}” is not a currency code such as CNY'],
+  cell_not_currency: [422, '“{{value}}” is not a currency code such as CNY'],
   fare_not_positive: [422, 'A fare must be above zero'],
   fare_validity: [422, 'The fare ends before it starts'],
   fare_arrival: [422, 'By the clocks of these airports, the flight lands before it leaves'],
   fare_repeated: [422, 'Row {{row}} already gives this fare'],
 
   rate_invalid: [422, 'A rate is above zero and between two different currencies'],
+  rate_repeated: [422, 'Row {{row}} already gives this day’s rate'],
+  rates_not_ecb: [422, 'This XML file is not the ECB’s reference rates, or it is damaged'],
+  rates_direction_unknown: [
+    422,
+    'This table has a column for each currency but is not the ECB’s or the PBOC’s, so which way its rates go is unknown. Use the template',
+  ],
+  rates_too_old: [422, 'This day and earlier ones are left out. One import takes the newest {{limit}} rates'],
+  card_amount_off: [422, 'This company converts at its own rates. Remove the amount that the card was charged'],
+  card_amount_invalid: [422, 'Enter what the card was charged for this amount. For a refund, both are negative'],
   rate_pending: [422, 'Rate pending: there is no {{currency}} rate on or before this expense’s date'],
 
   amount_required: [422, 'Enter an amount'],

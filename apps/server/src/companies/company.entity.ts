@@ -9,6 +9,7 @@ export class CompanyEntity {
   @Column('text') inviteCode!: string;
   @Column('boolean') delegatesOnly!: boolean;
   @Column('boolean') confirmChargeTo!: boolean;
+  @Column('boolean') cardAmounts!: boolean;
   /** Where new members start. */
   @Column('uuid') defaultDepartmentId!: string;
   @Column('date', { nullable: true }) closedThrough!: string | null;

@@ -24,6 +24,8 @@ export class ExpenseLineEntity extends CompanyRecord {
   @Column('bigint', { nullable: true }) taxAmount!: Minor | null;
   @Column('text') currency!: string;
   @Column('numeric', { nullable: true }) rate!: string | null;
+  @Column('bigint', { nullable: true }) cardAmount!: Minor | null;
+  @Column('numeric', { nullable: true }) tableRate!: string | null;
   @Column('date', { nullable: true }) rateDate!: string | null;
   @Column('bigint', { nullable: true }) homeAmount!: Minor | null;
   @Column('text') merchant!: string;

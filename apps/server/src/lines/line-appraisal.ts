@@ -1,12 +1,12 @@
 import {
-  convert,
   excessOf,
   followType,
   MAX_DAYS,
-  MAX_MINOR,
+  priceAt,
   refusalOfLineAmounts,
   shiftDate,
   toMinor,
+  type Price,
   type Spend,
 } from '@defray/core';
 import { Injectable } from '@nestjs/common';
@@ -21,8 +21,6 @@ import { RatesService } from '../rates/rates.service';
 import type { ExpenseLineEntity } from './expense-line.entity';
 import { presentLine } from './present-line';
 
-type Price = Pick<ExpenseLineEntity, 'rate' | 'rateDate' | 'homeAmount'>;
-
 const WORKED_OUT = [
   ...([
     'version',
@@ -32,14 +30,14 @@ const WORKED_OUT = [
     'taxDeductible',
     'rate',
     'rateDate',
+    'tableRate',
+    'cardAmount',
     'homeAmount',
     'overBy',
   ] as const),
   ...(['amount', 'taxAmount', 'currency', 'quantity', 'unit', 'unitRate', 'days', 'customValues'] as const),
 ];
 const SET_WORKED_OUT = raw(WORKED_OUT.map((property) => `${columnOf(property)} = new.${columnOf(property)}`).join());
-
-const RATE_PENDING: Price = { rate: null, rateDate: null, homeAmount: null };
 
 const allowanceOf = ({ ownerId, typeId }: Spend) => `${ownerId} ${typeId}`;
 
@@ -58,15 +56,12 @@ export class LineAppraisal {
     private readonly rates: RatesService,
   ) {}
 
-  /** A home amount too large to add up exactly can only come of a slip, and stays pending until that is put right. */
   async priceOf(
     { company }: Caller,
-    { amount, currency, date }: Pick<ExpenseLineEntity, 'amount' | 'currency' | 'date'>,
+    line: Pick<ExpenseLineEntity, 'amount' | 'currency' | 'date' | 'cardAmount'>,
   ): Promise<Price> {
-    const found = await this.rates.find(company.id, currency, company.homeCurrency, date);
-    if (!found) return RATE_PENDING;
-    const homeAmount = convert(amount, currency, found.rate, company.homeCurrency);
-    return Math.abs(homeAmount) > MAX_MINOR ? RATE_PENDING : { rate: found.rate, rateDate: found.date, homeAmount };
+    const found = await this.rates.find(company.id, line.currency, company.homeCurrency, line.date);
+    return priceAt(found, line, company.homeCurrency);
   }
 
   /** Brings an expense in step with its type as it is now. A quantity that has grown too dear is asked for again. */

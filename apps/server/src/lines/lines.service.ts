@@ -24,6 +24,8 @@ import type { Caller } from '../platform/http/caller';
 import { pageOf, readCursor } from '../platform/http/paging';
 import { checkVersion } from '../platform/http/versions';
 import { enforce, onViolation, refuse } from '../platform/refused';
+import { MissingRates } from '../rates/missing-rates';
+import { readCardAmount } from './card-amount';
 import { ClaimLines, fitsOn } from './claim-lines';
 import { ExpenseLineEntity } from './expense-line.entity';
 import { LineAccess } from './line-access';
@@ -49,6 +51,7 @@ export class LinesService {
     private readonly clock: Clock,
     private readonly charts: Charts,
     private readonly files: FilesService,
+    private readonly missingRates: MissingRates,
     private readonly access: LineAccess,
     private readonly appraisal: LineAppraisal,
     private readonly claimLines: ClaimLines,
@@ -105,6 +108,7 @@ export class LinesService {
       version: (before?.version ?? 0) + 1,
     };
     await this.appraisal.flag(caller, [line]);
+    if (line.rate === null) await this.missingRates.report(caller, line);
     const { manager } = this.db;
     await (
       before ? manager.update(ExpenseLineEntity, { companyId, id }, line) : manager.insert(ExpenseLineEntity, line)
@@ -151,6 +155,7 @@ export class LinesService {
     return {
       ...plain,
       ...inMinorUnits(typed),
+      cardAmount: readCardAmount(caller, { ...plain, ...typed }, before?.cardAmount),
       date,
       ownerId: ownerAfter(caller, before, ownerId),
       invoiceNo: invoiceNo || null,

@@ -65,7 +65,7 @@ describe('invoice numbers', () => {
 });
 
 describe('foreign currency', () => {
-  test('an expense converts at the rate of its own date', async () => {
+  test('C14: an expense converts at the rate of its own date', async () => {
     await setRate('USD', '2026-08-31', '7.10');
     await setRate('USD', '2026-09-01', '7.20');
     await setRate('USD', '2026-09-02', '7.30');
@@ -76,7 +76,7 @@ describe('foreign currency', () => {
     });
   });
 
-  test('a pending rate resolves by itself, and a submitted claim keeps its rate', async () => {
+  test('C4: a pending rate resolves by itself, and a submitted claim keeps its rate', async () => {
     const draft = await draftClaim(employee, {}, { amount: 10_000, currency: 'SGD', date: '2026-05-04' });
     expect(draft.lines).toMatchObject([{ ratePending: true, homeAmount: null }]);
     await setRate('SGD', '2026-05-04', '5.00');

@@ -10,6 +10,8 @@ export const presentLine = ({ company }: Caller, line: ExpenseLineEntity): Expen
   amount: toDecimal(line.amount, line.currency),
   taxAmount: toDecimal(line.taxAmount, line.currency),
   homeAmount: toDecimal(line.homeAmount, company.homeCurrency),
+  cardAmount: toDecimal(line.cardAmount, company.homeCurrency),
+  tableRate: line.tableRate,
   ratePending: line.rate === null,
   overStandard: line.overBy !== null,
   overBy: toDecimal(line.overBy, company.homeCurrency),

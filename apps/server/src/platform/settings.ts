@@ -28,6 +28,8 @@ const schema = z.object({
   // The app gives up on any call after 15 s.
   DEFRAY_FARE_DEADLINE_MS: z.coerce.number().int().min(100).max(12_000).default(6000),
   DEFRAY_FARE_CACHE_SECONDS: z.coerce.number().int().min(0).max(3600).default(300),
+  DEFRAY_RATE_FEED: z.url({ protocol: /^https?$/, error: 'expected an http:// or https:// address' }).optional(),
+  DEFRAY_RATE_MODULE: z.string().optional(),
   DEFRAY_TRUST_PROXY: z
     .string()
     .transform((list) => list.split(/\s*,\s*/))

@@ -12,6 +12,7 @@ const timeZone = z.string().max(64).refine(isTimeZone, 'Expected an IANA time zo
 const switches = {
   delegatesOnly: z.boolean().describe('Only delegates and accountants may file for someone else'),
   confirmChargeTo: z.boolean().describe('The charge-to person confirms before approval starts'),
+  cardAmounts: z.boolean().describe('A foreign expense may be claimed at what the card was charged'),
 };
 
 const company = z.object({

@@ -178,7 +178,7 @@ export const flightRoutes = defineRoutes({
     summary: 'List the fare sheet, in its own order',
     access: ADMINS,
     query: pageQuery(200).extend({ search: text(100).optional().describe('A place, a flight number or a platform') }),
-    reply: page(sheetFare).extend({ total: z.int() }),
+    reply: page(sheetFare).extend({ total: z.int(), expired: z.int() }),
   },
   removeSheetFares: {
     method: 'DELETE',

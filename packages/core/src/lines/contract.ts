@@ -33,6 +33,10 @@ const lineInput = z.strictObject({
     .default([]),
   taxAmount: decimalInput.nullable().default(null),
   currency: currency.optional().describe('The home currency, for a new one'),
+  cardAmount: decimalInput
+    .nullable()
+    .default(null)
+    .describe('What a card was charged for it in the home currency, if the company accepts that'),
   merchant: text(200).default(''),
   note: text(2000).default(''),
   invoiceNo: text(100).nullable().default(null),
@@ -59,8 +63,10 @@ export const expenseLine = z.object({
   taxAmount: decimal.nullable(),
   taxDeductible: z.boolean().describe('Frozen with the subject, and false until then'),
   currency: z.string(),
-  rate: decimal.nullable(),
-  rateDate: calendarDate.nullable(),
+  cardAmount: decimal.nullable(),
+  rate: decimal.nullable().describe('The table’s, or the one that `cardAmount` implies'),
+  tableRate: decimal.nullable().describe('Given beside a `cardAmount`'),
+  rateDate: calendarDate.nullable().describe('Of the table’s rate'),
   ratePending: z.boolean(),
   homeAmount: decimal.nullable(),
   merchant: z.string(),

@@ -17,6 +17,16 @@ const rate = z.object({
 });
 export type Rate = z.infer<typeof rate>;
 
+const currentRate = rate.extend({ fromFeed: z.boolean() });
+export type CurrentRate = z.infer<typeof currentRate>;
+
+const missingRate = z.object({
+  currency: z.string(),
+  date: calendarDate.describe('Of the earliest expense that waits'),
+  expenses: z.int(),
+});
+export type MissingRate = z.infer<typeof missingRate>;
+
 export const rateRoutes = defineRoutes({
   getRate: {
     method: 'GET',
@@ -25,6 +35,20 @@ export const rateRoutes = defineRoutes({
     access: 'member',
     query: pair,
     reply: rate.extend({ date: calendarDate.nullable(), rate: decimal.nullable() }),
+  },
+  getCurrentRates: {
+    method: 'GET',
+    path: '/rates/current',
+    summary: 'List today’s rate of each currency that has one, in the home currency',
+    access: 'member',
+    reply: z.object({ date: calendarDate, items: z.array(currentRate) }),
+  },
+  getMissingRates: {
+    method: 'GET',
+    path: '/rates/missing',
+    summary: 'List the currencies that “rate pending” expenses wait for',
+    access: BOOKKEEPERS,
+    reply: z.object({ items: z.array(missingRate) }),
   },
   listRates: {
     method: 'GET',
@@ -42,5 +66,12 @@ export const rateRoutes = defineRoutes({
     creates: true,
     body: pair.extend({ rate: decimalInput }),
     reply: rate,
+  },
+  removeRate: {
+    method: 'DELETE',
+    path: '/rates',
+    summary: 'Remove a rate that was entered by mistake. Submitted claims keep theirs',
+    access: BOOKKEEPERS,
+    query: pair.required(),
   },
 });

@@ -1,6 +1,7 @@
-import { fields, readOperator, type RefusalCode } from '@defray/core';
+import { readOperator, type RefusalCode } from '@defray/core';
 import { refuse } from '../../platform/refused';
 import { cell, type CellType, type Columns } from '../../platform/tables';
+import { currencyCell } from '../../rates/currency-names';
 import { readWeekdays } from './weekdays';
 
 const spelled = (code: RefusalCode, read: (text: string) => string | undefined): CellType<string> => ({
@@ -17,11 +18,6 @@ const arrival: CellType<string> = {
     return cell.time.read({ ...raw, text }, conventions) + days;
   },
 };
-
-const currency = spelled(
-  'fare_currency',
-  (text) => fields.currency.safeParse(text.replace(/^(rmb|人民币)$/i, 'CNY')).data,
-);
 
 const cabin = cell.choice({
   economy: ['Economy', '经济舱', 'Y', '经济', 'Economy class', 'Coach'],
@@ -74,7 +70,7 @@ export const FARE_COLUMNS = {
     cell: cell.decimal(),
     required: true,
   },
-  currency: { names: ['Currency', '币种', '货币'], cell: currency },
+  currency: { names: ['Currency', '币种', '货币'], cell: currencyCell },
   cabin: { names: ['Cabin', '舱位', 'Class', '舱等'], cell: cabin },
   validFrom: {
     names: ['Valid from', '生效日期', 'Start date', 'Effective date', '开始日期', '有效期起'],

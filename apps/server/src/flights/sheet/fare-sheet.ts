@@ -12,7 +12,7 @@ import {
 } from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import sql, { empty } from 'sql-template-tag';
-import { In } from 'typeorm';
+import { In, LessThan } from 'typeorm';
 import { z } from 'zod';
 import { RevisionCache, Revisions } from '../../companies/revisions';
 import { Database } from '../../platform/database/database';
@@ -94,12 +94,19 @@ export class FareSheet implements FareSource {
   async list(
     caller: Caller,
     { limit, cursor, search }: PageQuery & { search?: string },
-  ): Promise<Page<SheetFare> & { total: number }> {
+  ): Promise<Page<SheetFare> & { total: number; expired: number }> {
     const fares = await this.db.rows<SheetFareEntity>(sql`
       SELECT * FROM sheet_fares WHERE company_id = ${caller.companyId} AND position > ${readCursor(z.int32(), cursor) ?? 0}
         ${search ? await this.matching(search) : empty}
       ORDER BY position LIMIT ${limit + 1}`);
-    return { ...pageOf(fares.map(present), limit, ({ position }) => position), total: await this.sizeOf(caller) };
+    return {
+      ...pageOf(fares.map(present), limit, ({ position }) => position),
+      total: await this.sizeOf(caller),
+      expired: await this.db.manager.countBy(SheetFareEntity, {
+        companyId: caller.companyId,
+        validTo: LessThan(caller.today),
+      }),
+    };
   }
 
   async remove(caller: Caller, platform: string): Promise<string> {

@@ -1,26 +1,10 @@
 import { attempt } from 'es-toolkit';
+import { download, SourceRefusal } from '../../platform/download';
 import type { HttpEndpoint, NdcEndpoint } from '../../platform/fare-endpoints';
-import { MAX_XML_MB, readXml, Unreadable } from '../../platform/xml';
+import { readXml, Unreadable } from '../../platform/xml';
 import { airShoppingRequest } from '../ndc/request';
 import { readAirShopping, recordsOf } from '../ndc/response';
-import { SourceRefusal, type FareSource, type SearchFares } from './fare-source';
-
-async function download(url: URL | string, init: RequestInit): Promise<Buffer> {
-  // A redirect would lead to a host that the settings do not name.
-  const response = await fetch(url, { ...init, redirect: 'manual' });
-  if (!response.ok) {
-    await response.body?.cancel();
-    throw new SourceRefusal(`HTTP ${response.status}`);
-  }
-  const chunks: Uint8Array[] = [];
-  let size = 0;
-  for await (const chunk of response.body ?? []) {
-    size += chunk.length;
-    if (size > MAX_XML_MB * 2 ** 20) throw new Unreadable(`The reply is larger than ${MAX_XML_MB} MB`);
-    chunks.push(chunk);
-  }
-  return Buffer.concat(chunks);
-}
+import type { FareSource, SearchFares } from './fare-source';
 
 function headersOf(defaults: Record<string, string>, own: Record<string, string>) {
   const headers = new Headers(defaults);

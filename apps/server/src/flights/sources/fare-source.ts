@@ -17,6 +17,3 @@ export interface FareSource extends Pick<SourceAnswer, 'id' | 'name' | 'kind'> {
   companies?: string[];
   search: SearchFares;
 }
-
-/** A source said no. Its message holds neither the address nor a credential, so that admins may see it. */
-export class SourceRefusal extends Error {}

@@ -4,9 +4,10 @@ import { Inject, Injectable, Logger } from '@nestjs/common';
 import { sumBy } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import { Clock } from '../../platform/clock';
+import { SourceRefusal } from '../../platform/download';
 import { SETTINGS, type Settings } from '../../platform/settings';
 import { Unreadable } from '../../platform/xml';
-import { SourceRefusal, type FareRequest, type FareSource } from './fare-source';
+import type { FareRequest, FareSource } from './fare-source';
 import { readRecords } from './records';
 
 export interface Answer {

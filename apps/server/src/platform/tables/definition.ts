@@ -3,6 +3,7 @@ import Big from 'big.js';
 import { isEqual } from 'es-toolkit';
 import type { Caller } from '../http/caller';
 import type { CellType, Names } from './cells';
+import type { readSheet } from './read-sheet';
 
 export interface Column<Value = unknown> {
   /** Where a file has several of them, the earliest name wins. */
@@ -48,6 +49,8 @@ export interface ImportDefinition<C extends Columns = Columns> {
   kind: ImportKind;
   roles: readonly Role[];
   columns: C;
+  /** For files that are not laid out in these columns: turns one into a sheet that is. */
+  readSheet?: typeof readSheet;
   /** The rows of the template. */
   examples(caller: Caller, language: TableLanguage): Values<C>[];
   /** Takes the lock under which a plan stays true until it is applied. */

@@ -20,14 +20,14 @@ export class Imports {
 
   async preview(caller: Caller, reading: ImportReading, bytes: Buffer): Promise<ImportPreview> {
     const definition = this.definitionFor(caller, reading.kind);
-    const table = await readTable(definition.columns, bytes, reading);
+    const table = await readTable(definition.columns, bytes, reading, definition.readSheet);
     const planned = table.rows.length > 0 ? (await definition.plan(caller, table.rows)).rows : [];
     return previewOf(definition.columns, table, planned, reading.language);
   }
 
   async apply(caller: Caller, reading: ImportReading & { fingerprint?: string }, bytes: Buffer, change: Change) {
     const definition = this.definitionFor(caller, reading.kind);
-    const table = await readTable(definition.columns, bytes, reading);
+    const table = await readTable(definition.columns, bytes, reading, definition.readSheet);
     const [missing] = table.missing;
     if (missing) refuse('import_column_missing', { params: { column: nameIn(reading.language, missing.names) } });
 

@@ -19,7 +19,7 @@ export function previewOf(
     value == null ? '' : (columns[column]?.cell.write(value, language) ?? String(value));
   const rows = [
     ...unreadable.map(({ refusals, ...row }): PreviewRow => {
-      return { ...row, status: 'error', detail: '', changes: [], problems: refusals.map(problemOf) };
+      return { status: 'error', ...row, detail: '', changes: [], problems: refusals.map(problemOf) };
     }),
     ...planned.map(({ row, status, label, detail = '', changes = [], refusal }) => ({
       row,

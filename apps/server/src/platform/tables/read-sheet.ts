@@ -1,4 +1,4 @@
-import { MAX_IMPORT_ROWS, MAX_UNZIPPED_MB } from '@defray/core';
+import { MAX_IMPORT_ROWS, MAX_UNZIPPED_MB, type Refusal } from '@defray/core';
 import Big from 'big.js';
 import chardet from 'chardet';
 import { CsvError, parse } from 'csv-parse/sync';
@@ -22,10 +22,12 @@ export interface Sheet {
   rows: { row: number; cells: RawCell[] }[];
   /** Undefined for a workbook. */
   separator?: string;
+  /** What an import's own reader left out, and why. */
+  skipped?: { row: number; label: string; refusals: Refusal[] }[];
 }
 
 /** How many of a row's cells are headings that the import knows. */
-type Recognise = (texts: string[]) => number;
+export type Recognise = (texts: string[]) => number;
 type Grid = RawCell[][];
 
 const SEPARATORS = [',', ';', '\t', '|'];

@@ -16,7 +16,7 @@ export interface ReadTable<C extends Columns = Columns> {
   /** The required columns that the file lacks. No row is read until there are none. */
   missing: Column[];
   rows: TableRow<C>[];
-  unreadable: { row: number; label: string; refusals: Refusal[] }[];
+  unreadable: { row: number; label: string; refusals: Refusal[]; status?: 'skipped' }[];
 }
 
 function conventionsOf({ rows, separator }: Sheet, placed: Placed[], chosen: Choices): Conventions {
@@ -53,8 +53,9 @@ export async function readTable<C extends Columns>(
   columns: C,
   bytes: Buffer,
   chosen: Choices = {},
+  read = readSheet,
 ): Promise<ReadTable<C>> {
-  const sheet = await readSheet(
+  const sheet = await read(
     bytes,
     (texts) => Object.values(matchColumns(columns, texts)).filter((position) => position !== null).length,
   );
@@ -65,7 +66,7 @@ export async function readTable<C extends Columns>(
     match,
     missing: Object.entries(columns).flatMap(([key, column]) => (column.required && match[key] === null ? column : [])),
     rows: [],
-    unreadable: [],
+    unreadable: sheet.skipped?.map((row) => ({ ...row, status: 'skipped' })) ?? [],
   };
   if (table.missing.length > 0) return table;
 

@@ -1,0 +1,22 @@
+import { MAX_XML_MB, Unreadable } from './xml';
+
+/** A source said no. Its message holds neither the address nor a credential, so that admins may see it. */
+export class SourceRefusal extends Error {}
+
+/** The reply of a server that the settings name. */
+export async function download(url: URL | string, init: RequestInit): Promise<Buffer> {
+  // A redirect would lead to a host that the settings do not name.
+  const response = await fetch(url, { ...init, redirect: 'manual' });
+  if (!response.ok) {
+    await response.body?.cancel();
+    throw new SourceRefusal(`HTTP ${response.status}`);
+  }
+  const chunks: Uint8Array[] = [];
+  let size = 0;
+  for await (const chunk of response.body ?? []) {
+    size += chunk.length;
+    if (size > MAX_XML_MB * 2 ** 20) throw new Unreadable(`The reply is larger than ${MAX_XML_MB} MB`);
+    chunks.push(chunk);
+  }
+  return Buffer.concat(chunks);
+}

@@ -1,0 +1,96 @@
+import { fields, refusalOfRate, roundRate } from '@defray/core';
+import { Inject, Injectable, type OnApplicationBootstrap, type OnModuleDestroy } from '@nestjs/common';
+import { uniqBy } from 'es-toolkit';
+import sql from 'sql-template-tag';
+import { z } from 'zod';
+import { Revisions } from '../companies/revisions';
+import { Directories } from '../members/directories';
+import { HOUR_MS, MINUTE_MS } from '../platform/clock';
+import { Database } from '../platform/database/database';
+import { rowsOf } from '../platform/database/rows-of';
+import { download } from '../platform/download';
+import type { CallerCompany } from '../platform/http/caller';
+import { BackgroundLoop } from '../platform/jobs/background-loop';
+import { loadFactory } from '../platform/load-factory';
+import { SETTINGS, type Settings } from '../platform/settings';
+import { Unreadable } from '../platform/xml';
+import { readEcbXml } from './ecb-xml';
+import { nameOf, RatesService } from './rates.service';
+
+type ReadRates = (signal: AbortSignal) => Promise<unknown>;
+
+const fedRates = z.array(
+  z
+    .object({
+      from: fields.currency,
+      to: fields.currency,
+      date: fields.calendarDate,
+      rate: fields.decimalInput.transform(roundRate),
+    })
+    .refine((rate) => !refusalOfRate(rate), 'Expected a rate above zero between two currencies'),
+);
+
+/** Keeps the rates of the feed that the settings name. They serve every company, and stay when the feed drops a day. */
+@Injectable()
+export class RateFeed implements OnApplicationBootstrap, OnModuleDestroy {
+  private readonly loop = new BackgroundLoop('Rate feed', () => this.readAndStore());
+  private read?: ReadRates;
+  private readonly stopping = new AbortController();
+
+  constructor(
+    @Inject(SETTINGS) private readonly settings: Settings,
+    private readonly db: Database,
+    private readonly revisions: Revisions,
+    private readonly directories: Directories,
+    private readonly rates: RatesService,
+  ) {}
+
+  async onApplicationBootstrap() {
+    const { DEFRAY_RATE_FEED: url, DEFRAY_RATE_MODULE: path } = this.settings;
+    if (path) this.read = await loadFactory('DEFRAY_RATE_MODULE', path);
+    else if (url) this.read = async (signal) => readEcbXml(await download(url, { signal }));
+    else return;
+    this.loop.start(HOUR_MS);
+    void this.refresh();
+  }
+
+  onModuleDestroy() {
+    this.stopping.abort();
+    return this.loop.stop();
+  }
+
+  refresh(): Promise<void> {
+    return this.loop.run();
+  }
+
+  private async readAndStore() {
+    const signal = AbortSignal.any([this.stopping.signal, AbortSignal.timeout(MINUTE_MS)]);
+    const { data, error } = fedRates.safeParse(await this.read?.(signal));
+    if (error) throw new Unreadable(`The feed was not read: ${error.issues[0]?.message}`);
+
+    await this.db.transaction(async () => {
+      const { since } = await this.db.row<{ since: string | null }>(sql`
+        WITH stored AS (
+          INSERT INTO feed_rates SELECT * FROM ${rowsOf('feed_rates', uniqBy(data, nameOf))}
+          ON CONFLICT ("from", "to", date) DO UPDATE SET rate = excluded.rate WHERE feed_rates.rate <> excluded.rate
+          RETURNING date
+        ) SELECT min(date) AS since FROM stored`);
+      if (since) await this.reprice(since);
+    });
+  }
+
+  /** Repricing leaves no trace of who did it, so any admin serves as the caller. */
+  private async reprice(since: string) {
+    const companies = await this.db.rows<CallerCompany & { userId: string }>(sql`
+      SELECT DISTINCT ON (c.id) c.*, m.user_id FROM companies c
+      JOIN members m ON m.company_id = c.id AND m.status = 'active' AND 'admin' = ANY(m.roles)
+      WHERE EXISTS (
+        SELECT FROM expense_lines
+        WHERE company_id = c.id AND subject_id IS NULL AND date >= ${since} AND currency <> c.home_currency
+      ) ORDER BY c.id`);
+    for (const { userId, ...company } of companies) {
+      await this.revisions.hold(company);
+      await this.rates.tellFollowers(await this.directories.callerOf(userId, company), since);
+    }
+  }
+}
