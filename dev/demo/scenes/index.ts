@@ -1,6 +1,7 @@
 import type { Scene } from '../demo';
 import { claims } from './claims';
 import { company } from './company';
+import { fares } from './fares';
 import { filingForOthers } from './filing-for-others';
 import { history } from './history';
 import { journal } from './journal';
@@ -11,6 +12,7 @@ import { travelRequests } from './travel-requests';
 export const SCENES: Record<string, Scene> = {
   claims,
   company,
+  fares,
   filingForOthers,
   history,
   journal,

@@ -1,13 +1,24 @@
 import { range } from 'es-toolkit';
 import { FOUNDED, type Scene } from '../demo';
 
-const LATEST = { USD: 7.2, EUR: 7.84 };
+const LATEST = { EUR: 7.84, GBP: 9.18, HKD: 0.9235, JPY: 0.0472 };
 
-/** The accountant enters each week's rates. */
+/** The dollar comes from the stub. The accountant imports the others each week, and one expense still waits for its rate. */
 export const rates: Scene = (demo) => {
+  const { admin, accountant, leader } = demo.people;
+  demo.at(FOUNDED - 1, () => admin.updateCompany({ body: { cardAmounts: true } }));
   for (const daysAgo of range(2, FOUNDED, 7)) {
     const drift = 1 + Math.sin((daysAgo - 2) / 30) / 80;
-    for (const [from, rate] of Object.entries(LATEST))
-      demo.at(daysAgo, () => demo.people.accountant.saveRate({ body: { from, rate: (rate * drift).toFixed(4) } }));
+    demo.at(daysAgo, () => {
+      const rows = Object.entries(LATEST).map(([from, rate]) => [demo.date(), from, (rate * drift).toPrecision(5)]);
+      return accountant.applyImport({
+        query: { kind: 'rates' },
+        body: Buffer.from(['Date,Currency,Rate', ...rows].join('\n')),
+      });
+    });
   }
+  demo.at(40, () => accountant.saveRate({ body: { from: 'SGD', rate: '5.38' } }));
+  demo.at(1, () =>
+    demo.spend(leader, { type: 'Taxi', merchant: 'Bangkok Airport Taxi', currency: 'THB', items: { Fare: '450.00' } }),
+  );
 };

@@ -1,16 +1,20 @@
 import type { Screens } from '../screen';
 import { accounts } from './accounts';
 import { claims } from './claims';
+import { fareSources } from './fare-sources';
 import { filingForOthers } from './filing-for-others';
 import { journal } from './journal';
+import { rates } from './rates';
 import { settings } from './settings';
 import { travelRequests } from './travel-requests';
 
 export const SCREENS: Screens = {
   ...accounts,
   ...claims,
+  ...fareSources,
   ...filingForOthers,
   ...journal,
+  ...rates,
   ...settings,
   ...travelRequests,
 };

@@ -96,6 +96,7 @@ export const lineWith = ({ receipts = [], amount = '10.00', ...fields }) => ({
   quantity: null,
   unit: '',
   unitRate: null,
+  cardAmount: null,
   days: 1,
   customValues: [],
   currency: 'CNY',

@@ -32,6 +32,7 @@ export const COMPANY = {
   timeZone: 'Asia/Shanghai',
   delegatesOnly: false,
   confirmChargeTo: false,
+  cardAmounts: false,
   inviteCode: null,
   roles: ['employee'],
   createdAt: '2027-01-01T00:00:00.000Z',

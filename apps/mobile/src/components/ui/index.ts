@@ -24,6 +24,7 @@ export { Segmented } from './segmented';
 export { Sheet } from './sheet';
 export { Split } from './split';
 export { EmptyState, ErrorState, Skeleton, SkeletonRows } from './states';
+export { Switch } from './switch';
 export { Text } from './text';
 export { PRESSABLE, SOFT_GROUND, type Tone, useColor, useWide } from './theme';
 export { toast } from './toast';

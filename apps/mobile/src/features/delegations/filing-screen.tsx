@@ -1,12 +1,12 @@
 import { ADMINS, type Delegation } from '@defray/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, List, Panel, Screen, SwitchRow, Text, toast } from '@/components/ui';
+import { Button, EmptyState, List, Panel, Screen, Text } from '@/components/ui';
 import { useNames } from '@/features/documents/use-names';
+import { CompanySwitch } from '@/features/settings/company-switch';
 import { RoleGate } from '@/features/settings/role-gate';
 import { useErrorText } from '@/lib/api';
-import { useAll, useChange } from '@/lib/query';
-import { useCompany } from '@/lib/session';
+import { useAll } from '@/lib/query';
 import { DelegationRow } from './delegation-row';
 import { DelegationSheet } from './delegation-sheet';
 
@@ -29,8 +29,14 @@ export function FilingScreen() {
         <List
           header={
             <Panel>
-              <CompanySwitch name="delegatesOnly" />
-              <CompanySwitch name="confirmChargeTo" />
+              {(['delegatesOnly', 'confirmChargeTo'] as const).map((name) => (
+                <CompanySwitch
+                  key={name}
+                  name={name}
+                  title={t(`delegations.filing.${name}`)}
+                  hint={t(`delegations.filing.${name}Hint`)}
+                />
+              ))}
             </Panel>
           }
           items={data}
@@ -58,22 +64,5 @@ export function FilingScreen() {
         {open && <DelegationSheet {...open} onClose={() => setOpen(undefined)} />}
       </Screen>
     </RoleGate>
-  );
-}
-
-function CompanySwitch({ name }: { name: 'delegatesOnly' | 'confirmChargeTo' }) {
-  const { t } = useTranslation();
-  const errorText = useErrorText();
-  const company = useCompany();
-  const { mutate, variables, isPending } = useChange('updateCompany');
-  return (
-    <SwitchRow
-      title={t(`delegations.filing.${name}`)}
-      subtitle={<Text variant="secondary">{t(`delegations.filing.${name}Hint`)}</Text>}
-      checked={Boolean((isPending ? variables.body : company)?.[name])}
-      onChange={(on) =>
-        mutate({ body: { [name]: on } }, { onError: (error) => toast(errorText(error), { tone: 'danger' }) })
-      }
-    />
   );
 }

@@ -17,6 +17,7 @@ import {
   Text,
   useWide,
 } from '@/components/ui';
+import { MissingRates } from '@/features/rates/missing-rates';
 import { useErrorText } from '@/lib/api';
 import { queryClient, useAll } from '@/lib/query';
 import { useCompany, useMe } from '@/lib/session';
@@ -55,6 +56,7 @@ export function HomeScreen() {
       {!home && !error && <HomeSkeleton />}
       {home && <Incoming {...home.incoming} />}
       {home && <Counts home={home} />}
+      <MissingRates />
       {home?.setup && <SetupChecklist setup={home.setup} />}
       <OpenWork home={home} />
     </Screen>

@@ -11,6 +11,7 @@ import { ConversionNote } from '@/features/rates/conversion-note';
 import { useFormat } from '@/lib/format';
 import { useCompany } from '@/lib/session';
 import { AmountField } from './amount-field';
+import { CardAmountField } from './card-amount-field';
 import { CurrencyChip } from './currency-chip';
 import { CustomFields } from './custom-fields';
 import type { DeviceLine } from './device-lines';
@@ -38,6 +39,7 @@ export function ExpenseFields(props: ExpenseFieldsProps) {
       {typeChoice}
       {type?.hint ? <Note>{type.hint}</Note> : null}
       <OverStandard {...props} />
+      <CardAmountField {...props} />
 
       <View className={cn('gap-3', spansDays(type) && 'flex-row')}>
         <form.AppField name="date">
@@ -106,7 +108,7 @@ function Figure({ form, line, type, conversion, autoFocus = false, onSubmit }: E
           />
         )}
       </form.AppField>
-      <ConversionNote conversion={conversion} currency={line.currency} homeAmount={line.homeAmount} />
+      <ConversionNote conversion={conversion} line={line} />
     </View>
   );
 }

@@ -1,12 +1,13 @@
 import {
   api,
-  convert,
   excessOf,
   fields,
   followType,
   minorDigits,
+  priceAt,
   readTypedAmount,
   refusalOfAmount,
+  refusalOfCardAmount,
   refusalOfLine,
   refusalOfLineAmounts,
   spansDays,
@@ -32,6 +33,7 @@ const expenseValues = z.object({
   quantity: z.string(),
   days: z.string(),
   currency: z.string(),
+  cardAmount: z.string(),
   typeId: z.string().nullable(),
   overReason: overReason.unwrap(),
   date: fields.calendarDate,
@@ -68,6 +70,7 @@ export const expenseSchema = (typeOf: (typeId: string | null) => ExpenseType | u
 export const BLANK_VALUES = {
   ...entriesOf([]),
   amount: '',
+  cardAmount: '',
   quantity: '',
   days: '1',
   overReason: '',
@@ -81,6 +84,7 @@ export const BLANK_VALUES = {
 export const valuesOf = (line: ExpenseLine): ExpenseValues => ({
   ...pick(line, ['currency', 'typeId', 'overReason', 'date', 'merchant', 'note', 'ownerId', 'receipts']),
   amount: Number(line.amount) === 0 ? '' : line.amount,
+  cardAmount: line.cardAmount ?? '',
   quantity: line.quantity ?? '',
   days: String(line.days),
   ...entriesOf(line.customValues),
@@ -117,6 +121,9 @@ function excessFor(line: Unchecked, { type, others, checked, homeCurrency }: Cir
   return { per: 'day', limit: limits.perDayLimit, overBy: flaggedBy };
 }
 
+/** A refund's tax and card amount are refunded with it, and a phone's number pad has no minus. */
+const signedLike = (amount: string, part: string) => (amount.startsWith('-') ? part.replace(/^-?/, '-') : part);
+
 function measuredBy(values: ExpenseValues, { type, homeCurrency }: Circumstances) {
   const { currency } = values;
   const amount = readAmount(values.amount, currency) ?? '0';
@@ -124,8 +131,7 @@ function measuredBy(values: ExpenseValues, { type, homeCurrency }: Circumstances
   const entered = {
     amount,
     currency,
-    // A refund's tax is refunded with it, and a phone's number pad has no minus.
-    taxAmount: tax === undefined ? null : amount.startsWith('-') ? tax.replace(/^-?/, '-') : tax,
+    taxAmount: tax === undefined ? null : signedLike(amount, tax),
     quantity: readQuantity(values.quantity) ?? null,
     days: readDays(values.days) ?? 1,
     customValues: customValuesOf(values, type?.customFields),
@@ -133,30 +139,48 @@ function measuredBy(values: ExpenseValues, { type, homeCurrency }: Circumstances
   return followType(entered, type, homeCurrency);
 }
 
+function cardAmountOf(typed: string, { amount, currency }: Pick<ExpenseLine, 'amount' | 'currency'>, home: string) {
+  if (currency === home || isBlank(typed)) return {};
+  const cardAmount = signedLike(amount, readAmount(typed, home) ?? '0');
+  const refusal = refusalOfCardAmount(cardAmount, amount, home);
+  return refusal ? { refusal } : { minor: toMinor(cardAmount, home) };
+}
+
 /** The expense that the server will make of these values, worked out by the same rules. */
 export function previewLine(values: ExpenseValues, circumstances: Circumstances) {
   const { receipts } = values;
-  const { rate, homeCurrency, checked } = circumstances;
+  const { rate, rateDate, homeCurrency, checked } = circumstances;
   const measured = measuredBy(values, circumstances);
   const { amount, currency } = measured;
-  const converts = rate !== null && !refusalOfAmount(amount, currency);
-  const homeMinor = converts ? convert(toMinor(amount, currency), currency, rate, homeCurrency) : null;
+  const isAmount = !refusalOfAmount(amount, currency);
+  const card = cardAmountOf(values.cardAmount, measured, homeCurrency);
+  const price = priceAt(
+    rate === null || rateDate === null ? undefined : { rate, date: rateDate },
+    { amount: isAmount ? toMinor(amount, currency) : 0, currency, cardAmount: card.minor ?? null },
+    homeCurrency,
+  );
 
   const unchecked: Unchecked = {
     ...omit(values, ['custom', 'earlier']),
     ...measured,
-    ...pick(circumstances, ['id', 'claimId', 'createdById', 'rate', 'rateDate']),
+    ...pick(circumstances, ['id', 'claimId', 'createdById']),
+    ...price,
     version: checked?.version ?? 0,
     subjectId: null,
     taxDeductible: false,
     invoiceNo: values.invoiceNo || null,
-    ratePending: rate === null,
-    homeAmount: toDecimal(Number.isSafeInteger(homeMinor) ? homeMinor : null, homeCurrency),
+    ratePending: price.rate === null,
+    cardAmount: toDecimal(price.cardAmount, homeCurrency),
+    homeAmount: toDecimal(isAmount ? price.homeAmount : null, homeCurrency),
     receiptPaths: receipts.map(({ path }) => path),
   };
   const excess = excessFor(unchecked, circumstances);
   const overBy = toDecimal(excess?.overBy ?? null, homeCurrency);
-  return { line: { ...unchecked, overStandard: excess !== undefined, overBy } satisfies ExpenseLine, excess };
+  return {
+    line: { ...unchecked, overStandard: excess !== undefined, overBy } satisfies ExpenseLine,
+    excess,
+    cardRefusal: card.refusal,
+  };
 }
 
 const STILL_TO_COME: RefusalCode[] = ['rate_pending', 'receipt_required', 'invoice_no_required'];

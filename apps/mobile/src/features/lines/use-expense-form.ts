@@ -50,10 +50,11 @@ export function useExpenseForm({ id, start, slot, claimId, saved, checked }: Exp
     defaultValues: restored?.values ?? start,
     onChange: (values) => unsaved.keep({ values, version: versionSeen() }),
     onSubmit(output, refuse) {
-      const { line } = previewLine(output, circumstances);
+      const { line, cardRefusal } = previewLine(output, circumstances);
       const isNewOwner = isReady && line.ownerId !== saved?.ownerId;
       const refusal =
         refusalOfSaving(line, circumstances.type, actor.directory) ??
+        cardRefusal ??
         (isNewOwner && refusalOfFilingFor(actor, line.ownerId, 'ownerId'));
       const hasNoChoice = refusal && refusal.code === 'type_required' && types.activeTypes.length === 0;
       if (refusal && !hasNoChoice) return refuse({ message: errorText(refusal), field: refusal.field });
@@ -111,7 +112,7 @@ export function useExpenseForm({ id, start, slot, claimId, saved, checked }: Exp
     attach(file: StoredFile) {
       const receipts = [...form.state.values.receipts, file];
       const line = { ...latest.current.line, receipts, receiptPaths: receipts.map(({ path }) => path) };
-      const fallback = { amount: '0', quantity: null, taxAmount: null, homeAmount: null };
+      const fallback = { amount: '0', quantity: null, taxAmount: null, cardAmount: null, homeAmount: null };
       form.setFieldValue('receipts', receipts);
       latest.current.keep(refusalOfLineAmounts(line) ? { ...line, ...fallback } : line);
     },

@@ -37,6 +37,22 @@ export const SETTINGS: Required<MenuEntry>[] = [
     roles: ADMINS,
   },
   {
+    href: '/settings/fares',
+    icon: 'plane',
+    tone: 'info',
+    title: 'fareSources.title',
+    hint: 'fareSources.summary',
+    roles: ADMINS,
+  },
+  {
+    href: '/settings/rates',
+    icon: 'arrow-left-right',
+    tone: 'accent',
+    title: 'rates.title',
+    hint: 'rates.summary',
+    roles: BOOKKEEPERS,
+  },
+  {
     href: '/settings/filing',
     icon: 'user-check',
     tone: 'warning',

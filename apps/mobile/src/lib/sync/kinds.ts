@@ -61,6 +61,7 @@ const LINE_FIELDS = [
   'customValues',
   'taxAmount',
   'currency',
+  'cardAmount',
   'merchant',
   'note',
   'invoiceNo',

@@ -7,6 +7,7 @@ import { useExpenseTypes } from '@/features/chart/use-expense-types';
 import { ReceiptPane } from '@/features/files/receipt-pane';
 import { ReceiptThumbnail } from '@/features/files/receipt-thumbnail';
 import { ReceiptViewer } from '@/features/files/receipt-viewer';
+import { useRateWords } from '@/features/rates/use-rate-words';
 import { useFormat } from '@/lib/format';
 import { useAll } from '@/lib/query';
 import { useCompany } from '@/lib/session';
@@ -56,24 +57,22 @@ export function LineDetails({ line, beside }: { line: ExpenseLine; beside?: bool
 
 function Facts({ line }: { line: ExpenseLine }) {
   const { t } = useTranslation();
-  const { date, shortDate, money } = useFormat();
+  const { date, money } = useFormat();
+  const { rateOf, byTable } = useRateWords();
   const { homeCurrency } = useCompany();
   const { leading } = useNames();
   const type = useExpenseTypes().typeOf(line.typeId);
   const subject = useAll('listSubjects').data?.find(({ id }) => id === (line.subjectId ?? type?.subjectId));
-  const { currency, rate, rateDate, homeAmount, taxAmount } = line;
+  const { currency, homeAmount, taxAmount } = line;
   const foreign = currency !== homeCurrency;
 
   const facts = [
     ['merchant', line.merchant],
     ['amount', money(line.amount, currency)],
     ['tax', taxAmount && money(taxAmount, currency)],
-    [
-      'rate',
-      foreign &&
-        (rateDate ? t('documents.line.rateOf', { rate, date: shortDate(rateDate) }) : t('documents.line.ratePending')),
-    ],
+    ['rate', foreign && rateOf(line)],
     ['homeAmount', foreign && homeAmount && money(homeAmount)],
+    ['byTable', byTable(line)],
     ['date', date(line.date)],
     ['type', type?.name],
     ['subject', subject && `${subject.code} ${subject.name}`],

@@ -1,0 +1,1 @@
+export { FareSheetScreen as default } from '@/features/fare-sources/fare-sheet-screen';

@@ -1,0 +1,1 @@
+export { FareSourcesScreen as default } from '@/features/fare-sources/fare-sources-screen';

@@ -1,0 +1,1 @@
+export { FareImportScreen as default } from '@/features/fare-sources/fare-sheet-screen';

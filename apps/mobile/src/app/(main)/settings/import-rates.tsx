@@ -1,0 +1,1 @@
+export { RateImportScreen as default } from '@/features/rates/rates-screen';
