@@ -8,6 +8,7 @@ import { DocumentsService } from '../documents/documents.service';
 import { Database } from '../platform/database/database';
 import type { Caller } from '../platform/http/caller';
 import { refuse } from '../platform/refused';
+import { flagsOfClaim } from './claim-flags';
 import { ExpenseLineEntity } from './expense-line.entity';
 import { LineAppraisal } from './line-appraisal';
 
@@ -97,10 +98,11 @@ export class ClaimLines {
     await this.appraisal.flag(caller, lines);
     await this.appraisal.store(draft.companyId, [...lines, ...dropped]);
     const trip = draft.travelRequestId ? await this.documents.find(draft.companyId, draft.travelRequestId) : undefined;
+    const { types } = await this.charts.of(caller.company);
     return {
-      title: draft.typedTitle || trip?.title || suggestTitle(lines, (await this.charts.of(caller.company)).types),
+      title: draft.typedTitle || trip?.title || suggestTitle(lines, types),
       amount: sumOf(lines.map(({ homeAmount }) => homeAmount ?? 0)),
-      flags: lines.some(({ overBy }) => overBy !== null) ? ['over_standard'] : [],
+      flags: flagsOfClaim(caller, draft, lines, { types, trip }),
     };
   }
 }

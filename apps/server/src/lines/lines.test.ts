@@ -98,7 +98,7 @@ describe('standards', () => {
       code: 'over_reason_required',
     });
     expect(await submitClaim(employee, {}, { typeId, amount: 650, overReason: 'Night flight' })).toMatchObject({
-      flags: ['over_standard'],
+      flags: ['over_standard', 'missing_receipt'],
       lines: [{ overBy: '150.00' }],
     });
   });

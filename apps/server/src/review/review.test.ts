@@ -67,7 +67,7 @@ test('a recoded line is held to the standard of its new type', async () => {
   const gifts = await accountant.updateExpenseType(on(typeNamed('Gifts'), { perItemLimit: '80' }));
   const claim = await submitClaim(employee, {}, { typeId: meals.id });
   expect(await recode(accountant, claim, { typeId: gifts.id })).toMatchObject({
-    flags: ['over_standard'],
+    flags: ['over_standard', 'missing_receipt'],
     lines: [{ overBy: '20.00' }],
   });
 });

@@ -207,10 +207,10 @@ describe('bank accounts', () => {
       await staff.cashier.payDocument(on(claim));
       return flags;
     };
-    expect(await marksOnNextClaim()).toEqual(['new_account']);
-    expect(await marksOnNextClaim()).toEqual([]);
+    expect(await marksOnNextClaim()).toEqual(['missing_receipt', 'new_account']);
+    expect(await marksOnNextClaim()).toEqual(['missing_receipt']);
     await c.addBankAccount({ body: { number: String((await b.listBankAccounts()).items[0].number) } });
-    expect(await marksOnNextClaim()).toEqual(['shared_account']);
+    expect(await marksOnNextClaim()).toEqual(['missing_receipt', 'shared_account']);
   });
 
   test('a pasted IBAN is accepted, a mistyped one is not, and one account is always the default', async () => {

@@ -5,6 +5,7 @@ import { calendarDate, decimal, id, page, pageQuery, text, timestamp, version } 
 import { defineRoutes } from '../http/route';
 import { ROLES } from '../members/roles';
 import { ACTIONS } from './actions';
+import { FLAG_NAMES } from './flags';
 import { DOCUMENT_KINDS, STATUSES } from './kinds';
 
 export const payMethod = z.enum(['transfer', 'cash']);
@@ -33,17 +34,6 @@ export const payeeFields = z
 
 export type DraftChanges = z.output<typeof draftFields> & z.output<typeof payeeFields>;
 
-const flag = z.enum([
-  'payee_differs',
-  'over_standard',
-  'new_account',
-  'shared_account',
-  'fare_outside_policy',
-  'self_reported_fare',
-  'lowest_fare',
-]);
-export type Flag = z.infer<typeof flag>;
-
 export const documentRow = z.object({
   id,
   kind: z.enum(DOCUMENT_KINDS),
@@ -70,7 +60,7 @@ export const documentRow = z.object({
   finished: z.boolean().describe('A trip that was marked finished stays approved, so late claims can link to it'),
   waitingOn: z.array(id).describe('Who can confirm, approve or pay it now'),
   waitingRole: z.enum(ROLES).nullable().describe('Their role, if it waits for no one by name'),
-  flags: z.array(flag),
+  flags: z.array(z.enum(FLAG_NAMES)),
   round: z.int().describe('How many times it has been submitted'),
   version,
   createdAt: timestamp,

@@ -1,4 +1,4 @@
-import type { Flag } from '../documents/contract';
+import type { Flag } from '../documents/flags';
 import type { Directory } from '../members/directory';
 import { sumOf, toMinor, type Minor } from '../money/money';
 import type { Refusal } from '../refusals';

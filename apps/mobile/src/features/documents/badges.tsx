@@ -1,4 +1,4 @@
-import type { DocumentRow, Flag, Status } from '@defray/core';
+import { concernsAmong, type DocumentRow, type Flag, FLAGS, type Status } from '@defray/core';
 import { useTranslation } from 'react-i18next';
 import { Badge, type Tone } from '@/components/ui';
 
@@ -14,15 +14,10 @@ const STATUS_TONES: Record<Status | 'returned' | 'finished', Tone> = {
   closed: 'muted',
 };
 
-export const FLAG_TONES: Record<Flag, Tone> = {
-  over_standard: 'danger',
-  shared_account: 'danger',
-  payee_differs: 'warning',
-  new_account: 'warning',
-  fare_outside_policy: 'warning',
-  self_reported_fare: 'info',
-  lowest_fare: 'accent',
-};
+export function toneOfFlag(flag: Flag): Tone {
+  const gravity = FLAGS[flag];
+  return gravity === 'good' ? 'accent' : gravity;
+}
 
 export const isAccountFlag = (flag: Flag) => flag === 'new_account' || flag === 'shared_account';
 
@@ -43,8 +38,10 @@ export function StatusBadge({ document }: { document: DocumentRow }) {
 /** One flag by name, or several by their number. */
 export function FlagBadge({ flags }: { flags: readonly Flag[] }) {
   const { t } = useTranslation();
-  const [first, second] = flags;
+  const concerns = concernsAmong(flags);
+  const [first = flags[0], second] = concerns;
   if (!first) return null;
-  if (!second) return <Badge label={t(`documents.flags.${first}`)} tone={FLAG_TONES[first]} />;
-  return <Badge icon="flag" label={t('documents.row.flags', { count: flags.length })} tone="danger" />;
+  if (!second) return <Badge label={t(`documents.flags.${first}`)} tone={toneOfFlag(first)} />;
+  const tone = concerns.some((flag) => FLAGS[flag] === 'danger') ? 'danger' : 'warning';
+  return <Badge icon="flag" label={t('documents.row.flags', { count: concerns.length })} tone={tone} />;
 }

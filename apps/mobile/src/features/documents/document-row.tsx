@@ -1,4 +1,4 @@
-import type { DocumentRow as Document } from '@defray/core';
+import { type DocumentRow as Document, isOpen } from '@defray/core';
 import { compact, upperFirst } from 'es-toolkit';
 import { type Href, router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Avatar, Badge, IconTile, Money, Row, type RowProps, Text } from '@/components/ui';
 import { useFormat } from '@/lib/format';
 import { howPaid } from './account-text';
-import { FLAG_TONES, FlagBadge, isAccountFlag, StatusBadge } from './badges';
+import { FlagBadge, isAccountFlag, StatusBadge, toneOfFlag } from './badges';
 import { kindOf } from './kinds';
 import { useNames } from './use-names';
 
@@ -39,6 +39,8 @@ export function DocumentRow({ document, purpose = 'follow', ...row }: DocumentRo
   const age = format.age(updatedAt);
   const marks = flags.filter(isAccountFlag).map((flag) => <FlagBadge key={flag} flags={[flag]} />);
   const flagsOrAge = flags.length > 0 ? <FlagBadge flags={flags} /> : age;
+  // Once it is settled, only where the money went is still news.
+  const telling = flags.filter((flag) => flag === 'payee_differs' || status === 'draft' || isOpen(status));
   const marksOrAge = marks.length > 0 ? marks : age;
 
   const parts: Record<Purpose, () => Partial<RowProps>> = {
@@ -48,8 +50,8 @@ export function DocumentRow({ document, purpose = 'follow', ...row }: DocumentRo
         <>
           <Facts facts={[whose, filer, whereabouts]} />
           <View className="flex-row flex-wrap gap-x-2">
-            {flags.map((flag) => (
-              <Text key={flag} variant="secondary" weight="semibold" tone={FLAG_TONES[flag]}>
+            {telling.map((flag) => (
+              <Text key={flag} variant="secondary" weight="semibold" tone={toneOfFlag(flag)}>
                 {t(`documents.flags.${flag}`)}
               </Text>
             ))}

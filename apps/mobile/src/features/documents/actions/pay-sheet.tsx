@@ -7,7 +7,7 @@ import { Avatar, IconButton, IconTile, Money, Panel, Row, Text, toast } from '@/
 import { useDirectory } from '@/features/members/use-directory';
 import { useFormat } from '@/lib/format';
 import { groupedNumber } from '../account-text';
-import { AccountNotices, PayeeNotice } from '../detail/notices';
+import { PayeeNotices } from '../detail/flag-notices';
 
 const schema = z.object({ paidOn: fields.calendarDate, reference: api.payDocument.body.shape.reference.unwrap() });
 
@@ -41,8 +41,7 @@ export function PaySheet({ document, send, onClose }: PaySheetProps) {
         />
         <Account document={document} />
       </Panel>
-      <PayeeNotice document={document} />
-      <AccountNotices document={document} />
+      <PayeeNotices document={document} />
       <form.AppField name="paidOn">
         {(field) => <field.Date label={t('documents.pay.date')} max={actor.today} />}
       </form.AppField>

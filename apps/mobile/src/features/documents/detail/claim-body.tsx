@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner, Button, Note, Panel, SectionHeader, Sheet, useWide } from '@/components/ui';
+import { Button, Note, Panel, SectionHeader, Sheet, useWide } from '@/components/ui';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
 import { LineRow } from '@/features/lines/line-row';
 import { RecodeSheet } from '@/features/review/recode-sheet';
@@ -11,12 +11,11 @@ import { TripRow } from '@/features/travel-requests/trip-link';
 import { useQuoteRemarks } from '@/features/travel-requests/use-quote-remarks';
 import { CostPanel } from './cost-panel';
 import { DocumentLayout } from './document-layout';
+import { FlagNotices } from './flag-notices';
 import { LineDetails } from './line-details';
-import { useExcessText } from './use-excess-text';
 
 const ROOM_FOR_RECEIPT = 600;
 const FIRST_LINES = 30;
-const FIRST_EXCESSES = 3;
 
 export function ClaimBody({ document }: { document: Claim }) {
   const { t } = useTranslation();
@@ -49,7 +48,7 @@ export function ClaimBody({ document }: { document: Claim }) {
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setBeside(layout.width >= ROOM_FOR_RECEIPT)}
     >
       <View className="flex-1">
-        <DocumentLayout document={document} notices={<Excesses lines={lines} />}>
+        <DocumentLayout document={document}>
           {trip && (
             <TripRow trip={trip} onPress={trip.readable ? () => router.push(`/documents/${trip.id}`) : undefined} />
           )}
@@ -85,26 +84,10 @@ export function ClaimBody({ document }: { document: Claim }) {
         title={chosen?.merchant || typeOf(chosen?.typeId)?.name || t('documents.line.expense')}
         footer={recodeButton(chosen, 'flex-1')}
       >
+        {chosen && <FlagNotices document={document} line={chosen} />}
         {chosen && <LineDetails line={chosen} />}
       </Sheet>
       {recoded && <RecodeSheet claim={document} line={recoded} onClose={() => setRecoded(undefined)} />}
     </View>
-  );
-}
-
-function Excesses({ lines }: { lines: ExpenseLine[] }) {
-  const { t } = useTranslation();
-  const excessText = useExcessText();
-  const over = lines.filter(({ overStandard }) => overStandard);
-  if (over.length === 0) return null;
-
-  const sentences = over.slice(0, FIRST_EXCESSES).map(excessText);
-  const count = over.length - FIRST_EXCESSES;
-  if (count > 0) sentences.push(t('documents.notices.moreOverStandard', { count }));
-
-  return (
-    <Banner tone="danger" icon="flag">
-      {sentences.join('\n')}
-    </Banner>
   );
 }

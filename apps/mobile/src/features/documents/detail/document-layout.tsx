@@ -1,16 +1,17 @@
-import { type DocumentBase, isPayable } from '@defray/core';
+import { type DocumentDetail, isPayable } from '@defray/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SectionHeader } from '@/components/ui';
 import { DocumentVouchers } from '@/features/review/document-vouchers';
-import { AccountNotices, ConfirmationNotice, PayeeNotice, ReturnNotice } from './notices';
+import { FlagNotices } from './flag-notices';
+import { ConfirmationNotice, ReturnNotice } from './notices';
 import { PaymentPanel } from './payment-panel';
 import { PeopleSummary } from './people-summary';
 import { Timeline } from './timeline';
 
 type DocumentLayoutProps = {
-  document: DocumentBase;
+  document: DocumentDetail;
   /** The kind's own flags, as `Banner`s. */
   notices?: ReactNode;
   children: ReactNode;
@@ -23,9 +24,8 @@ export function DocumentLayout({ document, notices, children }: DocumentLayoutPr
     <View className="gap-3">
       <ReturnNotice document={document} />
       <ConfirmationNotice document={document} />
+      <FlagNotices document={document} />
       {notices}
-      <PayeeNotice document={document} />
-      <AccountNotices document={document} />
       <PeopleSummary document={document} />
       {children}
       {isPayable(document.kind) && <PaymentPanel document={document} />}

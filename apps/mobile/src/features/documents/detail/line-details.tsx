@@ -2,7 +2,7 @@ import type { ExpenseLine } from '@defray/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner, IconButton, Note, Panel, Text } from '@/components/ui';
+import { IconButton, Note, Panel, Text } from '@/components/ui';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
 import { ReceiptPane } from '@/features/files/receipt-pane';
 import { ReceiptThumbnail } from '@/features/files/receipt-thumbnail';
@@ -12,12 +12,10 @@ import { useFormat } from '@/lib/format';
 import { useAll } from '@/lib/query';
 import { useCompany } from '@/lib/session';
 import { useNames } from '../use-names';
-import { useExcessText } from './use-excess-text';
 
 /** `beside` is for the column next to the claim, where the first receipt shows at full size. */
 export function LineDetails({ line, beside }: { line: ExpenseLine; beside?: boolean }) {
   const { t } = useTranslation();
-  const excessText = useExcessText();
   const [openId, setOpenId] = useState<string>();
   const { receipts } = line;
   const large = beside ? receipts[0] : undefined;
@@ -25,11 +23,6 @@ export function LineDetails({ line, beside }: { line: ExpenseLine; beside?: bool
 
   return (
     <>
-      {line.overStandard && !beside && (
-        <Banner tone="danger" icon="flag">
-          {excessText(line)}
-        </Banner>
-      )}
       {large && (
         <View className="aspect-3/4 max-h-110 w-full">
           <ReceiptPane file={large} />

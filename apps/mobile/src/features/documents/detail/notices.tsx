@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui';
 import { useFormat } from '@/lib/format';
 import { groupedNumber, howPaid } from '../account-text';
-import { FLAG_TONES, isAccountFlag, isReturned } from '../badges';
+import { isReturned } from '../badges';
 import { useNames } from '../use-names';
 import { useEventText } from './use-event-text';
 
@@ -43,30 +43,6 @@ export function ConfirmationNotice({ document }: NoticeProps) {
       {typedById && typedById !== document.payeeId && step.personId === document.payeeId
         ? `\n${t('documents.confirming.typed', { typist: within(typedById), number: groupedNumber(document.payeeAccount ?? '') })}`
         : null}
-    </Banner>
-  );
-}
-
-export function AccountNotices({ document }: NoticeProps) {
-  const { t } = useTranslation();
-  return document.flags.filter(isAccountFlag).map((flag) => (
-    <Banner key={flag} tone={FLAG_TONES[flag]} icon="landmark">
-      {t(`documents.notices.${flag}`)}
-    </Banner>
-  ));
-}
-
-export function PayeeNotice({ document }: NoticeProps) {
-  const { t } = useTranslation();
-  const { within } = useNames();
-  const decides = document.actions.includes('approve') || document.actions.includes('pay');
-  if (!decides || !document.flags.includes('payee_differs')) return null;
-  return (
-    <Banner tone="warning" icon="arrow-left-right">
-      {t('documents.notices.payeeDiffers', {
-        payee: within(document.payeeId),
-        applicant: within(document.applicantId),
-      })}
     </Banner>
   );
 }

@@ -1,0 +1,47 @@
+import type { DocumentDetail, ExpenseLine, Flag } from '@defray/core';
+import { useTranslation } from 'react-i18next';
+import { useExpenseTypes } from '@/features/chart/use-expense-types';
+import { useFormat } from '@/lib/format';
+import { useNames } from '../use-names';
+
+const FIRST_EXPENSES = 3;
+
+/** A flag in words. One that has no row here gives its label, and the expenses that raised it. */
+export function useFlagText() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { within } = useNames();
+  const { typeOf } = useExpenseTypes();
+  const nameOf = ({ merchant, typeId }: ExpenseLine) => merchant || (typeOf(typeId)?.name ?? t('lines.untitled'));
+  const withReason = (text: string, reason: string) =>
+    reason ? t('documents.notices.withReason', { text, reason }) : text;
+
+  const ofExpense: Partial<Record<Flag, (line: ExpenseLine) => string>> = {
+    over_standard: ({ typeId, merchant, overBy, overReason }) =>
+      withReason(
+        t('documents.notices.overStandard', {
+          expense: typeOf(typeId)?.name ?? merchant,
+          amount: format.money(overBy ?? 0),
+        }),
+        overReason,
+      ),
+  };
+
+  const ofDocument: Partial<Record<Flag, (document: DocumentDetail) => string>> = {
+    payee_differs: ({ payeeId, applicantId }) =>
+      t('documents.notices.payeeDiffers', { payee: within(payeeId), applicant: within(applicantId) }),
+    new_account: () => t('documents.notices.new_account'),
+    shared_account: () => t('documents.notices.shared_account'),
+  };
+
+  return (flag: Flag, lines: readonly ExpenseLine[], document: DocumentDetail): string => {
+    const first = lines.slice(0, FIRST_EXPENSES);
+    const rest =
+      lines.length > first.length ? [t('documents.notices.more', { count: lines.length - first.length })] : [];
+    const sentenceOf = ofExpense[flag];
+    if (sentenceOf && first.length > 0) return [...first.map(sentenceOf), ...rest].join('\n');
+    const text = ofDocument[flag]?.(document) ?? t(`documents.flags.${flag}`);
+    if (first.length === 0) return text;
+    return t('documents.notices.naming', { text, expenses: format.list([...first.map(nameOf), ...rest]) });
+  };
+}

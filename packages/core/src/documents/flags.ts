@@ -1,0 +1,19 @@
+/** What a reader should know of a document before anything else, and how grave each is. They show in this order. */
+export const FLAGS = {
+  over_standard: 'danger',
+  shared_account: 'danger',
+  payee_differs: 'warning',
+  new_account: 'warning',
+  missing_receipt: 'warning',
+  fare_outside_policy: 'warning',
+  self_reported_fare: 'info',
+  lowest_fare: 'good',
+} as const satisfies Record<string, 'danger' | 'warning' | 'info' | 'good'>;
+
+export type Flag = keyof typeof FLAGS;
+
+export const FLAG_NAMES = Object.keys(FLAGS) as Flag[];
+
+/** The flags that call for a closer look, which good news does not. */
+export const concernsAmong = (flags: readonly Flag[]) =>
+  FLAG_NAMES.filter((flag) => flags.includes(flag) && FLAGS[flag] !== 'good');

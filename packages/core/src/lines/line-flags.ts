@@ -1,0 +1,17 @@
+import type { ExpenseType } from '../chart/contract';
+import type { Flag } from '../documents/flags';
+import type { ExpenseLine } from './contract';
+
+/** What is known of an expense besides itself. */
+interface Setting {
+  type: (Pick<ExpenseType, 'entry'> & { receiptAbove: string | number | null }) | undefined;
+  trip: { start: string | null; end: string | null } | null | undefined;
+}
+
+/** The flags that one expense can raise on its claim. */
+export const LINE_FLAGS: Partial<Record<Flag, (line: ExpenseLine, setting: Setting) => boolean>> = {
+  over_standard: ({ overStandard }) => overStandard,
+  // A type with a threshold has settled the matter: above it a receipt is required, and below it none is wanted.
+  missing_receipt: ({ receipts, amount }, { type }) =>
+    receipts.length === 0 && !amount.startsWith('-') && type?.entry !== 'quantity' && type?.receiptAbove === null,
+};
