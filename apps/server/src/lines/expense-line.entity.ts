@@ -1,4 +1,4 @@
-import type { CustomValue, Minor, StoredFile } from '@defray/core';
+import type { CustomValue, Cut, Minor, StoredFile } from '@defray/core';
 import { Column, Entity } from 'typeorm';
 import { CompanyRecord } from '../platform/database/company-record';
 
@@ -20,6 +20,7 @@ export class ExpenseLineEntity extends CompanyRecord {
   @Column('text') unit!: string;
   @Column('numeric', { nullable: true }) unitRate!: string | null;
   @Column('integer') days!: number;
+  @Column('jsonb', { nullable: true }) cut?: Cut | null;
   @Column('jsonb') customValues!: CustomValue[];
   @Column('bigint', { nullable: true }) taxAmount!: Minor | null;
   @Column('text') currency!: string;

@@ -7,6 +7,7 @@ export const presentLine = ({ company }: Caller, line: ExpenseLineEntity): Expen
   ...pick(line, ['id', 'version', 'claimId', 'ownerId', 'createdById', 'date', 'typeId', 'subjectId']),
   ...pick(line, ['currency', 'rate', 'rateDate', 'merchant', 'note', 'invoiceNo', 'overReason', 'receipts']),
   ...pick(line, ['quantity', 'unit', 'unitRate', 'days', 'customValues', 'taxDeductible']),
+  cut: line.cut ?? null,
   amount: toDecimal(line.amount, line.currency),
   taxAmount: toDecimal(line.taxAmount, line.currency),
   homeAmount: toDecimal(line.homeAmount, company.homeCurrency),

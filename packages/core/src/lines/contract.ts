@@ -45,6 +45,15 @@ const lineInput = z.strictObject({
 });
 export type LineInput = z.output<typeof lineInput>;
 
+const cut = z.object({
+  from: decimal.describe('What was claimed'),
+  to: decimal.nullable().describe('What was allowed. Null if it was struck'),
+  currency: z.string(),
+  byId: id,
+  reason: z.string(),
+});
+export type Cut = z.infer<typeof cut>;
+
 export const expenseLine = z.object({
   id,
   version,
@@ -59,6 +68,7 @@ export const expenseLine = z.object({
   unit: z.string(),
   unitRate: decimal.nullable().describe('Follows the type until its claim is submitted'),
   days: z.int(),
+  cut: cut.nullish().describe('Set once an approver has lowered or struck it'),
   customValues: z.array(customValue),
   taxAmount: decimal.nullable(),
   taxDeductible: z.boolean().describe('Frozen with the subject, and false until then'),
