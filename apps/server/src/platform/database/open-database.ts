@@ -7,9 +7,12 @@ import { StartupError } from '../startup-error';
 import { Database } from './database';
 import { startEmbedded } from './embedded';
 import { MIGRATIONS } from './migrations';
+import { PreparingClient } from './preparing-client';
 import { columnOf } from './rows-of';
 
 const MIGRATION_LOCK = 0x646566;
+/** A new connection has to plan its statements afresh, so an idle one is kept for a while. */
+const IDLE_MS = 240_000;
 
 // A calendar date must never pass through a Date, which would shift it by the server's time zone.
 pg.types.setTypeParser(pg.types.builtins.DATE, (text) => text);
@@ -25,7 +28,11 @@ class SnakeCaseColumns extends DefaultNamingStrategy {
 }
 
 async function connectionTo({ DATABASE_URL, DEFRAY_DATA_DIR }: Settings, inMemory: boolean) {
-  if (DATABASE_URL && !inMemory) return { options: { url: DATABASE_URL, connectTimeoutMS: 10_000 }, stop: undefined };
+  if (DATABASE_URL && !inMemory)
+    return {
+      options: { url: DATABASE_URL, connectTimeoutMS: 10_000, extra: { idleTimeoutMillis: IDLE_MS, keepAlive: true } },
+      stop: undefined,
+    };
 
   const unlock = await lockDataFolder(DEFRAY_DATA_DIR);
   const embedded = await startEmbedded(inMemory ? undefined : join(DEFRAY_DATA_DIR, 'database'));
@@ -63,6 +70,7 @@ export async function openDatabase(
     namingStrategy: new SnakeCaseColumns(),
     installExtensions: false,
     ...options,
+    extra: { ...options.extra, Client: PreparingClient },
   });
   const close = async () => {
     if (source.isInitialized) await source.destroy();
