@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { AccountsModule } from './accounts/accounts.module';
 import { AdministrationModule } from './administration/administration.module';
 import { BankAccountsModule } from './bank-accounts/bank-accounts.module';
+import { BudgetsModule } from './budgets/budgets.module';
 import { ChartModule } from './chart/chart.module';
 import { ClaimsModule } from './claims/claims.module';
 import { CompaniesModule } from './companies/companies.module';
@@ -18,11 +19,13 @@ import { LinesModule } from './lines/lines.module';
 import { MembersModule } from './members/members.module';
 import { NotificationsModule } from './notifications/notifications.module';
 import { PaymentsModule } from './payments/payments.module';
+import { PolicyModule } from './policy/policy.module';
 import { ProjectsModule } from './projects/projects.module';
 import { RatesModule } from './rates/rates.module';
 import { ReportsModule } from './reports/reports.module';
 import { ReviewModule } from './review/review.module';
 import { SharesModule } from './shares/shares.module';
+import { StandardsModule } from './standards/standards.module';
 import { TravelRequestsModule } from './travel-requests/travel-requests.module';
 import { WorkflowModule } from './workflow/workflow.module';
 
@@ -37,6 +40,8 @@ import { WorkflowModule } from './workflow/workflow.module';
     BankAccountsModule,
     FilesModule,
     ChartModule,
+    StandardsModule,
+    PolicyModule,
     RatesModule,
     FlowsModule,
     DocumentsModule,
@@ -44,6 +49,7 @@ import { WorkflowModule } from './workflow/workflow.module';
     SharesModule,
     FlightsModule,
     LinesModule,
+    BudgetsModule,
     TravelRequestsModule,
     ClaimsModule,
     PaymentsModule,

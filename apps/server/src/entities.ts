@@ -13,8 +13,10 @@ import { ApprovalFlowEntity } from './flows/approval-flow.entity';
 import { ExpenseLineEntity } from './lines/expense-line.entity';
 import { MemberEntity } from './members/member.entity';
 import { PaymentEntity } from './payments/payment.entity';
+import { PolicyEntity } from './policy/policy.entity';
 import { ProjectEntity } from './projects/project.entity';
 import { RateEntity } from './rates/rate.entity';
+import { GradeEntity } from './standards/grade.entity';
 import { TravelRequestEntity } from './travel-requests/travel-request.entity';
 
 export const ENTITIES = [
@@ -32,6 +34,8 @@ export const ENTITIES = [
   ExpenseLineEntity,
   MemberEntity,
   PaymentEntity,
+  PolicyEntity,
+  GradeEntity,
   ProjectEntity,
   RateEntity,
   FarePolicyEntity,

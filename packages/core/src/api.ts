@@ -1,5 +1,6 @@
 import { accountRoutes } from './accounts/contract';
 import { bankAccountRoutes } from './bank-accounts/contract';
+import { budgetRoutes } from './budgets/contract';
 import { chartRoutes } from './chart/contract';
 import { claimRoutes } from './claims/contract';
 import { companyRoutes } from './companies/contract';
@@ -16,10 +17,12 @@ import { journalRoutes } from './journal/contract';
 import { lineRoutes } from './lines/contract';
 import { memberRoutes } from './members/contract';
 import { notificationRoutes } from './notifications/contract';
+import { policyRoutes } from './policy/contract';
 import { projectRoutes } from './projects/contract';
 import { rateRoutes } from './rates/contract';
 import { reportRoutes } from './reports/contract';
 import { reviewRoutes } from './review/contract';
+import { gradeRoutes } from './standards/contract';
 import { travelRequestRoutes } from './travel-requests/contract';
 import { workflowRoutes } from './workflow/contract';
 
@@ -27,6 +30,7 @@ import { workflowRoutes } from './workflow/contract';
 export const api = {
   ...accountRoutes,
   ...bankAccountRoutes,
+  ...budgetRoutes,
   ...chartRoutes,
   ...claimRoutes,
   ...companyRoutes,
@@ -43,10 +47,12 @@ export const api = {
   ...lineRoutes,
   ...memberRoutes,
   ...notificationRoutes,
+  ...policyRoutes,
   ...projectRoutes,
   ...rateRoutes,
   ...reportRoutes,
   ...reviewRoutes,
+  ...gradeRoutes,
   ...travelRequestRoutes,
   ...workflowRoutes,
 };

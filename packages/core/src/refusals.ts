@@ -142,6 +142,19 @@ export const REFUSALS = {
   trip_in_use: [409, 'A claim or an advance was submitted for this trip, so it cannot return to draft'],
   trip_being_claimed: [409, 'A claim for this trip awaits approval or payment, so it cannot be cancelled'],
 
+  allocation_ratio_total: [422, 'Allocation must total 100%'],
+  allocation_short: [422, 'Allocation is {{amount}} {{currency}} short of the total'],
+  allocation_over: [422, 'Allocation is {{amount}} {{currency}} above the total'],
+  allocation_negative: [422, 'A share cannot be negative'],
+
+  opening_one_target: [422, 'Name either a department or a project in each row'],
+  opening_name_unknown: [422, 'Nothing in use is called “{{value}}”'],
+  opening_name_unclear: [422, 'More than one is called “{{value}}”. Put its parent first, like Sales / North'],
+  opening_year: [422, '“{{value}}” is not a year. Write it like 2027'],
+
+  grade_unknown: [422, 'This grade does not exist'],
+  policy_unchanged: [422, 'This is the same text as the policy in force'],
+
   lines_required: [422, 'Add at least one expense'],
   total_not_positive: [422, 'The total must be above zero'],
   payee_account_required: [422, 'Choose the account to pay, or pay in cash'],

@@ -60,5 +60,7 @@ export const aClaim = (changes = {}) => ({
   actions: [],
   lines: [],
   allocations: [],
+  budgets: [],
+  policyVersion: null,
   ...changes,
 });

@@ -1,4 +1,4 @@
-import { refusalOfUnit, type ExpenseType, type Subject } from '@defray/core';
+import { mapLimits, refusalOfUnit, type ExpenseType, type Subject } from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import Big from 'big.js';
 import sql, { raw } from 'sql-template-tag';
@@ -22,8 +22,7 @@ export function readType(caller: Caller, type: ExpenseType): ExpenseTypeEntity {
     companyId: caller.companyId,
     unit: type.entry === 'quantity' ? type.unit : '',
     unitRate: unitRate && Big(unitRate).toFixed(),
-    perItemLimit: readHomeAmount(caller, type.perItemLimit, 'perItemLimit'),
-    perDayLimit: readHomeAmount(caller, type.perDayLimit, 'perDayLimit'),
+    ...mapLimits(type, (limit, field) => readHomeAmount(caller, limit, field)),
     receiptAbove: readHomeAmount(caller, type.receiptAbove, 'receiptAbove'),
     invoiceNoAbove: readHomeAmount(caller, type.invoiceNoAbove, 'invoiceNoAbove'),
   };
@@ -72,7 +71,11 @@ export class ChartStore {
       read.map(({ before, row }) => ({ before, after: presentType(caller, row) })),
     );
     const changedIds = revisions.flatMap(({ before }) => before?.id ?? []);
-    if (changedIds.length > 0) for (const follow of this.followers) await follow(caller, changedIds);
+    await this.tellFollowers(caller, changedIds);
+  }
+
+  async tellFollowers(caller: Caller, typeIds: string[]): Promise<void> {
+    if (typeIds.length > 0) for (const follow of this.followers) await follow(caller, typeIds);
   }
 
   /** One statement, at whose end the database checks one to one, so that rows can trade subjects or controls. */

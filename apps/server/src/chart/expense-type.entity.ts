@@ -1,4 +1,4 @@
-import type { CustomField, Entry, Minor, TypeColour, TypeIcon } from '@defray/core';
+import type { CustomField, Entry, LimitPair, Minor, TypeColour, TypeIcon } from '@defray/core';
 import { Column, Entity } from 'typeorm';
 import { CompanyRecord } from '../platform/database/company-record';
 
@@ -15,6 +15,8 @@ export class ExpenseTypeEntity extends CompanyRecord {
   @Column('numeric', { nullable: true }) unitRate!: string | null;
   @Column('bigint', { nullable: true }) perItemLimit!: Minor | null;
   @Column('bigint', { nullable: true }) perDayLimit!: Minor | null;
+  @Column('jsonb') gradeLimits!: Record<string, LimitPair<Minor>>;
+  @Column('jsonb') personLimits!: Record<string, LimitPair<Minor>>;
   @Column('bigint', { nullable: true }) receiptAbove!: Minor | null;
   @Column('bigint', { nullable: true }) invoiceNoAbove!: Minor | null;
   @Column('uuid', { array: true }) departmentIds!: string[];

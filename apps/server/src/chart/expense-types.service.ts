@@ -59,12 +59,22 @@ export class ExpenseTypesService {
   private async edited(caller: Caller, type: ExpenseType, { subject, customFields, ...changes }: ExpenseTypeChanges) {
     for (const id of difference(changes.departmentIds ?? [], type.departmentIds))
       enforce(caller.directory.refusalOfDepartment(id, 'departmentIds'));
+    for (const id of Object.keys(changes.personLimits ?? {}))
+      enforce(caller.directory.refusalOfMember(id, 'personLimits', { mayHaveLeft: true }));
+    if (changes.gradeLimits) await this.checkGrades(caller, Object.keys(changes.gradeLimits));
     return {
       ...type,
       ...changes,
+      gradeLimits: { ...type.gradeLimits, ...changes.gradeLimits },
+      personLimits: { ...type.personLimits, ...changes.personLimits },
       ...(subject && { subjectId: await this.subjects.create(caller, subject) }),
       customFields: customFields?.map(({ id = randomUUID(), ...field }) => ({ id, ...field })) ?? type.customFields,
     };
+  }
+
+  private async checkGrades({ companyId }: Caller, ids: string[]) {
+    const known = await this.db.rows(sql`SELECT id FROM grades WHERE company_id = ${companyId} AND id = ANY(${ids})`);
+    if (known.length < ids.length) refuse('grade_unknown', { field: 'gradeLimits' });
   }
 
   /** A swap names the holder that its author saw, so a subject that has changed hands since is refused. */

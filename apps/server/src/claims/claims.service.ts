@@ -1,57 +1,41 @@
 import {
+  allocate,
+  allocationTotals,
+  isOpen,
+  isSameTarget,
   MAX_MINOR,
+  modeOf,
+  openTargets,
+  refusalOfAllocation,
   refusalOfClaim,
-  toDecimal,
+  refusalOfEntries,
+  rescaled,
+  withAmounts,
+  type Bearer,
   type Claim,
   type ClaimChanges,
   type Cost,
-  deductibleTaxOf,
-  splitBy,
-  type TripSummary,
+  type SplitClaim,
+  type Target,
 } from '@defray/core';
 import { Injectable } from '@nestjs/common';
-import { groupBy, invariant } from 'es-toolkit';
+import { invariant, pick } from 'es-toolkit';
+import { BudgetChecks } from '../budgets/budget-checks';
 import { ExpenseTypesService } from '../chart/expense-types.service';
 import { DocumentViews } from '../documents/document-views';
 import type { DocumentChanges, DocumentEntity } from '../documents/document.entity';
 import { DraftsService, type DraftTarget } from '../documents/drafts.service';
-import type { KindHandler } from '../documents/kind-handler';
+import type { KindHandler, Submitted } from '../documents/kind-handler';
 import { ClaimLines } from '../lines/claim-lines';
 import type { ExpenseLineEntity } from '../lines/expense-line.entity';
 import { presentLine } from '../lines/present-line';
 import type { Caller } from '../platform/http/caller';
 import { enforce, refuse } from '../platform/refused';
+import { ProjectsService } from '../projects/projects.service';
 import { SharesService, type Share } from '../shares/shares.service';
 import { TripLinks } from '../travel-requests/trip-links';
 import { TripShares } from '../travel-requests/trip-shares';
-
-const defaultTarget = ({ directory }: Caller, { chargeToId }: DocumentEntity, trip: TripSummary | null) => ({
-  departmentId: trip?.deptId ?? directory.members.get(chargeToId)?.departmentId ?? null,
-  projectId: trip?.projectId ?? null,
-});
-
-function shareOf(
-  caller: Caller,
-  target: Pick<Share, 'departmentId' | 'projectId'>,
-  claim: DocumentEntity,
-  line: ExpenseLineEntity,
-): Share {
-  const { id, date, typeId, subjectId, homeAmount } = line;
-  const { applicantId, chargeToId, payeeId } = claim;
-  return {
-    ...target,
-    source: 'line',
-    lineId: id,
-    expenseDate: date,
-    typeId,
-    subjectId,
-    applicantId,
-    chargeToId,
-    payeeId,
-    amount: homeAmount ?? 0,
-    tax: deductibleTaxOf(line, caller.company.homeCurrency),
-  };
-}
+import { fallbackOf, sharesOf } from './claim-shares';
 
 function costOf({ lineId, subjectId, amount, tax, departmentId, projectId, chargeToId }: Share): Cost {
   invariant(subjectId, `A share of line ${lineId} has no subject`);
@@ -61,11 +45,13 @@ function costOf({ lineId, subjectId, amount, tax, departmentId, projectId, charg
 @Injectable()
 export class ClaimsService implements KindHandler {
   constructor(
+    private readonly projects: ProjectsService,
     private readonly types: ExpenseTypesService,
     private readonly drafts: DraftsService,
     private readonly views: DocumentViews,
     private readonly lines: ClaimLines,
     private readonly shares: SharesService,
+    private readonly budgets: BudgetChecks,
     private readonly trips: TripLinks,
     private readonly tripShares: TripShares,
   ) {}
@@ -76,17 +62,23 @@ export class ClaimsService implements KindHandler {
       const { travelRequestId = draft.travelRequestId } = changes;
       const claim = { ...draft, typedTitle, travelRequestId };
       if (travelRequestId !== draft.travelRequestId) await this.trips.check(caller, claim);
-      return { typedTitle, travelRequestId, ...(await this.lines.arrange(caller, claim, changes.lineIds)) };
+      const { allocationMode = draft.allocationMode, allocations = draft.allocations } = changes;
+      enforce(refusalOfEntries(allocations, caller.company.homeCurrency));
+      return {
+        typedTitle,
+        travelRequestId,
+        allocationMode,
+        allocations,
+        ...(await this.lines.arrange(caller, claim, changes.lineIds)),
+      };
     });
   }
 
   async view(caller: Caller, claim: DocumentEntity): Promise<Claim> {
     const trip = await this.trips.tripOf(caller, claim);
-    const [base, lines, allocations] = await Promise.all([
-      this.views.base(caller, claim),
-      this.lines.of(claim),
-      this.allocationsOf(caller, claim, trip),
-    ]);
+    const [base, lines] = await Promise.all([this.views.base(caller, claim), this.lines.of(claim)]);
+    const { homeCurrency } = caller.company;
+    const fallback = fallbackOf(caller, claim, trip);
     return {
       ...base,
       kind: 'claim',
@@ -95,13 +87,19 @@ export class ClaimsService implements KindHandler {
       trip,
       totalHome: base.amount,
       lines: lines.map((line) => presentLine(caller, line)),
-      allocations,
+      allocationMode: modeOf({ ...claim, lines }),
+      typedAllocation: {
+        allocationMode: claim.allocationMode,
+        allocations: withAmounts(claim.amount, claim.allocations, homeCurrency),
+      },
+      allocations: allocationTotals({ ...claim, lines }, fallback, homeCurrency),
+      budgets: await this.budgetsOf(caller, claim, lines, fallback),
     };
   }
 
-  async submit(caller: Caller, claim: DocumentEntity): Promise<DocumentChanges> {
+  async submit(caller: Caller, claim: DocumentEntity): Promise<Submitted> {
     await this.trips.check(caller, claim);
-    const target = defaultTarget(caller, claim, await this.trips.tripOf(caller, claim));
+    const defaultBearer = fallbackOf(caller, claim, await this.trips.tripOf(caller, claim));
     const { lines, changes } = await this.lines.freeze(caller, claim);
     const types = new Map((await this.types.list(caller)).map((type) => [type.id, type]));
     enforce(
@@ -113,9 +111,10 @@ export class ClaimsService implements KindHandler {
       ),
     );
     if ((changes.amount ?? 0) > MAX_MINOR) refuse('amount_too_large', { field: 'lineIds' });
-    const shares = lines.map((line) => shareOf(caller, target, claim, line));
+    await this.checkAllocation(caller, { ...claim, lines });
+    const shares = sharesOf(caller, claim, lines, defaultBearer);
     await this.tripShares.around(caller, claim, () => this.shares.replace(claim, shares));
-    return changes;
+    return { ...changes, defaultBearer, charges: shares };
   }
 
   async moved(caller: Caller, claim: DocumentEntity): Promise<void> {
@@ -138,36 +137,34 @@ export class ClaimsService implements KindHandler {
     return (await this.shares.unpaidOf(claim)).map(costOf);
   }
 
-  /** Stores the changed lines of a submitted claim. Their shares keep their targets and their proportions. */
-  async restate(caller: Caller, claim: DocumentEntity, lines: ExpenseLineEntity[]): Promise<DocumentChanges> {
-    const held = groupBy(await this.shares.unpaidOf(claim), ({ lineId }) => lineId ?? '');
-    const shares = lines.flatMap((line) => {
-      const { id, typeId, subjectId, homeAmount } = line;
-      const own = held[id] ?? [];
-      const weights = own.map(({ amount }) => amount);
-      const amounts = splitBy(homeAmount ?? 0, weights);
-      const taxes = splitBy(deductibleTaxOf(line, caller.company.homeCurrency), amounts);
-      return own.map((share, at) => ({ ...share, typeId, subjectId, amount: amounts[at] ?? 0, tax: taxes[at] ?? 0 }));
-    });
+  /** Stores a submitted claim's changed lines and allocation. Where a total has fallen, its split keeps its proportions. */
+  async restate(caller: Caller, stored: DocumentEntity, lines: ExpenseLineEntity[]): Promise<DocumentChanges> {
+    const { homeCurrency } = caller.company;
+    for (const line of lines) line.allocations = rescaled(line.homeAmount ?? 0, line.allocations, homeCurrency);
+    const summed = await this.lines.sumUp(caller, stored, lines);
+    const allocations = rescaled(summed.amount ?? 0, stored.allocations, homeCurrency);
+    const changes = { ...summed, ...pick(stored, ['title', 'allocationMode']), allocations };
+
+    const claim = { ...stored, ...changes };
+    const shares = sharesOf(caller, claim, lines, fallbackOf(caller, claim));
     const stage = claim.status === 'approved' ? 'approved' : 'pending';
     await this.tripShares.around(caller, claim, () => this.shares.replace(claim, shares, { stage }));
-    return { ...(await this.lines.sumUp(caller, claim, lines)), title: claim.title };
+    return { ...changes, ...(await this.budgets.judge(caller, claim, shares)) };
   }
 
-  private async allocationsOf(
-    caller: Caller,
-    claim: DocumentEntity,
-    trip: TripSummary | null,
-  ): Promise<Claim['allocations']> {
-    const totals =
-      claim.status === 'draft'
-        ? [{ ...defaultTarget(caller, claim, trip), amount: claim.amount }]
-        : await this.shares.totalsByTarget(claim);
-    return totals.map(({ departmentId, projectId, amount }) => ({
-      targetType: projectId ? 'project' : 'dept',
-      targetId: projectId ?? departmentId ?? '',
-      ...(projectId && departmentId && { deptId: departmentId }),
-      amount: toDecimal(amount, caller.company.homeCurrency),
-    }));
+  /** A target that was archived may stay if it is among those that bear the claim `already`. */
+  async checkAllocation(caller: Caller, claim: SplitClaim, already: readonly Target[] = []): Promise<void> {
+    const isSplit = [claim, ...claim.lines].some(({ allocations }) => allocations.length > 0);
+    const isOpenTarget = openTargets(caller.directory, isSplit ? await this.projects.list(caller) : []);
+    const isUsable = (target: Target) => isOpenTarget(target) || already.some((held) => isSameTarget(held, target));
+    enforce(refusalOfAllocation(claim, caller.company.homeCurrency, isUsable));
+  }
+
+  private budgetsOf(caller: Caller, claim: DocumentEntity, lines: ExpenseLineEntity[], fallback: Bearer) {
+    if (claim.status !== 'draft' && !isOpen(claim.status)) return [];
+    const charges = allocate({ ...claim, lines }, fallback, caller.company.homeCurrency).flatMap(({ line, portions }) =>
+      portions.map((portion) => ({ ...portion, expenseDate: line.date })),
+    );
+    return this.budgets.of(caller, claim, charges);
   }
 }

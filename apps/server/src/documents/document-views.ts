@@ -33,6 +33,7 @@ export class DocumentViews {
       setByHand: { chargeTo: document.chargeToByHand, payee: document.payeeByHand },
       payeeAccount: this.payeeAccounts.numberFor(caller, document),
       payment,
+      policyVersion: document.policyVersion,
       steps: stepsOfRound(document),
       timeline,
       actions: actionsFor(caller, document),

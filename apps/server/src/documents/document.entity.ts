@@ -1,4 +1,16 @@
-import type { DocumentKind, DocumentState, Flag, Minor, PayMethod, Role, Status, Step } from '@defray/core';
+import type {
+  Allocation,
+  AllocationMode,
+  Bearer,
+  DocumentKind,
+  DocumentState,
+  Flag,
+  Minor,
+  PayMethod,
+  Role,
+  Status,
+  Step,
+} from '@defray/core';
 import { Column, Entity } from 'typeorm';
 import type { SealedAccount } from '../bank-accounts/bank-account.entity';
 import { CompanyRecord } from '../platform/database/company-record';
@@ -38,6 +50,14 @@ export class DocumentEntity extends CompanyRecord implements DocumentState {
   /** On a draft, null leaves these two to the payee's saved accounts. Submitting settles both. */
   @Column('text', { nullable: true }) payMethod!: PayMethod | null;
   @Column('jsonb', { nullable: true }) account!: PayeeAccount | null;
+
+  /** A claim's split as it was entered. */
+  @Column('text', { nullable: true }) allocationMode!: AllocationMode | null;
+  @Column('jsonb') allocations!: Allocation[];
+  /** Who bears what is not allocated, as it was at the last submit. */
+  @Column('jsonb', { nullable: true }) defaultBearer!: Bearer | null;
+  @Column('boolean') budgetAlerted!: boolean;
+  @Column('integer', { nullable: true }) policyVersion!: number | null;
 
   @Column('integer') round!: number;
   @Column('jsonb') steps!: Step[];

@@ -1,4 +1,4 @@
-import type { CustomValue, Cut, Minor, StoredFile } from '@defray/core';
+import type { Allocation, CustomValue, Cut, Minor, StoredFile } from '@defray/core';
 import { Column, Entity } from 'typeorm';
 import { CompanyRecord } from '../platform/database/company-record';
 
@@ -35,6 +35,8 @@ export class ExpenseLineEntity extends CompanyRecord {
   @Column('text', { nullable: true }) invoiceKey!: string | null;
   @Column('bigint', { nullable: true }) overBy!: Minor | null;
   @Column('text') overReason!: string;
+  @Column('uuid', { array: true }) sharedWithIds!: string[];
+  @Column('jsonb') allocations!: Allocation[];
   @Column('jsonb') receipts!: StoredFile[];
   @Column('timestamptz') createdAt!: Date;
 }

@@ -5,6 +5,7 @@ import {
   priceAt,
   refusalOfLineAmounts,
   shiftDate,
+  standardFor,
   toMinor,
   type Price,
   type Spend,
@@ -34,6 +35,7 @@ const WORKED_OUT = [
     'cardAmount',
     'homeAmount',
     'overBy',
+    'allocations',
   ] as const),
   ...(['amount', 'taxAmount', 'currency', 'quantity', 'unit', 'unitRate', 'days', 'customValues'] as const),
 ];
@@ -78,9 +80,12 @@ export class LineAppraisal {
   }
 
   /** Sets `overBy` on lines that belong together. A day's total also counts their owner's claims beyond draft. */
-  async flag({ company }: Caller, lines: readonly ExpenseLineEntity[]): Promise<void> {
+  async flag({ company, directory }: Caller, lines: readonly ExpenseLineEntity[]): Promise<void> {
     const { types } = await this.charts.of(company);
-    const typeOf = ({ typeId }: Spend) => types.get(typeId ?? '');
+    const typeOf = ({ typeId, ownerId }: Spend) => {
+      const type = types.get(typeId ?? '');
+      return type && standardFor(type, ownerId, directory);
+    };
     const limitedByDay = lines.filter((line) => typeOf(line)?.perDayLimit != null);
     const alike = groupBy<Spend, string>(
       [...limitedByDay, ...(await this.claimedOnDaysOf(company.id, limitedByDay))],
@@ -108,7 +113,7 @@ export class LineAppraisal {
     if (lines.length === 0) return [];
     const dates = lines.flatMap(({ date, days }) => [date, shiftDate(date, days - 1)]).sort();
     return this.db.rows<Spend>(sql`
-      SELECT owner_id, type_id, date, days, home_amount, custom_values FROM expense_lines
+      SELECT owner_id, type_id, date, days, home_amount, custom_values, shared_with_ids FROM expense_lines
       WHERE company_id = ${companyId} AND subject_id IS NOT NULL AND id <> ALL(${lines.map(({ id }) => id)})
         AND owner_id = ANY(${lines.map(({ ownerId }) => ownerId)}) AND type_id = ANY(${lines.map(({ typeId }) => typeId)})
         AND date BETWEEN ${dates[0]}::date - ${MAX_DAYS}::int AND ${dates.at(-1)} AND date + days > ${dates[0]}`);

@@ -4,6 +4,7 @@ import {
   habitsOf,
   invoiceKeyOf,
   peopleServedBy,
+  refusalOfEntries,
   refusalOfFilingFor,
   refusalOfLineAmounts,
   type ExpenseLine,
@@ -152,6 +153,9 @@ export class LinesService {
     enforce(refusalOfLineAmounts(typed));
     for (const userId of typed.customValues.flatMap(({ kind, value }) => (kind === 'members' ? value : [])))
       enforce(caller.directory.refusalOfMember(userId, 'customValues', { mayHaveLeft: true }));
+    for (const userId of plain.sharedWithIds)
+      enforce(caller.directory.refusalOfMember(userId, 'sharedWithIds', { mayHaveLeft: true }));
+    enforce(refusalOfEntries(plain.allocations, caller.company.homeCurrency));
     return {
       ...plain,
       ...inMinorUnits(typed),

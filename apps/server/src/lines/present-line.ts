@@ -1,4 +1,4 @@
-import { toDecimal, type ExpenseLine } from '@defray/core';
+import { toDecimal, withAmounts, type ExpenseLine } from '@defray/core';
 import { pick } from 'es-toolkit';
 import type { Caller } from '../platform/http/caller';
 import type { ExpenseLineEntity } from './expense-line.entity';
@@ -13,6 +13,8 @@ export const presentLine = ({ company }: Caller, line: ExpenseLineEntity): Expen
   homeAmount: toDecimal(line.homeAmount, company.homeCurrency),
   cardAmount: toDecimal(line.cardAmount, company.homeCurrency),
   tableRate: line.tableRate,
+  sharedWithIds: line.sharedWithIds,
+  allocations: withAmounts(line.homeAmount ?? 0, line.allocations, company.homeCurrency),
   ratePending: line.rate === null,
   overStandard: line.overBy !== null,
   overBy: toDecimal(line.overBy, company.homeCurrency),

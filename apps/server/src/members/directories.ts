@@ -14,7 +14,7 @@ export class Directories {
     async (companyId) =>
       new Directory(
         await this.db.rows(sql`
-      SELECT user_id, display_name, pinyin, email, roles, department_id, leader_user_id, status
+      SELECT user_id, display_name, pinyin, email, roles, department_id, leader_user_id, grade_id, status
       FROM members JOIN users ON users.id = members.user_id
       WHERE company_id = ${companyId} ORDER BY coalesce(nullif(pinyin, ''), lower(display_name)), user_id`),
         await this.db.rows(

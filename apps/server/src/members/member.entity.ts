@@ -8,5 +8,6 @@ export class MemberEntity {
   @Column('text', { array: true }) roles!: Role[];
   @Column('uuid') departmentId!: string;
   @Column('uuid', { nullable: true }) leaderUserId!: string | null;
+  @Column('uuid', { nullable: true }) gradeId!: string | null;
   @Column('text') status!: Member['status'];
 }

@@ -1,6 +1,7 @@
-import { chainFrom, ROLES, type Member, type Role } from '@defray/core';
+import { chainFrom, ROLES, type Directory, type Member, type Role } from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import { pick } from 'es-toolkit';
+import sql from 'sql-template-tag';
 import { Revisions } from '../companies/revisions';
 import { Database } from '../platform/database/database';
 import { Events } from '../platform/events/events';
@@ -38,6 +39,20 @@ export class MembersService {
       status: 'active',
     });
     await this.events.append(key, { subject: 'member', subjectId: userId, type: 'joined', after: { roles } });
+  }
+
+  /** Makes `userIds` exactly those who have a grade. The caller has renewed the directory. */
+  async giveGrade(caller: Caller, gradeId: string, userIds: string[]): Promise<void> {
+    const { companyId, directory } = caller;
+    for (const userId of userIds) enforce(directory.refusalOfMember(userId, 'memberIds', { mayHaveLeft: true }));
+    await this.db.rows(sql`
+      UPDATE members SET grade_id = CASE WHEN user_id = ANY(${userIds}) THEN ${gradeId}::uuid END
+      WHERE company_id = ${companyId} AND (grade_id = ${gradeId} OR user_id = ANY(${userIds}))`);
+    await this.directories.reload(caller);
+    const holdersIn = ({ members }: Directory) => ({
+      memberIds: [...members.keys()].filter((userId) => members.get(userId)?.gradeId === gradeId),
+    });
+    await this.events.recordChange(caller, 'grade', gradeId, holdersIn(directory), holdersIn(caller.directory));
   }
 
   async update(caller: Caller, userId: string, changes: MemberChanges): Promise<void> {

@@ -2,6 +2,7 @@ import { isInvolved, OPEN_STATUSES, type Amendment, type FieldChange } from '@de
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { ClaimsService } from '../claims/claims.service';
+import type { DocumentEntity } from '../documents/document.entity';
 import { DocumentsService } from '../documents/documents.service';
 import { Vouchers } from '../ledger/vouchers';
 import { ClaimLines } from '../lines/claim-lines';
@@ -20,8 +21,8 @@ interface AmendmentRequest {
   comment?: string;
 }
 
-/** Changes the lines that it is given, and says what it changed. */
-type Edit = (lines: ExpenseLineEntity[]) => Promise<FieldChange[]>;
+/** Changes the lines that it is given, or the claim's allocation, and says what it changed. */
+type Edit = (lines: ExpenseLineEntity[], claim: DocumentEntity) => Promise<FieldChange[]>;
 
 @Injectable()
 export class ReviewService {
@@ -40,7 +41,7 @@ export class ReviewService {
   async amend(caller: Caller, { action, claimId, version, comment }: AmendmentRequest, edit: Edit): Promise<string> {
     const claim = await this.workflow.lockFor(action, caller, claimId, version);
     const lines = await this.lines.of(claim);
-    const changes = await edit(lines);
+    const changes = await edit(lines, claim);
     if (changes.length > 0)
       await this.moves.make(caller, claim, 'amended', await this.claims.restate(caller, claim, lines), {
         changes,

@@ -53,12 +53,6 @@ export class SharesService {
       WHERE company_id = ${companyId} AND record_id = ${id} AND stage <> 'paid' ORDER BY id`);
   }
 
-  totalsByTarget({ companyId, id }: RecordKey): Promise<Pick<Share, 'departmentId' | 'projectId' | 'amount'>[]> {
-    return this.db.rows(sql`
-      SELECT department_id, project_id, sum(amount)::bigint AS amount FROM cost_shares
-      WHERE company_id = ${companyId} AND record_id = ${id} GROUP BY department_id, project_id ORDER BY min(id)`);
-  }
-
   /** One statement keeps the monthly totals equal to the shares. It takes their rows in key order, so none deadlock. */
   private write({ companyId, id }: RecordKey, shares: Sql, { stage, paidOn }: Stage) {
     return this.db.rows<Share>(sql`

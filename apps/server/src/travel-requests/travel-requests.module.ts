@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { BudgetsModule } from '../budgets/budgets.module';
 import { DocumentsModule } from '../documents/documents.module';
 import { FilesModule } from '../files/files.module';
 import { FlightsModule } from '../flights/flights.module';
@@ -12,7 +13,7 @@ import { TripLinks } from './trip-links';
 import { TripShares } from './trip-shares';
 
 @Module({
-  imports: [ProjectsModule, FilesModule, RatesModule, DocumentsModule, SharesModule, FlightsModule],
+  imports: [ProjectsModule, FilesModule, RatesModule, DocumentsModule, BudgetsModule, SharesModule, FlightsModule],
   controllers: [TravelRequestsController],
   providers: [TravelRequestsService, TripLegs, TripLinks, TripShares],
   exports: [TravelRequestsService, TripLinks, TripShares],

@@ -2,6 +2,7 @@ import { fareFlags, faresTotal, loadPlaces, MAX_MINOR, mayRead, refusalOfTrip, s
 import {
   isBeyondDraft,
   screenshotsOf,
+  type Charge,
   type Leg,
   type TravelRequest,
   type TripChanges,
@@ -10,12 +11,13 @@ import {
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { compact, isEqual, pick, uniq } from 'es-toolkit';
 import sql from 'sql-template-tag';
+import { BudgetChecks } from '../budgets/budget-checks';
 import { readHomeAmount } from '../companies/home-amount';
 import { DocumentViews } from '../documents/document-views';
-import type { DocumentChanges, DocumentEntity } from '../documents/document.entity';
+import type { DocumentEntity } from '../documents/document.entity';
 import { DocumentsService } from '../documents/documents.service';
 import { DraftsService, type DraftTarget } from '../documents/drafts.service';
-import type { KindHandler } from '../documents/kind-handler';
+import type { KindHandler, Submitted } from '../documents/kind-handler';
 import { presentRow } from '../documents/present-row';
 import { FilesService } from '../files/files.service';
 import { Database } from '../platform/database/database';
@@ -23,7 +25,7 @@ import type { Caller } from '../platform/http/caller';
 import { enforce, refuse } from '../platform/refused';
 import { ProjectsService } from '../projects/projects.service';
 import { TravelRequestEntity } from './travel-request.entity';
-import { TripShares } from './trip-shares';
+import { hasLapsed, TripShares } from './trip-shares';
 
 const BLANK = {
   cities: [],
@@ -37,6 +39,13 @@ const BLANK = {
 
 const departmentOf = ({ directory }: Caller, { status, chargeToId }: DocumentEntity, trip: TravelRequestEntity) =>
   trip.deptByHand || status !== 'draft' ? trip.deptId : (directory.members.get(chargeToId)?.departmentId ?? null);
+
+function chargesOf(caller: Caller, document: DocumentEntity, trip: TravelRequestEntity): Charge[] {
+  const { startsOn, endsOn, amount } = document;
+  const departmentId = departmentOf(caller, document, trip);
+  const charge = { departmentId, projectId: trip.projectId, expenseDate: startsOn ?? caller.today, amount };
+  return endsOn && hasLapsed(endsOn, caller) ? [] : [charge];
+}
 
 const planOf = ({ company }: Caller, document: DocumentEntity, trip: TravelRequestEntity): TripPlan => ({
   purpose: document.title,
@@ -70,6 +79,7 @@ export class TravelRequestsService implements KindHandler, OnModuleInit {
     private readonly documents: DocumentsService,
     private readonly drafts: DraftsService,
     private readonly views: DocumentViews,
+    private readonly budgets: BudgetChecks,
     private readonly shares: TripShares,
   ) {}
 
@@ -142,6 +152,7 @@ export class TravelRequestsService implements KindHandler, OnModuleInit {
   async view(caller: Caller, document: DocumentEntity): Promise<TravelRequest> {
     const [trip, linked] = await Promise.all([this.stored(document), this.documents.linkedTo(document)]);
     const base = await this.views.base(caller, { ...document, linked });
+    const isUndecided = ['draft', 'submitted', 'in_approval'].includes(document.status);
     const [choice] = trip.legs.flatMap((leg) => leg.choice ?? []);
     const claimed = linked.filter(({ kind, status }) => kind === 'claim' && isBeyondDraft(status));
     return {
@@ -151,6 +162,7 @@ export class TravelRequestsService implements KindHandler, OnModuleInit {
       kind: 'travel_request',
       deptId: departmentOf(caller, document, trip),
       estCost: base.amount,
+      budgets: isUndecided ? await this.budgets.of(caller, document, chargesOf(caller, document, trip)) : [],
       flightChoice: choice
         ? {
             ...pick(choice.flight, ['carrier', 'flightNo', 'depart']),
@@ -162,14 +174,14 @@ export class TravelRequestsService implements KindHandler, OnModuleInit {
     };
   }
 
-  async submit(caller: Caller, document: DocumentEntity): Promise<DocumentChanges> {
+  async submit(caller: Caller, document: DocumentEntity): Promise<Submitted> {
     const trip = await this.stored(document);
     const deptId = departmentOf(caller, document, trip);
     enforce(refusalOfTrip(planOf(caller, document, trip), caller.directory));
     await this.checkTargets(caller, deptId, trip.projectId);
     await this.db.manager.update(TravelRequestEntity, pick(trip, ['companyId', 'id']), { deptId });
     await this.shares.refresh(caller, { ...document, status: 'submitted', finished: false });
-    return { finished: false };
+    return { charges: chargesOf(caller, document, trip), finished: false };
   }
 
   moved(caller: Caller, document: DocumentEntity): Promise<void> {

@@ -17,6 +17,8 @@ export const SPENT_ON_TRIP = sql`(
 
 type Day = { today: string };
 
+export const hasLapsed = (endsOn: string, { today }: Day) => shiftDate(endsOn, TRIP_LAPSES_AFTER_DAYS) < today;
+
 /** Keeps what is left of each open trip's estimate in the cost shares, where budgets count it. */
 @Injectable()
 export class TripShares implements OnModuleInit {
@@ -50,7 +52,7 @@ export class TripShares implements OnModuleInit {
     const { deptId, projectId, spent } = await this.db.row<TravelRequestEntity & { spent: Minor }>(sql`
       SELECT dept_id, project_id, ${SPENT_ON_TRIP} AS spent
       FROM travel_requests WHERE company_id = ${companyId} AND id = ${id}`);
-    const isOver = trip.finished || !endsOn || shiftDate(endsOn, TRIP_LAPSES_AFTER_DAYS) < today;
+    const isOver = trip.finished || !endsOn || hasLapsed(endsOn, { today });
     const left: Share = {
       source: 'trip',
       lineId: null,

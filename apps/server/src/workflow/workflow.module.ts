@@ -1,9 +1,11 @@
 import { Module } from '@nestjs/common';
+import { BudgetsModule } from '../budgets/budgets.module';
 import { ClaimsModule } from '../claims/claims.module';
 import { DocumentsModule } from '../documents/documents.module';
 import { FlowsModule } from '../flows/flows.module';
 import { MembersModule } from '../members/members.module';
 import { PaymentsModule } from '../payments/payments.module';
+import { PolicyModule } from '../policy/policy.module';
 import { TravelRequestsModule } from '../travel-requests/travel-requests.module';
 import { KindHandlers } from './kind-handlers';
 import { Moves } from './moves';
@@ -11,7 +13,16 @@ import { WorkflowController } from './workflow.controller';
 import { WorkflowService } from './workflow.service';
 
 @Module({
-  imports: [MembersModule, FlowsModule, DocumentsModule, TravelRequestsModule, ClaimsModule, PaymentsModule],
+  imports: [
+    MembersModule,
+    PolicyModule,
+    FlowsModule,
+    DocumentsModule,
+    BudgetsModule,
+    TravelRequestsModule,
+    ClaimsModule,
+    PaymentsModule,
+  ],
   controllers: [WorkflowController],
   providers: [KindHandlers, Moves, WorkflowService],
   exports: [KindHandlers, Moves, WorkflowService],

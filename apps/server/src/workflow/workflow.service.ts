@@ -17,6 +17,7 @@ import {
 } from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
+import { BudgetChecks } from '../budgets/budget-checks';
 import type { TimelineNote } from '../documents/document-event';
 import type { DocumentChanges, DocumentEntity } from '../documents/document.entity';
 import { DocumentsService } from '../documents/documents.service';
@@ -29,6 +30,7 @@ import { Counters } from '../platform/database/counters';
 import type { Caller } from '../platform/http/caller';
 import { checkVersion } from '../platform/http/versions';
 import { enforce } from '../platform/refused';
+import { PolicyService } from '../policy/policy.service';
 import { KindHandlers } from './kind-handlers';
 import { Moves } from './moves';
 
@@ -39,9 +41,11 @@ export class WorkflowService {
     private readonly clock: Clock,
     private readonly counters: Counters,
     private readonly directories: Directories,
+    private readonly policy: PolicyService,
     private readonly flows: FlowsService,
     private readonly documents: DocumentsService,
     private readonly payeeAccounts: PayeeAccounts,
+    private readonly budgets: BudgetChecks,
     private readonly payments: PaymentsService,
     private readonly kinds: KindHandlers,
     private readonly moves: Moves,
@@ -63,7 +67,7 @@ export class WorkflowService {
   async submit(caller: Caller, document: DocumentEntity): Promise<void> {
     const { companyId, kind } = document;
     enforce(refusalOfPeople(caller, document));
-    const content = await this.kinds.of(document).submit(caller, document);
+    const { charges = [], ...content } = await this.kinds.of(document).submit(caller, document);
     const { payMethod, account } = await this.payeeAccounts.settle(document);
     enforce(refusalOfPayMethod(payMethod, account !== null));
 
@@ -73,6 +77,8 @@ export class WorkflowService {
     const year = caller.today.slice(0, 4);
     const changes = {
       ...content,
+      ...(await this.budgets.judge(caller, { ...submission, steps }, charges)),
+      policyVersion: await this.policy.versionInForce(caller),
       payMethod,
       account,
       round,

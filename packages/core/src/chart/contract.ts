@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { byId, decimal, decimalInput, id, name, page, referencePageQuery, text, timestamp } from '../http/fields';
 import { defineRoutes } from '../http/route';
 import { BOOKKEEPERS } from '../members/roles';
+import { limitChanges, limitsById } from '../standards/contract';
 import { customField, MAX_CUSTOM_FIELDS } from './custom-fields';
 
 export const CONTROLS = ['bank', 'cash', 'advances', 'input_tax', 'write_offs'] as const;
@@ -71,6 +72,8 @@ const expenseType = z.object({
   unitRate: decimal.nullable().describe('What the company pays for one unit, in the home currency'),
   perItemLimit: decimal.nullable(),
   perDayLimit: decimal.nullable(),
+  gradeLimits: limitsById.describe('By grade id. A limit that is set wins over the type’s'),
+  personLimits: limitsById.describe('By user id. A limit that is set wins over the grade’s'),
   receiptAbove: decimal.nullable().describe('A receipt is required above this amount: always if 0, never if null'),
   invoiceNoAbove: decimal.nullable().describe('The same for an invoice number'),
   departmentIds: z.array(id).max(1000).describe('Who may use it, with their sub-departments. Everyone, if empty'),
@@ -97,6 +100,8 @@ const typeFields = expenseType
     unitRate: decimalInput.nullable(),
     perItemLimit: decimalInput.nullable(),
     perDayLimit: decimalInput.nullable(),
+    gradeLimits: limitChanges,
+    personLimits: limitChanges,
     receiptAbove: decimalInput.nullable(),
     invoiceNoAbove: decimalInput.nullable(),
     customFields: customFieldsInput,

@@ -12,6 +12,8 @@ export const TYPE_DEFAULTS: Omit<ExpenseType, 'id' | 'name' | 'subjectId' | 'ord
   unitRate: null,
   perItemLimit: null,
   perDayLimit: null,
+  gradeLimits: {},
+  personLimits: {},
   receiptAbove: null,
   invoiceNoAbove: null,
   departmentIds: [],

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { allocation, allocationMode, allocationsInput } from '../allocation/contract';
+import { budgetChecks } from '../budgets/contract';
 import { documentBase, draftFields, payeeFields } from '../documents/contract';
 import { byId, decimal, id, text } from '../http/fields';
 import { defineRoutes } from '../http/route';
@@ -12,6 +14,8 @@ const claimChanges = draftFields.extend({
   title: text(200).optional().describe('Suggested from the trip or the expenses while it is empty'),
   travelRequestId: id.nullable().optional().describe('An approved trip that the applicant is on'),
   lineIds: z.array(id).max(MAX_CLAIM_LINES).optional(),
+  allocationMode: allocationMode.nullish().describe('Null is per line if only expenses have allocations, else whole'),
+  allocations: allocationsInput.optional().describe('The split of the whole claim'),
 });
 export type ClaimChanges = z.output<typeof claimChanges>;
 
@@ -22,14 +26,10 @@ export const claim = documentBase.extend({
   trip: tripSummary.nullable(),
   totalHome: decimal,
   lines: z.array(expenseLine),
-  allocations: z.array(
-    z.object({
-      targetType: z.enum(['dept', 'project']),
-      targetId: id,
-      deptId: id.optional().describe('The department under which a project’s share counts too'),
-      amount: decimal,
-    }),
-  ),
+  allocationMode,
+  typedAllocation: z.object({ allocationMode: allocationMode.nullable(), allocations: z.array(allocation) }),
+  allocations: z.array(allocation).describe('What each target bears in all'),
+  budgets: budgetChecks,
 });
 export type Claim = z.infer<typeof claim>;
 

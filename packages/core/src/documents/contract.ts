@@ -70,8 +70,8 @@ export const documentRow = z.object({
 export type DocumentRow = z.infer<typeof documentRow>;
 
 const fieldChange = z.object({
-  field: z.enum(['type', 'subject', 'tax']),
-  lineId: id,
+  field: z.enum(['type', 'subject', 'tax', 'allocation']),
+  lineId: id.nullable().describe('Null for a change to the whole document'),
   label: z.string().describe('What the expense was called then'),
   before: z.string().nullable(),
   after: z.string().nullable(),
@@ -113,6 +113,7 @@ export const documentBase = documentRow.extend({
   payment: z
     .object({ amount: decimal, method: payMethod, paidOn: calendarDate, reference: z.string(), paidById: id })
     .nullable(),
+  policyVersion: version.nullable().describe('The policy in force when it was last submitted'),
   steps: z.array(step).describe('Those of the latest round'),
   timeline: z.array(timelineEntry),
   actions: z.array(z.enum(ACTIONS)).describe('What the caller may do now'),

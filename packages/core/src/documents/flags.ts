@@ -1,7 +1,9 @@
 /** What a reader should know of a document before anything else, and how grave each is. They show in this order. */
 export const FLAGS = {
   over_standard: 'danger',
+  over_budget: 'danger',
   shared_account: 'danger',
+  budget_warning: 'warning',
   payee_differs: 'warning',
   new_account: 'warning',
   missing_receipt: 'warning',

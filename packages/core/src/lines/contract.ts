@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { allocation, allocationsInput } from '../allocation/contract';
 import { customValue, MAX_CUSTOM_FIELDS } from '../chart/custom-fields';
 import { filePath, storedFile } from '../files/contract';
 import {
@@ -17,6 +18,7 @@ import { defineRoutes } from '../http/route';
 
 export const MAX_RECEIPTS = 20;
 export const MAX_DAYS = 366;
+export const MAX_SHARERS = 200;
 
 const lineInput = z.strictObject({
   version: version.optional(),
@@ -41,6 +43,8 @@ const lineInput = z.strictObject({
   note: text(2000).default(''),
   invoiceNo: text(100).nullable().default(null),
   overReason: text(500).default(''),
+  sharedWithIds: z.array(id).max(MAX_SHARERS).default([]).describe('The other members who shared it'),
+  allocations: allocationsInput.default([]).describe('Its own split, for a claim that is allocated per line'),
   receiptPaths: z.array(filePath).max(MAX_RECEIPTS).default([]),
 });
 export type LineInput = z.output<typeof lineInput>;
@@ -85,6 +89,8 @@ export const expenseLine = z.object({
   overStandard: z.boolean(),
   overBy: decimal.nullable().describe('In the home currency'),
   overReason: z.string(),
+  sharedWithIds: z.array(id),
+  allocations: z.array(allocation),
   receiptPaths: z.array(z.string()),
   receipts: z.array(storedFile),
 });

@@ -15,6 +15,7 @@ export interface Spend {
   days: number;
   homeAmount: Minor | null;
   customValues: readonly CustomValue[];
+  sharedWithIds: readonly string[];
 }
 
 export interface Excess {
@@ -28,11 +29,11 @@ export interface Excess {
 const partOf = (amount: Minor, count: number, index: number) => Math.ceil((amount - index) / count);
 
 /** The owner's part of an expense that they share with the members whom it names. */
-function ownPart({ ownerId, homeAmount, customValues }: Spend, fields: Limits['customFields']): Minor {
+function ownPart({ ownerId, homeAmount, customValues, sharedWithIds }: Spend, fields: Limits['customFields']): Minor {
   const sharers = customValues
     .filter(({ id, kind }) => kind === 'members' && fields.some((field) => field.id === id && field.sharesCost))
     .flatMap(({ value }) => value);
-  return partOf(homeAmount ?? 0, new Set([ownerId, ...sharers]).size, 0);
+  return partOf(homeAmount ?? 0, new Set([ownerId, ...sharedWithIds, ...sharers]).size, 0);
 }
 
 /**

@@ -13,6 +13,7 @@ const member = z.object({
   roles,
   departmentId: id,
   leaderUserId: id.nullable(),
+  gradeId: id.nullable(),
   status: z.enum(['active', 'left']),
 });
 export type Member = z.infer<typeof member>;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { claim } from '../claims/contract';
+import { allocationMode, allocationsInput } from '../allocation/contract';
+import { claim, MAX_CLAIM_LINES } from '../claims/contract';
 import { byId, decimalInput, id, text, version } from '../http/fields';
 import { defineRoutes } from '../http/route';
 import { journalEntry, voucher } from '../journal/contract';
@@ -15,6 +16,18 @@ const recoding = z
   .partial();
 export type Recoding = z.output<typeof recoding>;
 
+const reallocation = recoding.pick({ version: true, comment: true }).extend({
+  allocationMode: allocationMode
+    .optional()
+    .describe('Whole if only `allocations` is given, and per line if only `lines`'),
+  allocations: allocationsInput.optional(),
+  lines: z
+    .array(z.strictObject({ id, allocations: allocationsInput }))
+    .max(MAX_CLAIM_LINES)
+    .optional(),
+});
+export type Reallocation = z.output<typeof reallocation>;
+
 export const reviewRoutes = defineRoutes({
   recodeLine: {
     method: 'PATCH',
@@ -23,6 +36,15 @@ export const reviewRoutes = defineRoutes({
     access: 'member',
     params: byId.extend({ lineId: id }),
     body: recoding,
+    reply: claim,
+  },
+  reallocateClaim: {
+    method: 'PATCH',
+    path: '/documents/:id/allocations',
+    summary: 'As an accountant, change who bears a claim that is not paid yet',
+    access: 'member',
+    params: byId,
+    body: reallocation,
     reply: claim,
   },
   getVouchers: {

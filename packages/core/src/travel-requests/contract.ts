@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { budgetChecks } from '../budgets/contract';
 import { documentBase, documentRow, draftFields } from '../documents/contract';
 import { filePath, storedFile } from '../files/contract';
 import { airportTime, cabin, flight, flightNumber, offer } from '../flights/contract';
@@ -116,6 +117,7 @@ export const travelRequest = documentBase.extend({
   flightChoice: flightChoice.extend({ carrier: z.string(), price: z.number() }).nullable().describe('The first choice'),
   otherCosts: decimal,
   deptByHand: z.boolean(),
+  budgets: budgetChecks,
   actual: decimal.describe('The total of all its claims beyond draft'),
   linked: z.array(documentRow).describe('Those of its claims and advances that the caller may read'),
 });

@@ -19,7 +19,7 @@ import { isEqual, omit, pick } from 'es-toolkit';
 import { z } from 'zod';
 import { customValuesOf, entriesOf, readNumber, valueIn, type CustomEntries } from './custom-values';
 
-const { merchant, note, overReason, invoiceNo, days } = api.saveLine.body.shape;
+const { merchant, note, overReason, invoiceNo, days, sharedWithIds } = api.saveLine.body.shape;
 
 const readAmount = (typed: string, currency: string) => readTypedAmount(typed, minorDigits(currency));
 const isBlank = (typed: string) => /^\s*-?\s*$/.test(typed);
@@ -42,6 +42,8 @@ const expenseValues = z.object({
   invoiceNo: invoiceNo.unwrap().unwrap(),
   taxAmount: z.string(),
   ownerId: z.string(),
+  sharedWithIds: sharedWithIds.unwrap(),
+  allocations: z.custom<ExpenseLine['allocations']>(),
   receipts: z.custom<StoredFile[]>(),
   custom: z.custom<CustomEntries['custom']>(),
   earlier: z.custom<CustomEntries['earlier']>(),
@@ -79,10 +81,13 @@ export const BLANK_VALUES = {
   invoiceNo: '',
   taxAmount: '',
   receipts: [],
+  sharedWithIds: [],
+  allocations: [],
 } satisfies Partial<ExpenseValues>;
 
 export const valuesOf = (line: ExpenseLine): ExpenseValues => ({
   ...pick(line, ['currency', 'typeId', 'overReason', 'date', 'merchant', 'note', 'ownerId', 'receipts']),
+  ...pick(line, ['sharedWithIds', 'allocations']),
   amount: Number(line.amount) === 0 ? '' : line.amount,
   cardAmount: line.cardAmount ?? '',
   quantity: line.quantity ?? '',
@@ -106,7 +111,7 @@ type Unchecked = Omit<ExpenseLine, 'overStandard' | 'overBy'>;
 function excessFor(line: Unchecked, { type, others, checked, homeCurrency }: Circumstances): Excess | undefined {
   const minor = (amount: string | null | undefined) => (amount ? toMinor(amount, homeCurrency) : null);
   const spendOf = (of: Unchecked) => ({
-    ...pick(of, ['typeId', 'date', 'ownerId', 'days', 'customValues']),
+    ...pick(of, ['typeId', 'date', 'ownerId', 'days', 'customValues', 'sharedWithIds']),
     homeAmount: minor(of.homeAmount),
   });
   const limits = {

@@ -1,4 +1,4 @@
-import { refusalOfFilingFor, refusalOfLineAmounts, type ExpenseLine, type StoredFile } from '@defray/core';
+import { refusalOfFilingFor, refusalOfLineAmounts, standardFor, type ExpenseLine, type StoredFile } from '@defray/core';
 import { useStore } from '@tanstack/react-form';
 import { useEffect, useRef, useState } from 'react';
 import { useForm } from '@/components/form';
@@ -78,7 +78,7 @@ export function useExpenseForm({ id, start, slot, claimId, saved, checked }: Exp
     homeCurrency,
     checked,
     createdById: saved?.createdById ?? actor.userId,
-    type,
+    type: type && standardFor(type, values.ownerId, actor.directory),
     others: claim.lines.filter((other) => other.id !== id),
   };
   const preview = previewLine(values, circumstances);

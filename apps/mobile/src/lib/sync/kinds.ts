@@ -66,6 +66,8 @@ const LINE_FIELDS = [
   'note',
   'invoiceNo',
   'overReason',
+  'sharedWithIds',
+  'allocations',
   'receiptPaths',
 ] as const;
 

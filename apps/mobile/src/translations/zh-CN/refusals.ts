@@ -137,6 +137,19 @@ export default {
   trip_in_use: '已有报销单或借款单关联这次出差，不能退回草稿',
   trip_being_claimed: '这次出差还有报销单待审批或待付款，不能取消',
 
+  allocation_ratio_total: '分摊比例合计须为 100%',
+  allocation_short: '分摊金额比总额少 {{amount}} {{currency}}',
+  allocation_over: '分摊金额比总额多 {{amount}} {{currency}}',
+  allocation_negative: '分摊比例或金额不能为负数',
+
+  opening_one_target: '每行只填一个部门或一个项目',
+  opening_name_unknown: '没有名为“{{value}}”的在用部门或项目',
+  opening_name_unclear: '有多个“{{value}}”，请写明上级，如：销售部 / 华北区',
+  opening_year: '“{{value}}”不是年度，请写成 2027',
+
+  grade_unknown: '该职级不存在',
+  policy_unchanged: '内容与现行制度相同',
+
   lines_required: '请至少添加一笔费用',
   total_not_positive: '合计金额须大于零',
   payee_account_required: '请选择收款账户，或改为现金支付',

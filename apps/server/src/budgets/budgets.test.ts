@@ -1,0 +1,120 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { approveAll, draftClaim, on, recordExpense, staffedCompany, submitClaim, submitTrip } from '../../test';
+import { startServer } from '../../test/server';
+
+const server = await startServer();
+const { admin, employee, leader, accountant, cashier } = await staffedCompany(server.url);
+const { date: today } = await recordExpense(employee);
+const year = Number(today.slice(0, 4));
+
+const department = (fields) => admin.createDepartment({ body: { name: randomUUID(), ...fields } });
+const project = (fields) => admin.createProject({ body: { name: randomUUID(), ...fields } });
+const allTo = (target) => ({
+  allocations: [{ targetType: 'active' in target ? 'project' : 'dept', targetId: target.id, ratio: 100 }],
+});
+const spend = (target, amount, line = {}) => submitClaim(employee, allTo(target), { amount, ...line });
+const budgetFlags = ({ flags }) => flags.filter((flag) => flag.includes('budget'));
+const useOf = async ({ id }, query = {}) =>
+  (await accountant.listBudgets({ query })).items.find(({ targetId }) => targetId === id);
+
+test('a budget warns from 80%, is over only above 100%, and never blocks', async () => {
+  const sales = await department({ budgetAnnual: 1000 });
+  expect(budgetFlags(await spend(sales, '799.99'))).toEqual([]);
+  expect(budgetFlags(await spend(sales, '0.01'))).toEqual(['budget_warning']);
+  expect(budgetFlags(await spend(sales, '200'))).toEqual(['budget_warning']);
+
+  const draft = await draftClaim(employee, allTo(sales), { amount: '0.01' });
+  const figures = [{ used: '1000.00', amount: '0.01', left: '-0.01', level: 'over', percent: 101, year }];
+  expect(draft.budgets).toMatchObject(figures);
+  expect(budgetFlags(await employee.submitDocument(on(draft)))).toEqual(['over_budget']);
+  expect((await leader.getDocument(on(draft))).budgets).toMatchObject(figures);
+});
+
+test('no budget means no check, and a budget of zero is a budget', async () => {
+  expect((await spend(await department(), 5000)).budgets).toEqual([]);
+  expect((await spend(await project({ budget: 0 }), 1)).budgets).toMatchObject([{ level: 'over', percent: null }]);
+});
+
+test('a department’s budget goes by the expense’s year and includes those below it; a project’s is for its life', async () => {
+  const [parent, atlas] = [await department({ budgetAnnual: 1000 }), await project({ budget: 1000 })];
+  const child = await department({ parentId: parent.id });
+  for (const target of [child, atlas]) await spend(target, 700, { date: `${year - 1}-12-31` });
+  expect((await spend(child, 400)).budgets).toMatchObject([{ targetId: parent.id, used: '0.00', left: '600.00' }]);
+  expect((await spend(atlas, 400)).budgets).toMatchObject([{ year: null, used: '700.00', level: 'over' }]);
+  expect(await useOf(parent, { year: year - 1 })).toMatchObject({ used: '700.00' });
+});
+
+test('use is told by stage, and a draft or a withdrawn claim uses nothing', async () => {
+  const sales = await department({ budgetAnnual: 1000 });
+  await cashier.payDocument(on(await approveAll(await spend(sales, 100), [leader, accountant])));
+  await approveAll(await spend(sales, 20), [leader, accountant]);
+  await spend(sales, 3);
+  await employee.withdrawDocument(on(await spend(sales, 400)));
+  await draftClaim(employee, allTo(sales));
+  expect(await useOf(sales)).toMatchObject({ paid: '100.00', approved: '20.00', pending: '3.00', left: '877.00' });
+});
+
+test('a trip holds its estimate under both targets, and its claim takes that place', async () => {
+  const [sales, atlas] = [await department({ budgetAnnual: 1000 }), await project({ budget: 5000 })];
+  const trip = await approveAll(await submitTrip(employee, { deptId: sales.id, projectId: atlas.id, estCost: 900, start: today, end: today }), [
+    leader,
+  ]);
+  expect(budgetFlags(trip)).toEqual(['budget_warning']);
+
+  const draft = await draftClaim(employee, { travelRequestId: trip.id }, { amount: 600 });
+  const figures = [{ used: '300.00', amount: '600.00', left: '100.00' }, { left: '4100.00' }];
+  expect(draft.budgets).toMatchObject(figures);
+  expect((await employee.submitDocument(on(draft))).budgets).toMatchObject(figures);
+});
+
+test('of claims submitted together, those that overrun the budget cannot miss it', async () => {
+  const parent = await department({ budgetAnnual: 1000 });
+  const drafts = [];
+  for (const month of ['01', '02', '03', '04']) {
+    const claim = await spend(await department({ parentId: parent.id }), 600, { date: `${year - 1}-${month}-10` });
+    drafts.push(await employee.withdrawDocument(on(claim)));
+  }
+  const submitted = await Promise.all(drafts.map((draft) => employee.submitDocument(on(draft))));
+  expect(submitted.flatMap(budgetFlags)).toEqual(Array(3).fill('over_budget'));
+});
+
+test('moving a cost moves the flag', async () => {
+  const claim = await spend(await department({ budgetAnnual: 50 }), 100);
+  const moved = await accountant.reallocateClaim(on(claim, allTo(await project({ budget: 120 }))));
+  expect(budgetFlags(moved)).toEqual(['budget_warning']);
+});
+
+const sheet = (text) => ({ query: { kind: 'budget-used' }, body: Buffer.from(text) });
+
+test('what was used before moving in counts toward the budget, once however often it is imported', async () => {
+  const [west, site] = [
+    await department({ name: 'West', budgetAnnual: 2000 }),
+    await project({ name: 'Site', budget: 90 }),
+  ];
+  await department({ name: 'Field', parentId: west.id });
+  const file = sheet('Budget use\n\n部门;项目;已用金额\nwest/field;;1.200,50\nWEST;;300\n;Site;40\n');
+  await accountant.applyImport(file);
+  await accountant.applyImport(file);
+  expect(await useOf(site)).toMatchObject({ opening: '40.00', paid: '0.00', left: '50.00' });
+  expect(await useOf(west, { year: year + 1 })).toMatchObject({ used: '0.00' });
+  expect((await spend(west, 100)).budgets).toMatchObject([{ used: '1500.50', level: 'warning' }]);
+
+  const exported = await accountant.exportTable({ query: { kind: 'budget-used' } });
+  const { counts } = await accountant.previewImport(sheet(exported));
+  expect(counts).toMatchObject({ error: 0, new: 0, changed: 0 });
+});
+
+test('an import names what it cannot place', async () => {
+  for (const name of ['East', 'South']) await department({ name: 'Desk', parentId: (await department({ name })).id });
+  const rows = ['Desk,,,1', 'Nowhere,,,1', 'East,Site,,1', 'East,,27,1', 'East,,,-1', 'South,,,1', 'south,,,2'];
+  const preview = await accountant.previewImport(sheet(['Department,Project,Year,Used', ...rows].join('\n')));
+  expect(preview.rows.flatMap(({ problems }) => problems.map(({ code }) => code))).toEqual([
+    'opening_name_unclear',
+    'opening_name_unknown',
+    'opening_one_target',
+    'opening_year',
+    'amount_negative',
+    'listed_twice',
+  ]);
+});
