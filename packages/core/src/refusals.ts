@@ -1,3 +1,5 @@
+import { fillIn } from './language';
+
 /** Every reason for which Defray says no, with its HTTP status and its English text. The app translates the codes. */
 export const REFUSALS = {
   malformed: [400, 'The request is not valid: {{reason}}'],
@@ -176,5 +178,5 @@ export interface Refusal {
 }
 
 export function describeRefusal({ code, params = {} }: Refusal): string {
-  return REFUSALS[code][1].replace(/{{(\w+)}}/g, (_, key: string) => String(params[key] ?? ''));
+  return fillIn(REFUSALS[code][1], params);
 }

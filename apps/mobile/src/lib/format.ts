@@ -1,3 +1,4 @@
+import { currencySymbol, formatMoney } from '@defray/core';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
@@ -7,7 +8,6 @@ import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
 import { createContext, use, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { currencySymbol, formatMoney } from './format-money';
 
 /** The day on which a moment falls on this device, such as "2027-01-06". */
 export const calendarDate = (moment: Date) => format(moment, 'yyyy-MM-dd');

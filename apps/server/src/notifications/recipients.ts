@@ -1,34 +1,60 @@
-import { noticesOf, type Delegation, type NotificationKind } from '@defray/core';
-import { isDocumentEvent } from '../documents/document-event';
-import type { CompanyEvent } from '../platform/events/event';
+import {
+  noticesOf,
+  type Delegation,
+  type DocumentKind,
+  type Minor,
+  type Notification,
+  type NotificationKind,
+  type Role,
+} from '@defray/core';
+import type { DocumentEvent } from '../documents/document-event';
+import type { CompanyEvent, EventSubject } from '../platform/events/event';
 
-interface Recipient {
-  userId: string;
-  kind: NotificationKind;
-  personId: string;
+export interface NoticeDetails {
+  document?: { id: string; kind: DocumentKind; title: string; amount: Minor };
+  comment?: string;
+  /** For the wording. `amount` is a decimal in the home currency, and takes the place of the document's. */
+  params?: Notification['params'];
 }
 
-export async function recipientsOf(
-  event: CompanyEvent,
-  findAdmins: () => Promise<{ userId: string }[]>,
-): Promise<Recipient[]> {
-  if (isDocumentEvent(event)) {
-    const personId = event.type === 'paid' ? event.after.payeeId : event.after.applicantId;
-    return [...noticesOf(event)].map(([userId, kind]) => ({
+export interface Recipient extends NoticeDetails {
+  userId: string;
+  kind: NotificationKind;
+  personId?: string;
+  /** Nobody is told of their own act, unless its outcome is news to them. */
+  evenIfActor?: boolean;
+}
+
+/** The company's active members, or those of them who hold a role. */
+type FindMembers = (role?: Role) => Promise<string[]>;
+
+type Rule = (event: CompanyEvent, findMembers: FindMembers) => Recipient[] | Promise<Recipient[]>;
+
+/** Who is told of the events about each subject. */
+export const RECIPIENTS: Partial<Record<EventSubject, Rule>> = {
+  document: (event) => {
+    const move = event as DocumentEvent;
+    const { kind: documentKind, title, amount, payeeId, applicantId } = move.after;
+    return [...noticesOf(move)].map(([userId, kind]) => ({
       userId,
       kind,
-      personId: kind === 'payment_needed' ? event.after.payeeId : personId,
+      personId: move.type === 'paid' || kind === 'payment_needed' ? payeeId : applicantId,
+      document: { id: move.subjectId, kind: documentKind, title, amount },
+      comment: move.detail.comment,
     }));
-  }
-  if (event.subject === 'delegation' && event.type === 'created') {
-    const { ownerId, delegateId } = event.after as Delegation;
+  },
+
+  delegation: ({ type, after }) => {
+    if (type !== 'created') return [];
+    const { ownerId, delegateId } = after as Delegation;
     return [
       { userId: delegateId, kind: 'delegation_received', personId: ownerId },
       { userId: ownerId, kind: 'delegation_set_for_you', personId: delegateId },
     ];
-  }
-  if (event.subject === 'member' && event.type === 'joined') {
-    return (await findAdmins()).map(({ userId }) => ({ userId, kind: 'member_joined', personId: event.actorId }));
-  }
-  return [];
-}
+  },
+
+  member: async ({ type, actorId }, findMembers) => {
+    if (type !== 'joined') return [];
+    return (await findMembers('admin')).map((userId) => ({ userId, kind: 'member_joined', personId: actorId }));
+  },
+};

@@ -2,41 +2,20 @@ import { z } from 'zod';
 import { DOCUMENT_KINDS } from '../documents/kinds';
 import { decimal, id, page, pageQuery, timestamp } from '../http/fields';
 import { defineRoutes } from '../http/route';
+import { NOTICE_KINDS, type NotificationKind } from './kinds';
 
 const notification = z.object({
   id: z.int(),
-  kind: z.enum([
-    'confirmation_needed',
-    'approval_needed',
-    'payment_needed',
-    'filed_in_your_name',
-    'payable_to_you',
-    'charged_to_you',
-    'you_travel',
-    'submitted',
-    'confirmed',
-    'step_approved',
-    'approved',
-    'rejected',
-    'objected',
-    'sent_back',
-    'withdrawn',
-    'cancelled',
-    'you_were_paid',
-    'paid',
-    'delegation_received',
-    'delegation_set_for_you',
-    'member_joined',
-  ]),
+  kind: z.enum(Object.keys(NOTICE_KINDS) as NotificationKind[]),
   actorId: id,
   personId: id.nullable().describe('The applicant; for a payment the payee; for a delegation the other party'),
   document: z.object({ id, kind: z.enum(DOCUMENT_KINDS), title: z.string(), amount: decimal }).nullable(),
   comment: z.string().nullable(),
+  params: z.record(z.string(), z.union([z.string(), z.number()])).describe('What else its wording names'),
   createdAt: timestamp,
   read: z.boolean(),
 });
 export type Notification = z.infer<typeof notification>;
-export type NotificationKind = Notification['kind'];
 
 export const notificationRoutes = defineRoutes({
   listNotifications: {

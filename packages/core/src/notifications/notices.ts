@@ -1,7 +1,7 @@
 import type { TimelineEntry } from '../documents/contract';
 import { isPayable, type DocumentKind, type Status } from '../documents/kinds';
 import type { People } from '../documents/people';
-import type { NotificationKind } from './contract';
+import type { NotificationKind } from './kinds';
 
 interface Position {
   status: Status;

@@ -56,6 +56,7 @@ export { default as 'laptop' } from 'lucide-react-native/icons/laptop';
 export { default as 'link' } from 'lucide-react-native/icons/link';
 export { default as 'log-out' } from 'lucide-react-native/icons/log-out';
 export { default as 'maximize-2' } from 'lucide-react-native/icons/maximize-2';
+export { default as 'message-circle' } from 'lucide-react-native/icons/message-circle';
 export { default as 'network' } from 'lucide-react-native/icons/network';
 export { default as 'package' } from 'lucide-react-native/icons/package';
 export { default as 'paperclip' } from 'lucide-react-native/icons/paperclip';

@@ -1,13 +1,24 @@
-import type { Notification, NotificationKind } from '@defray/core';
-import { compact } from 'es-toolkit';
+import { NOTICE_KINDS, wordNotice, type Notification, type NotificationKind, type Topic } from '@defray/core';
 import { type Href, router } from 'expo-router';
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, type IconName, IconTile, Row, type RowPosition, Text, type Tone } from '@/components/ui';
 import { useNames } from '@/features/documents/use-names';
-import { useFormat } from '@/lib/format';
+import { HomeCurrency, useFormat } from '@/lib/format';
+import { usePreferences } from '@/lib/preferences';
 
-/** `href` is where a notification about no document leads. */
-const KINDS: Record<NotificationKind, { icon: IconName; tone: Tone; href?: Href }> = {
+type Look = { icon: IconName; tone: Tone };
+
+const TOPIC_LOOKS: Record<Topic, Look> = {
+  requests: { icon: 'stamp', tone: 'info' },
+  progress: { icon: 'file-text', tone: 'violet' },
+  messages: { icon: 'message-circle', tone: 'info' },
+  budgets: { icon: 'gauge', tone: 'danger' },
+  company: { icon: 'building', tone: 'violet' },
+  reminders: { icon: 'clock', tone: 'warning' },
+};
+
+const KIND_LOOKS: Partial<Record<NotificationKind, Look>> = {
   confirmation_needed: { icon: 'user-check', tone: 'info' },
   approval_needed: { icon: 'stamp', tone: 'info' },
   payment_needed: { icon: 'wallet', tone: 'info' },
@@ -26,9 +37,9 @@ const KINDS: Record<NotificationKind, { icon: IconName; tone: Tone; href?: Href 
   cancelled: { icon: 'x', tone: 'warning' },
   you_were_paid: { icon: 'banknote', tone: 'accent' },
   paid: { icon: 'banknote', tone: 'accent' },
-  delegation_received: { icon: 'users', tone: 'violet', href: '/profile/delegations' },
-  delegation_set_for_you: { icon: 'users', tone: 'violet', href: '/profile/delegations' },
-  member_joined: { icon: 'user-plus', tone: 'violet', href: '/settings/members' },
+  delegation_received: { icon: 'users', tone: 'violet' },
+  delegation_set_for_you: { icon: 'users', tone: 'violet' },
+  member_joined: { icon: 'user-plus', tone: 'violet' },
 };
 
 type NotificationRowProps = { notification: Notification; unread: boolean; position: RowPosition };
@@ -36,27 +47,26 @@ type NotificationRowProps = { notification: Notification; unread: boolean; posit
 export function NotificationRow({ notification, unread, position }: NotificationRowProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { leading, within } = useNames();
-  const { kind, actorId, personId, document, comment, createdAt } = notification;
-  const { icon, tone, href = document && `/documents/${document.id}` } = KINDS[kind];
-  const amount = document ? format.money(document.amount) : '';
+  const { myId, nameOf } = useNames();
+  const language = usePreferences((preferences) => preferences.language);
+  const { kind, createdAt } = notification;
+  const { icon, tone } = KIND_LOOKS[kind] ?? TOPIC_LOOKS[NOTICE_KINDS[kind].topic];
+  const { title, lines, path } = wordNotice(notification, {
+    userId: myId,
+    language,
+    nameOf,
+    currency: use(HomeCurrency),
+  });
 
   return (
     <Row
       position={position}
       leading={<IconTile name={icon} tone={tone} />}
-      title={
-        <Text weight={unread ? 'semibold' : 'normal'}>
-          {t(`notifications.kinds.${kind}`, { actor: leading(actorId), person: within(personId), amount })}
-        </Text>
-      }
-      subtitle={compact([
-        document && compact([document.title, kind !== 'you_were_paid' && amount]).join(' · '),
-        comment && t('documents.quote', { comment }),
-      ]).join('\n')}
+      title={<Text weight={unread ? 'semibold' : 'normal'}>{title}</Text>}
+      subtitle={lines.join('\n')}
       value={<Text variant="secondary">{format.time(createdAt)}</Text>}
       badge={unread && <Badge tone="info" label={t('notifications.unread')} />}
-      onPress={href ? () => router.push(href) : undefined}
+      onPress={() => router.push(path as Href)}
     />
   );
 }

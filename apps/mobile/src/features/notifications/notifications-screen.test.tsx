@@ -10,7 +10,14 @@ test('viewing reads the notifications, and the new ones keep their mark meanwhil
   await joinColleagues();
   let readUpTo = 1;
   const document = { id: 'fair', kind: 'claim', title: 'Shanghai trade fair', amount: '2480.00' };
-  const common = { actorId: 'mei', personId: 'me', document, comment: null, createdAt: '2027-01-05T09:00:00.000Z' };
+  const common = {
+    actorId: 'mei',
+    personId: 'me',
+    document,
+    comment: null,
+    params: {},
+    createdAt: '2027-01-05T09:00:00.000Z',
+  };
   const notice = (id, kind) => ({ ...common, id, kind, read: id <= readUpTo });
   answer('listNotifications', () => [notice(2, 'you_were_paid'), notice(1, 'filed_in_your_name')]);
   answer('readNotifications', ({ body }) => void (readUpTo = body.upToId));

@@ -1,5 +1,5 @@
-import { isCurrency, minorDigits } from '@defray/core';
 import { memoize } from 'es-toolkit';
+import { isCurrency, minorDigits } from './currency';
 
 /**
  * A currency's symbol at home, then the one that tells it from its namesakes abroad. The engines of phones and browsers

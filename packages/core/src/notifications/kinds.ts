@@ -1,0 +1,58 @@
+/** What a user switches on and off, for each channel. */
+export const TOPICS = ['requests', 'progress', 'messages', 'budgets', 'company', 'reminders'] as const;
+export type Topic = (typeof TOPICS)[number];
+
+export interface NoticeKind {
+  topic: Topic;
+  /** The wording may name `actor`, `person`, `amount` and the notice's own `params`. */
+  en: string;
+  zh: string;
+  /** Where in the app it leads, if not to its document. */
+  path?: string;
+}
+
+/** Every notice, worded once for the app's list, push, email and SMS. */
+export const NOTICE_KINDS = {
+  confirmation_needed: { topic: 'requests', en: '{{actor}} needs your confirmation', zh: '{{actor}}请你确认一张单据' },
+  approval_needed: {
+    topic: 'requests',
+    en: 'Your approval is needed for {{person}}',
+    zh: '{{person}}的单据等待你审批',
+  },
+  payment_needed: { topic: 'requests', en: 'Approved and ready for you to pay', zh: '单据已批准，等待你付款' },
+  filed_in_your_name: { topic: 'progress', en: '{{actor}} filed in your name', zh: '{{actor}}以你的名义提交了单据' },
+  payable_to_you: { topic: 'progress', en: '{{actor}} named you as the one to be paid', zh: '{{actor}}将你列为收款人' },
+  charged_to_you: { topic: 'progress', en: '{{actor}} charged a cost to you', zh: '{{actor}}将你列为费用承担人' },
+  you_travel: { topic: 'progress', en: '{{actor}} named you as a traveller', zh: '{{actor}}将你列为出差人' },
+  submitted: { topic: 'progress', en: '{{actor}} submitted what you filed', zh: '{{actor}}提交了你填写的单据' },
+  confirmed: { topic: 'progress', en: '{{actor}} confirmed what you filed', zh: '{{actor}}确认了你填写的单据' },
+  step_approved: { topic: 'progress', en: '{{actor}} approved their step', zh: '{{actor}}已批准，单据进入下一步' },
+  approved: { topic: 'progress', en: '{{actor}} gave the final approval', zh: '{{actor}}已批准，审批完成' },
+  rejected: { topic: 'progress', en: '{{actor}} rejected it', zh: '{{actor}}驳回了单据' },
+  objected: { topic: 'progress', en: '{{actor}} objected', zh: '{{actor}}对单据提出了异议' },
+  sent_back: { topic: 'progress', en: '{{actor}} sent it back', zh: '{{actor}}退回了单据' },
+  withdrawn: { topic: 'progress', en: '{{actor}} withdrew it', zh: '{{actor}}撤回了单据' },
+  you_were_paid: { topic: 'progress', en: 'You were paid {{amount}}', zh: '已向你付款 {{amount}}' },
+  paid: { topic: 'progress', en: '{{actor}} paid {{person}}', zh: '{{actor}}已付款给{{person}}' },
+  delegation_received: {
+    topic: 'company',
+    en: 'You may now file for {{person}}',
+    zh: '你现在可以代{{person}}填报',
+    path: '/profile/delegations',
+  },
+  delegation_set_for_you: {
+    topic: 'company',
+    en: '{{actor}} let {{person}} file for you',
+    zh: '{{actor}}已授权{{person}}代你填报',
+    path: '/profile/delegations',
+  },
+  member_joined: {
+    topic: 'company',
+    en: '{{actor}} joined the company',
+    zh: '{{actor}}加入了公司',
+    path: '/settings/members',
+  },
+  cancelled: { topic: 'progress', en: '{{actor}} cancelled the trip', zh: '{{actor}}取消了出差' },
+} as const satisfies Record<string, NoticeKind>;
+
+export type NotificationKind = keyof typeof NOTICE_KINDS;
