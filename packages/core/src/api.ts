@@ -18,6 +18,7 @@ import { lineRoutes } from './lines/contract';
 import { memberRoutes } from './members/contract';
 import { notificationRoutes } from './notifications/contract';
 import { policyRoutes } from './policy/contract';
+import { preferenceRoutes } from './notifications/preferences';
 import { projectRoutes } from './projects/contract';
 import { rateRoutes } from './rates/contract';
 import { reportRoutes } from './reports/contract';
@@ -48,6 +49,7 @@ export const api = {
   ...memberRoutes,
   ...notificationRoutes,
   ...policyRoutes,
+  ...preferenceRoutes,
   ...projectRoutes,
   ...rateRoutes,
   ...reportRoutes,

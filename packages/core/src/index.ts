@@ -62,6 +62,7 @@ export * from './money/typed-amount';
 export * from './notifications/contract';
 export * from './notifications/kinds';
 export * from './notifications/notices';
+export * from './notifications/preferences';
 export * from './notifications/wording';
 export * from './places/airlines';
 export { MAIN_CITIES } from './places/main-cities';

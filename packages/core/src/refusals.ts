@@ -15,6 +15,15 @@ export const REFUSALS = {
 
   wrong_credentials: [401, 'The email or the password is wrong'],
   email_taken: [409, 'An account with this email already exists'],
+  code_wrong: [422, 'This code is not right'],
+  code_expired: [422, 'This code no longer works. Ask for a new one'],
+  phone_invalid: [422, 'Enter a mobile number with its country code, such as +86 138 0013 8000'],
+  sms_not_set_up: [422, 'This server is not set up to send SMS'],
+  message_empty: [422, 'Write something or add an image'],
+  not_an_image: [422, 'Only a JPEG, PNG, WebP or GIF image can be sent'],
+  no_readers: [422, 'Nobody else is in this chat yet to read a confidential message'],
+  reader_unknown: [422, 'A reader must be one of the other people in this chat'],
+  message_burned: [409, 'You have already read this message, so it is gone'],
 
   company_required: [400, 'Name the company in the X-Company-Id header'],
   invite_code_unknown: [404, 'No company has this invite code'],

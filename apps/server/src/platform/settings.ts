@@ -30,6 +30,14 @@ const schema = z.object({
   DEFRAY_FARE_CACHE_SECONDS: z.coerce.number().int().min(0).max(3600).default(300),
   DEFRAY_RATE_FEED: z.url({ protocol: /^https?$/, error: 'expected an http:// or https:// address' }).optional(),
   DEFRAY_RATE_MODULE: z.string().optional(),
+  DEFRAY_PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: 'expected an address such as https://defray.example.com' })
+    .transform((address) => new URL(address).origin)
+    .optional(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp:// or smtps:// address' }).optional(),
+  DEFRAY_MAIL_FROM: z.string().includes('@', 'expected an email address').optional(),
+  DEFRAY_SMS_URL: z.url({ protocol: /^https?$/, error: 'expected an http:// or https:// address' }).optional(),
+  DEFRAY_SMS_MODULE: z.string().optional(),
   DEFRAY_TRUST_PROXY: z
     .string()
     .transform((list) => list.split(/\s*,\s*/))

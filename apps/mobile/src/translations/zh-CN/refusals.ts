@@ -13,6 +13,15 @@ export default {
   internal: '服务器出错了',
 
   wrong_credentials: '邮箱或密码不正确',
+  code_wrong: '验证码不正确',
+  code_expired: '验证码已失效，请重新获取',
+  phone_invalid: '请输入带国家代码的手机号，例如 +86 138 0013 8000',
+  sms_not_set_up: '此服务器尚未配置短信',
+  message_empty: '请输入内容或添加图片',
+  not_an_image: '只能发送 JPEG、PNG、WebP 或 GIF 图片',
+  no_readers: '沟通中还没有其他人，无法发送密信',
+  reader_unknown: '只能发给沟通中的其他人',
+  message_burned: '你已读过这条密信，内容已销毁',
   email_taken: '该邮箱已注册',
 
   company_required: '请在 X-Company-Id 请求头中指定公司',

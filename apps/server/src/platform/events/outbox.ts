@@ -2,6 +2,7 @@ import { Injectable, Logger, type OnApplicationBootstrap, type OnModuleDestroy }
 import sql from 'sql-template-tag';
 import { Clock } from '../clock';
 import { Database } from '../database/database';
+import { backOff } from '../jobs/back-off';
 import { BackgroundLoop } from '../jobs/background-loop';
 import type { CompanyEvent, EventSubject } from './event';
 
@@ -9,8 +10,6 @@ const BATCH_SIZE = 100;
 const POLL_MS = 5000;
 /** Lets the request that caused an event finish first, and lets a burst share one batch. */
 const GATHER_MS = 20;
-const FIRST_RETRY_SECONDS = 30;
-const MAX_DOUBLINGS = 8;
 
 interface Consumer {
   subjects: readonly EventSubject[];
@@ -80,8 +79,7 @@ export class Outbox implements OnApplicationBootstrap, OnModuleDestroy {
     const now = this.clock.now();
     return this.db.rows<Delivery>(sql`
       WITH claimed AS (
-        UPDATE outbox SET attempts = attempts + 1,
-          run_at = ${now}::timestamptz + make_interval(secs => ${FIRST_RETRY_SECONDS} * 2 ^ least(attempts, ${MAX_DOUBLINGS}))
+        UPDATE outbox SET ${backOff(now)}
         WHERE id = ANY(ARRAY(SELECT id FROM outbox WHERE run_at <= ${now} ORDER BY id LIMIT ${BATCH_SIZE} FOR UPDATE SKIP LOCKED))
         RETURNING id, company_id, event_id, consumer
       )
