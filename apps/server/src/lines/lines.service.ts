@@ -13,7 +13,7 @@ import {
   type Page,
 } from '@defray/core';
 import { Injectable } from '@nestjs/common';
-import { isEqual } from 'es-toolkit';
+import { isEqual, omitBy } from 'es-toolkit';
 import sql, { empty } from 'sql-template-tag';
 import { z } from 'zod';
 import { Charts } from '../chart/charts';
@@ -111,8 +111,9 @@ export class LinesService {
     await this.appraisal.flag(caller, [line]);
     if (line.rate === null) await this.missingRates.report(caller, line);
     const { manager } = this.db;
+    const changes = omitBy(line, (value, field) => value === before?.[field]);
     await (
-      before ? manager.update(ExpenseLineEntity, { companyId, id }, line) : manager.insert(ExpenseLineEntity, line)
+      before ? manager.update(ExpenseLineEntity, { companyId, id }, changes) : manager.insert(ExpenseLineEntity, line)
     ).catch(
       onViolation({
         expense_lines_id: { code: 'stale_version' },
