@@ -14,7 +14,7 @@ const SERVER_FEATURES = [
   ['lines', 'budgets'],
   ['travel-requests', 'claims'],
   ['payments'],
-  ['workflow'],
+  ['workflow', 'stand-ins'],
   ['review', 'journal', 'administration', 'home', 'reports', 'notifications', 'verify'],
   ['cli'],
 ].flat();

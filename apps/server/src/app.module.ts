@@ -25,6 +25,7 @@ import { RatesModule } from './rates/rates.module';
 import { ReportsModule } from './reports/reports.module';
 import { ReviewModule } from './review/review.module';
 import { SharesModule } from './shares/shares.module';
+import { StandInsModule } from './stand-ins/stand-ins.module';
 import { StandardsModule } from './standards/standards.module';
 import { TravelRequestsModule } from './travel-requests/travel-requests.module';
 import { WorkflowModule } from './workflow/workflow.module';
@@ -55,6 +56,7 @@ import { WorkflowModule } from './workflow/workflow.module';
     PaymentsModule,
     WorkflowModule,
     ReviewModule,
+    StandInsModule,
     JournalModule,
     AdministrationModule,
     HomeModule,

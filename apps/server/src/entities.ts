@@ -16,6 +16,7 @@ import { PaymentEntity } from './payments/payment.entity';
 import { PolicyEntity } from './policy/policy.entity';
 import { ProjectEntity } from './projects/project.entity';
 import { RateEntity } from './rates/rate.entity';
+import { StandInEntity } from './stand-ins/stand-in.entity';
 import { GradeEntity } from './standards/grade.entity';
 import { TravelRequestEntity } from './travel-requests/travel-request.entity';
 
@@ -31,6 +32,7 @@ export const ENTITIES = [
   DocumentEntity,
   FileEntity,
   ApprovalFlowEntity,
+  StandInEntity,
   ExpenseLineEntity,
   MemberEntity,
   PaymentEntity,

@@ -23,6 +23,7 @@ import { projectRoutes } from './projects/contract';
 import { rateRoutes } from './rates/contract';
 import { reportRoutes } from './reports/contract';
 import { reviewRoutes } from './review/contract';
+import { standInRoutes } from './stand-ins/contract';
 import { gradeRoutes } from './standards/contract';
 import { travelRequestRoutes } from './travel-requests/contract';
 import { workflowRoutes } from './workflow/contract';
@@ -54,6 +55,7 @@ export const api = {
   ...rateRoutes,
   ...reportRoutes,
   ...reviewRoutes,
+  ...standInRoutes,
   ...gradeRoutes,
   ...travelRequestRoutes,
   ...workflowRoutes,

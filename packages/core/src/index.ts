@@ -75,6 +75,8 @@ export * from './rates/price';
 export * from './refusals';
 export * from './reports/contract';
 export * from './review/contract';
+export * from './review/lowering';
+export * from './stand-ins/contract';
 export * from './standards/contract';
 export * from './standards/limits';
 export * from './travel-requests/contract';

@@ -42,6 +42,17 @@ export const REFUSALS = {
   delegation_in_past: [422, 'The end date has already passed'],
   delegation_required: [403, 'In this company, only a delegate of {{name}} may file for them'],
 
+  approvers_required: [422, 'Choose at least one approver'],
+  approver_involved: [422, '{{name}} is the filer, applicant or payee, and so cannot approve this'],
+  approver_without_role: [422, '{{name}} is not a leader, an accountant or an admin'],
+  step_not_open: [409, 'This step is not waiting for an approval'],
+  stand_in_is_self: [422, 'Choose someone else as the stand-in'],
+  stand_in_dates: [422, 'The last day cannot be before the first, or in the past'],
+  not_lower: [422, 'This must lower the total. Raising it needs a new round'],
+  lowered_to_nothing: [422, 'To allow none of this expense, strike it'],
+  nothing_left_to_pay: [422, 'That would leave nothing to pay. Reject the claim instead'],
+  too_many_receipts: [422, 'An expense holds up to {{limit}} receipts'],
+
   account_number_invalid: [422, 'An account number has 4 to 34 digits or letters'],
   iban_invalid: [422, 'This IBAN does not check out. Look for a typo'],
   account_exists: [409, 'You have already saved this account'],

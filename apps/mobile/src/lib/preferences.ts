@@ -39,5 +39,9 @@ export function rememberChoice(list: string, value: string) {
   }));
 }
 
+export function rememberChoices(list: string, values: string[]) {
+  usePreferences.setState(({ recent }) => ({ recent: { ...recent, [list]: values } }));
+}
+
 export const useRecentChoices = (list: string | undefined) =>
   usePreferences(({ recent }) => (list === undefined ? NONE : (recent[list] ?? NONE)));

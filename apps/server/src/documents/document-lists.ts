@@ -1,4 +1,4 @@
-import { fields, mayRead, type DocumentRow, type Page } from '@defray/core';
+import { concernsAmong, fields, FLAG_NAMES, mayRead, type DocumentRow, type Page } from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import sql, { empty, join, raw } from 'sql-template-tag';
 import { z } from 'zod';
@@ -32,7 +32,7 @@ export class DocumentLists {
   async page(
     caller: Caller,
     box: BoxQuery,
-    { status, kind, search, limit, cursor }: Omit<Call<'listDocuments'>['query'], 'box'>,
+    { status, kind, flagged, search, limit, cursor }: Omit<Call<'listDocuments'>['query'], 'box'>,
   ): Promise<Page<DocumentRow>> {
     const last = readCursor(CURSOR, cursor);
     const [beyond, direction] = box.oldestFirst ? [raw('>'), raw('ASC')] : [raw('<'), raw('DESC')];
@@ -41,6 +41,7 @@ export class DocumentLists {
       box.where,
       status && sql`d.status = ${status}`,
       kind && sql`d.kind = ${kind}`,
+      flagged && sql`(d.payee_id <> d.applicant_id OR d.flags && ${concernsAmong(FLAG_NAMES)}) = ${flagged}`,
       search && matching(caller, search),
       last && sql`(${box.sortAt}, d.id) ${beyond} (${last[0]}, ${last[1]})`,
     ];

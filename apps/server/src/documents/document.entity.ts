@@ -4,6 +4,7 @@ import type {
   Bearer,
   DocumentKind,
   DocumentState,
+  FieldChange,
   Flag,
   Minor,
   PayMethod,
@@ -20,6 +21,9 @@ export interface PayeeAccount extends SealedAccount {
   accountId: string | null;
   typedById: string | null;
 }
+
+/** One thing that a document says, in words that need no further lookup. */
+export type Fact = Omit<FieldChange, 'before' | 'after'> & { value: string | null };
 
 @Entity('documents')
 export class DocumentEntity extends CompanyRecord implements DocumentState {
@@ -61,6 +65,8 @@ export class DocumentEntity extends CompanyRecord implements DocumentState {
 
   @Column('integer') round!: number;
   @Column('jsonb') steps!: Step[];
+  /** Of a returned draft: what its approvers last saw. */
+  @Column('jsonb', { nullable: true }) returnedAs?: Fact[] | null;
   @Column('uuid', { array: true }) waitingOn!: string[];
   @Column('text', { nullable: true }) waitingRole!: Role | null;
   @Column('boolean') everApproved!: boolean;

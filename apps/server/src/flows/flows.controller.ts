@@ -10,4 +10,10 @@ export class FlowsController {
   async list(@Input() { caller }: Call<'listFlows'>): Reply<'listFlows'> {
     return { items: await this.flows.list(caller), nextCursor: null };
   }
+
+  @Serves('saveFlow')
+  async save(@Input() { caller, params: { docType }, body, change }: Call<'saveFlow'>): Reply<'saveFlow'> {
+    await change(() => this.flows.save(caller, docType, body));
+    return this.flows.of(caller, docType);
+  }
 }

@@ -69,6 +69,14 @@ export class ClaimLines {
     return { lines, changes: await this.sumUp(caller, draft, lines) };
   }
 
+  /** Changes one expense of a submitted claim, whose totals the caller then restates. */
+  async revise(line: ExpenseLineEntity, changes: Partial<ExpenseLineEntity>): Promise<void> {
+    const { companyId, id, version } = line;
+    const written = { ...changes, version: version + 1 };
+    Object.assign(line, written);
+    await this.db.manager.update(ExpenseLineEntity, { companyId, id }, written);
+  }
+
   async thaw({ companyId, id }: DocumentEntity): Promise<void> {
     await this.db.manager.update(
       ExpenseLineEntity,

@@ -41,12 +41,13 @@ const RECORDS: Record<string, string> = {
   members: employee.id,
   policy: String((await admin.publishPolicy({ body: { body: 'Keep receipts' } })).version),
   projects: (await admin.createProject({ body: { name: 'Atlas' } })).id,
+  'stand-ins': (await employee.nameStandIn({ body: { standInId: admin.id, endsOn: '2199-01-01' } })).userId,
   subjects: staff.typeNamed('Taxi').subjectId,
   'travel-requests': (await employee.saveTravelRequest()).id,
 };
 
 /** Between them, these fit every route that addresses a record. */
-const BODIES = [{}, { comment: 'Because' }, { amount: '1' }];
+const BODIES = [{}, { comment: 'Because' }, { amount: '1' }, { approverId: admin.id }];
 
 async function statusOf(who: Credentials, route: Route, id: string = randomUUID()) {
   const body =

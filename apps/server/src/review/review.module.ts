@@ -3,6 +3,7 @@ import { ChartModule } from '../chart/chart.module';
 import { ClaimsModule } from '../claims/claims.module';
 import { DepartmentsModule } from '../departments/departments.module';
 import { DocumentsModule } from '../documents/documents.module';
+import { FilesModule } from '../files/files.module';
 import { LedgerModule } from '../ledger/ledger.module';
 import { LinesModule } from '../lines/lines.module';
 import { PaymentsModule } from '../payments/payments.module';
@@ -11,11 +12,14 @@ import { WorkflowModule } from '../workflow/workflow.module';
 import { Reallocator } from './reallocate';
 import { ReviewController } from './review.controller';
 import { ReviewService } from './review.service';
+import { SettlingController } from './settling.controller';
+import { SettlingService } from './settling.service';
 
 @Module({
   imports: [
     DepartmentsModule,
     ProjectsModule,
+    FilesModule,
     ChartModule,
     DocumentsModule,
     LedgerModule,
@@ -24,7 +28,7 @@ import { ReviewService } from './review.service';
     PaymentsModule,
     WorkflowModule,
   ],
-  controllers: [ReviewController],
-  providers: [Reallocator, ReviewService],
+  controllers: [ReviewController, SettlingController],
+  providers: [Reallocator, ReviewService, SettlingService],
 })
 export class ReviewModule {}

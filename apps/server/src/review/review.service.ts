@@ -1,4 +1,4 @@
-import { isInvolved, OPEN_STATUSES, type Amendment, type FieldChange } from '@defray/core';
+import { isInvolved, OPEN_STATUSES, type Amendment, type FieldChange, type TimelineEntry } from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { ClaimsService } from '../claims/claims.service';
@@ -16,6 +16,8 @@ import { WorkflowService } from '../workflow/workflow.service';
 
 interface AmendmentRequest {
   action: Amendment;
+  /** How the timeline names it. */
+  type?: TimelineEntry['type'];
   claimId: string;
   version?: number;
   comment?: string;
@@ -38,12 +40,13 @@ export class ReviewService {
   ) {}
 
   /** The one way to change a submitted claim without a new round. Its steps stay, and its flags and shares follow. */
-  async amend(caller: Caller, { action, claimId, version, comment }: AmendmentRequest, edit: Edit): Promise<string> {
+  async amend(caller: Caller, request: AmendmentRequest, edit: Edit): Promise<string> {
+    const { action, type = 'amended', claimId, version, comment } = request;
     const claim = await this.workflow.lockFor(action, caller, claimId, version);
     const lines = await this.lines.of(claim);
     const changes = await edit(lines, claim);
     if (changes.length > 0)
-      await this.moves.make(caller, claim, 'amended', await this.claims.restate(caller, claim, lines), {
+      await this.moves.make(caller, claim, type, await this.claims.restate(caller, claim, lines), {
         changes,
         comment: comment || undefined,
         own: isInvolved(caller.userId, claim) || undefined,

@@ -1,4 +1,15 @@
-import { currentSteps, reassign, waitingOn, type DocumentState, type Role, type TimelineEntry } from '@defray/core';
+import {
+  assignTo,
+  currentSteps,
+  refusalOfApprover,
+  reroute,
+  stepsOfRound,
+  waitingOn,
+  type Reassignment,
+  type DocumentState,
+  type Role,
+  type TimelineEntry,
+} from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import { intersection, isEqual, pick } from 'es-toolkit';
 import sql from 'sql-template-tag';
@@ -7,6 +18,7 @@ import type { DocumentChanges, DocumentEntity } from '../documents/document.enti
 import { DocumentsService } from '../documents/documents.service';
 import { Events } from '../platform/events/events';
 import type { Caller } from '../platform/http/caller';
+import { enforce, refuse } from '../platform/refused';
 
 function turnOf({ directory }: Caller, document: DocumentState): { waitingOn: string[]; waitingRole: Role | null } {
   const people = waitingOn(document, directory);
@@ -53,13 +65,25 @@ export class Moves {
     });
   }
 
-  /** After a change of members, so that nothing waits for someone who can no longer act. */
+  async reassign(caller: Caller, document: DocumentEntity, { approverId, order, comment }: Reassignment) {
+    const open = stepsOfRound(document).filter(({ kind, decision }) => kind === 'approve' && decision === 'pending');
+    const chosen = open.find((step) => step.order === (order ?? step.order)) ?? refuse('step_not_open');
+    enforce(refusalOfApprover(approverId, document, caller.directory, 'approverId'));
+    const steps = document.steps.map((step) =>
+      step === chosen ? { ...step, ...assignTo(approverId, document, caller.directory), reassigned: true } : step,
+    );
+    await this.make(caller, document, 'reassigned', { steps }, { forId: approverId, comment: comment || undefined });
+  }
+
+  /** After a change of members or stand-ins, so that nothing waits for someone who can no longer act. */
   async rerouteAll(caller: Caller): Promise<void> {
     for (const document of await this.documents.lockAll(caller.companyId, sql`waiting_on <> '{}'`)) {
       const steps = document.steps.map((step) =>
-        step.round === document.round ? reassign(step, document, caller.directory) : step,
+        step.round === document.round ? reroute(step, document, caller.directory) : step,
       );
       const turn = turnOf(caller, { ...document, steps });
+      const [current] = currentSteps({ ...document, steps });
+      const standIn = current?.standIns.find(({ userId }) => !document.waitingOn.includes(userId));
       if (intersection(turn.waitingOn, document.waitingOn).length === 0) {
         await this.make(
           caller,
@@ -68,6 +92,8 @@ export class Moves {
           { steps },
           { forId: turn.waitingOn.length === 1 ? turn.waitingOn[0] : undefined },
         );
+      } else if (standIn) {
+        await this.make(caller, document, 'stand_in_added', { steps }, { forId: standIn.userId });
       } else if (!isEqual([steps, turn.waitingOn], [document.steps, document.waitingOn])) {
         await this.documents.write(document, { steps, ...turn });
       }

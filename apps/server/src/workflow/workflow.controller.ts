@@ -2,13 +2,17 @@ import type { Action } from '@defray/core';
 import { Controller } from '@nestjs/common';
 import type { DocumentEntity } from '../documents/document.entity';
 import { Input, Serves, type Call, type Reply } from '../platform/http/call';
+import { Moves } from './moves';
 import { WorkflowService } from './workflow.service';
 
-type ActionCall = Pick<Call<'submitDocument'>, 'caller' | 'params' | 'body' | 'change'>;
+type ActionCall = Pick<Call<'withdrawDocument'>, 'caller' | 'params' | 'body' | 'change'>;
 
 @Controller()
 export class WorkflowController {
-  constructor(private readonly workflow: WorkflowService) {}
+  constructor(
+    private readonly workflow: WorkflowService,
+    private readonly moves: Moves,
+  ) {}
 
   @Serves('getDocument')
   view(@Input() { caller, params }: Call<'getDocument'>): Reply<'getDocument'> {
@@ -22,7 +26,7 @@ export class WorkflowController {
 
   @Serves('submitDocument')
   submit(@Input() call: Call<'submitDocument'>) {
-    return this.act('submit', call, (document) => this.workflow.submit(call.caller, document));
+    return this.act('submit', call, (document) => this.workflow.submit(call.caller, document, call.body.approverIds));
   }
 
   @Serves('withdrawDocument')
@@ -59,6 +63,11 @@ export class WorkflowController {
     return this.act('reject', call, (document) =>
       this.workflow.returnToDraft(call.caller, document, 'rejected', call.body.comment),
     );
+  }
+
+  @Serves('reassignStep')
+  reassign(@Input() call: Call<'reassignStep'>) {
+    return this.act('reassign', call, (document) => this.moves.reassign(call.caller, document, call.body));
   }
 
   @Serves('sendBackDocument')

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { BudgetsModule } from '../budgets/budgets.module';
+import { ChartModule } from '../chart/chart.module';
 import { ClaimsModule } from '../claims/claims.module';
 import { DocumentsModule } from '../documents/documents.module';
 import { FlowsModule } from '../flows/flows.module';
@@ -9,11 +10,13 @@ import { PolicyModule } from '../policy/policy.module';
 import { TravelRequestsModule } from '../travel-requests/travel-requests.module';
 import { KindHandlers } from './kind-handlers';
 import { Moves } from './moves';
+import { RoundChanges } from './round-changes';
 import { WorkflowController } from './workflow.controller';
 import { WorkflowService } from './workflow.service';
 
 @Module({
   imports: [
+    ChartModule,
     MembersModule,
     PolicyModule,
     FlowsModule,
@@ -24,7 +27,7 @@ import { WorkflowService } from './workflow.service';
     PaymentsModule,
   ],
   controllers: [WorkflowController],
-  providers: [KindHandlers, Moves, WorkflowService],
+  providers: [KindHandlers, Moves, RoundChanges, WorkflowService],
   exports: [KindHandlers, Moves, WorkflowService],
 })
 export class WorkflowModule {}

@@ -1,4 +1,5 @@
 import {
+  chosenIn,
   currentSteps,
   decide,
   documentNumber,
@@ -6,9 +7,12 @@ import {
   OPEN_STATUSES,
   planRound,
   refusalOfAction,
+  refusalOfChoice,
   refusalOfPayMethod,
   refusalOfPeople,
+  standsInFor,
   statusOfRound,
+  toDecimal,
   type Action,
   type Decision,
   type DocumentDetail,
@@ -33,6 +37,7 @@ import { enforce } from '../platform/refused';
 import { PolicyService } from '../policy/policy.service';
 import { KindHandlers } from './kind-handlers';
 import { Moves } from './moves';
+import { RoundChanges } from './round-changes';
 
 /** The actions of the state table, for every kind of document. Each takes a document that `lockFor` has cleared. */
 @Injectable()
@@ -49,6 +54,7 @@ export class WorkflowService {
     private readonly payments: PaymentsService,
     private readonly kinds: KindHandlers,
     private readonly moves: Moves,
+    private readonly roundChanges: RoundChanges,
   ) {}
 
   async view(caller: Caller, id: string): Promise<DocumentDetail> {
@@ -64,16 +70,27 @@ export class WorkflowService {
     return document;
   }
 
-  async submit(caller: Caller, document: DocumentEntity): Promise<void> {
-    const { companyId, kind } = document;
+  async submit(caller: Caller, document: DocumentEntity, approverIds = chosenIn(document)): Promise<void> {
+    const { companyId, kind, returnedAs } = document;
     enforce(refusalOfPeople(caller, document));
     const { charges = [], ...content } = await this.kinds.of(document).submit(caller, document);
     const { payMethod, account } = await this.payeeAccounts.settle(document);
     enforce(refusalOfPayMethod(payMethod, account !== null));
 
     const round = document.round + 1;
-    const submission = { ...document, ...content, round, accountTypedById: account?.typedById ?? null };
-    const steps = [...document.steps, ...planRound(caller, submission, await this.flows.stepsFor(caller, kind))];
+    const flow = await this.flows.of(caller, kind);
+    const submission = {
+      ...document,
+      ...content,
+      round,
+      approverIds,
+      costDepartmentIds: charges.map(({ departmentId }) => departmentId),
+      submittedById: caller.userId,
+      accountTypedById: account?.typedById ?? null,
+      total: toDecimal(content.amount ?? document.amount, caller.company.homeCurrency),
+    };
+    if (flow.mode === 'flexible') enforce(refusalOfChoice(approverIds, submission, caller.directory));
+    const steps = [...document.steps, ...planRound(caller, submission, flow)];
     const year = caller.today.slice(0, 4);
     const changes = {
       ...content,
@@ -87,8 +104,12 @@ export class WorkflowService {
       number: document.number ?? documentNumber(kind, year, await this.counters.next(companyId, `${kind} ${year}`)),
       submittedById: caller.userId,
       submittedAt: this.clock.now(),
+      returnedAs: null,
     };
-    await this.moves.make(caller, document, 'submitted', changes, onBehalf(caller, document.applicantId));
+    await this.moves.make(caller, document, 'submitted', changes, {
+      ...onBehalf(caller, document.applicantId),
+      ...(returnedAs && { changes: await this.roundChanges.since(caller, returnedAs, { ...document, ...changes }) }),
+    });
     await this.payeeAccounts.rememberVouchedFor(caller, document);
   }
 
@@ -104,7 +125,7 @@ export class WorkflowService {
     const note = {
       comment: comment || undefined,
       own: step?.own || undefined,
-      ...(type === 'confirmed' && onBehalf(caller, step?.personId)),
+      ...onBehalf(caller, type === 'confirmed' ? step?.personId : standsInFor(document, caller.userId)),
     };
     await this.move(
       caller,
@@ -123,7 +144,9 @@ export class WorkflowService {
     comment?: string,
   ): Promise<void> {
     const steps = type === 'withdrawn' ? document.steps : this.decided(caller, document, 'rejected', comment);
-    await this.move(caller, document, type, { steps, status: 'draft' }, { comment });
+    const returnedAs = await this.roundChanges.factsOf(caller, document);
+    const forId = type === 'rejected' ? standsInFor(document, caller.userId) : undefined;
+    await this.move(caller, document, type, { steps, status: 'draft', returnedAs }, { comment, forId });
   }
 
   async pay(caller: Caller, document: DocumentEntity, input: PaymentInput): Promise<void> {

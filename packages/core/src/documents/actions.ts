@@ -30,6 +30,9 @@ const RULES = {
   discard: { from: ['draft'], by: ['author'], unless: ({ round }) => round === 0 && 'never_submitted' },
   submit: { from: ['draft'], by: ['author'] },
   withdraw: { from: ['submitted', 'in_approval'], by: ['author'], unless: anApproverDecided },
+  supplement: { from: ['submitted', 'in_approval'], by: ['author'], kinds: ['claim'] },
+  lower: { from: ['in_approval'], by: ['approver'], kinds: ['claim'] },
+  reassign: { from: ['submitted', 'in_approval'], by: ['admin'] },
   confirm: { from: ['submitted'], by: ['confirmer'] },
   object: { from: OPEN_STATUSES, by: ['namedByAnother', 'confirmer'], unless: somethingBuildsOnIt },
   approve: { from: ['in_approval'], by: ['approver'] },
@@ -46,7 +49,7 @@ export type Action = keyof typeof RULES;
 export const ACTIONS = Object.keys(RULES) as Action[];
 
 /** The actions that change part of a submitted document, and leave it where it is. */
-export type Amendment = Extract<Action, 'recode'>;
+export type Amendment = Extract<Action, 'supplement' | 'lower' | 'reassign' | 'recode'>;
 
 export function refusalOfAction(action: Action, actor: Actor, document: DocumentState): Refusal | undefined {
   const { from, by, kinds, unless }: Rule = RULES[action];

@@ -70,7 +70,11 @@ export const documentRow = z.object({
 export type DocumentRow = z.infer<typeof documentRow>;
 
 const fieldChange = z.object({
-  field: z.enum(['type', 'subject', 'tax', 'allocation']),
+  field: z.enum([
+    ...(['type', 'subject', 'tax', 'expense', 'amount', 'currency', 'date', 'merchant', 'invoiceNo'] as const),
+    ...(['note', 'overReason', 'receipts', 'total', 'title', 'applicant', 'chargeTo', 'payee'] as const),
+    ...(['account', 'allocation', 'trip', 'start', 'end', 'travellers', 'flights'] as const),
+  ]),
   lineId: id.nullable().describe('Null for a change to the whole document'),
   label: z.string().describe('What the expense was called then'),
   before: z.string().nullable(),
@@ -85,6 +89,11 @@ const timelineEntry = z.object({
     'submitted',
     'confirmed',
     'amended',
+    'supplemented',
+    'lowered',
+    'struck',
+    'reassigned',
+    'stand_in_added',
     'approved',
     'rejected',
     'objected',
@@ -144,6 +153,7 @@ export const documentRoutes = defineRoutes({
       box: z.enum(BOXES).default('mine'),
       status: z.enum(STATUSES).optional(),
       kind: z.enum(DOCUMENT_KINDS).optional(),
+      flagged: z.enum(['true', 'false']).optional().describe('With, or without, a flag that calls for a look'),
       search: text(100).optional().describe('Part of a title, a number or a person’s name'),
     }),
     reply: page(documentRow),

@@ -3,6 +3,7 @@ export const FLAGS = {
   over_standard: 'danger',
   over_budget: 'danger',
   shared_account: 'danger',
+  cut_before: 'danger',
   budget_warning: 'warning',
   payee_differs: 'warning',
   new_account: 'warning',

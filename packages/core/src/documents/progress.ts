@@ -24,6 +24,10 @@ type Progress = Pick<DocumentState, 'status' | 'round' | 'steps'>;
 export const stepsOfRound = ({ steps, round }: Omit<Progress, 'status'>) =>
   steps.filter((step) => step.round === round);
 
+/** Whom the submitter picked for the latest round. */
+export const chosenIn = (document: Omit<Progress, 'status'>) =>
+  stepsOfRound(document).flatMap(({ basis, personId }) => (basis === 'chosen' && personId ? personId : []));
+
 const pendingSteps = (document: Omit<Progress, 'status'>) =>
   stepsOfRound(document).filter(({ decision }) => decision === 'pending');
 
@@ -52,11 +56,17 @@ export interface Decision extends Pick<Step, 'comment' | 'at'> {
   decision: 'approved' | 'rejected';
 }
 
+/** The approver who is away, if `userId` decides the current step as their stand-in. */
+export const standsInFor = (document: Progress, userId: string) =>
+  currentSteps(document)[0]?.standIns.find((standIn) => standIn.userId === userId)?.forId;
+
 /** Records a decision. An approval also covers the later steps that only the same person could decide. */
 export function decide(document: Progress, decision: Decision): Step[] {
-  const decided = currentSteps(document).filter(({ approverIds }) => approverIds.includes(decision.approverId));
+  const mayDecide = ({ approverIds }: Step) => approverIds.includes(decision.approverId);
+  const decided = currentSteps(document).filter(mayDecide);
   if (document.status === 'in_approval' && decision.decision === 'approved') {
-    decided.push(...pendingSteps(document).filter(({ approverId }) => approverId === decision.approverId));
+    const speaksFor: unknown[] = [decision.approverId, standsInFor(document, decision.approverId)];
+    decided.push(...pendingSteps(document).filter((step) => mayDecide(step) && speaksFor.includes(step.approverId)));
   }
   return document.steps.map((step) => (decided.includes(step) ? { ...step, ...decision } : step));
 }

@@ -31,6 +31,7 @@ export const RELATIONS = {
   approver: isAskedTo('approve'),
   cashier: worksOnItAs('cashier'),
   accountant: worksOnItAs('accountant'),
+  admin: worksOnItAs('admin'),
 } satisfies Record<string, Test>;
 
 export type Relation = keyof typeof RELATIONS;

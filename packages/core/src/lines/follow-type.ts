@@ -8,6 +8,9 @@ import type { ExpenseLine } from './contract';
 type Entered = Pick<ExpenseLine, 'amount' | 'taxAmount' | 'currency' | 'quantity' | 'days' | 'customValues'>;
 type Shape = Pick<ExpenseType, 'entry' | 'unit' | 'unitRate' | 'customFields'>;
 
+export const priceOfQuantity = (quantity: string, unitRate: string, currency: string) =>
+  Big(quantity).times(unitRate).toFixed(minorDigits(currency), Big.roundHalfUp);
+
 /**
  * What a type makes of what was entered. A quantity is priced at the company's rate, and days count only where the type
  * has them. Custom values take their fields' labels, and those whose field is gone keep their own.
@@ -33,7 +36,7 @@ export function followType(
     unit,
     unitRate,
     quantity: Big(quantity).toFixed(),
-    amount: Big(quantity).times(unitRate).toFixed(minorDigits(homeCurrency), Big.roundHalfUp),
+    amount: priceOfQuantity(quantity, unitRate, homeCurrency),
     taxAmount: null,
     currency: homeCurrency,
   };

@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import type { ExpenseType } from '../chart/contract';
 import type { Flag } from '../documents/flags';
 import type { ExpenseLine } from './contract';
@@ -11,6 +12,8 @@ interface Setting {
 /** The flags that one expense can raise on its claim. */
 export const LINE_FLAGS: Partial<Record<Flag, (line: ExpenseLine, setting: Setting) => boolean>> = {
   over_standard: ({ overStandard }) => overStandard,
+  cut_before: ({ cut, amount, currency }) =>
+    cut != null && (cut.to === null || currency !== cut.currency || Big(amount).gt(cut.to)),
   // A type with a threshold has settled the matter: above it a receipt is required, and below it none is wanted.
   missing_receipt: ({ receipts, amount }, { type }) =>
     receipts.length === 0 && !amount.startsWith('-') && type?.entry !== 'quantity' && type?.receiptAbove === null,

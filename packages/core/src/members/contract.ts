@@ -13,6 +13,7 @@ const member = z.object({
   roles,
   departmentId: id,
   leaderUserId: id.nullable(),
+  standInId: id.nullish().describe('Who approves for them today, while they are away'),
   gradeId: id.nullable(),
   status: z.enum(['active', 'left']),
 });

@@ -58,6 +58,12 @@ export class Directory {
     return [member?.leaderUserId, ...heads].find((id) => id !== userId && this.isActive(id)) ?? undefined;
   }
 
+  /** Who approves for a person who is away. */
+  standInOf(userId: string): string | undefined {
+    const standInId = this.members.get(userId)?.standInId;
+    return standInId && this.isActive(standInId) ? standInId : undefined;
+  }
+
   /** The people for whom `delegateId` may file on `today`. */
   ownersServedBy(delegateId: string, today: string): string[] {
     return this.delegations

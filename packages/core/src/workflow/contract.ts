@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { claim } from '../claims/contract';
-import { byId, calendarDate, text, version } from '../http/fields';
+import { MAX_FLOW_STEPS } from '../flows/contract';
+import { byId, calendarDate, id, text, version } from '../http/fields';
 import { defineRoutes } from '../http/route';
 import { travelRequest } from '../travel-requests/contract';
 
@@ -10,6 +11,21 @@ export type DocumentDetail = z.infer<typeof documentDetail>;
 const comment = text(2000);
 const seen = z.object({ version: version.optional().describe('The version that the user saw') });
 const withReason = seen.extend({ comment: comment.min(1) });
+
+const submission = seen.extend({
+  approverIds: z
+    .array(id)
+    .max(MAX_FLOW_STEPS)
+    .optional()
+    .describe('In order, for a flexible flow. By default those picked for the last round'),
+});
+
+const reassignment = seen.extend({
+  approverId: id,
+  order: z.int().optional().describe('Which step. The next approval by default'),
+  comment: comment.optional(),
+});
+export type Reassignment = z.output<typeof reassignment>;
 
 const payment = z.strictObject({
   ...seen.shape,
@@ -45,13 +61,14 @@ export const workflowRoutes = defineRoutes({
     access: 'member',
     params: byId,
   },
-  submitDocument: action('submit', 'Submit a draft, which starts a round of steps', seen),
+  submitDocument: action('submit', 'Submit a draft, which starts a round of steps', submission),
   withdrawDocument: action('withdraw', 'Take a document back before any approver has decided', seen),
   discardDocument: action('discard', 'Close a draft that was submitted before, and free its expenses', seen),
   confirmDocument: action('confirm', 'Confirm what someone else filed', seen),
   objectToDocument: action('object', 'Object to being named, which returns the document to draft', withReason),
   approveDocument: action('approve', 'Approve the current step', seen.extend({ comment: comment.optional() })),
   rejectDocument: action('reject', 'Reject the current step, which returns the document to draft', withReason),
+  reassignStep: action('reassign', 'As an admin, give a step that is still open to another member', reassignment),
   sendBackDocument: action('send-back', 'Return an approved document to draft', withReason),
   cancelDocument: action('cancel', 'Cancel an approved trip, which closes its unpaid advances', seen),
   finishDocument: action('finish', 'Mark an approved trip finished', seen),

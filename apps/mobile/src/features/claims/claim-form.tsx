@@ -74,7 +74,7 @@ export function ClaimForm({ draft, title }: { draft: ClaimDraft; title: string }
       />
       <ClaimLines draft={draft} />
       <PeopleSummary people={people} payout={payout} targets={trip && targetsOf(trip)} />
-      <RoutePreview kind="claim" people={people} payout={payout} />
+      <RoutePreview kind="claim" people={people} payout={payout} amount={amount} departmentIds={[trip?.deptId]} />
       {isChoosingPayout && (
         <PayoutSheet
           payout={payout}

@@ -2,6 +2,7 @@ import type { DocumentDetail, People, Refusal } from '@defray/core';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { toast } from '@/components/ui';
+import { useApproverChoice } from '@/features/flows/use-approver-choice';
 import { ApiError, client, refusalOf, useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
 import { noteChange, useChange } from '@/lib/query';
@@ -26,6 +27,7 @@ export function useSubmitDraft(id: string) {
   const errorText = useErrorText();
   const queue = useQueue();
   const company = useCompany();
+  const choiceFor = useApproverChoice();
   const submitDocument = useChange('submitDocument');
 
   function differenceOf(current: DocumentDetail, { amount, people, last4 }: Submission['seen']) {
@@ -44,8 +46,10 @@ export function useSubmitDraft(id: string) {
       const current = await client.getDocument({ params: { id } });
       const difference = differenceOf(current, seen);
       // It is beyond draft already if an earlier try went through and only its answer was lost.
-      if (current.status === 'draft' && !difference)
-        return submitDocument.mutateAsync({ params: { id }, body: { version: current.version } });
+      if (current.status === 'draft' && !difference) {
+        const { approverIds } = choiceFor(current.kind, current);
+        return submitDocument.mutateAsync({ params: { id }, body: { version: current.version, approverIds } });
+      }
       await noteChange(company.id, 'submitDocument', current);
       if (current.status === 'draft') throw new Changed(difference);
       return current;

@@ -51,7 +51,7 @@ export function TripForm({ draft, title }: { draft: TripDraft; title: string }) 
         <Travellers draft={draft} />
         <CostTargets draft={draft} chargeToId={people.chargeToId} />
         <OtherCosts draft={draft} onRefusal={setUnreadCosts} />
-        <RoutePreview kind="travel_request" people={people} />
+        <RoutePreview kind="travel_request" people={people} amount={amount} departmentIds={[fields.deptId]} />
       </Fault>
     </DraftScreen>
   );

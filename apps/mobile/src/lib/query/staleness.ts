@@ -18,6 +18,7 @@ export const ALSO_STALE: Partial<Record<Entity, Entity[]>> = {
   projects: ['reports'],
   rates: [...DOCUMENT_VIEWS, 'flights'],
   'sheet-fares': ['flights'],
+  'stand-ins': [...DOCUMENT_VIEWS, 'members'],
   subjects: ['expense-types'],
   'travel-requests': ['documents', 'home'],
 };

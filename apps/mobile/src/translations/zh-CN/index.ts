@@ -12,6 +12,7 @@ export { default as documents } from './documents.json';
 export { default as errors } from './errors.json';
 export { default as fareSources } from './fare-sources.json';
 export { default as files } from './files.json';
+export { default as flows } from './flows.json';
 export { default as form } from './form.json';
 export { default as format } from './format.json';
 export { default as home } from './home.json';

@@ -41,6 +41,17 @@ export default {
   delegation_in_past: '截止日期已过',
   delegation_required: '本公司规定，只有{{name}}的代理人才能代为填报',
 
+  approvers_required: '请至少选择一位审批人',
+  approver_involved: '{{name}}是填单人、申请人或收款人，不能审批这张单据',
+  approver_without_role: '{{name}}不是主管、会计或管理员',
+  step_not_open: '该步骤已不在待审批状态',
+  stand_in_is_self: '请选择其他人作为代审人',
+  stand_in_dates: '结束日期不能早于开始日期，也不能早于今天',
+  not_lower: '只能调低金额。如需调高，请重新提交审批',
+  lowered_to_nothing: '如整笔不予报销，请使用剔除',
+  nothing_left_to_pay: '调整后将没有可报销的金额，请直接驳回',
+  too_many_receipts: '每笔费用最多可附 {{limit}} 张票据',
+
   account_number_invalid: '账号应为 6 至 34 位数字或字母',
   iban_invalid: 'IBAN 校验未通过，请检查是否输错',
   account_exists: '你已保存过该账户',

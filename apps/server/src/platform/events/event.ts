@@ -4,6 +4,8 @@ export type EventSubject =
   | 'department'
   | 'project'
   | 'delegation'
+  | 'stand_in'
+  | 'flow'
   | 'bank_account'
   | 'subject'
   | 'expense_type'

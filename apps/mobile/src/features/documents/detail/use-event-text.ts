@@ -1,5 +1,5 @@
-import type { TimelineEntry } from '@defray/core';
-import { uniq } from 'es-toolkit';
+import type { FieldChange, TimelineEntry } from '@defray/core';
+import { compact, groupBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/lib/format';
 import { useNames } from '../use-names';
@@ -7,15 +7,19 @@ import { useNames } from '../use-names';
 /** An event as a sentence: who did what for whom. */
 export function useEventText() {
   const { t } = useTranslation();
-  const { money } = useFormat();
+  const { money, date } = useFormat();
   const { leading, within } = useNames();
 
   function deedOf({ type, actorId, forId }: TimelineEntry) {
     const actor = leading(actorId);
     const deed = t(`documents.timeline.did.${type}`, { actor });
-    if (!forId || forId === actorId) return deed;
+    if (!forId || (forId === actorId && type !== 'reassigned')) return deed;
     const other = within(forId);
-    return type === 'submitted' || type === 'paid' || type === 'rerouted'
+    return type === 'submitted' ||
+      type === 'paid' ||
+      type === 'rerouted' ||
+      type === 'reassigned' ||
+      type === 'stand_in_added'
       ? t(`documents.timeline.didFor.${type}`, { actor, other })
       : t('documents.timeline.didFor.other', { deed, other });
   }
@@ -23,14 +27,22 @@ export function useEventText() {
   const withReason = (event: TimelineEntry) =>
     event.comment ? t('documents.notices.withReason', { text: deedOf(event), reason: event.comment }) : deedOf(event);
 
+  function changeText({ field, currency, ...change }: FieldChange) {
+    const isDate = field === 'date' || field === 'start' || field === 'end';
+    const [before, after] = [change.before, change.after].map((value) => {
+      if (value === null) return t(field === 'account' ? 'documents.payment.cash' : 'common.none');
+      if (isDate) return date(value);
+      return currency ? money(value, currency) : value;
+    });
+    if (field === 'expense' && !change.after) return t('review.removed', { value: before });
+    if ((field === 'expense' || field === 'receipts') && !change.before) return t('review.added', { value: after });
+    return t('review.change', { field: t(`documents.line.${field}`), before, after });
+  }
+
+  /** A line for each change of the document's own, and one for each expense that changed. */
   const changesOf = ({ changes = [] }: TimelineEntry) =>
-    uniq(
-      changes.flatMap(({ field, label, currency, ...change }) => {
-        const [before, after] = [change.before, change.after].map(
-          (value) => (value && currency ? money(value, currency) : value) ?? t('common.none'),
-        );
-        return [label, t('review.change', { field: t(`documents.line.${field}`), before, after })];
-      }),
+    Object.values(groupBy(changes, ({ lineId, field }) => lineId ?? field)).map((own) =>
+      compact([own[0]?.label, ...own.map(changeText)]).join(' · '),
     );
 
   return { deedOf, withReason, changesOf };

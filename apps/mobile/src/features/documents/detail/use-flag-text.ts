@@ -25,6 +25,11 @@ export function useFlagText() {
         }),
         overReason,
       ),
+    cut_before(line) {
+      const { to, currency, byId = null, reason = '' } = line.cut ?? {};
+      const facts = { expense: nameOf(line), name: within(byId), amount: format.money(to ?? 0, currency) };
+      return withReason(t(to ? 'documents.notices.loweredBefore' : 'documents.notices.struckBefore', facts), reason);
+    },
   };
 
   const ofDocument: Partial<Record<Flag, (document: DocumentDetail) => string>> = {

@@ -1,15 +1,23 @@
-import { planRound, type DocumentKind, type People, type Step } from '@defray/core';
+import { planRound, type DocumentKind, type People, type Step, type Submission } from '@defray/core';
 import { compact, partition, uniq, upperFirst } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { Note } from '@/components/ui';
+import { ApproverChoice } from '@/features/flows/approver-choice';
+import { useApproverChoice } from '@/features/flows/use-approver-choice';
 import { useDirectory } from '@/features/members/use-directory';
-import { useAll } from '@/lib/query';
 import { useNames } from '../use-names';
 import type { Payout } from './use-payout';
 
-type PreviewProps = { kind: DocumentKind; people: People; payout?: Payout };
+type PreviewProps = {
+  kind: DocumentKind;
+  people: People;
+  payout?: Payout;
+  amount: string;
+  /** Those that bear the cost. */
+  departmentIds?: Submission['costDepartmentIds'];
+};
 
-type SummaryProps = Omit<PreviewProps, 'kind'> & {
+type SummaryProps = Pick<PreviewProps, 'people' | 'payout'> & {
   /** What bears the cost, where that is not the charge-to person's department. */
   targets?: string;
 };
@@ -38,18 +46,30 @@ export function PeopleSummary({ people: { applicantId, chargeToId, payeeId }, pa
   );
 }
 
-/** Who will confirm and approve if it is submitted now. */
-export function RoutePreview({ kind, people, payout }: PreviewProps) {
+/** Who will confirm and approve if it is submitted now. In a flexible flow, the user picks the approvers here. */
+export function RoutePreview({ kind, people, payout, amount, departmentIds }: PreviewProps) {
   const { t } = useTranslation();
   const { myId, within, takers } = useNames();
-  const { actor, isReady } = useDirectory();
-  const flow = useAll('listFlows').data?.find(({ docType }) => docType === kind);
+  const { actor, members, isReady } = useDirectory();
+  const { flow, approverIds, ...choice } = useApproverChoice()(kind, people);
   if (!flow || !isReady) return null;
+
+  const picker = approverIds && members.some(({ userId }) => choice.isEligible(userId)) && (
+    <ApproverChoice approverIds={approverIds} {...choice} />
+  );
 
   const steps = planRound(
     actor,
-    { ...people, kind, round: 1, accountTypedById: payout?.typed?.typedById ?? null },
-    flow.steps,
+    {
+      ...people,
+      kind,
+      round: 1,
+      total: amount,
+      costDepartmentIds: departmentIds,
+      approverIds,
+      accountTypedById: payout?.typed?.typedById ?? null,
+    },
+    flow,
   );
   const [confirmations, approvals] = partition(steps, (step) => step.kind === 'confirm');
   const whoTakes = ({ approverIds, pool }: Step) =>
@@ -70,5 +90,10 @@ export function RoutePreview({ kind, people, payout }: PreviewProps) {
           approvers: uniq(approvals.map(whoTakes)).join(t('people.route.next')),
         }),
   ]);
-  return <Note icon="route">{sentences.join(' ')}</Note>;
+  return (
+    <>
+      {picker}
+      {(!picker || approverIds.length > 0) && <Note icon="route">{sentences.join(' ')}</Note>}
+    </>
+  );
 }

@@ -1,0 +1,25 @@
+import { type DocumentKind, mayBeChosen, type People } from '@defray/core';
+import { useDirectory } from '@/features/members/use-directory';
+import { rememberChoices, usePreferences } from '@/lib/preferences';
+import { useAll } from '@/lib/query';
+import { useCompany } from '@/lib/session';
+
+/** Whom the user sends a document to in a flexible flow: their last choice, less those who cannot take this one. */
+export function useApproverChoice() {
+  const { id: companyId } = useCompany();
+  const { actor, directory } = useDirectory();
+  const flows = useAll('listFlows').data;
+  const recent = usePreferences((preferences) => preferences.recent);
+
+  return (kind: DocumentKind, people: People) => {
+    const list = `approvers ${companyId} ${actor.userId} ${kind}`;
+    const flow = flows?.find(({ docType }) => docType === kind);
+    const isEligible = (userId: string) => mayBeChosen(userId, { ...people, submittedById: actor.userId }, directory);
+    return {
+      flow,
+      isEligible,
+      approverIds: flow?.mode === 'flexible' ? (recent[list] ?? flow.lastApproverIds).filter(isEligible) : undefined,
+      choose: (approverIds: string[]) => rememberChoices(list, approverIds),
+    };
+  };
+}
