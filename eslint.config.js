@@ -11,7 +11,7 @@ const SERVER_FEATURES = [
   ['companies', 'members', 'departments', 'projects', 'delegations', 'bank-accounts', 'files'],
   ['chart', 'standards', 'policy', 'rates', 'flows'],
   ['documents', 'ledger', 'shares', 'flights'],
-  ['lines', 'budgets'],
+  ['lines', 'chat', 'budgets'],
   ['travel-requests', 'claims'],
   ['payments'],
   ['workflow', 'stand-ins'],

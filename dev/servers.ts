@@ -10,8 +10,15 @@ export type Command = [program: string, ...words: string[]];
 
 export const CLI = 'dist/server/cli.mjs';
 
-/** A developer's shell may name their real database, which no tool here may touch unasked. */
-export const ISOLATED: Environment = { PORT: '0', HOST: '127.0.0.1', DATABASE_URL: '', DEFRAY_SECRET: '' };
+/** A developer's shell may name their real database or mail server, which no tool here may touch unasked. */
+export const ISOLATED: Environment = {
+  PORT: '0',
+  HOST: '127.0.0.1',
+  DATABASE_URL: '',
+  DEFRAY_SECRET: '',
+  SMTP_URL: '',
+  DEFRAY_SMS_URL: '',
+};
 
 const leftovers: (() => void)[] = [];
 process.once('exit', () => leftovers.toReversed().forEach((clear) => clear()));

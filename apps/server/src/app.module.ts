@@ -4,6 +4,7 @@ import { AdministrationModule } from './administration/administration.module';
 import { BankAccountsModule } from './bank-accounts/bank-accounts.module';
 import { BudgetsModule } from './budgets/budgets.module';
 import { ChartModule } from './chart/chart.module';
+import { ChatModule } from './chat/chat.module';
 import { ClaimsModule } from './claims/claims.module';
 import { CompaniesModule } from './companies/companies.module';
 import { DelegationsModule } from './delegations/delegations.module';
@@ -50,6 +51,7 @@ import { WorkflowModule } from './workflow/workflow.module';
     SharesModule,
     FlightsModule,
     LinesModule,
+    ChatModule,
     BudgetsModule,
     TravelRequestsModule,
     ClaimsModule,

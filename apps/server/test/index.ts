@@ -3,3 +3,4 @@ export * from './claims';
 export * from './company';
 export * from './person';
 export * from './trips';
+export * from './stream';

@@ -2,6 +2,7 @@ import { accountRoutes } from './accounts/contract';
 import { bankAccountRoutes } from './bank-accounts/contract';
 import { budgetRoutes } from './budgets/contract';
 import { chartRoutes } from './chart/contract';
+import { chatRoutes } from './chat/contract';
 import { claimRoutes } from './claims/contract';
 import { companyRoutes } from './companies/contract';
 import { delegationRoutes } from './delegations/contract';
@@ -34,6 +35,7 @@ export const api = {
   ...bankAccountRoutes,
   ...budgetRoutes,
   ...chartRoutes,
+  ...chatRoutes,
   ...claimRoutes,
   ...companyRoutes,
   ...delegationRoutes,

@@ -11,6 +11,7 @@ import type {
   Role,
   Status,
   Step,
+  Thread,
 } from '@defray/core';
 import { Column, Entity } from 'typeorm';
 import type { SealedAccount } from '../bank-accounts/bank-account.entity';
@@ -72,6 +73,8 @@ export class DocumentEntity extends CompanyRecord implements DocumentState {
   @Column('boolean') everApproved!: boolean;
   @Column('uuid', { nullable: true }) submittedById!: string | null;
   @Column('timestamptz', { nullable: true }) submittedAt!: Date | null;
+
+  @Column('jsonb', { nullable: true }) thread?: Thread | null;
 
   @Column('integer') version!: number;
   /** The version at which the draft's own fields were last saved. Editing one of its lines leaves this behind. */

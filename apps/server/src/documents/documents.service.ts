@@ -1,4 +1,4 @@
-import { mayRead } from '@defray/core';
+import { mayRead, type Thread } from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import sql, { empty, type Sql } from 'sql-template-tag';
 import { Clock } from '../platform/clock';
@@ -57,6 +57,11 @@ export class DocumentsService {
     if (version > 0) await this.db.manager.update(DocumentEntity, { companyId, id }, written);
     else
       await this.db.manager.insert(DocumentEntity, document).catch(onViolation({ documents_id: { code: 'id_taken' } }));
+  }
+
+  /** Talking about a locked document makes no new version of it, so nobody's decision goes stale. */
+  async writeThread({ companyId, id }: DocumentEntity, thread: Thread): Promise<void> {
+    await this.db.manager.update(DocumentEntity, { companyId, id }, { thread });
   }
 
   async remove({ companyId, id }: DocumentEntity): Promise<void> {

@@ -1,9 +1,13 @@
-import { toDecimal, type DocumentRow, type Flag } from '@defray/core';
+import { chatFor, toDecimal, type DocumentRow, type Flag } from '@defray/core';
 import { shownPartOf } from '../bank-accounts/bank-accounts.service';
 import type { Caller } from '../platform/http/caller';
 import type { DocumentEntity } from './document.entity';
 
-export function presentRow({ company }: Caller, document: DocumentEntity, marks: readonly Flag[] = []): DocumentRow {
+export function presentRow(
+  { company, userId }: Caller,
+  document: DocumentEntity,
+  marks: readonly Flag[] = [],
+): DocumentRow {
   const {
     id,
     kind,
@@ -41,6 +45,7 @@ export function presentRow({ company }: Caller, document: DocumentEntity, marks:
     payMethod: document.payMethod ?? 'transfer',
     payeeBank: account && { ...shownPartOf(account), accountId: account.accountId, typedById: account.typedById },
     flags: [...(payeeId === applicantId ? [] : ['payee_differs' as const]), ...document.flags, ...marks],
+    chat: chatFor(userId, document),
     createdAt: document.createdAt.toISOString(),
     updatedAt: document.updatedAt.toISOString(),
     submittedAt: document.submittedAt?.toISOString() ?? null,

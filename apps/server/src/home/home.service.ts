@@ -1,5 +1,6 @@
 import { OPEN_STATUSES, shiftDate, toDecimal, TRIP_LAPSES_AFTER_DAYS, type Home, type Minor } from '@defray/core';
 import { Injectable } from '@nestjs/common';
+import { sumBy } from 'es-toolkit';
 import sql, { type Sql } from 'sql-template-tag';
 import { BOX_QUERIES, concernsCaller } from '../documents/boxes';
 import { DocumentLists } from '../documents/document-lists';
@@ -7,6 +8,8 @@ import { Database } from '../platform/database/database';
 import type { Caller } from '../platform/http/caller';
 
 const SHOWN_IN_PROGRESS = 5;
+const SHOWN_UNREAD = 5;
+const COUNTED_UNREAD = 200;
 
 interface Tally {
   count: number;
@@ -15,6 +18,7 @@ interface Tally {
 
 interface Figures extends Record<'inbox' | 'toPay' | 'drafts' | 'incoming', Tally> {
   unreadNotifications: number;
+  hasUnreadChat: boolean;
   bankAccount: boolean;
   firstClaim: boolean;
   firstPayment: boolean;
@@ -40,6 +44,7 @@ export class HomeService {
     const isOpen = sql`d.status = ANY(${OPEN_STATUSES})`;
     const isPastTrip = sql`(d.kind = 'travel_request' AND d.status = 'approved'
       AND (d.finished OR d.ends_on < ${shiftDate(caller.today, -TRIP_LAPSES_AFTER_DAYS)}))`;
+    const isUnread = sql`d.thread IS NOT NULL AND d.thread -> 'unread' ? ${userId}`;
     const tally = (where: Sql) => sql`(
       SELECT json_build_object('count', count(*), 'amount', coalesce(sum(d.amount), 0))
       FROM documents d WHERE d.company_id = ${companyId} AND ${where})`;
@@ -52,6 +57,7 @@ export class HomeService {
         ${tally(sql`${BOX_QUERIES.paid_to_me(caller).where} AND ${isOpen}`)} AS incoming,
         (SELECT count(*) FROM notifications WHERE company_id = ${companyId} AND user_id = ${userId} AND NOT read)
           AS unread_notifications,
+        (SELECT count(*) > 0 FROM documents d WHERE d.company_id = ${companyId} AND ${isUnread}) AS has_unread_chat,
         EXISTS (SELECT FROM bank_accounts WHERE company_id = ${companyId} AND user_id = ${userId}) AS bank_account,
         EXISTS (SELECT FROM documents WHERE company_id = ${companyId} AND round > 0) AS first_claim,
         EXISTS (SELECT FROM payments WHERE company_id = ${companyId}) AS first_payment`),
@@ -62,6 +68,10 @@ export class HomeService {
       ),
     ]);
 
+    const { items: unread } = figures.hasUnreadChat
+      ? await this.lists.page(caller, { where: isUnread, sortAt: sql`d.updated_at` }, { limit: COUNTED_UNREAD })
+      : { items: [] };
+
     const { inbox, toPay, drafts, incoming, unreadNotifications } = figures;
     return {
       toApprove: inbox.count,
@@ -69,6 +79,8 @@ export class HomeService {
       toPayAmount: toDecimal(toPay.amount, company.homeCurrency),
       drafts: drafts.count,
       unreadNotifications,
+      unreadMessages: sumBy(unread, ({ chat }) => chat?.unread ?? 0),
+      unreadChats: unread.slice(0, SHOWN_UNREAD),
       incoming: { count: incoming.count, amount: toDecimal(incoming.amount, company.homeCurrency) },
       inProgress: inProgress.items,
       setup: setupOf(caller, figures),

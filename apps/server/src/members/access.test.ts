@@ -39,6 +39,7 @@ const RECORDS: Record<string, string> = {
   journal: (await admin.createJournalBatch()).id,
   lines: claim.lines[0].id,
   members: employee.id,
+  messages: (await employee.postMessage(on(await submitClaim(employee), { text: 'Hello' }))).id,
   policy: String((await admin.publishPolicy({ body: { body: 'Keep receipts' } })).version),
   projects: (await admin.createProject({ body: { name: 'Atlas' } })).id,
   'stand-ins': (await employee.nameStandIn({ body: { standInId: admin.id, endsOn: '2199-01-01' } })).userId,

@@ -1,5 +1,6 @@
 import { dateIn, Directory } from '@defray/core';
 import { Injectable } from '@nestjs/common';
+import { omit } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import { RevisionCache, Revisions } from '../companies/revisions';
 import { Clock } from '../platform/clock';
@@ -34,6 +35,12 @@ export class Directories {
   async callerOf(userId: string, company: CallerCompany): Promise<Caller> {
     const today = dateIn(company.timeZone, this.clock.now());
     return { userId, companyId: company.id, company, today, directory: await this.cache.of(company) };
+  }
+
+  /** The company as any of its members would find it, for work that no request started. */
+  async officeOf(companyId: string): Promise<Omit<Caller, 'userId'>> {
+    const company = await this.db.row<CallerCompany>(sql`SELECT * FROM companies WHERE id = ${companyId}`);
+    return omit(await this.callerOf('', company), ['userId']);
   }
 
   /** Before changing members, departments or delegations. */

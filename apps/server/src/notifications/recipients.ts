@@ -5,8 +5,10 @@ import {
   type Minor,
   type Notification,
   type NotificationKind,
+  type Reminder,
   type Role,
 } from '@defray/core';
+import type { Posted } from '../chat/thread-event';
 import type { DocumentEvent } from '../documents/document-event';
 import type { CompanyEvent, EventSubject } from '../platform/events/event';
 
@@ -43,6 +45,14 @@ export const RECIPIENTS: Partial<Record<EventSubject, Rule>> = {
       comment: move.detail.comment,
     }));
   },
+
+  thread: ({ type, after }) => {
+    if (type !== 'posted') return [];
+    const { readerIds, form, document, preview } = after as Posted;
+    return readerIds.map((userId) => ({ userId, kind: form, document, comment: preview }));
+  },
+
+  reminder: ({ subjectId, after }) => [{ ...(after as Reminder), userId: subjectId, evenIfActor: true }],
 
   delegation: ({ type, after }) => {
     if (type !== 'created') return [];

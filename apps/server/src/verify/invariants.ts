@@ -45,6 +45,14 @@ export const INVARIANTS: Record<string, Sql> = {
       UNION ALL SELECT company_id, paid_on, -amount FROM cost_shares WHERE stage = 'paid'
     ) both_sides GROUP BY company_id, date HAVING sum(amount) <> 0`,
 
+  'A document counts its messages': sql`
+    SELECT d.id FROM documents d LEFT JOIN messages m ON m.company_id = d.company_id AND m.document_id = d.id
+    GROUP BY d.company_id, d.id HAVING count(m.id) <> coalesce((d.thread ->> 'count')::int, 0)`,
+
+  'A confidential message has no copy for anyone who has read it': sql`
+    SELECT m.id FROM confidential_copies c JOIN messages m ON m.company_id = c.company_id AND m.id = c.message_id
+    WHERE c.reader_id = ANY(m.read_by) OR NOT c.reader_id = ANY(m.reader_ids)`,
+
   'No subject has two types': sql`
     SELECT subject_id AS id FROM expense_types GROUP BY company_id, subject_id HAVING count(*) > 1`,
 

@@ -61,6 +61,10 @@ export const documentRow = z.object({
   waitingOn: z.array(id).describe('Who can confirm, approve or pay it now'),
   waitingRole: z.enum(ROLES).nullable().describe('Their role, if it waits for no one by name'),
   flags: z.array(z.enum(FLAG_NAMES)),
+  chat: z
+    .object({ count: z.int(), unread: z.int(), askedById: id.nullable().describe('Who waits for a reply') })
+    .optional()
+    .describe('Left out until someone has posted'),
   round: z.int().describe('How many times it has been submitted'),
   version,
   createdAt: timestamp,

@@ -9,6 +9,8 @@ const home = z.object({
   toPayAmount: decimal,
   drafts: z.int(),
   unreadNotifications: z.int(),
+  unreadMessages: z.int(),
+  unreadChats: z.array(documentRow).describe('The first few documents that have them'),
   incoming: z.object({ count: z.int(), amount: decimal }).describe('What is submitted and will be paid to the caller'),
   inProgress: z
     .array(documentRow)

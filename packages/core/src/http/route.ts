@@ -14,13 +14,15 @@ export interface Route {
   body?: z.ZodType;
   /** A route without one answers 204. */
   reply?: z.ZodType;
+  /** In place of a reply: the answer stays open, and carries these as server-sent events. */
+  events?: z.ZodType;
   /** Answers 201 instead of 200. */
   creates?: true;
 }
 
 export const defineRoutes = <const Routes extends Record<string, Route>>(routes: Routes) => routes;
 
-export const successStatusOf = (route: Route) => (route.creates ? 201 : route.reply ? 200 : 204);
+export const successStatusOf = (route: Route) => (route.creates ? 201 : route.reply || route.events ? 200 : 204);
 
 type Part = 'params' | 'query' | 'body';
 

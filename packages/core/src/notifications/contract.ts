@@ -3,6 +3,7 @@ import { DOCUMENT_KINDS } from '../documents/kinds';
 import { decimal, id, page, pageQuery, timestamp } from '../http/fields';
 import { defineRoutes } from '../http/route';
 import { NOTICE_KINDS, type NotificationKind } from './kinds';
+import { liveEvent } from './live';
 
 const notification = z.object({
   id: z.int(),
@@ -14,6 +15,7 @@ const notification = z.object({
   params: z.record(z.string(), z.union([z.string(), z.number()])).describe('What else its wording names'),
   createdAt: timestamp,
   read: z.boolean(),
+  settled: z.boolean().describe('It asked for an action that is no longer needed'),
 });
 export type Notification = z.infer<typeof notification>;
 
@@ -25,6 +27,13 @@ export const notificationRoutes = defineRoutes({
     access: 'member',
     query: pageQuery(200),
     reply: page(notification),
+  },
+  streamEvents: {
+    method: 'GET',
+    path: '/events',
+    summary: 'Follow what happens in all of the caller’s companies',
+    access: 'user',
+    events: liveEvent,
   },
   readNotifications: {
     method: 'POST',

@@ -1,6 +1,8 @@
 export type EventSubject =
   | 'company'
   | 'member'
+  | 'thread'
+  | 'reminder'
   | 'department'
   | 'project'
   | 'delegation'

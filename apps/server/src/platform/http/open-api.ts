@@ -42,7 +42,12 @@ function operationOf(name: string, route: Route) {
     ],
     requestBody: body && { content: contentOf(body, 'input') },
     responses: {
-      [successStatusOf(route)]: { description: 'Done', content: reply && contentOf(reply, 'output') },
+      [successStatusOf(route)]: {
+        description: 'Done',
+        content: route.events
+          ? { 'text/event-stream': { schema: schemaOf(route.events, 'output') } }
+          : reply && contentOf(reply, 'output'),
+      },
       default: { $ref: '#/components/responses/Problem' },
     },
   };
