@@ -12,9 +12,9 @@ const SERVER_FEATURES = [
   ['chart', 'standards', 'policy', 'rates', 'flows'],
   ['documents', 'ledger', 'shares', 'flights'],
   ['lines', 'chat', 'budgets'],
-  ['travel-requests', 'claims'],
-  ['payments'],
-  ['workflow', 'stand-ins'],
+  ['travel-requests', 'advances', 'claims'],
+  ['payments', 'direct-payments'],
+  ['workflow', 'stand-ins', 'pay-runs', 'cashier'],
   ['review', 'journal', 'administration', 'home', 'reports', 'notifications', 'verify'],
   ['cli'],
 ].flat();

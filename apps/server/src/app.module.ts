@@ -1,14 +1,17 @@
 import { Module } from '@nestjs/common';
 import { AccountsModule } from './accounts/accounts.module';
 import { AdministrationModule } from './administration/administration.module';
+import { AdvancesModule } from './advances/advances.module';
 import { BankAccountsModule } from './bank-accounts/bank-accounts.module';
 import { BudgetsModule } from './budgets/budgets.module';
+import { CashierModule } from './cashier/cashier.module';
 import { ChartModule } from './chart/chart.module';
 import { ChatModule } from './chat/chat.module';
 import { ClaimsModule } from './claims/claims.module';
 import { CompaniesModule } from './companies/companies.module';
 import { DelegationsModule } from './delegations/delegations.module';
 import { DepartmentsModule } from './departments/departments.module';
+import { DirectPaymentsModule } from './direct-payments/direct-payments.module';
 import { DocumentsModule } from './documents/documents.module';
 import { FilesModule } from './files/files.module';
 import { FlightsModule } from './flights/flights.module';
@@ -19,6 +22,7 @@ import { LedgerModule } from './ledger/ledger.module';
 import { LinesModule } from './lines/lines.module';
 import { MembersModule } from './members/members.module';
 import { NotificationsModule } from './notifications/notifications.module';
+import { PayRunsModule } from './pay-runs/pay-runs.module';
 import { PaymentsModule } from './payments/payments.module';
 import { PolicyModule } from './policy/policy.module';
 import { ProjectsModule } from './projects/projects.module';
@@ -54,9 +58,13 @@ import { WorkflowModule } from './workflow/workflow.module';
     ChatModule,
     BudgetsModule,
     TravelRequestsModule,
+    AdvancesModule,
     ClaimsModule,
     PaymentsModule,
+    DirectPaymentsModule,
     WorkflowModule,
+    PayRunsModule,
+    CashierModule,
     ReviewModule,
     StandInsModule,
     JournalModule,

@@ -6,13 +6,15 @@ import { SubjectEntity } from './chart/subject.entity';
 import { CompanyEntity } from './companies/company.entity';
 import { DelegationEntity } from './delegations/delegation.entity';
 import { DepartmentEntity } from './departments/department.entity';
+import { DirectPaymentEntity } from './direct-payments/direct-payment.entity';
 import { DocumentEntity } from './documents/document.entity';
 import { FileEntity } from './files/file.entity';
 import { FarePolicyEntity, SheetFareEntity, SourceSwitchEntity } from './flights/flights.entity';
 import { ApprovalFlowEntity } from './flows/approval-flow.entity';
 import { ExpenseLineEntity } from './lines/expense-line.entity';
 import { MemberEntity } from './members/member.entity';
-import { PaymentEntity } from './payments/payment.entity';
+import { PayRunEntity } from './pay-runs/pay-run.entity';
+import { PayingAccountEntity } from './payments/paying-account.entity';
 import { PolicyEntity } from './policy/policy.entity';
 import { ProjectEntity } from './projects/project.entity';
 import { RateEntity } from './rates/rate.entity';
@@ -35,7 +37,9 @@ export const ENTITIES = [
   StandInEntity,
   ExpenseLineEntity,
   MemberEntity,
-  PaymentEntity,
+  PayingAccountEntity,
+  PayRunEntity,
+  DirectPaymentEntity,
   PolicyEntity,
   GradeEntity,
   ProjectEntity,

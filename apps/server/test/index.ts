@@ -1,4 +1,5 @@
 // Drives any running server over HTTP. The tests, the demo and the benchmark all set their scenes with it.
+export * from './advances';
 export * from './claims';
 export * from './company';
 export * from './person';

@@ -1,12 +1,15 @@
 import { accountRoutes } from './accounts/contract';
+import { advanceRoutes } from './advances/contract';
 import { bankAccountRoutes } from './bank-accounts/contract';
 import { budgetRoutes } from './budgets/contract';
+import { cashierRoutes } from './cashier/contract';
 import { chartRoutes } from './chart/contract';
 import { chatRoutes } from './chat/contract';
 import { claimRoutes } from './claims/contract';
 import { companyRoutes } from './companies/contract';
 import { delegationRoutes } from './delegations/contract';
 import { departmentRoutes } from './departments/contract';
+import { directPaymentRoutes } from './direct-payments/contract';
 import { documentRoutes } from './documents/contract';
 import { fileRoutes } from './files/contract';
 import { flightRoutes } from './flights/contract';
@@ -18,6 +21,8 @@ import { journalRoutes } from './journal/contract';
 import { lineRoutes } from './lines/contract';
 import { memberRoutes } from './members/contract';
 import { notificationRoutes } from './notifications/contract';
+import { payRunRoutes } from './pay-runs/contract';
+import { paymentRoutes } from './payments/contract';
 import { policyRoutes } from './policy/contract';
 import { preferenceRoutes } from './notifications/preferences';
 import { projectRoutes } from './projects/contract';
@@ -32,7 +37,9 @@ import { workflowRoutes } from './workflow/contract';
 /** The route table. Validation, access checks, OpenAPI and every client come from it. */
 export const api = {
   ...accountRoutes,
+  ...advanceRoutes,
   ...bankAccountRoutes,
+  ...cashierRoutes,
   ...budgetRoutes,
   ...chartRoutes,
   ...chatRoutes,
@@ -40,6 +47,7 @@ export const api = {
   ...companyRoutes,
   ...delegationRoutes,
   ...departmentRoutes,
+  ...directPaymentRoutes,
   ...documentRoutes,
   ...fileRoutes,
   ...flightRoutes,
@@ -53,6 +61,8 @@ export const api = {
   ...notificationRoutes,
   ...policyRoutes,
   ...preferenceRoutes,
+  ...payRunRoutes,
+  ...paymentRoutes,
   ...projectRoutes,
   ...rateRoutes,
   ...reportRoutes,

@@ -186,6 +186,38 @@ export const REFUSALS = {
   once_submitted: [409, 'A document that was submitted can be discarded but not deleted'],
   never_submitted: [409, 'A draft that was never submitted is deleted, not discarded'],
   payment_in_future: [422, 'A payment cannot be dated in the future'],
+  payee_has_no_account: [422, 'This document names no account. Pay in cash, or ask the payee to choose one'],
+  dated_too_early: [422, '{{number}} was paid or reversed on {{date}}. Choose that day or a later one'],
+  already_reversed: [409, 'This has already been reversed'],
+  paying_account_unknown: [422, 'This paying account does not exist'],
+  paying_account_required: [422, 'This format names the account to pay from. Add one, then start the run again'],
+  subject_not_for_account: [422, 'Choose the bank subject, or one that nothing else uses'],
+  bic_invalid: [422, 'A BIC has 8 or 11 letters and digits'],
+
+  amount_not_positive: [422, 'Enter an amount above zero'],
+  advance_reason_required: [422, 'Say what the advance is for'],
+  settle_by_passed: [422, 'This date has already passed'],
+  above_outstanding: [422, 'This is more than the outstanding {{amount}}'],
+  outstanding_changed: [
+    409,
+    'What is outstanding on {{number}} has changed, so nothing was paid. Check the new figures',
+  ],
+  advance_of_another: [422, 'Only the payee’s own advances can be offset'],
+  advance_not_outstanding: [422, 'Nothing is outstanding on {{number}}'],
+  advance_reserved: [409, 'An open pay run will offset this advance. Finish or cancel that run first'],
+  advance_settled: [409, 'Reverse this advance’s offsets and repayments first'],
+  offset_repeated: [422, 'Name each advance once'],
+  offset_not_reversible: [422, 'An offset is reversed together with its claim’s payment'],
+  holder_unknown: [422, 'No member has the name or email “{{value}}”. Invite them first'],
+  holder_ambiguous: [422, 'Several members are called “{{value}}”. Use the email address'],
+  nothing_outstanding: [422, 'Nothing is outstanding'],
+  advance_exists: [409, '{{number}} has the same holder, date and reason, with another amount'],
+
+  in_pay_run: [409, 'This is in an open pay run. Finish or cancel that run first'],
+  not_in_pay_run: [422, 'A document that was left out is not in this run'],
+  pay_run_closed: [409, 'This run has already been paid or cancelled'],
+  pay_run_all_refused: [422, 'If the bank paid nothing, cancel the run'],
+  no_transfers: [422, 'Nothing in this run is paid by transfer'],
 } as const satisfies Record<string, readonly [status: number, text: string]>;
 
 export type RefusalCode = keyof typeof REFUSALS;

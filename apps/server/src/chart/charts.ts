@@ -7,6 +7,13 @@ import { ExpenseTypeEntity } from './expense-type.entity';
 
 export type Chart = ChartOf<ExpenseTypeEntity>;
 
+async function paidFrom(db: Database, companyId: string) {
+  const accounts = await db.rows<{ subjectId: string }>(
+    sql`SELECT subject_id FROM paying_accounts WHERE company_id = ${companyId}`,
+  );
+  return accounts.map(({ subjectId }) => subjectId);
+}
+
 @Injectable()
 export class Charts extends RevisionCache<Chart> {
   constructor(db: Database) {
@@ -17,6 +24,7 @@ export class Charts extends RevisionCache<Chart> {
           await db.rows(sql`
             SELECT id, code, name, parent_id, control, export_under_parent, archived FROM subjects
             WHERE company_id = ${companyId} ORDER BY code COLLATE "C"`),
+          await paidFrom(db, companyId),
         ),
     );
   }

@@ -41,6 +41,7 @@ export const PACKS: Record<StarterPack, Pack> = {
       bank: ['1010', 'Bank'],
       advances: ['1250', 'Employee advances'],
       input_tax: ['1400', 'Input tax'],
+      payroll: ['2150', 'Payroll deductions'],
       write_offs: ['6900', 'Write-offs'],
     },
     groups: [
@@ -96,6 +97,7 @@ export const PACKS: Record<StarterPack, Pack> = {
       bank: ['1002', '银行存款'],
       advances: ['1221.01', '其他应收款—员工借款'],
       input_tax: ['2221.01.01', '应交增值税—进项税额'],
+      payroll: ['2211.01', '应付职工薪酬—工资'],
       write_offs: ['5711.01', '营业外支出—坏账损失'],
     },
     groups: [

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { AdvancesModule } from '../advances/advances.module';
 import { BudgetsModule } from '../budgets/budgets.module';
 import { ChartModule } from '../chart/chart.module';
 import { DocumentsModule } from '../documents/documents.module';
@@ -18,6 +19,7 @@ import { ClaimsService } from './claims.service';
     SharesModule,
     LinesModule,
     TravelRequestsModule,
+    AdvancesModule,
   ],
   controllers: [ClaimsController],
   providers: [ClaimsService],

@@ -14,12 +14,12 @@ import {
   type Bearer,
   type Claim,
   type ClaimChanges,
-  type Cost,
   type SplitClaim,
   type Target,
 } from '@defray/core';
 import { Injectable } from '@nestjs/common';
-import { invariant, pick } from 'es-toolkit';
+import { pick } from 'es-toolkit';
+import { Offsets, presentOffsets } from '../advances/offsets';
 import { BudgetChecks } from '../budgets/budget-checks';
 import { ExpenseTypesService } from '../chart/expense-types.service';
 import { DocumentViews } from '../documents/document-views';
@@ -32,15 +32,10 @@ import { presentLine } from '../lines/present-line';
 import type { Caller } from '../platform/http/caller';
 import { enforce, refuse } from '../platform/refused';
 import { ProjectsService } from '../projects/projects.service';
-import { SharesService, type Share } from '../shares/shares.service';
+import { SharesService } from '../shares/shares.service';
 import { TripLinks } from '../travel-requests/trip-links';
 import { TripShares } from '../travel-requests/trip-shares';
 import { fallbackOf, sharesOf } from './claim-shares';
-
-function costOf({ lineId, subjectId, amount, tax, departmentId, projectId, chargeToId }: Share): Cost {
-  invariant(subjectId, `A share of line ${lineId} has no subject`);
-  return { subjectId, amount, tax, departmentId, projectId, personId: chargeToId };
-}
 
 @Injectable()
 export class ClaimsService implements KindHandler {
@@ -54,6 +49,7 @@ export class ClaimsService implements KindHandler {
     private readonly budgets: BudgetChecks,
     private readonly trips: TripLinks,
     private readonly tripShares: TripShares,
+    private readonly offsets: Offsets,
   ) {}
 
   save(caller: Caller, target: Omit<DraftTarget, 'kind'>, changes: ClaimChanges): Promise<string> {
@@ -69,6 +65,7 @@ export class ClaimsService implements KindHandler {
         travelRequestId,
         allocationMode,
         allocations,
+        offsets: await this.offsets.forDraft(caller, claim, changes),
         ...(await this.lines.arrange(caller, claim, changes.lineIds)),
       };
     });
@@ -86,6 +83,7 @@ export class ClaimsService implements KindHandler {
       travelRequestId: claim.travelRequestId,
       trip,
       totalHome: base.amount,
+      ...presentOffsets(caller, claim),
       lines: lines.map((line) => presentLine(caller, line)),
       allocationMode: modeOf({ ...claim, lines }),
       typedAllocation: {
@@ -111,6 +109,7 @@ export class ClaimsService implements KindHandler {
       ),
     );
     if ((changes.amount ?? 0) > MAX_MINOR) refuse('amount_too_large', { field: 'lineIds' });
+    await this.offsets.check(caller, claim);
     await this.checkAllocation(caller, { ...claim, lines });
     const shares = sharesOf(caller, claim, lines, defaultBearer);
     await this.tripShares.around(caller, claim, () => this.shares.replace(claim, shares));
@@ -127,14 +126,6 @@ export class ClaimsService implements KindHandler {
 
   release(claim: DocumentEntity): Promise<void> {
     return this.lines.unfile(claim);
-  }
-
-  async pay(_caller: Caller, claim: DocumentEntity, paidOn: string): Promise<Cost[]> {
-    return (await this.shares.advance(claim, { stage: 'paid', paidOn })).map(costOf);
-  }
-
-  async unpaidCosts(claim: DocumentEntity): Promise<Cost[]> {
-    return (await this.shares.unpaidOf(claim)).map(costOf);
   }
 
   /** Stores a submitted claim's changed lines and allocation. Where a total has fallen, its split keeps its proportions. */

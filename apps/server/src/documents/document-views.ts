@@ -1,4 +1,13 @@
-import { actionsFor, stepsOfRound, toDecimal, type DocumentBase, type DocumentState, type Minor } from '@defray/core';
+import {
+  actionsFor,
+  FINANCE,
+  hasAnyRole,
+  stepsOfRound,
+  toDecimal,
+  type DocumentBase,
+  type DocumentState,
+  type Minor,
+} from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../platform/database/database';
@@ -33,6 +42,7 @@ export class DocumentViews {
       setByHand: { chargeTo: document.chargeToByHand, payee: document.payeeByHand },
       payeeAccount: this.payeeAccounts.numberFor(caller, document),
       payment,
+      payRunId: document.payRunId,
       policyVersion: document.policyVersion,
       steps: stepsOfRound(document),
       timeline,
@@ -45,10 +55,14 @@ export class DocumentViews {
     return events.map(({ id, type, actorId, at, detail }) => ({ ...detail, id, type, actorId, at: at.toISOString() }));
   }
 
-  private async paymentOf({ company }: Caller, { id, status }: DocumentEntity) {
-    if (status !== 'paid' && status !== 'repaid') return null;
-    const payment = await this.db.row<PaymentRow>(sql`
-      SELECT amount, method, paid_on, reference, paid_by_id FROM payments WHERE company_id = ${company.id} AND document_id = ${id}`);
-    return { ...payment, amount: toDecimal(payment.amount, company.homeCurrency) };
+  /** An imported advance has none. */
+  private async paymentOf({ company, userId, directory }: Caller, { id, status, bookedOn }: DocumentEntity) {
+    if (!bookedOn || status === 'approved') return null;
+    const [payment] = await this.db.rows<PaymentRow>(sql`
+      SELECT amount, method, paid_on, reference, paid_by_id, proofs FROM payments
+      WHERE company_id = ${company.id} AND document_id = ${id} AND NOT reversed`);
+    if (!payment) return null;
+    const proofs = hasAnyRole(directory.rolesOf(userId), FINANCE) ? payment.proofs : [];
+    return { ...payment, proofs, amount: toDecimal(payment.amount, company.homeCurrency) };
   }
 }

@@ -7,6 +7,7 @@ import type {
   FieldChange,
   Flag,
   Minor,
+  Offset,
   PayMethod,
   Role,
   Status,
@@ -25,6 +26,8 @@ export interface PayeeAccount extends SealedAccount {
 
 /** One thing that a document says, in words that need no further lookup. */
 export type Fact = Omit<FieldChange, 'before' | 'after'> & { value: string | null };
+
+export type NamedOffset = Offset & { number: string };
 
 @Entity('documents')
 export class DocumentEntity extends CompanyRecord implements DocumentState {
@@ -63,6 +66,18 @@ export class DocumentEntity extends CompanyRecord implements DocumentState {
   @Column('jsonb', { nullable: true }) defaultBearer!: Bearer | null;
   @Column('boolean') budgetAlerted!: boolean;
   @Column('integer', { nullable: true }) policyVersion!: number | null;
+
+  /** The open pay run that holds it. */
+  @Column('uuid', { nullable: true }) payRunId!: string | null;
+  /** The day of its latest payment or reversal. */
+  @Column('date', { nullable: true }) bookedOn!: string | null;
+  /** Of a claim: those that it proposes, until the cashier settles them. */
+  @Column('jsonb') offsets!: NamedOffset[];
+  /** These four are an advance's. */
+  @Column('date', { nullable: true }) settleBy!: string | null;
+  @Column('bigint') outstanding!: Minor;
+  @Column('bigint') reserved!: Minor;
+  @Column('bigint') due!: Minor;
 
   @Column('integer') round!: number;
   @Column('jsonb') steps!: Step[];

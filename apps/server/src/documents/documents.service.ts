@@ -1,11 +1,16 @@
-import { mayRead, type Thread } from '@defray/core';
+import { mayRead, type DocumentKind, type Thread } from '@defray/core';
 import { Injectable } from '@nestjs/common';
-import sql, { empty, type Sql } from 'sql-template-tag';
+import { chunk, pick, uniq } from 'es-toolkit';
+import sql, { empty, raw, type Sql } from 'sql-template-tag';
 import { Clock } from '../platform/clock';
 import { Database } from '../platform/database/database';
+import { columnOf, rowsOf } from '../platform/database/rows-of';
 import type { Caller } from '../platform/http/caller';
 import { onViolation, refuse } from '../platform/refused';
 import { DocumentEntity, type DocumentChanges } from './document.entity';
+
+/** A statement takes only so many parameters. */
+const ROWS_PER_INSERT = 400;
 
 /** A document that the caller may not read looks like one that does not exist. */
 export const readableBy = (caller: Caller, document: DocumentEntity | undefined) =>
@@ -24,6 +29,18 @@ export class DocumentsService {
       sql`SELECT * FROM documents WHERE company_id = ${companyId} AND id = ${id} ${lock ? sql`FOR NO KEY UPDATE` : empty}`,
     );
     return document;
+  }
+
+  async findAll(
+    companyId: string,
+    ids: readonly string[],
+    { kind, lock }: { kind?: DocumentKind; lock?: boolean } = {},
+  ): Promise<DocumentEntity[]> {
+    if (ids.length === 0) return [];
+    const condition = sql`id = ANY(${ids}) ${kind ? sql`AND kind = ${kind}` : empty}`;
+    return lock
+      ? this.lockAll(companyId, condition)
+      : this.db.rows(sql`SELECT * FROM documents WHERE company_id = ${companyId} AND ${condition}`);
   }
 
   async read(caller: Caller, id: string): Promise<DocumentEntity> {
@@ -57,6 +74,29 @@ export class DocumentsService {
     if (version > 0) await this.db.manager.update(DocumentEntity, { companyId, id }, written);
     else
       await this.db.manager.insert(DocumentEntity, document).catch(onViolation({ documents_id: { code: 'id_taken' } }));
+  }
+
+  /** As `write`, in one statement for any number of one company's locked documents. */
+  async writeAll(writes: readonly { document: DocumentEntity; changes: DocumentChanges }[]): Promise<void> {
+    const [first, second] = writes;
+    if (!first) return;
+    if (!second) return this.write(first.document, first.changes);
+
+    const updatedAt = this.clock.now();
+    const changed = uniq(writes.flatMap(({ changes }) => Object.keys(changes) as (keyof DocumentChanges)[]));
+    const properties = [...changed, 'version', 'updatedAt'] as const;
+    const rows = writes.map(({ document, changes }) =>
+      pick(Object.assign(document, changes, { version: document.version + 1, updatedAt }), ['id', ...properties]),
+    );
+    await this.db.rows(sql`
+      UPDATE documents d SET ${raw(properties.map((name) => `${columnOf(name)} = new.${columnOf(name)}`).join())}
+      FROM ${rowsOf('documents', rows)} new
+      WHERE d.company_id = ${first.document.companyId} AND d.id = new.id AND d.id = ANY(${rows.map(({ id }) => id)})`);
+  }
+
+  async insertAll(documents: readonly DocumentEntity[]): Promise<void> {
+    for (const document of documents) document.version = 1;
+    for (const some of chunk(documents, ROWS_PER_INSERT)) await this.db.manager.insert(DocumentEntity, some);
   }
 
   /** Talking about a locked document makes no new version of it, so nobody's decision goes stale. */

@@ -53,6 +53,7 @@ export class DraftsService {
     const shared = {
       ...people,
       account,
+      offsets: people.payeeId === draft.payeeId ? draft.offsets : [],
       payMethod: changes.payMethod ?? (changes.payeeAccount ? 'transfer' : draft.payMethod),
       editedVersion: draft.version + 1,
     };
@@ -72,7 +73,7 @@ export class DraftsService {
     return draft;
   }
 
-  private blank({ companyId, userId }: Caller, kind: DocumentKind, id: string): DocumentEntity {
+  blank({ companyId, userId }: Caller, kind: DocumentKind, id: string): DocumentEntity {
     const now = this.clock.now();
     return {
       ...resolvePeople(userId, {}),
@@ -99,6 +100,13 @@ export class DraftsService {
       defaultBearer: null,
       budgetAlerted: false,
       policyVersion: null,
+      payRunId: null,
+      bookedOn: null,
+      offsets: [],
+      settleBy: null,
+      outstanding: 0,
+      reserved: 0,
+      due: 0,
       round: 0,
       steps: [],
       waitingOn: [],

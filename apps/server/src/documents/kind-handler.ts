@@ -1,4 +1,4 @@
-import type { Charge, Cost, DocumentDetail, Status } from '@defray/core';
+import type { Charge, DocumentDetail, Status } from '@defray/core';
 import type { Caller } from '../platform/http/caller';
 import type { DocumentChanges, DocumentEntity } from './document.entity';
 
@@ -16,8 +16,4 @@ export interface KindHandler {
   moved?(caller: Caller, document: DocumentEntity, from: Status): Promise<void>;
   /** Lets go of what a draft holds, before it is deleted or discarded. */
   release?(document: DocumentEntity): Promise<void>;
-  /** For a kind that is paid: records the payment on its side, and gives the costs that it debits. */
-  pay?(caller: Caller, document: DocumentEntity, paidOn: string): Promise<Cost[]>;
-  /** What `pay` would give now. */
-  unpaidCosts?(document: DocumentEntity): Promise<Cost[]>;
 }

@@ -46,10 +46,17 @@ export class PayeeAccounts {
         typedById: caller.userId,
       };
 
-    const saved = await this.accounts.accountsOf(caller.companyId, payeeId);
-    return copyOf(
-      saved.find(({ id }) => id === details.accountId) ?? refuse('account_unknown', { field: 'payeeAccount' }),
-    );
+    return this.saved({ companyId: caller.companyId, payeeId }, details.accountId, 'payeeAccount');
+  }
+
+  /** One of the payee's saved accounts, or else their default. */
+  async saved(
+    { companyId, payeeId }: Pick<DocumentEntity, 'companyId' | 'payeeId'>,
+    accountId: string | undefined,
+    field: string,
+  ): Promise<PayeeAccount> {
+    const saved = await this.accounts.accountsOf(companyId, payeeId);
+    return copyOf(saved.find(({ id }) => id === (accountId ?? id)) ?? refuse('account_unknown', { field }));
   }
 
   /** How the document would be paid as things stand. A draft follows the payee's saved accounts; nothing else does. */
@@ -97,7 +104,7 @@ export class PayeeAccounts {
     const savedBy = sql`SELECT FROM bank_accounts a WHERE a.company_id = d.company_id AND a.fingerprint = d.account->>'fingerprint'`;
     const rows = await this.db.rows<{ id: string; marks: Flag[] }>(sql`
       SELECT d.id, array_remove(ARRAY[
-        CASE WHEN NOT EXISTS (${paidTo} AND p.payee_id = d.payee_id) THEN 'new_account' END,
+        CASE WHEN NOT EXISTS (${paidTo} AND p.payee_id = d.payee_id AND NOT p.reversed) THEN 'new_account' END,
         CASE WHEN EXISTS (${savedBy} AND a.user_id <> d.payee_id) OR EXISTS (${paidTo} AND p.payee_id <> d.payee_id)
           THEN 'shared_account' END
       ], NULL) AS marks

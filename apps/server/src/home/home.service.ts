@@ -11,6 +11,9 @@ const SHOWN_IN_PROGRESS = 5;
 const SHOWN_UNREAD = 5;
 const COUNTED_UNREAD = 200;
 
+const AFTER_OFFSETS = sql`greatest(0, d.amount - (
+  SELECT coalesce(sum(o.amount), 0) FROM jsonb_to_recordset(d.offsets) AS o (amount bigint)))`;
+
 interface Tally {
   count: number;
   amount: Minor;
@@ -45,16 +48,16 @@ export class HomeService {
     const isPastTrip = sql`(d.kind = 'travel_request' AND d.status = 'approved'
       AND (d.finished OR d.ends_on < ${shiftDate(caller.today, -TRIP_LAPSES_AFTER_DAYS)}))`;
     const isUnread = sql`d.thread IS NOT NULL AND d.thread -> 'unread' ? ${userId}`;
-    const tally = (where: Sql) => sql`(
-      SELECT json_build_object('count', count(*), 'amount', coalesce(sum(d.amount), 0))
+    const tally = (where: Sql, amount = sql`d.amount`) => sql`(
+      SELECT json_build_object('count', count(*), 'amount', coalesce(sum(${amount}), 0))
       FROM documents d WHERE d.company_id = ${companyId} AND ${where})`;
 
     const [figures, inProgress] = await Promise.all([
       this.db.row<Figures>(sql`SELECT
         ${tally(BOX_QUERIES.inbox(caller).where)} AS inbox,
-        ${tally(BOX_QUERIES.to_pay(caller).where)} AS to_pay,
+        ${tally(BOX_QUERIES.to_pay(caller).where, AFTER_OFFSETS)} AS to_pay,
         ${tally(BOX_QUERIES.drafts(caller).where)} AS drafts,
-        ${tally(sql`${BOX_QUERIES.paid_to_me(caller).where} AND ${isOpen}`)} AS incoming,
+        ${tally(sql`${BOX_QUERIES.paid_to_me(caller).where} AND ${isOpen}`, AFTER_OFFSETS)} AS incoming,
         (SELECT count(*) FROM notifications WHERE company_id = ${companyId} AND user_id = ${userId} AND NOT read)
           AS unread_notifications,
         (SELECT count(*) > 0 FROM documents d WHERE d.company_id = ${companyId} AND ${isUnread}) AS has_unread_chat,

@@ -22,6 +22,7 @@ import { pageOf, readCursor } from '../platform/http/paging';
 import { refuse } from '../platform/refused';
 import { tableFile, type Table } from '../platform/tables';
 import { withExpenseDetails } from './expense-details';
+import { exportedMemo } from './exported-memo';
 import { selected } from './journal.service';
 import { journalTable } from './layouts';
 
@@ -60,7 +61,11 @@ export class BatchesService {
     if (entries.length > MAX_BATCH_ENTRIES) refuse('batch_too_large', { params: { limit: MAX_BATCH_ENTRIES } });
 
     const id = randomUUID();
-    const vouchers = await withExpenseDetails(this.db, caller, entries);
+    const vouchers = await withExpenseDetails(
+      this.db,
+      caller,
+      entries.map((entry) => ({ ...entry, memo: exportedMemo(entry, request.language) })),
+    );
     const content: Content = {
       version: 1,
       ...journalTable(vouchers, request, await this.charts.of(company), company.homeCurrency),

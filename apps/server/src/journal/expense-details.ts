@@ -7,7 +7,8 @@ import type { Caller } from '../platform/http/caller';
 import type { ExportedVoucher } from './layouts';
 
 type Expense = Pick<ExpenseLineEntity, 'subjectId' | 'merchant' | 'invoiceNo' | 'customValues'> & {
-  claimId: string;
+  /** A claim, or the entry of a vendor payment. */
+  recordId: string;
   receiptCount: number;
 };
 
@@ -34,12 +35,18 @@ export async function withExpenseDetails(
   entries: JournalEntry[],
 ): Promise<ExportedVoucher[]> {
   const rows = await db.rows<Expense>(sql`
-    SELECT claim_id, subject_id, merchant, invoice_no, custom_values, jsonb_array_length(receipts) AS receipt_count
+    SELECT claim_id AS record_id, subject_id, merchant, invoice_no, custom_values,
+      jsonb_array_length(receipts) AS receipt_count
     FROM expense_lines WHERE company_id = ${caller.companyId} AND claim_id = ANY(${entries.map((entry) => entry.documentId)})
     ORDER BY date, created_at, id`);
-  const byClaim = groupBy(rows, ({ claimId }) => claimId);
+  const ofVendors = await db.rows<Expense>(sql`
+    SELECT v.entry_id AS record_id, p.subject_id, v.vendor AS merchant, v.invoice_no, '[]'::jsonb AS custom_values,
+      jsonb_array_length(v.receipts) AS receipt_count
+    FROM direct_payments v JOIN postings p ON p.company_id = v.company_id AND p.entry_id = v.entry_id AND p.position = 1
+    WHERE v.company_id = ${caller.companyId} AND v.entry_id = ANY(${entries.map((entry) => entry.id)})`);
+  const byRecord = groupBy([...rows, ...ofVendors], ({ recordId }) => recordId);
   return entries.map((entry) => {
-    const expenses = byClaim[entry.documentId ?? ''] ?? [];
+    const expenses = byRecord[entry.documentId ?? entry.id] ?? [];
     return {
       ...entry,
       receiptCount: sumBy(expenses, ({ receiptCount }) => receiptCount),

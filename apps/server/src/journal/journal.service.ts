@@ -4,7 +4,7 @@ import { Injectable } from '@nestjs/common';
 import sql, { empty } from 'sql-template-tag';
 import { z } from 'zod';
 import { Revisions } from '../companies/revisions';
-import { Vouchers } from '../ledger/vouchers';
+import { IS_VOUCHER, Vouchers } from '../ledger/vouchers';
 import { Database } from '../platform/database/database';
 import { Events } from '../platform/events/events';
 import type { Caller } from '../platform/http/caller';
@@ -38,7 +38,7 @@ export class JournalService {
   }
 
   async totals({ company }: Caller, selection: JournalSelection): Promise<JournalTotals> {
-    const condition = sql`e.company_id = ${company.id} AND ${selected(selection)}`;
+    const condition = sql`e.company_id = ${company.id} AND ${IS_VOUCHER} AND ${selected(selection)}`;
     const [counts, subjects] = await Promise.all([
       this.db.row<Pick<JournalTotals, 'entryCount' | 'exportedCount'>>(sql`
         SELECT count(*)::int AS entry_count, (count(*) FILTER (WHERE ${IS_EXPORTED}))::int AS exported_count

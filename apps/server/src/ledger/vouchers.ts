@@ -9,12 +9,17 @@ import type { Caller } from '../platform/http/caller';
 
 type NamedPosting = Omit<VoucherLine, 'amount'> & { entryId: string; amount: Minor };
 
+/** Leaves out opening balances, which the company's books already hold. */
+export const IS_VOUCHER = sql`e.kind <> 'opening'`;
+
 /** Rows for `postings`, each with its subject's code and name of the day, so that editing the chart changes no voucher. */
-export function postingRows(companyId: string, postings: readonly Posting[]): Sql {
-  const numbered = postings.map((posting, index) => ({ ...posting, position: index + 1 }));
+export function postingRows(companyId: string, entries: readonly { id?: string; postings: readonly Posting[] }[]): Sql {
+  const numbered = entries.flatMap(({ id, postings }) =>
+    postings.map((posting, index) => ({ ...posting, entryId: id, position: index + 1 })),
+  );
   return sql`(
-    SELECT p.position, p.subject_id, s.code AS subject_code, s.name AS subject_name, p.amount,
-      p.department_id, p.project_id, p.person_id
+    SELECT p.entry_id, p.position, p.subject_id, s.code AS subject_code, s.name AS subject_name, p.amount,
+      p.department_id, p.project_id, p.person_id, p.advance_id
     FROM ${rowsOf('postings', numbered)} p LEFT JOIN subjects s ON s.company_id = ${companyId} AND s.id = p.subject_id)`;
 }
 
@@ -31,8 +36,7 @@ export class Vouchers {
   constructor(private readonly db: Database) {}
 
   async unposted(caller: Caller, postings: readonly Posting[]): Promise<Voucher> {
-    const rows = sql`(SELECT NULL AS entry_id, * FROM ${postingRows(caller.companyId, postings)} new)`;
-    return voucherOf(caller, await this.named(caller, rows));
+    return voucherOf(caller, await this.named(caller, postingRows(caller.companyId, [{ postings }])));
   }
 
   /** `condition` speaks of the entry as `e`. */
@@ -40,9 +44,11 @@ export class Vouchers {
     const { companyId } = caller;
     const inOrder = raw(`ORDER BY e.date ${order}, e.number ${order}`);
     const entries = await this.db.rows<Omit<JournalEntry, keyof Voucher>>(sql`
-      SELECT e.id, e.number, e.date, e.memo, e.document_id, d.number AS document_number, b.number AS batch_number
+      SELECT e.id, e.number, e.date, e.kind, e.memo, e.reason AS reversal_reason, e.document_id,
+        d.number AS document_number, b.number AS batch_number
       FROM (
-        SELECT * FROM journal_entries e WHERE e.company_id = ${companyId} AND ${condition} ${inOrder} LIMIT ${limit ?? null}
+        SELECT * FROM journal_entries e WHERE e.company_id = ${companyId} AND ${IS_VOUCHER} AND ${condition}
+        ${inOrder} LIMIT ${limit ?? null}
       ) e
       LEFT JOIN documents d ON d.company_id = e.company_id AND d.id = e.document_id
       LEFT JOIN exported_entries x ON x.company_id = e.company_id AND x.entry_id = e.id

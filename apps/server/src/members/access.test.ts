@@ -6,6 +6,7 @@ import { expect, test } from 'vitest';
 import {
   accountNumber,
   approveAll,
+  approvedClaim,
   foundCompany,
   on,
   send,
@@ -28,10 +29,21 @@ await staff.cashier.payDocument(on(await approveAll(await submitClaim(employee),
 
 /** A real record of the company for each collection, so that an outsider's 404 means "hidden" and not "absent". */
 const RECORDS: Record<string, string> = {
+  advances: (await employee.saveAdvance()).id,
   'bank-accounts': (await employee.addBankAccount({ body: { number: accountNumber() } })).id,
   claims: claim.id,
   delegations: (await employee.giveDelegation({ body: { delegateId: admin.id } })).id,
   departments: (await admin.createDepartment({ body: { name: 'Sales' } })).id,
+  'direct-payments': (
+    await admin.recordDirectPayment({
+      body: {
+        vendor: 'Acme',
+        amount: 1,
+        typeId: staff.typeNamed('Taxi').id,
+        deptId: (await admin.listDepartments()).items[0].id,
+      },
+    })
+  ).id,
   documents: claim.id,
   'expense-types': staff.typeNamed('Taxi').id,
   files: receipt.id,
@@ -41,6 +53,10 @@ const RECORDS: Record<string, string> = {
   members: employee.id,
   messages: (await employee.postMessage(on(await submitClaim(employee), { text: 'Hello' }))).id,
   policy: String((await admin.publishPolicy({ body: { body: 'Keep receipts' } })).version),
+  'pay-runs': (
+    await staff.cashier.createPayRun({ body: { items: [{ id: (await approvedClaim(staff, employee, '5')).id }] } })
+  ).id,
+  'paying-accounts': (await admin.addPayingAccount({ body: { number: accountNumber() } })).id,
   projects: (await admin.createProject({ body: { name: 'Atlas' } })).id,
   'stand-ins': (await employee.nameStandIn({ body: { standInId: admin.id, endsOn: '2199-01-01' } })).userId,
   subjects: staff.typeNamed('Taxi').subjectId,

@@ -43,6 +43,7 @@ export const RECIPIENTS: Partial<Record<EventSubject, Rule>> = {
       personId: move.type === 'paid' || kind === 'payment_needed' ? payeeId : applicantId,
       document: { id: move.subjectId, kind: documentKind, title, amount },
       comment: move.detail.comment,
+      params: move.detail.amount ? { amount: move.detail.amount } : undefined,
     }));
   },
 

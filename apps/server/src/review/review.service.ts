@@ -1,4 +1,4 @@
-import { isInvolved, OPEN_STATUSES, type Amendment, type FieldChange, type TimelineEntry } from '@defray/core';
+import { isInvolved, isOpen, isPayable, type Amendment, type FieldChange, type TimelineEntry } from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { ClaimsService } from '../claims/claims.service';
@@ -10,7 +10,6 @@ import type { ExpenseLineEntity } from '../lines/expense-line.entity';
 import { PaymentsService } from '../payments/payments.service';
 import type { Reply } from '../platform/http/call';
 import type { Caller } from '../platform/http/caller';
-import { KindHandlers } from '../workflow/kind-handlers';
 import { Moves } from '../workflow/moves';
 import { WorkflowService } from '../workflow/workflow.service';
 
@@ -34,7 +33,6 @@ export class ReviewService {
     private readonly lines: ClaimLines,
     private readonly claims: ClaimsService,
     private readonly payments: PaymentsService,
-    private readonly kinds: KindHandlers,
     private readonly moves: Moves,
     private readonly workflow: WorkflowService,
   ) {}
@@ -56,9 +54,8 @@ export class ReviewService {
 
   async vouchersOf(caller: Caller, id: string): Reply<'getVouchers'> {
     const document = await this.documents.read(caller, id);
-    const isOpen = OPEN_STATUSES.some((status) => status === document.status);
-    const costs = isOpen ? await this.kinds.of(document).unpaidCosts?.(document) : undefined;
-    const postings = costs && (await this.payments.postingsFor(caller, document, costs));
+    const awaitsPayment = isOpen(document.status) && isPayable(document.kind);
+    const postings = awaitsPayment && (await this.payments.preview(caller, document));
     return {
       posted: await this.vouchers.posted(caller, sql`e.document_id = ${id}`, 'ASC'),
       preview: postings ? await this.vouchers.unposted(caller, postings) : null,

@@ -1,5 +1,6 @@
-import type { Minor } from '@defray/core';
+import { sumOf, type Cost, type Minor } from '@defray/core';
 import { Injectable } from '@nestjs/common';
+import { groupBy, invariant } from 'es-toolkit';
 import sql, { raw, type Sql } from 'sql-template-tag';
 import { Database } from '../platform/database/database';
 import { rowsOf } from '../platform/database/rows-of';
@@ -7,7 +8,7 @@ import { monthlyTotalsOf, TOTALS_KEY } from './monthly-totals';
 
 /** The part of a cost that one department or project bears. */
 export interface Share {
-  source: 'line' | 'trip';
+  source: 'line' | 'trip' | 'vendor';
   lineId: string | null;
   expenseDate: string;
   typeId: string | null;
@@ -32,6 +33,17 @@ interface RecordKey {
 const SHARE_COLUMNS = raw(`source, line_id, expense_date, type_id, subject_id, applicant_id, charge_to_id, payee_id,
   department_id, project_id, amount, tax`);
 
+export function costOf({ lineId, subjectId, amount, tax, departmentId, projectId, chargeToId }: Share): Cost {
+  invariant(subjectId, `A share of line ${lineId} has no subject`);
+  return { subjectId, amount, tax, departmentId, projectId, personId: chargeToId };
+}
+
+const staged = (recordId: string, shares: readonly Share[], stage: Stage) =>
+  shares.map((share) => ({ ...share, ...stage, recordId }));
+
+const restaged = ({ stage, paidOn }: Stage) => sql`(
+  SELECT record_id, ${stage}::text AS stage, ${paidOn ?? null}::date AS paid_on, ${SHARE_COLUMNS} FROM removed ORDER BY id) kept`;
+
 /** Cost shares feed budgets and reports. Paid ones are never removed. */
 @Injectable()
 export class SharesService {
@@ -39,12 +51,35 @@ export class SharesService {
 
   /** Puts `shares` in place of a record's unpaid ones. */
   replace(record: RecordKey, shares: readonly Share[], stage: Stage = { stage: 'pending' }): Promise<Share[]> {
-    return this.write(record, rowsOf('cost_shares', shares), stage);
+    return this.write(record.companyId, [record.id], rowsOf('cost_shares', staged(record.id, shares, stage)));
   }
 
   /** Moves a record's unpaid shares to another stage. */
   advance(record: RecordKey, stage: Stage): Promise<Share[]> {
-    return this.write(record, sql`(SELECT * FROM removed ORDER BY id) kept`, stage);
+    return this.write(record.companyId, [record.id], restaged(stage));
+  }
+
+  payAll(companyId: string, recordIds: readonly string[], paidOn: string): Promise<(Share & { recordId: string })[]> {
+    return this.write(companyId, recordIds, restaged({ stage: 'paid', paidOn }));
+  }
+
+  /** Cancels what stands paid with negative shares on `date`. A claim that is `stillOwed` is approved once more. */
+  async reverse({ companyId, id }: RecordKey, date: string, { stillOwed }: { stillOwed: boolean }): Promise<void> {
+    const paid = await this.db.rows<Share>(sql`
+      SELECT ${SHARE_COLUMNS} FROM cost_shares WHERE company_id = ${companyId} AND record_id = ${id} ORDER BY id`);
+    // Earlier payments and their reversals cancel out.
+    const standing = Object.values(groupBy(paid, ({ amount, tax, ...rest }) => JSON.stringify(rest))).flatMap(
+      (alike) => {
+        const [amount, tax] = [sumOf(alike.map((share) => share.amount)), sumOf(alike.map((share) => share.tax))];
+        return alike[0] && (amount !== 0 || tax !== 0) ? [{ ...alike[0], amount, tax }] : [];
+      },
+    );
+    const negated = standing.map((share) => ({ ...share, amount: -share.amount, tax: -share.tax }));
+    const rows = [
+      ...staged(id, negated, { stage: 'paid', paidOn: date }),
+      ...staged(id, stillOwed ? standing : [], { stage: 'approved' }),
+    ];
+    await this.write(companyId, [id], rowsOf('cost_shares', rows));
   }
 
   unpaidOf({ companyId, id }: RecordKey): Promise<Share[]> {
@@ -54,19 +89,20 @@ export class SharesService {
   }
 
   /** One statement keeps the monthly totals equal to the shares. It takes their rows in key order, so none deadlock. */
-  private write({ companyId, id }: RecordKey, shares: Sql, { stage, paidOn }: Stage) {
-    return this.db.rows<Share>(sql`
+  private write(companyId: string, recordIds: readonly string[], shares: Sql) {
+    return this.db.rows<Share & { recordId: string }>(sql`
       WITH removed AS (
-        DELETE FROM cost_shares WHERE company_id = ${companyId} AND record_id = ${id} AND stage <> 'paid' RETURNING *
+        DELETE FROM cost_shares WHERE company_id = ${companyId} AND record_id = ANY(${recordIds}) AND stage <> 'paid'
+        RETURNING *
       ), added AS (
         INSERT INTO cost_shares (company_id, record_id, stage, paid_on, ${SHARE_COLUMNS})
-        SELECT ${companyId}, ${id}, ${stage}, ${paidOn ?? null}, ${SHARE_COLUMNS} FROM ${shares} RETURNING *
+        SELECT ${companyId}, record_id, stage, paid_on, ${SHARE_COLUMNS} FROM ${shares} RETURNING *
       ), totals AS (
         INSERT INTO monthly_totals (${TOTALS_KEY}, amount)
         ${monthlyTotalsOf(sql`(SELECT *, 1 AS sign FROM added UNION ALL SELECT *, -1 FROM removed)`)}
         ORDER BY ${TOTALS_KEY}
         ON CONFLICT (${TOTALS_KEY}) DO UPDATE SET amount = monthly_totals.amount + excluded.amount
       )
-      SELECT ${SHARE_COLUMNS} FROM added ORDER BY id`);
+      SELECT record_id, ${SHARE_COLUMNS} FROM added ORDER BY id`);
   }
 }

@@ -229,8 +229,13 @@ describe('an approved trip', () => {
     await expect(omar.getDocument(on(trip))).rejects.toMatchObject({ status: 404 });
     await approveAll(await employee.submitDocument(on(trip)), [leader]);
 
-    expect((await omar.getDocument(on(trip))).actions).toEqual(['claim_expenses']);
-    expect((await employee.getDocument(on(trip))).actions).toEqual(['cancel', 'finish', 'claim_expenses']);
+    expect((await omar.getDocument(on(trip))).actions).toEqual(['request_advance', 'claim_expenses']);
+    expect((await employee.getDocument(on(trip))).actions).toEqual([
+      'cancel',
+      'finish',
+      'request_advance',
+      'claim_expenses',
+    ]);
     await expect(stranger.getDocument(on(trip))).rejects.toMatchObject({ status: 404 });
     await expect(cashier.payDocument(on(trip))).rejects.toMatchObject({ status: 403 });
     await server.deliverEvents();

@@ -9,11 +9,13 @@ import { Jobs } from '../platform/jobs/jobs';
 import { SharesService, type Share } from '../shares/shares.service';
 import type { TravelRequestEntity } from './travel-request.entity';
 
-/** For a row of `travel_requests`: the total of its claims beyond draft, which are those that have shares. */
+/** For a row of `travel_requests`: the total of its vendor payments and its claims beyond draft, which have shares. */
 export const SPENT_ON_TRIP = sql`(
   SELECT coalesce(sum(s.amount), 0)::bigint FROM cost_shares s
   WHERE s.company_id = travel_requests.company_id AND s.record_id = ANY(ARRAY(
-    SELECT id FROM documents WHERE company_id = travel_requests.company_id AND travel_request_id = travel_requests.id)))`;
+    SELECT id FROM documents WHERE company_id = travel_requests.company_id AND travel_request_id = travel_requests.id
+    UNION ALL SELECT id FROM direct_payments
+    WHERE company_id = travel_requests.company_id AND travel_request_id = travel_requests.id)))`;
 
 type Day = { today: string };
 

@@ -1,6 +1,7 @@
 import sql, { type Sql } from 'sql-template-tag';
 import { monthlyTotalsOf, TOTALS_KEY } from '../shares/monthly-totals';
 import { SPENT_ON_TRIP } from '../travel-requests/trip-shares';
+import { MONEY_INVARIANTS } from './money-invariants';
 
 const BEYOND_DRAFT = sql`d.kind = 'claim' AND d.status NOT IN ('draft', 'closed')`;
 
@@ -9,9 +10,7 @@ export const INVARIANTS: Record<string, Sql> = {
   'Every journal entry balances': sql`
     SELECT entry_id AS id FROM postings GROUP BY company_id, entry_id HAVING sum(amount) <> 0`,
 
-  'A claim has one payment of its total exactly if it is paid': sql`
-    SELECT d.id FROM documents d LEFT JOIN payments p ON p.company_id = d.company_id AND p.document_id = d.id
-    WHERE d.kind = 'claim' AND p.amount IS DISTINCT FROM CASE WHEN d.status = 'paid' THEN d.amount END`,
+  ...MONEY_INVARIANTS,
 
   'Lines sum to their claim': sql`
     SELECT d.id FROM documents d LEFT JOIN expense_lines l ON l.company_id = d.company_id AND l.claim_id = d.id
@@ -57,7 +56,9 @@ export const INVARIANTS: Record<string, Sql> = {
     SELECT subject_id AS id FROM expense_types GROUP BY company_id, subject_id HAVING count(*) > 1`,
 
   'No invoice number is held twice': sql`
-    SELECT invoice_key AS id FROM expense_lines WHERE invoice_key IS NOT NULL
+    SELECT invoice_key AS id FROM (
+      SELECT company_id, invoice_key FROM expense_lines UNION ALL SELECT company_id, invoice_key FROM direct_payments
+    ) held WHERE invoice_key IS NOT NULL
     GROUP BY company_id, invoice_key HAVING count(*) > 1`,
 
   'An active member can act on every waiting document': sql`

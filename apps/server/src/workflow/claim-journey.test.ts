@@ -40,7 +40,11 @@ test('a claim goes from its expenses to a balanced ledger entry', async () => {
   });
 
   const submitted = await employee.submitDocument(on(draft));
-  expect(submitted).toMatchObject({ status: 'in_approval', waitingOn: [leader.id], actions: ['withdraw', 'supplement'] });
+  expect(submitted).toMatchObject({
+    status: 'in_approval',
+    waitingOn: [leader.id],
+    actions: ['withdraw', 'supplement', 'switch_account'],
+  });
   expect(submitted.number).toMatch(/^CL-\d{4}-0001$/);
   expect(await leader.getHome()).toMatchObject({ toApprove: 1, toPay: 0 });
   expect((await employee.getHome()).incoming).toEqual({ count: 1, amount: '120.00' });

@@ -13,7 +13,7 @@ import {
 import { Injectable } from '@nestjs/common';
 import { intersection, isEqual, pick } from 'es-toolkit';
 import sql from 'sql-template-tag';
-import type { DocumentEvent, TimelineNote } from '../documents/document-event';
+import type { DocumentEvent, DocumentMove, TimelineNote } from '../documents/document-event';
 import type { DocumentChanges, DocumentEntity } from '../documents/document.entity';
 import { DocumentsService } from '../documents/documents.service';
 import { Events } from '../platform/events/events';
@@ -26,6 +26,20 @@ function turnOf({ directory }: Caller, document: DocumentState): { waitingOn: st
   return { waitingOn: people, waitingRole: awaitsPayment ? 'cashier' : (currentSteps(document)[0]?.pool ?? null) };
 }
 
+const standingOf = (document: DocumentEntity): DocumentEvent['after'] =>
+  pick(document, [
+    'kind',
+    'title',
+    'amount',
+    'status',
+    'waitingOn',
+    'filedById',
+    'applicantId',
+    'chargeToId',
+    'payeeId',
+    'travellerIds',
+  ]);
+
 /** Writes a document's move together with whose turn it now is, and with its line of the timeline. */
 @Injectable()
 export class Moves {
@@ -34,35 +48,36 @@ export class Moves {
     private readonly events: Events,
   ) {}
 
-  async make(
+  make(
     caller: Caller,
     document: DocumentEntity,
     type: TimelineEntry['type'],
     changes: DocumentChanges,
     note: TimelineNote = {},
   ): Promise<void> {
-    const before: DocumentEvent['before'] = pick(document, ['status', 'waitingOn']);
-    await this.documents.write(document, { ...changes, ...turnOf(caller, { ...document, ...changes }) });
-    const after: DocumentEvent['after'] = pick(document, [
-      'kind',
-      'title',
-      'amount',
-      'status',
-      'waitingOn',
-      'filedById',
-      'applicantId',
-      'chargeToId',
-      'payeeId',
-      'travellerIds',
-    ]);
-    await this.events.append(caller, {
-      subject: 'document',
-      subjectId: document.id,
-      type,
-      before,
-      after,
-      detail: { ...note, round: document.round },
-    });
+    return this.makeAll(caller, [{ document, type, changes, note }]);
+  }
+
+  /** Each document makes at most one of `moves`. */
+  async makeAll(caller: Caller, moves: readonly DocumentMove[]): Promise<void> {
+    const writes = moves.map(({ document, changes, ...move }) => ({
+      ...move,
+      document,
+      before: pick(document, ['status', 'waitingOn']) satisfies DocumentEvent['before'],
+      changes: { ...changes, ...turnOf(caller, { ...document, ...changes }) },
+    }));
+    await this.documents.writeAll(writes);
+    await this.events.appendAll(
+      caller,
+      writes.map(({ document, type, before, note }) => ({
+        subject: 'document',
+        subjectId: document.id,
+        type,
+        before,
+        after: standingOf(document),
+        detail: { ...note, round: document.round },
+      })),
+    );
   }
 
   async reassign(caller: Caller, document: DocumentEntity, { approverId, order, comment }: Reassignment) {

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { AdvancesModule } from '../advances/advances.module';
 import { BudgetsModule } from '../budgets/budgets.module';
 import { ChartModule } from '../chart/chart.module';
 import { ClaimsModule } from '../claims/claims.module';
@@ -23,6 +24,7 @@ import { WorkflowService } from './workflow.service';
     DocumentsModule,
     BudgetsModule,
     TravelRequestsModule,
+    AdvancesModule,
     ClaimsModule,
     PaymentsModule,
   ],

@@ -3,7 +3,6 @@ import {
   currentSteps,
   decide,
   documentNumber,
-  isInvolved,
   OPEN_STATUSES,
   planRound,
   refusalOfAction,
@@ -21,6 +20,7 @@ import {
 } from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
+import { Offsets } from '../advances/offsets';
 import { BudgetChecks } from '../budgets/budget-checks';
 import type { TimelineNote } from '../documents/document-event';
 import type { DocumentChanges, DocumentEntity } from '../documents/document.entity';
@@ -33,7 +33,7 @@ import { Clock } from '../platform/clock';
 import { Counters } from '../platform/database/counters';
 import type { Caller } from '../platform/http/caller';
 import { checkVersion } from '../platform/http/versions';
-import { enforce } from '../platform/refused';
+import { enforce, refuse } from '../platform/refused';
 import { PolicyService } from '../policy/policy.service';
 import { KindHandlers } from './kind-handlers';
 import { Moves } from './moves';
@@ -51,6 +51,7 @@ export class WorkflowService {
     private readonly documents: DocumentsService,
     private readonly payeeAccounts: PayeeAccounts,
     private readonly budgets: BudgetChecks,
+    private readonly offsets: Offsets,
     private readonly payments: PaymentsService,
     private readonly kinds: KindHandlers,
     private readonly moves: Moves,
@@ -62,10 +63,15 @@ export class WorkflowService {
     return this.kinds.of(document).view(caller, document);
   }
 
-  async lockFor(action: Action, caller: Caller, id: string, seenVersion?: number): Promise<DocumentEntity> {
+  async lock(caller: Caller, id: string, seenVersion?: number): Promise<DocumentEntity> {
     await this.directories.hold(caller);
     const document = await this.documents.lock(caller, id);
     checkVersion(seenVersion, document.version);
+    return document;
+  }
+
+  async lockFor(action: Action, caller: Caller, id: string, seenVersion?: number): Promise<DocumentEntity> {
+    const document = await this.lock(caller, id, seenVersion);
     enforce(refusalOfAction(action, caller, { ...document, linked: await this.documents.linkedTo(document) }));
     return document;
   }
@@ -150,14 +156,8 @@ export class WorkflowService {
   }
 
   async pay(caller: Caller, document: DocumentEntity, input: PaymentInput): Promise<void> {
-    await this.payments.record(caller, document, this.kinds.of(document), input);
-    await this.moves.make(
-      caller,
-      document,
-      'paid',
-      { status: 'paid' },
-      { forId: document.payeeId, own: isInvolved(caller.userId, document) || undefined },
-    );
+    const order = await this.offsets.orderFor(caller, document, input);
+    await this.moves.makeAll(caller, await this.payments.pay(caller, [order], input));
   }
 
   async cancel(caller: Caller, document: DocumentEntity): Promise<void> {
@@ -165,6 +165,7 @@ export class WorkflowService {
       document.companyId,
       sql`travel_request_id = ${document.id} AND kind = 'advance' AND status = ANY(${OPEN_STATUSES})`,
     );
+    if (unpaidAdvances.some(({ payRunId }) => payRunId)) refuse('in_pay_run');
     for (const advance of unpaidAdvances) await this.moves.make(caller, advance, 'cancelled', { status: 'closed' });
     await this.move(caller, document, 'cancelled', { status: 'closed' }, {});
   }

@@ -15,7 +15,11 @@ export class Chart<Type extends Pick<ExpenseType, 'id' | 'name' | 'subjectId'> =
   /** Counts only the sub-subjects that are not archived. */
   private readonly childCounts = new Map<string | null, number>();
 
-  constructor(types: readonly Type[], subjects: Iterable<Subject>) {
+  /** The subjects of the company's paying accounts. */
+  private readonly paidFrom: readonly string[];
+
+  constructor(types: readonly Type[], subjects: Iterable<Subject>, paidFrom: readonly string[] = []) {
+    this.paidFrom = paidFrom;
     this.types = new Map(types.map((type) => [type.id, type]));
     this.holders = new Map(types.map((type) => [type.subjectId, type]));
     for (const subject of subjects) this.put(subject);
@@ -27,7 +31,7 @@ export class Chart<Type extends Pick<ExpenseType, 'id' | 'name' | 'subjectId'> =
 
   /** A chart to try changes on with `put`, which leaves this one as it is. */
   copy(): Chart<Type> {
-    return new Chart([...this.types.values()], this.byId.values());
+    return new Chart([...this.types.values()], this.byId.values(), this.paidFrom);
   }
 
   put(subject: Subject): void {
@@ -58,7 +62,11 @@ export class Chart<Type extends Pick<ExpenseType, 'id' | 'name' | 'subjectId'> =
   }
 
   isPairable({ id, control, archived }: Subject): boolean {
-    return !archived && !control && this.childCountOf(id) === 0;
+    return !archived && !control && !this.paidFrom.includes(id) && this.childCountOf(id) === 0;
+  }
+
+  mayBePaidFrom(subject: Subject): boolean {
+    return subject.control === 'bank' || this.paidFrom.includes(subject.id) || this.isFree(subject);
   }
 
   isFree(subject: Subject): boolean {
@@ -67,7 +75,7 @@ export class Chart<Type extends Pick<ExpenseType, 'id' | 'name' | 'subjectId'> =
 
   /** Only a leaf is posted to, so a subject that is posted to takes no sub-subjects. */
   mayBeParent({ id, control, archived }: Subject): boolean {
-    return !archived && !control && !this.holders.has(id);
+    return !archived && !control && !this.paidFrom.includes(id) && !this.holders.has(id);
   }
 
   /** `letsGo` tells whether the subject's holder gives it up in the same change. */

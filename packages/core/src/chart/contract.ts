@@ -5,7 +5,7 @@ import { BOOKKEEPERS } from '../members/roles';
 import { limitChanges, limitsById } from '../standards/contract';
 import { customField, MAX_CUSTOM_FIELDS } from './custom-fields';
 
-export const CONTROLS = ['bank', 'cash', 'advances', 'input_tax', 'write_offs'] as const;
+export const CONTROLS = ['bank', 'cash', 'advances', 'input_tax', 'payroll', 'write_offs'] as const;
 export type Control = (typeof CONTROLS)[number];
 
 export const TYPE_ICONS = [

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { claimOffset, offsetFields } from '../advances/contract';
 import { allocation, allocationMode, allocationsInput } from '../allocation/contract';
 import { budgetChecks } from '../budgets/contract';
 import { documentBase, draftFields, payeeFields } from '../documents/contract';
@@ -11,6 +12,7 @@ export const MAX_CLAIM_LINES = 1000;
 
 const claimChanges = draftFields.extend({
   ...payeeFields.shape,
+  ...offsetFields.shape,
   title: text(200).optional().describe('Suggested from the trip or the expenses while it is empty'),
   travelRequestId: id.nullable().optional().describe('An approved trip that the applicant is on'),
   lineIds: z.array(id).max(MAX_CLAIM_LINES).optional(),
@@ -25,6 +27,9 @@ export const claim = documentBase.extend({
   travelRequestId: id.nullable(),
   trip: tripSummary.nullable(),
   totalHome: decimal,
+  offsets: z.array(claimOffset),
+  advanceOffset: decimal,
+  netPayable: decimal.describe('Below zero, the amount due from the payee'),
   lines: z.array(expenseLine),
   allocationMode,
   typedAllocation: z.object({ allocationMode: allocationMode.nullable(), allocations: z.array(allocation) }),

@@ -23,6 +23,11 @@ const isFinished = ({ finished = false }: DocumentState) => finished && 'wrong_s
 const tookPlace: Rule['unless'] = (trip) =>
   trip.linked?.some(({ kind, status }) => kind === 'claim' && isOpen(status)) ? 'trip_being_claimed' : isFinished(trip);
 
+const isReserved = ({ reserved = 0 }: DocumentState) => reserved > 0 && 'advance_reserved';
+
+const isPartlySettled: Rule['unless'] = (document) =>
+  document.kind === 'advance' && document.outstanding !== document.amount ? 'advance_settled' : isReserved(document);
+
 const RULES = {
   edit: { from: ['draft'], by: ['author', 'delegate'] },
   recode: { from: OPEN_STATUSES, by: ['accountant'], kinds: ['claim'] },
@@ -39,8 +44,16 @@ const RULES = {
   reject: { from: ['in_approval'], by: ['approver'] },
   send_back: { from: ['approved'], by: ['cashier', 'accountant'], unless: somethingBuildsOnIt },
   pay: { from: ['approved'], by: ['cashier'], kinds: ['claim', 'advance'] },
+  switch_account: { from: OPEN_STATUSES, by: ['payee'], kinds: ['claim', 'advance'] },
+  reverse: { from: ['paid', 'repaid'], by: ['cashier'], kinds: ['claim', 'advance'], unless: isPartlySettled },
+  repay: { from: ['paid'], by: ['cashier'], kinds: ['advance'] },
+  reverse_repayment: { from: ['paid', 'repaid', 'closed'], by: ['cashier'], kinds: ['advance'] },
+  write_off: { from: ['paid'], by: ['accountant'], kinds: ['advance'], unless: isReserved },
+  reverse_write_off: { from: ['paid', 'repaid', 'closed'], by: ['accountant'], kinds: ['advance'] },
+  cancel_advance: { from: ['approved'], by: ['accountant'], kinds: ['advance'] },
   cancel: { from: ['approved'], by: ['author'], kinds: ['travel_request'], unless: tookPlace },
   finish: { from: ['approved'], by: ['author'], kinds: ['travel_request'], unless: isFinished },
+  request_advance: { from: ['approved'], by: ['author', 'traveller'], kinds: ['travel_request'], unless: isFinished },
   claim_expenses: { from: ['approved'], by: ['author', 'traveller'], kinds: ['travel_request'] },
 } satisfies Record<string, Rule>;
 
@@ -56,7 +69,7 @@ export function refusalOfAction(action: Action, actor: Actor, document: Document
   if (kinds && !kinds.includes(document.kind)) return { code: 'not_allowed' };
   if (!from.includes(document.status)) return { code: 'wrong_status' };
   if (!by.some((relation) => RELATIONS[relation](actor, document))) return { code: 'not_allowed' };
-  const code = unless?.(document);
+  const code = document.payRunId ? 'in_pay_run' : unless?.(document);
   return code ? { code } : undefined;
 }
 

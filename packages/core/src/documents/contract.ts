@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { bankDetails } from '../bank-accounts/contract';
+import { storedFile } from '../files/contract';
 import { step } from '../flows/contract';
 import { calendarDate, decimal, id, page, pageQuery, text, timestamp, version } from '../http/fields';
 import { defineRoutes } from '../http/route';
@@ -104,6 +105,13 @@ const timelineEntry = z.object({
     'withdrawn',
     'sent_back',
     'paid',
+    'reversed',
+    'account_switched',
+    'imported',
+    'offset',
+    'repaid',
+    'written_off',
+    'settlement_reversed',
     'discarded',
     'cancelled',
     'finished',
@@ -114,6 +122,8 @@ const timelineEntry = z.object({
   round: z.int(),
   forId: id.optional().describe('The other person concerned: who was filed for, confirmed for or paid'),
   comment: z.string().optional(),
+  amount: decimal.optional().describe('What was paid out or settled'),
+  last4: z.string().optional().describe('Of the account that the payee switched to'),
   changes: z.array(fieldChange).optional(),
   own: z.boolean().optional().describe('An admin with nobody else to turn to acted on their own document'),
 });
@@ -124,9 +134,18 @@ export const documentBase = documentRow.extend({
   setByHand: z.object({ chargeTo: z.boolean(), payee: z.boolean() }).describe('The others follow the applicant'),
   payeeAccount: z.string().nullable().describe('Masked, except for the payee and whoever may pay'),
   payment: z
-    .object({ amount: decimal, method: payMethod, paidOn: calendarDate, reference: z.string(), paidById: id })
-    .nullable(),
+    .object({
+      amount: decimal,
+      method: payMethod,
+      paidOn: calendarDate,
+      reference: z.string(),
+      paidById: id,
+      proofs: z.array(storedFile).describe('Shown to finance only'),
+    })
+    .nullable()
+    .describe('Its amount is what was left after the offsets'),
   policyVersion: version.nullable().describe('The policy in force when it was last submitted'),
+  payRunId: id.nullable().describe('The open pay run that holds it'),
   steps: z.array(step).describe('Those of the latest round'),
   timeline: z.array(timelineEntry),
   actions: z.array(z.enum(ACTIONS)).describe('What the caller may do now'),

@@ -1,6 +1,7 @@
 import { assignRole, type Parties } from '../flows/assignment';
 import type { Step } from '../flows/contract';
 import type { Directory } from '../members/directory';
+import type { Minor } from '../money/money';
 import { isPayable, type DocumentKind, type Status } from './kinds';
 
 /** What the workflow's rules know of a document, whatever its kind. */
@@ -17,6 +18,12 @@ export interface DocumentState extends Parties {
   finished?: boolean;
   /** Of a trip: the claims and advances that link to it. */
   linked?: readonly { kind: DocumentKind; status: Status }[];
+  /** The open pay run that holds it. */
+  payRunId?: string | null;
+  amount?: Minor;
+  /** Of an advance. */
+  outstanding?: Minor;
+  reserved?: Minor;
 }
 
 type Progress = Pick<DocumentState, 'status' | 'round' | 'steps'>;

@@ -27,6 +27,7 @@ export const RELATIONS = {
   delegate: (actor, { status, applicantId }) => status === 'draft' && isDelegateOf(actor, applicantId),
   namedByAnother: (actor, document) => isNamed(actor, document) && actor.userId !== document.submittedById,
   traveller: ({ userId }, { travellerIds }) => travellerIds.includes(userId),
+  payee: ({ userId }, { payeeId }) => userId === payeeId,
   confirmer: isAskedTo('confirm'),
   approver: isAskedTo('approve'),
   cashier: worksOnItAs('cashier'),

@@ -3,6 +3,7 @@ import { STATUSES } from '../documents/kinds';
 import { byId, bytes, calendarDate, decimal, id, name, page, pageQuery, text, timestamp } from '../http/fields';
 import { defineRoutes } from '../http/route';
 import { TABLE_FORMATS, tableLanguage, type TableFormat } from '../imports/contract';
+import { ENTRY_KINDS } from '../ledger/voucher';
 import { BOOKKEEPERS } from '../members/roles';
 
 export const MAX_BATCH_ENTRIES = 10_000;
@@ -36,7 +37,9 @@ export const journalEntry = voucher.extend({
   id,
   number: z.int(),
   date: calendarDate,
+  kind: z.enum(ENTRY_KINDS),
   memo: z.string(),
+  reversalReason: z.string().nullable().describe('Set on an entry that reverses an earlier one'),
   documentId: id.nullable(),
   documentNumber: z.string().nullable(),
   batchNumber: z.int().nullable().describe('The batch that first exported it'),

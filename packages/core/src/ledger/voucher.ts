@@ -1,5 +1,9 @@
 import { convert, sumOf, type Minor } from '../money/money';
 
+/** An `opening` entry brings in an advance that the company's books already hold. It is never exported. */
+export const ENTRY_KINDS = ['payment', 'advance', 'repayment', 'write_off', 'vendor_payment', 'opening'] as const;
+export type EntryKind = (typeof ENTRY_KINDS)[number];
+
 /** One side of a voucher. A debit is positive and a credit negative, so that a voucher sums to zero. */
 export interface Posting {
   subjectId: string;
@@ -7,7 +11,18 @@ export interface Posting {
   departmentId: string | null;
   projectId: string | null;
   personId: string | null;
+  /** The advance whose balance it changes. */
+  advanceId?: string | null;
 }
+
+/** A posting that is no cost, and so has no department or project. */
+export const personPosting = (subjectId: string, amount: Minor, personId: string | null): Posting => ({
+  subjectId,
+  amount,
+  departmentId: null,
+  projectId: null,
+  personId,
+});
 
 export interface Cost extends Posting {
   /** The part of `amount` that is deductible tax. */
@@ -41,14 +56,16 @@ export function costPostings(costs: readonly Cost[], inputTaxSubjectId: string):
 interface Payout {
   sourceSubjectId: string;
   inputTaxSubjectId: string;
-  payeeId: string;
+  payeeId: string | null;
+  /** The credits to the payee's advances. The source pays what they leave. */
+  offsets?: readonly Posting[];
 }
 
 export function paymentVoucher(
   costs: readonly Cost[],
-  { sourceSubjectId, inputTaxSubjectId, payeeId }: Payout,
+  { sourceSubjectId, inputTaxSubjectId, payeeId, offsets = [] }: Payout,
 ): Posting[] {
-  const paid = sumOf(costs.map(({ amount }) => amount));
-  const source = { subjectId: sourceSubjectId, amount: -paid, departmentId: null, projectId: null, personId: payeeId };
-  return [...costPostings(costs, inputTaxSubjectId), ...(paid === 0 ? [] : [source])];
+  const paid = sumOf([...costs, ...offsets].map(({ amount }) => amount));
+  const credits = [...offsets, personPosting(sourceSubjectId, -paid, payeeId)];
+  return [...costPostings(costs, inputTaxSubjectId), ...credits.filter(({ amount }) => amount !== 0)];
 }

@@ -3,6 +3,8 @@ export type Role = (typeof ROLES)[number];
 
 export const ADMINS = ['admin'] as const;
 export const BOOKKEEPERS = ['accountant', 'admin'] as const;
+export const CASHIERS = ['cashier', 'admin'] as const;
+export const FINANCE = ['cashier', ...BOOKKEEPERS] as const;
 
 export const hasAnyRole = (held: readonly Role[], wanted: readonly Role[]) =>
   wanted.some((role) => held.includes(role));

@@ -56,6 +56,33 @@ export const NOTICE_KINDS = {
   withdrawn: { topic: 'progress', en: '{{actor}} withdrew it', zh: '{{actor}}撤回了单据' },
   you_were_paid: { topic: 'progress', en: 'You were paid {{amount}}', zh: '已向你付款 {{amount}}' },
   paid: { topic: 'progress', en: '{{actor}} paid {{person}}', zh: '{{actor}}已付款给{{person}}' },
+  offset_in_full: {
+    topic: 'progress',
+    en: 'Settled against your advance, with nothing left to pay',
+    zh: '已全额冲抵你的借款，无需另行付款',
+  },
+  reversed: { topic: 'progress', en: '{{actor}} reversed the payment', zh: '{{actor}}冲销了付款' },
+  advance_cancelled: { topic: 'progress', en: '{{actor}} cancelled the advance', zh: '{{actor}}取消了借款' },
+  repaid: {
+    topic: 'progress',
+    en: '{{actor}} recorded your repayment of {{amount}}',
+    zh: '{{actor}}已登记你的还款 {{amount}}',
+  },
+  written_off: {
+    topic: 'progress',
+    en: '{{actor}} wrote off {{amount}} of your advance',
+    zh: '{{actor}}核销了你的借款 {{amount}}',
+  },
+  settlement_reversed: {
+    topic: 'progress',
+    en: '{{amount}} of your advance is outstanding again',
+    zh: '你的借款有 {{amount}} 恢复为未还',
+  },
+  imported: {
+    topic: 'progress',
+    en: '{{actor}} recorded that you hold an advance of {{amount}}',
+    zh: '{{actor}}登记了你的期初借款 {{amount}}',
+  },
   delegation_received: {
     topic: 'company',
     en: 'You may now file for {{person}}',

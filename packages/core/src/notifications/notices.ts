@@ -13,6 +13,7 @@ export interface Move {
   actorId: string;
   before: Position;
   after: Position & People & { kind: DocumentKind; travellerIds: readonly string[] };
+  detail?: Pick<TimelineEntry, 'amount'>;
 }
 
 type Notice = [userId: string, kind: NotificationKind];
@@ -31,8 +32,9 @@ function requests({ type, before, after }: Move): Notice[] {
   return kind ? tell(kind, ...after.waitingOn.filter((userId) => !sameTurn || !before.waitingOn.includes(userId))) : [];
 }
 
-function news({ type, after }: Move): Notice[] {
+function news({ type, after, detail }: Move): Notice[] {
   const { filedById, applicantId, chargeToId, payeeId, travellerIds } = after;
+  const everyone = [filedById, applicantId, payeeId, chargeToId, ...travellerIds];
   switch (type) {
     case 'submitted':
       return [
@@ -52,10 +54,21 @@ function news({ type, after }: Move): Notice[] {
     case 'objected':
     case 'sent_back':
     case 'withdrawn':
+      return tell(type, ...everyone);
     case 'cancelled':
-      return tell(type, filedById, applicantId, payeeId, chargeToId, ...travellerIds);
+      return tell(after.kind === 'advance' ? 'advance_cancelled' : type, ...everyone);
+    case 'reversed':
+      return tell(type, payeeId, filedById, applicantId);
+    case 'imported':
+    case 'repaid':
+    case 'written_off':
+    case 'settlement_reversed':
+      return tell(type, applicantId);
     case 'paid':
-      return [...tell('you_were_paid', payeeId), ...tell('paid', filedById, applicantId)];
+      return [
+        ...tell(Number(detail?.amount) === 0 ? 'offset_in_full' : 'you_were_paid', payeeId),
+        ...tell('paid', filedById, applicantId),
+      ];
     default:
       return [];
   }

@@ -1,16 +1,18 @@
 import { z } from 'zod';
+import { advance, offsetFields } from '../advances/contract';
 import { claim } from '../claims/contract';
 import { MAX_FLOW_STEPS } from '../flows/contract';
-import { byId, calendarDate, id, text, version } from '../http/fields';
+import { byId, id, text, version } from '../http/fields';
 import { defineRoutes } from '../http/route';
+import { paymentTerms } from '../payments/contract';
 import { travelRequest } from '../travel-requests/contract';
 
-const documentDetail = z.discriminatedUnion('kind', [claim, travelRequest]);
+const documentDetail = z.discriminatedUnion('kind', [claim, travelRequest, advance]);
 export type DocumentDetail = z.infer<typeof documentDetail>;
 
 const comment = text(2000);
 const seen = z.object({ version: version.optional().describe('The version that the user saw') });
-const withReason = seen.extend({ comment: comment.min(1) });
+export const withReason = seen.extend({ comment: comment.min(1) });
 
 const submission = seen.extend({
   approverIds: z
@@ -27,11 +29,7 @@ const reassignment = seen.extend({
 });
 export type Reassignment = z.output<typeof reassignment>;
 
-const payment = z.strictObject({
-  ...seen.shape,
-  paidOn: calendarDate.optional().describe('Today by default'),
-  reference: text(140).default(''),
-});
+const payment = paymentTerms.extend({ ...seen.shape, ...offsetFields.shape });
 export type PaymentInput = z.output<typeof payment>;
 
 const action = <Body extends z.ZodType>(name: string, summary: string, body: Body) =>
@@ -44,6 +42,8 @@ const action = <Body extends z.ZodType>(name: string, summary: string, body: Bod
     body,
     reply: documentDetail,
   }) as const;
+
+export { action as documentAction, seen as seenVersion };
 
 export const workflowRoutes = defineRoutes({
   getDocument: {

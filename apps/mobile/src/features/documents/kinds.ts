@@ -8,7 +8,7 @@ import { ClaimBody } from './detail/claim-body';
 type Kind<Document> = { icon: IconName; editHref: (id: string) => Href; Body: ComponentType<{ document: Document }> };
 
 /** All that the document screens need to know of a kind. */
-const KINDS: { [Document in DocumentDetail as Document['kind']]: Kind<Document> } = {
+const KINDS: { [Document in DocumentDetail as Document['kind']]?: Kind<Document> } = {
   claim: { icon: 'receipt-text', editHref: (id) => `/claims/${id}`, Body: ClaimBody },
   travel_request: { icon: 'plane', editHref: (id) => `/travel-requests/${id}`, Body: TripBody },
 };

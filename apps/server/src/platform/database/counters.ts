@@ -7,11 +7,12 @@ import { Database } from './database';
 export class Counters {
   constructor(private readonly db: Database) {}
 
-  async next(companyId: string, name: string): Promise<number> {
+  /** Takes `count` numbers in a row, and gives the first. */
+  async next(companyId: string, name: string, count = 1): Promise<number> {
     const { value } = await this.db.row<{ value: number }>(sql`
-      INSERT INTO counters (company_id, name, value) VALUES (${companyId}, ${name}, 1)
-      ON CONFLICT (company_id, name) DO UPDATE SET value = counters.value + 1
+      INSERT INTO counters (company_id, name, value) VALUES (${companyId}, ${name}, ${count})
+      ON CONFLICT (company_id, name) DO UPDATE SET value = counters.value + excluded.value
       RETURNING value`);
-    return value;
+    return value - count + 1;
   }
 }

@@ -71,7 +71,7 @@ export class Events {
   }
 
   /** The events are all about one kind of subject. */
-  private async appendAll({ companyId, userId }: Author, events: readonly NewEvent[]) {
+  async appendAll({ companyId, userId }: Author, events: readonly NewEvent[]): Promise<void> {
     if (!events[0]) return;
     const consumers = this.outbox.consumersOf(events[0].subject);
     const rows = events.map(({ before = {}, after = {}, detail = {}, ...event }) => ({

@@ -1,7 +1,7 @@
 import type { Action, Amendment, RouteName } from '@defray/core';
 
 /** An amendment is offered beside what it changes. */
-export type BarAction = Exclude<Action, Amendment>;
+export type BarAction = keyof typeof ACTION_TABLE;
 
 type Look = { variant: 'primary' | 'secondary' | 'danger' };
 
@@ -27,7 +27,7 @@ export const ACTION_TABLE = {
   approve: { route: 'approveDocument', variant: 'primary' },
   pay: { route: 'payDocument', variant: 'primary', asks: 'payment' },
   claim_expenses: { variant: 'primary' },
-} as const satisfies Record<BarAction, Look | ServerAction>;
+} as const satisfies Partial<Record<Exclude<Action, Amendment>, Look | ServerAction>>;
 
 type Table = typeof ACTION_TABLE;
 

@@ -10,9 +10,9 @@ export function useEventText() {
   const { money, date } = useFormat();
   const { leading, within } = useNames();
 
-  function deedOf({ type, actorId, forId }: TimelineEntry) {
+  function deedOf({ type, actorId, forId, amount, last4 }: TimelineEntry) {
     const actor = leading(actorId);
-    const deed = t(`documents.timeline.did.${type}`, { actor });
+    const deed = t(`documents.timeline.did.${type}`, { actor, last4, amount: amount && money(amount) });
     if (!forId || (forId === actorId && type !== 'reassigned')) return deed;
     const other = within(forId);
     return type === 'submitted' ||

@@ -1,0 +1,70 @@
+import { clamp } from 'es-toolkit/math';
+import { sumOf, toDecimal, type Minor } from '../money/money';
+import type { Refusal } from '../refusals';
+
+/** What is left of a paid advance. */
+export interface Balance {
+  outstanding: Minor;
+  /** The part of it that open pay runs will offset. */
+  reserved: Minor;
+  /** The part of it that a claim fell short of, and that its holder must pay back. */
+  due: Minor;
+}
+
+export interface Offset {
+  advanceId: string;
+  amount: Minor;
+}
+
+export const availableOf = ({ outstanding, reserved }: Balance): Minor => outstanding - reserved;
+
+/** Offsets apply in order, up to the claim's total. What is left of the total is paid out. */
+export function applyOffsets<Asked extends Offset>(total: Minor, asked: readonly Asked[]) {
+  let payable = Math.max(total, 0);
+  const offsets = asked.map((offset) => {
+    const applied = Math.min(offset.amount, payable);
+    payable -= applied;
+    return { ...offset, applied };
+  });
+  return { offsets, payable };
+}
+
+/** Below zero, it is the amount due from the payee. */
+export const netPayableOf = (total: Minor, offsets: readonly Offset[]): Minor =>
+  total - sumOf(offsets.map(({ amount }) => amount));
+
+/** Covers as much of `total` as it can: from the trip's own advances first, then in the order given. */
+export function proposeOffsets(
+  total: Minor,
+  oldestFirst: readonly { id: string; travelRequestId: string | null; available: Minor }[],
+  travelRequestId: string | null,
+): Offset[] {
+  const ofTrip = oldestFirst.filter((advance) => travelRequestId && advance.travelRequestId === travelRequestId);
+  const whole = [...new Set([...ofTrip, ...oldestFirst])].map(({ id, available }) => ({
+    advanceId: id,
+    amount: available,
+  }));
+  return applyOffsets(total, whole)
+    .offsets.filter(({ applied }) => applied > 0)
+    .map(({ advanceId, applied }) => ({ advanceId, amount: applied }));
+}
+
+/** Whether `amount` can be offset against a balance, or repaid. */
+export function refusalOfSettling(
+  amount: Minor,
+  balance: Balance,
+  currency: string,
+  field: string,
+): Refusal | undefined {
+  if (amount <= 0) return { code: 'amount_not_positive', field };
+  if (amount <= availableOf(balance)) return undefined;
+  return amount > balance.outstanding
+    ? { code: 'above_outstanding', field, params: { amount: toDecimal(balance.outstanding, currency) } }
+    : { code: 'advance_reserved', field };
+}
+
+/** A negative `amount` gives back what was settled. */
+export function balanceAfter({ outstanding, due }: Balance, amount: Minor, dueChange: Minor) {
+  const left = outstanding - amount;
+  return { outstanding: left, due: clamp(due + dueChange, 0, left) };
+}
