@@ -1,4 +1,4 @@
-import type { Screen, Screens } from '../screen';
+import { documentIn, type Screen, type Screens } from '../screen';
 
 const path = '/settings/rates';
 
@@ -22,6 +22,7 @@ export const rates: Screens = {
   },
   'rates-missing': { as: 'accountant', path: '/', prepare: ({ press, t }) => press(t('rates.enterMissing')) },
   'rates-import': { as: 'accountant', path: '/settings/import-rates' },
+  'rates-flags': { as: 'leader', path: documentIn('inbox', 'Singapore distributor visit') },
   'rates-expense': expenseIn('USD', 'employee'),
   'rates-expense-pending': expenseIn('THB', 'accountant'),
 };

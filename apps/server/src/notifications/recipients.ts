@@ -64,6 +64,13 @@ export const RECIPIENTS: Partial<Record<EventSubject, Rule>> = {
     ];
   },
 
+  rate: async ({ type, subjectId: currency, detail }, findMembers) => {
+    if (type !== 'missing') return [];
+    const accountants = await findMembers('accountant');
+    const userIds = accountants.length > 0 ? accountants : await findMembers('admin');
+    return userIds.map((userId) => ({ userId, kind: 'rate_missing', params: { currency, ...detail } }));
+  },
+
   member: async ({ type, actorId }, findMembers) => {
     if (type !== 'joined') return [];
     return (await findMembers('admin')).map((userId) => ({ userId, kind: 'member_joined', personId: actorId }));

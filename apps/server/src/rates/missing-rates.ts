@@ -23,13 +23,6 @@ export class MissingRates {
   /** Before a pending expense is stored. The accountants hear of a currency once, however many expenses then wait for it. */
   async report(caller: Caller, { currency, date }: Pick<MissingRate, 'currency' | 'date'>): Promise<void> {
     if ((await this.list(caller)).some((missing) => missing.currency === currency)) return;
-    const { directory } = caller;
-    const userIds = [...directory.members.keys()].filter((userId) => directory.actsAs(userId, 'accountant'));
-    await this.events.append(caller, {
-      subject: 'rate',
-      subjectId: currency,
-      type: 'missing',
-      detail: { date, userIds },
-    });
+    await this.events.append(caller, { subject: 'rate', subjectId: currency, type: 'missing', detail: { date } });
   }
 }

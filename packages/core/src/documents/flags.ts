@@ -9,6 +9,8 @@ export const FLAGS = {
   new_account: 'warning',
   missing_receipt: 'warning',
   fare_outside_policy: 'warning',
+  stale_rate: 'warning',
+  card_amount: 'warning',
   self_reported_fare: 'info',
   lowest_fare: 'good',
 } as const satisfies Record<string, 'danger' | 'warning' | 'info' | 'good'>;

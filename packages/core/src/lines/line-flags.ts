@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import type { ExpenseType } from '../chart/contract';
 import type { Flag } from '../documents/flags';
+import { rateFlagOf } from '../rates/price';
 import type { ExpenseLine } from './contract';
 
 /** What is known of an expense besides itself. */
@@ -14,6 +15,8 @@ export const LINE_FLAGS: Partial<Record<Flag, (line: ExpenseLine, setting: Setti
   over_standard: ({ overStandard }) => overStandard,
   cut_before: ({ cut, amount, currency }) =>
     cut != null && (cut.to === null || currency !== cut.currency || Big(amount).gt(cut.to)),
+  stale_rate: (line) => rateFlagOf(line) === 'stale_rate',
+  card_amount: (line) => rateFlagOf(line) === 'card_amount',
   // A type with a threshold has settled the matter: above it a receipt is required, and below it none is wanted.
   missing_receipt: ({ receipts, amount }, { type }) =>
     receipts.length === 0 && !amount.startsWith('-') && type?.entry !== 'quantity' && type?.receiptAbove === null,

@@ -42,6 +42,12 @@ export const NOTICE_KINDS = {
     zh: '{{count}} 张单据等待你审批已超过一天。你的借款已逾期：{{advances}}',
     path: '/inbox',
   },
+  rate_missing: {
+    topic: 'requests',
+    en: 'An expense waits for the {{currency}} rate of {{date}}',
+    zh: '有费用缺少 {{date}} 的 {{currency}} 汇率',
+    path: '/settings/rates',
+  },
   filed_in_your_name: { topic: 'progress', en: '{{actor}} filed in your name', zh: '{{actor}}以你的名义提交了单据' },
   payable_to_you: { topic: 'progress', en: '{{actor}} named you as the one to be paid', zh: '{{actor}}将你列为收款人' },
   charged_to_you: { topic: 'progress', en: '{{actor}} charged a cost to you', zh: '{{actor}}将你列为费用承担人' },

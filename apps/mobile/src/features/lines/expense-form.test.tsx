@@ -82,6 +82,19 @@ test.each([
   expect(await screen.findByText(text)).toBeOnTheScreen();
 });
 
+test.each([
+  ['2020-09-02', /¥720\.00 at 7\.20 · rate of 1 Sep 2020/],
+  ['2020-09-05', /¥720\.00 at about 7\.20/],
+])('when the server cannot be asked, USD 100 of %s converts by the rates that the device has', async (date, text) => {
+  answer('getCurrentRates', {
+    date: '2020-09-03',
+    items: [{ from: 'USD', to: 'CNY', rate: '7.2', date: '2020-09-01' }],
+  });
+  server.lines.set('a', lineWith({ amount: '100.00', currency: 'USD', date, rate: null, rateDate: null }));
+  await open('/expenses/a');
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+});
+
 test('a photo is made smaller and kept with its expense at once, offline and before Save', async () => {
   fakeFiling(() => Promise.reject(new Error('down')));
   requestCameraPermissionsAsync.mockResolvedValue({ granted: true });

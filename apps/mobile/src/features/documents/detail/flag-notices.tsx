@@ -9,6 +9,8 @@ const EXPLAINED_ELSEWHERE: Flag[] = ['fare_outside_policy'];
 
 const ICONS: Partial<Record<Flag, IconName>> = {
   payee_differs: 'arrow-left-right',
+  stale_rate: 'clock',
+  card_amount: 'credit-card',
   new_account: 'landmark',
   shared_account: 'landmark',
   missing_receipt: 'paperclip',

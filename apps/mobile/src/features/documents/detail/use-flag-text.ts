@@ -1,6 +1,7 @@
-import type { DocumentDetail, ExpenseLine, Flag } from '@defray/core';
+import { daysBetween, type DocumentDetail, type ExpenseLine, type Flag } from '@defray/core';
 import { useTranslation } from 'react-i18next';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
+import { useRateWords } from '@/features/rates/use-rate-words';
 import { useFormat } from '@/lib/format';
 import { useNames } from '../use-names';
 
@@ -12,6 +13,7 @@ export function useFlagText() {
   const format = useFormat();
   const { within } = useNames();
   const { typeOf } = useExpenseTypes();
+  const { byTable } = useRateWords();
   const nameOf = ({ merchant, typeId }: ExpenseLine) => merchant || (typeOf(typeId)?.name ?? t('lines.untitled'));
   const withReason = (text: string, reason: string) =>
     reason ? t('documents.notices.withReason', { text, reason }) : text;
@@ -25,6 +27,18 @@ export function useFlagText() {
         }),
         overReason,
       ),
+    stale_rate: (line) =>
+      t('rates.staleNotice', {
+        expense: nameOf(line),
+        currency: line.currency,
+        days: daysBetween(line.rateDate ?? line.date, line.date),
+      }),
+    card_amount: (line) =>
+      t('rates.card.notice', {
+        expense: nameOf(line),
+        amount: format.money(line.homeAmount ?? 0),
+        table: byTable(line),
+      }),
     cut_before(line) {
       const { to, currency, byId = null, reason = '' } = line.cut ?? {};
       const facts = { expense: nameOf(line), name: within(byId), amount: format.money(to ?? 0, currency) };
