@@ -13,11 +13,12 @@ const DAY_NAMES = [
 /** From 1 for Monday to 7. */
 export const weekdayOf = (date: string) => String(new Date(date).getUTCDay() || 7);
 
-/** Reads `135`, `1.3.5..`, `1-3-5--`, `Mon-Fri`, `周一至周五` or `daily` as a timetable's digits. */
+/** Reads `135`, `135.0`, `1.3.5..`, `1-3-5--`, `Mon-Fri`, `周一至周五` or `daily` as a timetable's digits. */
 export function readWeekdays(text: string): string | undefined {
   const spelled = text
     .normalize('NFKC')
     .toLowerCase()
+    .replace(/^(\d+)\.0+$/, '$1')
     .replace(/daily|every ?day|每[天日]/g, '1-7')
     .replace(/weekdays|工作日/g, '1-5')
     .replace(/weekends?|周末/g, '6-7')
