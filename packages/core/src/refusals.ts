@@ -104,6 +104,14 @@ export const REFUSALS = {
   subject_code_missing: [422, 'An account without a code cannot be posted to'],
   subject_parent_unclear: [422, 'No subject, or more than one, is called “{{parent}}”. Give the parent’s code'],
   subject_placed_beside: [422, 'Placed beside {{code}} and not under it, since {{code}} is posted to or archived'],
+  subject_renamed_paired: [
+    422,
+    '{{holder}} posts to this code. If it is another account in your books, give {{holder}} a new subject after importing',
+  ],
+  subject_renamed_control: [
+    422,
+    'Payments post to this code. If it is another account in your books, change the control subject after importing',
+  ],
   listed_twice: [409, 'Row {{row}} has this too'],
   unit_required: [422, 'Name the unit, such as km or day'],
   unit_rate_invalid: [422, 'Enter a rate above zero, with at most 4 decimal places'],

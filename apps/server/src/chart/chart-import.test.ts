@@ -66,16 +66,18 @@ describe('subjects', () => {
       '7100,Power,Nowhere',
       '8000,One,8100',
       '8100,Two,8000',
+      '1400,Fixed assets,',
     );
     expect(await verdicts('subjects', file)).toEqual({
       2: 'new',
-      3: 'changed subject_taken',
+      3: 'changed subject_renamed_paired',
       4: 'unchanged',
       5: 'skipped subject_code_missing',
       6: 'conflict listed_twice',
       7: 'error subject_parent_unclear',
       8: 'new',
       9: 'conflict subject_cycle',
+      10: 'changed subject_renamed_control',
     });
     await expect(apply('subjects', file)).rejects.toMatchObject({ code: 'import_has_errors' });
     expect(await subjects()).not.toHaveProperty('7000');
@@ -92,6 +94,12 @@ describe('subjects', () => {
     await apply('subjects', file);
     expect(await subjects()).toMatchObject({ '15.1': { parent: '15' }, 6111: { parent: '6100' } });
     expect((await verdicts('subjects', file))[5]).toBe('unchanged subject_placed_beside');
+  });
+
+  test('a point and a zero on every code is dropped, and on some of them is kept', async () => {
+    await apply('subjects', csv('Code,Name', '7000.0,Rent', '7100.0,Power', 'PACK,Packing'));
+    await apply('subjects', csv('Code,Name', '8.0,Staff', '8.1,Wages'));
+    expect(Object.keys(await subjects())).toEqual(expect.arrayContaining(['7000', '7100', 'PACK', '8.0', '8.1']));
   });
 
   test('a file can turn a branch upside down', async () => {

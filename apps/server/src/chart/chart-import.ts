@@ -6,7 +6,7 @@ import { Imports, type ImportDefinition } from '../platform/tables';
 import { ChartStore } from './chart-store';
 import { Charts } from './charts';
 import { DraftChart } from './draft-chart';
-import { planSubjects, SUBJECT_COLUMNS, SUBJECT_EXAMPLES, subjectValues } from './subject-table';
+import { planSubjects, SUBJECT_COLUMNS, SUBJECT_EXAMPLES, subjectValues, withWholeCodes } from './subject-table';
 import { planTypes, TYPE_COLUMNS, TYPE_EXAMPLES, typeValues } from './type-table';
 import { presentType } from './present-type';
 
@@ -35,7 +35,8 @@ export class ChartImport implements OnModuleInit {
         const chart = await this.charts.of(company);
         return [...chart.subjects.values()].filter(({ archived }) => !archived).map((one) => subjectValues(chart, one));
       },
-      plan: async (caller, rows) => {
+      plan: async (caller, read) => {
+        const rows = withWholeCodes(read);
         const draft = await this.draft(caller, rows);
         return { rows: planSubjects(draft, rows), apply: () => this.store.writeSubjects(caller, draft.revisions()) };
       },
@@ -51,7 +52,8 @@ export class ChartImport implements OnModuleInit {
         const inUse = [...chart.types.values()].filter(({ archived }) => !archived);
         return inUse.map((type) => typeValues(chart, presentType(caller, type)));
       },
-      plan: async (caller, rows) => {
+      plan: async (caller, read) => {
+        const rows = withWholeCodes(read);
         const draft = await this.draft(caller, rows);
         const planned = planTypes(caller, draft, rows);
         return {

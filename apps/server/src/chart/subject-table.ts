@@ -117,6 +117,20 @@ function placeAll(draft: DraftChart, entries: Entry[]) {
   }
 }
 
+/** In another chart the same code can mean something else, and what posts to it would go on doing so. */
+function remarkOnRenaming(chart: Chart, { id, control }: Subject): Refusal | undefined {
+  const holder = chart.holderOf(id);
+  if (holder) return { code: 'subject_renamed_paired', params: { holder: holder.name } };
+  return control ? { code: 'subject_renamed_control' } : undefined;
+}
+
+/** Some programs write every whole number with `.0`. Where no numeric code lacks it, it is no part of them. */
+export function withWholeCodes<Coded extends { values: { code?: string | null } }>(rows: Coded[]): Coded[] {
+  const numeric = rows.map(({ values }) => values.code ?? '').filter((code) => /^[\d.]+$/.test(code));
+  if (!numeric.every((code) => /^\d+\.0$/.test(code))) return rows;
+  return rows.map((row) => ({ ...row, values: { ...row.values, code: row.values.code?.replace(/\.0$/, '') } }));
+}
+
 export function planSubjects(draft: DraftChart, rows: Row[]): PlannedRow[] {
   const entries = new Map<string, Entry>();
   const setAside: PlannedRow[] = [];
@@ -146,13 +160,11 @@ export function planSubjects(draft: DraftChart, rows: Row[]): PlannedRow[] {
   const planned = [...entries.values()].map(({ row, subject, fault, remark }): PlannedRow => {
     const before = stored.subjects.get(subject.id);
     const after = chart.subjects.get(subject.id) ?? subject;
-    const holder = before?.name === after.name ? undefined : stored.holderOf(subject.id);
     return {
       row,
       label: `${subject.code} ${subject.name}`,
       ...compareRow(SUBJECT_COLUMNS, before && subjectValues(stored, before), subjectValues(chart, after)),
-      // In another chart the same code can mean something else, and the type would go on posting to it.
-      refusal: holder ? { code: 'subject_taken', params: { holder: holder.name } } : remark,
+      refusal: (before && before.name !== after.name && remarkOnRenaming(stored, before)) || remark,
       ...fault,
     };
   });

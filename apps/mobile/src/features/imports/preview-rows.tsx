@@ -33,15 +33,16 @@ function PlannedRow({
     ...changes.map(({ column, before, after }) =>
       inColumn(column, `${before || t('common.none')} → ${after || t('common.none')}`),
     ),
-    ...problems.map((problem) => inColumn(problem.field, errorText(problem))),
   ].filter(Boolean);
+  const remarks = problems.map((problem) => inColumn(problem.field, errorText(problem)));
+  const remarkTone = TONES[status] === 'danger' ? 'danger' : 'warning';
 
   return (
     <Row
       position={position}
       title={label}
-      subtitle={notes.map((note, index) => (
-        <Text key={index} variant="secondary" tone={TONES[status] === 'danger' && note !== detail ? 'danger' : 'muted'}>
+      subtitle={[...notes, ...remarks].map((note, index) => (
+        <Text key={index} variant="secondary" tone={index < notes.length ? 'muted' : remarkTone}>
           {note}
         </Text>
       ))}
