@@ -1,4 +1,5 @@
 import type { Scene } from '../demo';
+import { chart } from './chart';
 import { claims } from './claims';
 import { company } from './company';
 import { fares } from './fares';
@@ -10,6 +11,7 @@ import { rates } from './rates';
 import { travelRequests } from './travel-requests';
 
 export const SCENES: Record<string, Scene> = {
+  chart,
   claims,
   company,
   fares,

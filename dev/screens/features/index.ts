@@ -1,5 +1,6 @@
 import type { Screens } from '../screen';
 import { accounts } from './accounts';
+import { chart } from './chart';
 import { claims } from './claims';
 import { fareSources } from './fare-sources';
 import { filingForOthers } from './filing-for-others';
@@ -10,6 +11,7 @@ import { travelRequests } from './travel-requests';
 
 export const SCREENS: Screens = {
   ...accounts,
+  ...chart,
   ...claims,
   ...fareSources,
   ...filingForOthers,

@@ -51,7 +51,7 @@ export class ChartController {
   }
 
   @Serves('getPairActivity')
-  getPairActivity(@Input() { caller, params }: Call<'getPairActivity'>): Reply<'getPairActivity'> {
-    return this.activities.of(caller, params.id);
+  getPairActivity(@Input() { caller, params, query }: Call<'getPairActivity'>): Reply<'getPairActivity'> {
+    return this.activities.of(caller, params.id, query.swapWith);
   }
 }

@@ -146,6 +146,12 @@ test('a remap moves drafts and leaves submitted expenses, whose subject stays a 
     openLines: 2,
     drafts: 1,
   });
+  const other = await newPair('Upkeep');
+  expect(await accountant.getPairActivity({ params: { id: other.id }, query: { swapWith: typeId } })).toMatchObject({
+    count: 0,
+    openLines: 2,
+    drafts: 1,
+  });
 
   const subject = await newSubject();
   await admin.updateExpenseType(on(type, { subjectId: subject.id, perItemLimit: 900 }));

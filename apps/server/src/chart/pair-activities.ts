@@ -14,18 +14,19 @@ export class PairActivities {
     private readonly types: ExpenseTypesService,
   ) {}
 
-  async of(caller: Caller, typeId: string): Promise<PairActivity> {
+  async of(caller: Caller, typeId: string, swapWith = typeId): Promise<PairActivity> {
     const { companyId, company, today } = caller;
     const { subjectId } = await this.types.view(caller, typeId);
     const year = Number(today.slice(0, 4));
-    const counted = sql`subject_id IS NOT NULL AND date BETWEEN ${`${year}-01-01`} AND ${`${year}-12-31`}`;
+    const counted = sql`type_id = ${typeId} AND subject_id IS NOT NULL
+      AND date BETWEEN ${`${year}-01-01`} AND ${`${year}-12-31`}`;
 
     const use = await this.db.row<{ amount: Minor } & Pick<PairActivity, 'count' | 'openLines' | 'drafts'>>(sql`
       SELECT coalesce(sum(home_amount) FILTER (WHERE ${counted}), 0)::bigint AS amount,
         count(*) FILTER (WHERE ${counted}) AS count,
         count(*) FILTER (WHERE subject_id IS NULL) AS open_lines,
         count(DISTINCT claim_id) FILTER (WHERE subject_id IS NULL) AS drafts
-      FROM expense_lines WHERE company_id = ${companyId} AND type_id = ${typeId}`);
+      FROM expense_lines WHERE company_id = ${companyId} AND type_id IN (${typeId}, ${swapWith})`);
     const changes = await this.db.rows<Omit<PairChange, 'at'> & { at: Date }>(sql`
       SELECT id, subject AS about, type = 'created' AS created, actor_id, at, before, after FROM events
       WHERE company_id = ${companyId} AND subject_id IN (${typeId}, ${subjectId})

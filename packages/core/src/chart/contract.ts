@@ -202,6 +202,7 @@ export const chartRoutes = defineRoutes({
     summary: 'Read a type’s use this year, the drafts that a remap would touch, and its history',
     access: BOOKKEEPERS,
     params: byId,
+    query: z.object({ swapWith: id.optional().describe('Counts this type’s drafts too, as a swap would touch them') }),
     reply: pairActivity,
   },
 });

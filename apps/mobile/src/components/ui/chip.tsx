@@ -57,15 +57,17 @@ export function ChipRow({ children }: { children: ReactNode }) {
   const scroller = useRef<ScrollView>(null);
   if (useWide()) return <View className="-my-1 flex-row flex-wrap gap-x-1.5">{children}</View>;
   return (
-    <ScrollView
-      ref={scroller}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      className="-mx-4 -my-1 shrink-0 grow-0"
-      contentContainerClassName="gap-1.5 px-4"
-    >
-      <Scroller value={scroller}>{children}</Scroller>
-    </ScrollView>
+    // On its own, a scroller would take a share of any height that its column has to spare.
+    <View className="-mx-4 -my-1">
+      <ScrollView
+        ref={scroller}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-1.5 px-4"
+      >
+        <Scroller value={scroller}>{children}</Scroller>
+      </ScrollView>
+    </View>
   );
 }

@@ -33,12 +33,14 @@ export function ExpenseFields(props: ExpenseFieldsProps) {
   const { form, line, type, typeChoice, attaching, saved, onMerchant, merchantSuggestions } = props;
   const { t } = useTranslation();
   const proof = proofFor(line, type);
+  // A reason is asked for only below the fields that may yet bring the amount within its standard.
+  const isDivided = spansDays(type) || type?.customFields.some(({ sharesCost }) => sharesCost);
   return (
     <>
       <Figure {...props} />
       {typeChoice}
       {type?.hint ? <Note>{type.hint}</Note> : null}
-      <OverStandard {...props} />
+      {!isDivided && <OverStandard {...props} />}
       <CardAmountField {...props} />
 
       <View className={cn('gap-3', spansDays(type) && 'flex-row')}>
@@ -59,6 +61,7 @@ export function ExpenseFields(props: ExpenseFieldsProps) {
         )}
       </View>
       <CustomFields form={form} type={type} />
+      {isDivided && <OverStandard {...props} />}
       {(type?.entry !== 'quantity' || line.merchant !== '') && (
         <form.AppField name="merchant" listeners={{ onChange: ({ value }) => onMerchant?.(value) }}>
           {(field) => <field.Text label={t('lines.merchant')} placeholder={t('common.optional')} />}

@@ -8,7 +8,7 @@ import { readUnsent } from '@/lib/files/file-store';
 import { usePreferences } from '@/lib/preferences';
 import { storage } from '@/lib/storage';
 import { queueOf } from '@/lib/sync/queues';
-import { fakeCompany, fakeFiling, lineWith } from '@/test/fake-filing';
+import { fakeCompany, fakeFiling, lineWith, typeWith } from '@/test/fake-filing';
 import { answer, COMPANY, ME, signInAs } from '@/test/fake-server';
 import { Providers } from '@/test/render';
 import { ExpenseScreen } from './expense-screen';
@@ -152,4 +152,40 @@ test('a full device is said at once, and the form stays', async () => {
   await screen.findByText(/This device is out of space/);
   write.mockRestore();
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('86');
+});
+
+test('the usual types come first, and a known merchant sets the type until the user has', async () => {
+  answer('getHabits', { typeIds: ['hotel'], merchants: [{ merchant: 'Bund View', typeId: 'hotel' }] });
+  await open();
+  const chips = () => screen.getAllByRole('button', { name: /^(Taxi|Hotel)$/ });
+  await waitFor(() => expect(chips()[0]).toHaveTextContent('Hotel'));
+
+  await type('Merchant', 'bund view');
+  expect(chips()[0]).toBeSelected();
+  await press('Taxi');
+  await type('Merchant', 'Bund View');
+  expect(chips()[1]).toBeSelected();
+});
+
+test('an expense whose type was archived takes its custom values along to the new one', async () => {
+  const field = (id) => ({ id, label: 'Guests', kind: 'text', required: true, choices: [] });
+  const [old, current] = ['11111111-1111-4111-8111-111111111111', '22222222-2222-4222-8222-222222222222'];
+  fakeCompany([
+    typeWith('lunch', 'Lunch', { archived: true, customFields: [field(old)] }),
+    typeWith('meals', 'Meals', { customFields: [field(current)] }),
+  ]);
+  const guests = { label: 'Guests', kind: 'text', value: 'Two buyers' };
+  server.lines.set('line', lineWith({ typeId: 'lunch', customValues: [{ ...guests, id: old }] }));
+
+  await open('/expenses/line');
+  await screen.findByText('Lunch is no longer in use. Choose another type');
+  await press('Meals');
+  await press('Save');
+  await waitFor(() =>
+    expect(server.lines.get('line')).toMatchObject({
+      typeId: 'meals',
+      amount: '10.00',
+      customValues: [{ ...guests, id: current }],
+    }),
+  );
 });

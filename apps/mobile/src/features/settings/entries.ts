@@ -60,6 +60,14 @@ export const SETTINGS: Required<MenuEntry>[] = [
     hint: 'delegations.filing.summary',
     roles: ADMINS,
   },
+  {
+    href: '/settings/chart',
+    icon: 'link',
+    tone: 'info',
+    title: 'chart.title',
+    hint: 'chart.summary',
+    roles: BOOKKEEPERS,
+  },
   JOURNAL,
 ];
 

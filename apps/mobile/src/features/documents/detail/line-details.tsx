@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton, Note, Panel, Text } from '@/components/ui';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
+import { useTypeText } from '@/features/chart/use-type-text';
 import { ReceiptPane } from '@/features/files/receipt-pane';
 import { ReceiptThumbnail } from '@/features/files/receipt-thumbnail';
 import { ReceiptViewer } from '@/features/files/receipt-viewer';
@@ -54,6 +55,7 @@ function Facts({ line }: { line: ExpenseLine }) {
   const { rateOf, byTable } = useRateWords();
   const { homeCurrency } = useCompany();
   const { leading } = useNames();
+  const { measureOf, valueText } = useTypeText();
   const type = useExpenseTypes().typeOf(line.typeId);
   const subject = useAll('listSubjects').data?.find(({ id }) => id === (line.subjectId ?? type?.subjectId));
   const { currency, homeAmount, taxAmount } = line;
@@ -62,6 +64,7 @@ function Facts({ line }: { line: ExpenseLine }) {
   const facts = [
     ['merchant', line.merchant],
     ['amount', money(line.amount, currency)],
+    ['measure', measureOf(line, type)],
     ['tax', taxAmount && money(taxAmount, currency)],
     ['rate', foreign && rateOf(line)],
     ['homeAmount', foreign && homeAmount && money(homeAmount)],
@@ -73,18 +76,22 @@ function Facts({ line }: { line: ExpenseLine }) {
     ['note', line.note],
     ['recordedBy', line.createdById !== line.ownerId && leading(line.createdById)],
   ] as const;
+  const labelled = [
+    ...facts.map(([name, value]) => ({ key: name, label: t(`documents.line.${name}`), value })),
+    ...line.customValues.map((custom) => ({ key: custom.id, label: custom.label, value: valueText(custom) })),
+  ];
 
   return (
     <Panel>
-      {facts
-        .filter(([, value]) => value)
-        .map(([name, value]) => (
+      {labelled
+        .filter(({ value }) => value)
+        .map(({ key, label, value }) => (
           <View
-            key={name}
+            key={key}
             accessible
             className="flex-row flex-wrap items-baseline justify-between gap-x-4 px-3.5 py-2.5"
           >
-            <Text variant="secondary">{t(`documents.line.${name}`)}</Text>
+            <Text variant="secondary">{label}</Text>
             <Text weight="medium" selectable className="max-w-full">
               {value}
             </Text>
