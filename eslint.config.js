@@ -8,7 +8,7 @@ import tseslint from 'typescript-eslint';
 const SERVER_FEATURES = [
   ['platform'],
   ['accounts'],
-  ['companies', 'members', 'departments', 'projects', 'delegations', 'bank-accounts', 'files'],
+  ['companies', 'members', 'departments', 'projects', 'delegations', 'bank-accounts', 'readers', 'files'],
   ['chart', 'standards', 'policy', 'rates', 'flows'],
   ['documents', 'ledger', 'shares', 'flights'],
   ['lines', 'chat', 'budgets'],

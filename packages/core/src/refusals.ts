@@ -85,6 +85,7 @@ export const REFUSALS = {
   cell_ambiguous_number: [422, 'The mark in “{{value}}” could be for decimals or for thousands'],
   cell_ambiguous_date: [422, '“{{value}}” could have the day or the month first'],
 
+  page_unreadable: [422, 'This page cannot be drawn. Open the original file instead'],
   file_empty: [422, 'This file is empty'],
   file_unknown: [422, 'A receipt has not been uploaded'],
 

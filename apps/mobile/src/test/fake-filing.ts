@@ -1,4 +1,12 @@
-import { claimTotal, DEFAULT_FLOWS, fileIdOf, resolvePeople, toDecimal, TYPE_DEFAULTS } from '@defray/core';
+import {
+  blankReading,
+  claimTotal,
+  DEFAULT_FLOWS,
+  fileIdOf,
+  resolvePeople,
+  toDecimal,
+  TYPE_DEFAULTS,
+} from '@defray/core';
 import { answer, ME, refusal } from './fake-server';
 
 /**
@@ -78,6 +86,7 @@ export function fakeFiling(network = (handle) => handle()) {
   answerOnce('saveClaim', saveClaim, renderClaim);
   answerOnce('deleteDocument', (id) => held.claims.delete(id));
   answerOnce('submitDocument', (id) => (held.claims.get(id).status = 'in_approval'), renderClaim);
+  answer('getFileReading', () => blankReading('unread', 'nothing_found'));
   answer('getLine', ({ params }) => renderLine(params.id));
   answer('getDocument', ({ params }) => renderClaim(params.id));
   answer('listLines', () => [...held.lines.keys()].map(renderLine).filter(({ claimId }) => !claimId));
@@ -105,6 +114,7 @@ export const lineWith = ({ receipts = [], amount = '10.00', ...fields }) => ({
   merchant: '',
   note: '',
   invoiceNo: null,
+  invoiceFlags: [],
   overReason: '',
   sharedWithIds: [],
   allocations: [],

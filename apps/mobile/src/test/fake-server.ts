@@ -30,6 +30,8 @@ export const COMPANY = {
   name: 'Harbor Instruments',
   homeCurrency: 'CNY',
   timeZone: 'Asia/Shanghai',
+  legalName: '',
+  taxId: '',
   delegatesOnly: false,
   confirmChargeTo: false,
   cardAmounts: false,

@@ -1,21 +1,12 @@
-import { readFile } from 'node:fs/promises';
-import { toDecimal } from '@defray/core';
-import { compact, minBy, once } from 'es-toolkit';
+import { readFile, stat } from 'node:fs/promises';
+import { MAX_FILE_MB, toDecimal, type FileReading } from '@defray/core';
+import { compact, minBy } from 'es-toolkit';
 import { readAirShopping } from '../flights/ndc/response';
-import { readXml, Unreadable, type XmlElement } from '../platform/xml';
+import { looksLikeXml, readXml, Unreadable } from '../platform/xml';
+import { ReaderProcess } from '../readers/reader-process';
 
-interface Input {
-  bytes: Buffer;
-  /** The root element, if the file looks like XML. It is parsed once for all readers. */
-  xml: () => XmlElement | undefined;
-}
-
-/** Gives the fields to print, or undefined for a file that is not of its kind. */
-type Reader = (input: Input) => Promise<object | undefined> | object | undefined;
-
-function fareOffers({ xml }: Input) {
-  const root = xml();
-  const reply = root && readAirShopping(root);
+function fareOffers(bytes: Buffer) {
+  const reply = looksLikeXml(bytes) && readAirShopping(readXml(bytes));
   if (!reply) return undefined;
   const totals = compact(reply.offers.map(({ total }) => total));
   // There are no rates here, so only totals in the first one's currency can be compared.
@@ -30,27 +21,27 @@ function fareOffers({ xml }: Input) {
   };
 }
 
-const READERS: Record<string, Reader> = {
-  'an NDC AirShopping reply': fareOffers,
-};
+function fieldsOf({ kind, invoiceNo, invoiceCode, date, currency, total, tax, seller }: FileReading) {
+  if (kind === 'unread') throw new Unreadable('No invoice number, date or total was found');
+  return { invoiceNo, ...(invoiceCode && { invoiceCode }), date, currency, total, tax, seller };
+}
 
-async function read(file: string): Promise<object> {
+async function read(file: string, reader: ReaderProcess): Promise<object> {
+  if ((await stat(file)).size > MAX_FILE_MB * 2 ** 20)
+    throw new Unreadable(`The file is larger than ${MAX_FILE_MB} MB`);
   const bytes = await readFile(file);
-  const xml = once(() => (/^\s*</.test(bytes.toString('utf8', 0, 1000)) ? readXml(bytes) : undefined));
-  for (const reader of Object.values(READERS)) {
-    const fields = await reader({ bytes, xml });
-    if (fields) return fields;
-  }
-  throw new Unreadable(`This is not ${Object.keys(READERS).join(', or ')}`);
+  return fareOffers(bytes) ?? fieldsOf(await reader.read(async () => bytes));
 }
 
 /** One JSON line for each file. One that cannot be read gets an `error`, and the rest are still read. */
 export async function printReadings(files: string[]): Promise<void> {
+  const reader = new ReaderProcess();
   for (const file of files) {
-    const fields = await read(file).catch((error: Error) => {
+    const fields = await read(file, reader).catch((error: Error) => {
       process.exitCode = 1;
       return { error: error.message };
     });
     console.log(JSON.stringify({ file, ...fields }));
   }
+  reader.close();
 }

@@ -4,6 +4,8 @@ import { Column, Entity, PrimaryColumn } from 'typeorm';
 export class CompanyEntity {
   @PrimaryColumn('uuid') id!: string;
   @Column('text') name!: string;
+  @Column('text') legalName!: string;
+  @Column('text') taxId!: string;
   @Column('text') homeCurrency!: string;
   @Column('text') timeZone!: string;
   @Column('text') inviteCode!: string;

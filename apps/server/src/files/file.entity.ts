@@ -1,7 +1,8 @@
+import type { FileReading } from '@defray/core';
 import { Column, Entity } from 'typeorm';
 import { CompanyRecord } from '../platform/database/company-record';
 
-/** A file never changes once stored, so records hold a copy of its name, type and size. */
+/** A file never changes once stored, so records hold a copy of its name, type, size and invoice. */
 @Entity('files')
 export class FileEntity extends CompanyRecord {
   @Column('text') hash!: string;
@@ -10,4 +11,7 @@ export class FileEntity extends CompanyRecord {
   @Column('integer') size!: number;
   @Column('uuid') uploadedById!: string;
   @Column('timestamptz') createdAt!: Date;
+  @Column('jsonb', { nullable: true }) reading!: FileReading | null;
+  /** When to try again, until the reading has reached every record that holds the file. */
+  @Column('timestamptz', { nullable: true }) readDueAt!: Date | null;
 }

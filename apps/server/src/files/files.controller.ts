@@ -21,4 +21,14 @@ export class FilesController {
     const type = PASSIVE_TYPES.test(mimeType) ? mimeType : 'application/octet-stream';
     return new StreamableFile(content, { type, length: size, disposition: 'attachment' });
   }
+
+  @Serves('getFileReading')
+  reading(@Input() { caller, params }: Call<'getFileReading'>): Reply<'getFileReading'> {
+    return this.files.reading(caller, params.id);
+  }
+
+  @Serves('downloadFilePage')
+  async page(@Input() { caller, params, query }: Call<'downloadFilePage'>): Reply<'downloadFilePage'> {
+    return new StreamableFile(await this.files.page(caller, params.id, query.page), { type: 'image/jpeg' });
+  }
 }

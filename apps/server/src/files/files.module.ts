@@ -1,10 +1,11 @@
 import { Module } from '@nestjs/common';
+import { FileReadings } from './file-readings';
 import { FilesController } from './files.controller';
 import { FilesService } from './files.service';
 
 @Module({
   controllers: [FilesController],
-  providers: [FilesService],
-  exports: [FilesService],
+  providers: [FileReadings, FilesService],
+  exports: [FileReadings, FilesService],
 })
 export class FilesModule {}

@@ -1,24 +1,19 @@
 import { subtle } from 'node:crypto';
-import { fileIdOf, filePathOf, type StoredFile } from '@defray/core';
+import { fileIdOf, type FileReading, type StoredFile } from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import { fileTypeFromBuffer } from 'file-type';
+import sql, { empty } from 'sql-template-tag';
 import { Clock } from '../platform/clock';
 import { Database } from '../platform/database/database';
 import { BlobStore } from '../platform/files/blob-store';
 import type { Caller } from '../platform/http/caller';
 import { refuse } from '../platform/refused';
+import { FileReadings, READING_LEASE_MS } from './file-readings';
 import { FileEntity } from './file.entity';
+import { storedFileOf } from './stored-file';
 
 /** Whether the caller may read some record that holds the file. */
 type Holder = (caller: Caller, fileId: string) => Promise<boolean>;
-
-const present = ({ id, name, mimeType, size }: FileEntity): StoredFile => ({
-  id,
-  path: filePathOf(id),
-  name,
-  mimeType,
-  size,
-});
 
 @Injectable()
 export class FilesService {
@@ -28,6 +23,7 @@ export class FilesService {
     private readonly db: Database,
     private readonly clock: Clock,
     private readonly blobs: BlobStore,
+    private readonly readings: FileReadings,
   ) {}
 
   /** A feature whose records hold files says here who may read them. */
@@ -51,17 +47,27 @@ export class FilesService {
       size: bytes.length,
       uploadedById: userId,
       createdAt: this.clock.now(),
+      readDueAt: this.clock.after(READING_LEASE_MS),
     };
     await this.db.manager.createQueryBuilder().insert().into(FileEntity).values(file).orIgnore().execute();
-    return present(
+    const stored =
       (await this.db.manager.findOneBy(FileEntity, { companyId, id, hash, uploadedById: userId })) ??
-        refuse('id_taken'),
-    );
+      refuse('id_taken');
+    if (stored.readDueAt) this.readings.check(stored);
+    return storedFileOf(stored);
   }
 
   async open(caller: Caller, id: string) {
     const file = (await this.readable(caller, id)) ?? refuse('not_found');
-    return { ...present(file), content: await this.blobs.read(file.hash) };
+    return { ...storedFileOf(file), content: await this.blobs.read(file.hash) };
+  }
+
+  async reading(caller: Caller, id: string): Promise<FileReading> {
+    return this.readings.of((await this.readable(caller, id)) ?? refuse('not_found'));
+  }
+
+  async page(caller: Caller, id: string, page: number): Promise<Buffer> {
+    return this.readings.page((await this.readable(caller, id)) ?? refuse('not_found'), page);
   }
 
   /** For putting files on a record. Only those that the caller may read, or attaching would be a way to read them. */
@@ -75,14 +81,18 @@ export class FilesService {
     for (const path of new Set(paths)) {
       files.push(
         held.find((file) => file.path === path) ??
-          present((await this.readable(caller, fileIdOf(path))) ?? refuse('file_unknown', { field })),
+          storedFileOf(
+            (await this.readable(caller, fileIdOf(path), sql`FOR SHARE`)) ?? refuse('file_unknown', { field }),
+          ),
       );
     }
     return files;
   }
 
-  private async readable(caller: Caller, id: string) {
-    const file = await this.db.manager.findOneBy(FileEntity, { companyId: caller.companyId, id });
+  private async readable(caller: Caller, id: string, lock = empty) {
+    const [file] = await this.db.rows<FileEntity>(
+      sql`SELECT * FROM files WHERE company_id = ${caller.companyId} AND id = ${id} ${lock}`,
+    );
     if (!file || file.uploadedById === caller.userId) return file;
     for (const holds of this.holders) if (await holds(caller, id)) return file;
     return null;

@@ -28,7 +28,8 @@ export class ClaimLines {
 
   of({ companyId, id }: DocumentEntity): Promise<ExpenseLineEntity[]> {
     return this.db.rows(
-      sql`SELECT * FROM expense_lines WHERE company_id = ${companyId} AND claim_id = ${id} ORDER BY date, created_at, id`,
+      sql`SELECT *, possible_duplicate(expense_lines) FROM expense_lines
+        WHERE company_id = ${companyId} AND claim_id = ${id} ORDER BY date, created_at, id`,
     );
   }
 
@@ -92,7 +93,8 @@ export class ClaimLines {
   lockAll(companyId: string, condition: Sql): Promise<ExpenseLineEntity[]> {
     return this.db.rows(sql`
       SELECT * FROM (
-        SELECT * FROM expense_lines WHERE company_id = ${companyId} AND (${condition}) ORDER BY id FOR NO KEY UPDATE
+        SELECT *, possible_duplicate(expense_lines) FROM expense_lines
+        WHERE company_id = ${companyId} AND (${condition}) ORDER BY id FOR NO KEY UPDATE
       ) locked ORDER BY date, created_at, id`);
   }
 

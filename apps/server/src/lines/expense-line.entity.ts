@@ -39,4 +39,6 @@ export class ExpenseLineEntity extends CompanyRecord {
   @Column('jsonb') allocations!: Allocation[];
   @Column('jsonb') receipts!: StoredFile[];
   @Column('timestamptz') createdAt!: Date;
+  /** No column. It depends on other expenses, so the database's function of this name is asked when one is read. */
+  possibleDuplicate?: boolean;
 }

@@ -8,6 +8,8 @@ import type { Caller } from '../platform/http/caller';
 import { refuse } from '../platform/refused';
 import type { ExpenseLineEntity } from './expense-line.entity';
 
+export const holdsFile = (id: string) => sql`receipts <> '[]' AND receipts @> ${JSON.stringify([{ id }])}`;
+
 /** Who may read or change an expense: those it belongs to, and those to whom its claim opens it. */
 @Injectable()
 export class LineAccess implements OnModuleInit {
@@ -21,14 +23,15 @@ export class LineAccess implements OnModuleInit {
     this.files.addHolder(async (caller, id) => {
       const lines = await this.db.rows<ExpenseLineEntity>(sql`
         SELECT * FROM expense_lines
-        WHERE company_id = ${caller.companyId} AND receipts <> '[]' AND receipts @> ${JSON.stringify([{ id }])}`);
+        WHERE company_id = ${caller.companyId} AND ${holdsFile(id)}`);
       for (const line of lines) if (await this.mayRead(caller, line)) return true;
       return false;
     });
   }
 
   async read(caller: Caller, id: string): Promise<ExpenseLineEntity> {
-    const line = await this.find(caller, id);
+    const [line] = await this.db.rows<ExpenseLineEntity>(sql`
+      SELECT *, possible_duplicate(expense_lines) FROM expense_lines WHERE company_id = ${caller.companyId} AND id = ${id}`);
     return line && (await this.mayRead(caller, line)) ? line : refuse('not_found');
   }
 

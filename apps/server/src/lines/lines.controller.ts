@@ -1,10 +1,14 @@
 import { Controller } from '@nestjs/common';
 import { Input, Serves, type Call, type Reply } from '../platform/http/call';
+import { LineInvoices } from './line-invoices';
 import { LinesService } from './lines.service';
 
 @Controller()
 export class LinesController {
-  constructor(private readonly lines: LinesService) {}
+  constructor(
+    private readonly lines: LinesService,
+    private readonly invoices: LineInvoices,
+  ) {}
 
   @Serves('listLines')
   list(@Input() { caller, query }: Call<'listLines'>): Reply<'listLines'> {
@@ -23,7 +27,8 @@ export class LinesController {
 
   @Serves('saveLine')
   async save(@Input() { caller, params, body, change }: Call<'saveLine'>): Reply<'saveLine'> {
-    return this.lines.view(caller, await change(() => this.lines.save(caller, params.id, body)));
+    const saving = change(() => this.lines.save(caller, params.id, body));
+    return this.lines.view(caller, await saving.catch((error: unknown) => this.invoices.explain(error, caller, body)));
   }
 
   @Serves('deleteLine')

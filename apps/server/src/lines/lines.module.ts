@@ -6,6 +6,7 @@ import { RatesModule } from '../rates/rates.module';
 import { ClaimLines } from './claim-lines';
 import { LineAccess } from './line-access';
 import { LineAppraisal } from './line-appraisal';
+import { LineInvoices } from './line-invoices';
 import { LinesController } from './lines.controller';
 import { LinesService } from './lines.service';
 import { Repricing } from './repricing';
@@ -13,7 +14,7 @@ import { Repricing } from './repricing';
 @Module({
   imports: [FilesModule, ChartModule, RatesModule, DocumentsModule],
   controllers: [LinesController],
-  providers: [ClaimLines, LineAccess, LineAppraisal, LinesService, Repricing],
+  providers: [ClaimLines, LineAccess, LineAppraisal, LineInvoices, LinesService, Repricing],
   exports: [ClaimLines],
 })
 export class LinesModule {}

@@ -65,7 +65,7 @@ export class LinesService {
     const { companyId, userId } = caller;
     const last = readCursor(CURSOR, cursor);
     const rows = await this.db.rows<ExpenseLineEntity>(sql`
-      SELECT * FROM expense_lines WHERE company_id = ${companyId} AND claim_id IS NULL
+      SELECT *, possible_duplicate(expense_lines) FROM expense_lines WHERE company_id = ${companyId} AND claim_id IS NULL
         AND (created_by_id = ${userId} OR owner_id = ANY(${[userId, ...peopleServedBy(caller)]}))
         ${ownerId ? sql`AND owner_id = ${ownerId}` : empty}
         ${last ? sql`AND (date, created_at, id) < (${last[0]}, ${last[1]}, ${last[2]})` : empty}

@@ -47,7 +47,7 @@ describe('receipts', () => {
 });
 
 describe('invoice numbers', () => {
-  test('a number is held once, however it is spelled, until its expense is deleted', async () => {
+  test('C11: a number is held once, however it is spelled, until its expense is deleted', async () => {
     const first = await recordExpense(employee, { amount: 88, invoiceNo: 'inv-0042' });
     const again = () => recordExpense(colleague, { amount: 95, date: '2026-03-04', invoiceNo: 'ＩＮＶ ００４２' });
     await expect(again()).rejects.toMatchObject({ status: 409, code: 'duplicate_invoice', field: 'invoiceNo' });

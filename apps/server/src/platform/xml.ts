@@ -1,3 +1,4 @@
+import type { UnreadReason } from '@defray/core';
 import { XMLParser } from 'fast-xml-parser';
 import { SyntaxValidator } from 'fast-xml-validator';
 
@@ -5,7 +6,14 @@ export const MAX_XML_MB = 10;
 const MAX_DEPTH = 60;
 
 /** A file or a reply that is not what it should be. Its message says why, and is safe to show. */
-export class Unreadable extends Error {}
+export class Unreadable extends Error {
+  readonly reason: UnreadReason;
+
+  constructor(message: string, { reason = 'damaged', ...options }: ErrorOptions & { reason?: UnreadReason } = {}) {
+    super(message, options);
+    this.reason = reason;
+  }
+}
 
 type Node = Record<string, unknown>;
 
@@ -63,17 +71,26 @@ const parser = new XMLParser({
   isArray: (_name, _path, _isLeaf, isAttribute) => !isAttribute,
 });
 
-/** The root element of a UTF-8 document. A DOCTYPE is refused, so no entity is ever defined, let alone fetched. */
+export const looksLikeXml = (bytes: Buffer) => /^\s*</.test(bytes.toString('utf8', 0, 1000));
+
+const DECLARED_ENCODING = /^<\?xml[^>]+encoding=["'](gbk|gb2312|gb18030|iso-8859-15?|windows-125\d)["']/i;
+
+/** The root element of a document. A DOCTYPE is refused, so no entity is ever defined, let alone fetched. */
 export function readXml(bytes: Uint8Array): XmlElement {
-  if (bytes.length > MAX_XML_MB * 2 ** 20) throw new Unreadable(`The XML is larger than ${MAX_XML_MB} MB`);
-  const text = new TextDecoder().decode(bytes).trim();
-  if (/<!DOCTYPE/i.test(text)) throw new Unreadable('This is a web page, or XML with a DOCTYPE, which is not read');
+  if (bytes.length > MAX_XML_MB * 2 ** 20)
+    throw new Unreadable(`The XML is larger than ${MAX_XML_MB} MB`, { reason: 'too_large' });
+  const encoding = DECLARED_ENCODING.exec(String.fromCharCode(...bytes.subarray(0, 100)))?.[1];
+  const text = new TextDecoder(encoding).decode(bytes).trim();
+  if (/<!DOCTYPE/i.test(text))
+    throw new Unreadable('This is a web page, or XML with a DOCTYPE, which is not read', { reason: 'doctype' });
   try {
     SyntaxValidator.validate(text);
     const [root] = new XmlElement('', parser.parse(text)).children;
     if (root) return root;
   } catch (cause) {
-    throw new Unreadable(`This is not readable XML: ${(cause as Error).message.slice(0, 200)}`, { cause });
+    const { message } = cause as Error;
+    const reason = /nested tags/i.test(message) ? 'too_large' : 'damaged';
+    throw new Unreadable(`This is not readable XML: ${message.slice(0, 200)}`, { cause, reason });
   }
   throw new Unreadable('The XML is empty');
 }

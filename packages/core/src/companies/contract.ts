@@ -15,11 +15,17 @@ const switches = {
   cardAmounts: z.boolean().describe('A foreign expense may be claimed at what the card was charged'),
 };
 
+const identity = {
+  legalName: text(200).describe('As invoices should name the company'),
+  taxId: text(40).describe('An e-invoice made out to another is flagged'),
+};
+
 const company = z.object({
   id,
   name: z.string(),
   homeCurrency: z.string(),
   timeZone: z.string(),
+  ...identity,
   ...switches,
   inviteCode: z.string().nullable().describe('Shown to admins only'),
   roles: z.array(z.enum(ROLES)).describe('The caller’s roles'),
@@ -63,7 +69,7 @@ export const companyRoutes = defineRoutes({
     path: '/companies/current',
     summary: 'Change the company’s settings',
     access: ADMINS,
-    body: z.strictObject({ name, timeZone, ...switches }).partial(),
+    body: z.strictObject({ name, timeZone, ...identity, ...switches }).partial(),
     reply: company,
   },
   replaceInviteCode: {

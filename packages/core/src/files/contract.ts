@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { byId, bytes, id, text } from '../http/fields';
 import { defineRoutes } from '../http/route';
+import { fileReading, invoiceFacts } from './reading';
 
 export const MAX_FILE_MB = 25;
 
@@ -13,7 +14,15 @@ export const filePath = z
   .toLowerCase()
   .refine((path) => path.startsWith(PREFIX) && id.safeParse(fileIdOf(path)).success, 'Expected /files/<id>');
 
-export const storedFile = z.object({ id, path: z.string(), name: z.string(), mimeType: z.string(), size: z.int() });
+export const storedFile = z.object({
+  id,
+  path: z.string(),
+  name: z.string(),
+  mimeType: z.string(),
+  size: z.int(),
+  fingerprint: z.string().optional().describe('The same for copies of one file, and for one e-invoice in any format'),
+  invoice: invoiceFacts.optional().describe('Once the file has been read, if it is an e-invoice'),
+});
 export type StoredFile = z.infer<typeof storedFile>;
 
 export const fileRoutes = defineRoutes({
@@ -33,6 +42,23 @@ export const fileRoutes = defineRoutes({
     summary: 'Read a file that the caller uploaded, or one on a record that they may read',
     access: 'member',
     params: byId,
+    reply: bytes,
+  },
+  getFileReading: {
+    method: 'GET',
+    path: '/files/:id/reading',
+    summary: 'Get what was read in a file. Waits a few seconds for it, then answers `pending`',
+    access: 'member',
+    params: byId,
+    reply: fileReading,
+  },
+  downloadFilePage: {
+    method: 'GET',
+    path: '/files/:id/picture',
+    summary: 'Get a page of a PDF, or a photo, as a JPEG',
+    access: 'member',
+    params: byId,
+    query: z.object({ page: z.coerce.number<number>().int().min(1).default(1) }),
     reply: bytes,
   },
 });

@@ -15,6 +15,7 @@ import {
   version,
 } from '../http/fields';
 import { defineRoutes } from '../http/route';
+import { INVOICE_FLAGS, MAX_INVOICE_NO } from './invoice-checks';
 
 export const MAX_RECEIPTS = 20;
 export const MAX_DAYS = 366;
@@ -41,7 +42,7 @@ const lineInput = z.strictObject({
     .describe('What a card was charged for it in the home currency, if the company accepts that'),
   merchant: text(200).default(''),
   note: text(2000).default(''),
-  invoiceNo: text(100).nullable().default(null),
+  invoiceNo: text(MAX_INVOICE_NO).nullable().default(null),
   overReason: text(500).default(''),
   sharedWithIds: z.array(id).max(MAX_SHARERS).default([]).describe('The other members who shared it'),
   allocations: allocationsInput.default([]).describe('Its own split, for a claim that is allocated per line'),
@@ -86,6 +87,7 @@ export const expenseLine = z.object({
   merchant: z.string(),
   note: z.string(),
   invoiceNo: z.string().nullable(),
+  invoiceFlags: z.array(z.enum(INVOICE_FLAGS)).describe('For approvers to look at. None of them blocks'),
   overStandard: z.boolean(),
   overBy: decimal.nullable().describe('In the home currency'),
   overReason: z.string(),

@@ -3,6 +3,7 @@ import type { ExpenseType } from '../chart/contract';
 import type { Flag } from '../documents/flags';
 import { rateFlagOf } from '../rates/price';
 import type { ExpenseLine } from './contract';
+import { INVOICE_FLAGS } from './invoice-checks';
 
 /** What is known of an expense besides itself. */
 interface Setting {
@@ -12,6 +13,7 @@ interface Setting {
 
 /** The flags that one expense can raise on its claim. */
 export const LINE_FLAGS: Partial<Record<Flag, (line: ExpenseLine, setting: Setting) => boolean>> = {
+  ...Object.fromEntries(INVOICE_FLAGS.map((flag) => [flag, (line: ExpenseLine) => line.invoiceFlags.includes(flag)])),
   over_standard: ({ overStandard }) => overStandard,
   cut_before: ({ cut, amount, currency }) =>
     cut != null && (cut.to === null || currency !== cut.currency || Big(amount).gt(cut.to)),

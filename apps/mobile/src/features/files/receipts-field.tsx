@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
 import { useBoundField } from '@/components/form';
-import { Banner, IconButton, Panel, Row, Text } from '@/components/ui';
-import { useErrorText } from '@/lib/api';
+import { Banner, IconButton, Panel, Row } from '@/components/ui';
 import { dropUnsent } from '@/lib/files';
 import { useQueue, useRecords } from '@/lib/sync';
+import { FileState } from './file-state';
 import { ReceiptThumbnail } from './receipt-thumbnail';
 import { ReceiptViewer } from './receipt-viewer';
 import type { Attaching } from './use-attach-files';
@@ -23,23 +23,13 @@ export function ReceiptsField({
   isCameraDenied,
   fault,
   required,
-}: Attaching & { required?: boolean }) {
+  countFilled,
+}: Attaching & { required?: boolean; countFilled?: (file: StoredFile) => number }) {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const queue = useQueue();
   const records = useRecords();
   const { value: files, onChange } = useBoundField<StoredFile[], View>();
   const [openId, setOpenId] = useState<string>();
-
-  function stateOf({ id }: StoredFile) {
-    const record = records.get(id);
-    if (!record?.refusal) return t(record ? 'files.onDevice' : 'files.uploaded');
-    return (
-      <Text variant="secondary" tone="danger">
-        {errorText(record.refusal)}
-      </Text>
-    );
-  }
 
   function remove({ id }: StoredFile) {
     onChange(files.filter((file) => file.id !== id));
@@ -58,7 +48,7 @@ export function ReceiptsField({
             aria-label={t('files.view', { name: file.name })}
             leading={<ReceiptThumbnail file={file} />}
             title={file.name}
-            subtitle={stateOf(file)}
+            subtitle={<FileState file={file} filled={countFilled?.(file)} />}
             onPress={() => setOpenId(file.id)}
             trailing={
               <IconButton

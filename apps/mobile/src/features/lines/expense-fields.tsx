@@ -16,11 +16,15 @@ import { CurrencyChip } from './currency-chip';
 import { CustomFields } from './custom-fields';
 import type { DeviceLine } from './device-lines';
 import { InvoiceFields } from './invoice-fields';
+import { READ_FIELDS, type ReadField } from './read-values';
+import { ReadingNotices } from './reading-notices';
 import type { ExpenseFormState } from './use-expense-form';
+import type { Filling } from './use-filling';
 
 type ExpenseFieldsProps = Pick<ExpenseFormState, 'form' | 'line' | 'type' | 'excess' | 'conversion'> & {
   typeChoice: ReactNode;
   attaching: Attaching;
+  filling?: Filling;
   saved?: DeviceLine;
   autoFocus?: boolean;
   onSubmit?: () => void;
@@ -30,22 +34,35 @@ type ExpenseFieldsProps = Pick<ExpenseFormState, 'form' | 'line' | 'type' | 'exc
 
 /** An expense's fields as its type shapes them, in the expense form and in the type editor's preview. */
 export function ExpenseFields(props: ExpenseFieldsProps) {
-  const { form, line, type, typeChoice, attaching, saved, onMerchant, merchantSuggestions } = props;
+  const { form, line, type, typeChoice, attaching, filling, saved, onMerchant, merchantSuggestions } = props;
   const { t } = useTranslation();
   const proof = proofFor(line, type);
   // A reason is asked for only below the fields that may yet bring the amount within its standard.
   const isDivided = spansDays(type) || type?.customFields.some(({ sharesCost }) => sharesCost);
+  const markOf = (field: ReadField) => {
+    const file = filling?.sourceOf(field);
+    return file && t(file.invoice ? 'reading.from.invoice' : 'reading.from.receipt');
+  };
+  const countFilled = ({ id }: { id: string }) =>
+    READ_FIELDS.filter((field) => field !== 'currency' && filling?.sourceOf(field)?.id === id).length;
   return (
     <>
-      <Figure {...props} />
+      <Figure {...props} mark={markOf('amount') ?? markOf('currency')} />
       {typeChoice}
       {type?.hint ? <Note>{type.hint}</Note> : null}
       {!isDivided && <OverStandard {...props} />}
+      {filling && <ReadingNotices form={form} line={line} offer={filling.offer} />}
       <CardAmountField {...props} />
 
       <View className={cn('gap-3', spansDays(type) && 'flex-row')}>
         <form.AppField name="date">
-          {(field) => <field.Date label={t('lines.date')} className={spansDays(type) ? 'flex-3' : undefined} />}
+          {(field) => (
+            <field.Date
+              label={t('lines.date')}
+              hint={markOf('date')}
+              className={spansDays(type) ? 'flex-3' : undefined}
+            />
+          )}
         </form.AppField>
         {spansDays(type) && (
           <form.AppField name="days">
@@ -64,20 +81,38 @@ export function ExpenseFields(props: ExpenseFieldsProps) {
       {isDivided && <OverStandard {...props} />}
       {(type?.entry !== 'quantity' || line.merchant !== '') && (
         <form.AppField name="merchant" listeners={{ onChange: ({ value }) => onMerchant?.(value) }}>
-          {(field) => <field.Text label={t('lines.merchant')} placeholder={t('common.optional')} />}
+          {(field) => (
+            <field.Text label={t('lines.merchant')} hint={markOf('merchant')} placeholder={t('common.optional')} />
+          )}
         </form.AppField>
       )}
       {merchantSuggestions}
       <form.AppField name="note">
         {(field) => <field.Text label={t('lines.note')} placeholder={t('common.optional')} />}
       </form.AppField>
-      <form.AppField name="receipts">{() => <ReceiptsField {...attaching} required={proof.receipt} />}</form.AppField>
-      <InvoiceFields form={form} saved={saved} required={proof.invoiceNo} hasAmount={type?.entry !== 'quantity'} />
+      <form.AppField name="receipts">
+        {() => <ReceiptsField {...attaching} required={proof.receipt} countFilled={countFilled} />}
+      </form.AppField>
+      <InvoiceFields
+        form={form}
+        markOf={markOf}
+        saved={saved}
+        required={proof.invoiceNo}
+        hasAmount={type?.entry !== 'quantity'}
+      />
     </>
   );
 }
 
-function Figure({ form, line, type, conversion, autoFocus = false, onSubmit }: ExpenseFieldsProps) {
+function Figure({
+  form,
+  line,
+  type,
+  conversion,
+  autoFocus = false,
+  onSubmit,
+  mark,
+}: ExpenseFieldsProps & { mark?: string }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { rateText } = useTypeText();
@@ -111,6 +146,11 @@ function Figure({ form, line, type, conversion, autoFocus = false, onSubmit }: E
           />
         )}
       </form.AppField>
+      {mark ? (
+        <Text variant="secondary" tone="accent" className="text-center">
+          {mark}
+        </Text>
+      ) : null}
       <ConversionNote conversion={conversion} line={line} />
     </View>
   );

@@ -10,7 +10,9 @@ import type { ExpenseValues } from './expense-values';
 import { OwnerLine } from './owner-line';
 import { TypeChips } from './type-chips';
 import { useExpenseForm, type ExpenseSource } from './use-expense-form';
+import { useFilling } from './use-filling';
 import { useTypeChoice } from './use-type-choice';
+import { UsedInvoice } from './used-invoice';
 
 type ExpenseFormProps = ExpenseSource & {
   opensCamera?: boolean;
@@ -28,6 +30,7 @@ export function ExpenseForm({ opensCamera = false, notice, onReset, onNext, ...s
   const { form, line } = expense;
   const types = useTypeChoice(expense, !source.saved);
   const attaching = useAttachFiles(line.receipts.length, expense.attach);
+  const filling = useFilling(expense, source);
   const parent: Href = source.claimId ? `/claims/${source.claimId}` : '/';
 
   const openCamera = useEffectEvent(() => attaching.attachFrom('camera'));
@@ -74,6 +77,13 @@ export function ExpenseForm({ opensCamera = false, notice, onReset, onNext, ...s
       }
     >
       {notice}
+      <UsedInvoice
+        refusal={source.saved?.refusal}
+        onNumber={(invoiceNo) => {
+          form.setFieldValue('invoiceNo', invoiceNo);
+          return save();
+        }}
+      />
       {expense.wasRestored && (
         <Banner action={{ label: t('lines.discard'), onPress: discardRestored }}>{t('lines.restored')}</Banner>
       )}
@@ -84,6 +94,7 @@ export function ExpenseForm({ opensCamera = false, notice, onReset, onNext, ...s
       <ExpenseFields
         {...expense}
         attaching={attaching}
+        filling={filling}
         saved={source.saved}
         autoFocus={!opensCamera && source.start.amount === ''}
         onSubmit={() => save()}

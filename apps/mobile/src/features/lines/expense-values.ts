@@ -174,6 +174,7 @@ export function previewLine(values: ExpenseValues, circumstances: Circumstances)
     subjectId: null,
     taxDeductible: false,
     invoiceNo: values.invoiceNo || null,
+    invoiceFlags: checked?.invoiceFlags ?? [],
     ratePending: price.rate === null,
     cardAmount: toDecimal(price.cardAmount, homeCurrency),
     homeAmount: toDecimal(isAmount ? price.homeAmount : null, homeCurrency),

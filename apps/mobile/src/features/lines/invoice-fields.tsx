@@ -4,17 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { Panel, SwitchRow, TextLink } from '@/components/ui';
 import { useErrorText } from '@/lib/api';
 import type { DeviceLine } from './device-lines';
+import type { ReadField } from './read-values';
 import type { ExpenseFormState } from './use-expense-form';
 
 type InvoiceFieldsProps = Pick<ExpenseFormState, 'form'> & {
   saved?: DeviceLine;
   required: boolean;
+  markOf: (field: ReadField) => string | undefined;
   /** An amount that the company's rate sets has no tax, and is no refund. */
   hasAmount: boolean;
 };
 
 /** What few expenses need stays folded away until one has it. */
-export function InvoiceFields({ form, saved, required, hasAmount }: InvoiceFieldsProps) {
+export function InvoiceFields({ form, saved, required, markOf, hasAmount }: InvoiceFieldsProps) {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const { amount, invoiceNo, taxAmount } = form.state.values;
@@ -37,6 +39,7 @@ export function InvoiceFields({ form, saved, required, hasAmount }: InvoiceField
         {(field) => (
           <field.Text
             label={t('lines.invoiceNo')}
+            hint={markOf('invoiceNo')}
             placeholder={t(required ? 'lines.neededToSubmit' : 'common.optional')}
             autoCapitalize="characters"
             autoCorrect={false}
@@ -47,7 +50,14 @@ export function InvoiceFields({ form, saved, required, hasAmount }: InvoiceField
       {hasAmount && (
         <>
           <form.AppField name="taxAmount">
-            {(field) => <field.Text label={t('lines.tax')} placeholder={t('common.optional')} inputMode="decimal" />}
+            {(field) => (
+              <field.Text
+                label={t('lines.tax')}
+                hint={markOf('taxAmount')}
+                placeholder={t('common.optional')}
+                inputMode="decimal"
+              />
+            )}
           </form.AppField>
           <Panel>
             <SwitchRow

@@ -33,14 +33,19 @@ function Remark({ line }: { line: DeviceLine }) {
   const { directory } = useDirectory();
   const fault = line.subjectId === null && (type || !line.typeId) ? refusalOfLine(line, type, directory) : undefined;
   const lack = fault && LACKS[fault.code];
+  const [flag] = line.invoiceFlags;
 
   const text =
     (line.refusal && errorText(line.refusal)) ??
     (lack && t(`lines.lacks.${lack}`, { label: fault.params?.label })) ??
-    (line.overStandard && t('lines.overStandard'));
+    (line.overStandard ? t('lines.overStandard') : flag && t(`documents.flags.${flag}`));
   if (!text) return null;
   return (
-    <Text variant="secondary" weight="semibold" tone={lack && !line.refusal ? 'warning' : 'danger'}>
+    <Text
+      variant="secondary"
+      weight="semibold"
+      tone={line.refusal || (line.overStandard && !lack) ? 'danger' : 'warning'}
+    >
       {text}
     </Text>
   );

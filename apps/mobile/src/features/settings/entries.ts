@@ -53,6 +53,14 @@ export const SETTINGS: Required<MenuEntry>[] = [
     roles: BOOKKEEPERS,
   },
   {
+    href: '/settings/invoices',
+    icon: 'receipt-text',
+    tone: 'violet',
+    title: 'reading.details.title',
+    hint: 'reading.details.summary',
+    roles: ADMINS,
+  },
+  {
     href: '/settings/filing',
     icon: 'user-check',
     tone: 'warning',

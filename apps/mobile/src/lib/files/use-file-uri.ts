@@ -14,12 +14,18 @@ const uriOf = (file: StoredFile) =>
       (await readUnsent(file.id)) ?? ((await client.downloadFile({ params: { id: file.id } })) as ArrayBuffer),
   );
 
-/** An address for a picture, whether it is still on the device or already on the server. Other files are not read. */
-export function useFileUri(file: StoredFile) {
+const uriOfPage = ({ id }: StoredFile, page: number) =>
+  uriToShow(
+    { id: `${id}-${page}`, name: 'page.jpg', mimeType: 'image/jpeg' },
+    async () => (await client.downloadFilePage({ params: { id }, query: { page } })) as ArrayBuffer,
+  );
+
+/** An address for a picture, whether it is still on the device or already on the server, or for a page of a file. */
+export function useFileUri(file: StoredFile, page?: number) {
   return useQuery({
-    queryKey: [useCompany().id, 'file-uri', file.id],
-    queryFn: () => uriOf(file),
-    enabled: isImage(file),
+    queryKey: [useCompany().id, 'file-uri', file.id, page],
+    queryFn: () => (page ? uriOfPage(file, page) : uriOf(file)),
+    enabled: page !== undefined || isImage(file),
     meta: { fleeting: true },
   });
 }

@@ -27,6 +27,7 @@ export { default as places } from './places.json';
 export { default as profile } from './profile.json';
 export { default as projects } from './projects.json';
 export { default as rates } from './rates.json';
+export { default as reading } from './reading.json';
 export { default as refusals } from './refusals';
 export { default as reports } from './reports.json';
 export { default as review } from './review.json';

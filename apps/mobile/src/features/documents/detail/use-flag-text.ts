@@ -1,7 +1,10 @@
-import { daysBetween, type DocumentDetail, type ExpenseLine, type Flag } from '@defray/core';
+import { daysBetween, INVOICE_FLAGS, type DocumentDetail, type ExpenseLine, type Flag } from '@defray/core';
 import { useTranslation } from 'react-i18next';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
 import { useRateWords } from '@/features/rates/use-rate-words';
+import { useTranslation } from 'react-i18next';
+import { useExpenseTypes } from '@/features/chart/use-expense-types';
+import { useInvoiceFlagText } from '@/features/lines/use-invoice-flag-text';
 import { useFormat } from '@/lib/format';
 import { useNames } from '../use-names';
 
@@ -14,6 +17,7 @@ export function useFlagText() {
   const { within } = useNames();
   const { typeOf } = useExpenseTypes();
   const { byTable } = useRateWords();
+  const invoiceText = useInvoiceFlagText();
   const nameOf = ({ merchant, typeId }: ExpenseLine) => merchant || (typeOf(typeId)?.name ?? t('lines.untitled'));
   const withReason = (text: string, reason: string) =>
     reason ? t('documents.notices.withReason', { text, reason }) : text;
@@ -45,6 +49,8 @@ export function useFlagText() {
       return withReason(t(to ? 'documents.notices.loweredBefore' : 'documents.notices.struckBefore', facts), reason);
     },
   };
+  for (const flag of INVOICE_FLAGS)
+    ofExpense[flag] = (line) => t('reading.onExpense', { expense: nameOf(line), text: invoiceText(flag, line) });
 
   const ofDocument: Partial<Record<Flag, (document: DocumentDetail) => string>> = {
     payee_differs: ({ payeeId, applicantId }) =>
