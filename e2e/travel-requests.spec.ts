@@ -3,7 +3,7 @@ import { draftTrip, on, recordExpense, staffedCompany } from '@defray/server/tes
 import type { Page } from '@playwright/test';
 import { drawReceipt } from '../dev/receipt';
 import { launch, scratchFolder } from '../dev/servers';
-import { approve, submit } from './support/claims';
+import { approve, namePerson, submit } from './support/claims';
 import { attach, button, expectShown, fill, pick, press, sheet, visit } from './support/controls';
 import { expect, test } from './support/test';
 
@@ -60,7 +60,7 @@ test('with no stub, a fare sheet and a quote carry a trip to its claim, the same
     body: Buffer.from('From,To,Flight,Departs,Arrives,Platform,Price\nPEK,SHA,CA1501,00:35,02:45,X,1260'),
   });
   const date = `${new Date().getFullYear() + 1}-03-04`;
-  const chosen = [/Beijing → Shanghai · 4 Mar/, 'CA1501 · 00:35', 'Y · Self-reported', '¥1,190'];
+  const chosen = [/Beijing → Shanghai · 4\sMar/, 'CA1501 · 00:35', 'Y · Self-reported', '¥1,190'];
 
   const page = await open(employee, '/travel-requests/new');
   await planOneWay(page, date);
@@ -119,4 +119,38 @@ test('offline, Flight compare says so and takes an estimate, which syncs later',
 
   await page.context().setOffline(false);
   await expect.poll(() => staff.employee.getDocument(on(trip))).toMatchObject({ estCost: '1300.00' });
+});
+
+test('a return trip is planned for a colleague, leg by leg, and a moved leg loses its fare', async ({ staff, open }) => {
+  const omar = await staff.hire('Omar Haddad', { leaderUserId: staff.leader.id });
+  const page = await open(staff.employee, '/travel-requests/new');
+  await press(page, /For you/);
+  await namePerson(page, 'Applicant', 'Omar Haddad');
+  await fill(page, 'Purpose', 'Chengdu handover');
+  await pick(page, /^From/, /^Beijing PEK, PKX/, 'bj');
+  await pick(page, /^To/, /^Chengdu \w{3}, \w{3}/, 'chengdu');
+  await page.getByLabel('Leaves').fill(DAY);
+  await page.getByLabel('Returns').fill(shiftDate(DAY, 2));
+
+  await press(page, /^Beijing → Chengdu/);
+  await press(page, /CA1885/);
+  await press(page, 'Choose');
+  await fill(sheet(page), 'Reason (required)', 'He teaches until five');
+  await press(sheet(page), 'Choose');
+  await expectShown(page, 'Leg 2 of 2', '¥3,070 in fares so far');
+  await press(page, 'Choose');
+  await expectShown(page, '¥3,070.00');
+
+  await page.getByLabel('Returns').fill(shiftDate(DAY, 3));
+  await expectShown(page, 'The fare for MU5152 was cleared', '¥1,890.00');
+  await press(page, 'Undo');
+  const trip = await submit(page);
+  await expectShown(page, /CA1885 is ¥570 above the lowest comparable fare.*He teaches until five/);
+  expect(await omar.getDocument(on(trip))).toMatchObject({
+    filedById: staff.employee.id,
+    applicantId: omar.id,
+    travellerIds: [omar.id],
+    end: shiftDate(DAY, 2),
+    estCost: '3070.00',
+  });
 });

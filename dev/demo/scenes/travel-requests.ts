@@ -19,7 +19,8 @@ export const travelRequests: Scene = (demo) => {
     const lowest = lowestFare(items);
     const dearer = faresOf(items).find((fare) => {
       const isOutside = judgeFare(fare, items, policy, HOME_CURRENCY).breaches.length > 0;
-      return fare.offer.homePrice && fare.offer !== lowest?.offer && isOutside === (habit === 'outside policy');
+      const { cabin, homePrice } = fare.offer;
+      return cabin === 'economy' && homePrice && fare.offer !== lowest?.offer && isOutside === (habit === 'outside policy');
     });
     return { ...route, reason, offerId: (habit === 'thrifty' ? lowest : dearer)?.offer.id };
   }
@@ -54,7 +55,7 @@ export const travelRequests: Scene = (demo) => {
             'CTU',
             10,
             'outside policy',
-            'The date may still move, so we need a fare that can be changed',
+            'The factory test runs until 16:00, so we cannot make the earlier flight',
           ),
           await leg('CTU', 'SHA', 13, 'thrifty'),
         ],
@@ -114,7 +115,7 @@ export const travelRequests: Scene = (demo) => {
       purpose: 'Shenzhen sensor trials',
       projectId: await projectNamed('Shenzhen Metro sensors'),
       legs: [await leg('SHA', 'SZX', 11, 'in policy'), await leg('SZX', 'SHA', 13, 'thrifty')],
-      otherCosts: 1600,
+      otherCosts: 1000,
     });
     const tickets = trip.legs.flatMap(({ choice }, index) =>
       choice

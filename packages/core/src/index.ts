@@ -96,6 +96,7 @@ export * from './standards/limits';
 export * from './travel-requests/contract';
 export * from './travel-requests/fare-choice';
 export * from './travel-requests/quoted-fares';
+export * from './travel-requests/trip-claims';
 export * from './travel-requests/trip-rules';
 export * from './tree';
 export * from './workflow/contract';

@@ -13,11 +13,10 @@ export function useCurrencyOptions() {
     const names =
       'DisplayNames' in Intl ? new Intl.DisplayNames(i18n.language, { type: 'currency', fallback: 'none' }) : undefined;
     return sortBy(CURRENCIES, [({ code }) => (code in common ? first.indexOf(code) : first.length)]).map(
-      ({ code, name }) => ({
-        value: code,
-        label: `${code} · ${common[code] ?? names?.of(code) ?? name}`,
-        keywords: name,
-      }),
+      ({ code, name: isoName }) => {
+        const name = common[code] ?? names?.of(code) ?? isoName;
+        return { value: code, name, label: `${code} · ${name}`, keywords: isoName };
+      },
     );
   }, [t, i18n.language]);
 }

@@ -113,7 +113,8 @@ export class ClaimsService implements KindHandler {
     await this.checkAllocation(caller, { ...claim, lines });
     const shares = sharesOf(caller, claim, lines, defaultBearer);
     await this.tripShares.around(caller, claim, () => this.shares.replace(claim, shares));
-    return { ...changes, defaultBearer, charges: shares };
+    const flags = await this.trips.flagsOf(caller, { ...claim, ...changes });
+    return { ...changes, flags, defaultBearer, charges: shares };
   }
 
   async moved(caller: Caller, claim: DocumentEntity): Promise<void> {
@@ -140,7 +141,8 @@ export class ClaimsService implements KindHandler {
     const shares = sharesOf(caller, claim, lines, fallbackOf(caller, claim));
     const stage = claim.status === 'approved' ? 'approved' : 'pending';
     await this.tripShares.around(caller, claim, () => this.shares.replace(claim, shares, { stage }));
-    return { ...changes, ...(await this.budgets.judge(caller, claim, shares)) };
+    const flags = await this.trips.flagsOf(caller, claim);
+    return { ...changes, flags, ...(await this.budgets.judge(caller, { ...claim, flags }, shares)) };
   }
 
   /** A target that was archived may stay if it is among those that bear the claim `already`. */

@@ -1,15 +1,7 @@
-import { fareFlags, faresTotal, loadPlaces, MAX_MINOR, mayRead, refusalOfTrip, sumOf, toDecimal } from '@defray/core';
-import {
-  isBeyondDraft,
-  screenshotsOf,
-  type Charge,
-  type Leg,
-  type TravelRequest,
-  type TripChanges,
-  type TripPlan,
-} from '@defray/core';
+import { fareFlags, faresTotal, MAX_MINOR, mayRead, refusalOfTrip, screenshotsOf, toDecimal } from '@defray/core';
+import type { Leg, Minor, TravelRequest, TripChanges } from '@defray/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { compact, isEqual, pick, uniq } from 'es-toolkit';
+import { compact, pick } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import { BudgetChecks } from '../budgets/budget-checks';
 import { readHomeAmount } from '../companies/home-amount';
@@ -25,7 +17,8 @@ import type { Caller } from '../platform/http/caller';
 import { enforce, refuse } from '../platform/refused';
 import { ProjectsService } from '../projects/projects.service';
 import { TravelRequestEntity } from './travel-request.entity';
-import { hasLapsed, TripShares } from './trip-shares';
+import { chargesOf, citiesOf, departmentOf, planOf, travellersAfter } from './trip-facts';
+import { SPENT_ON_TRIP, TripShares } from './trip-shares';
 
 const BLANK = {
   cities: [],
@@ -36,39 +29,6 @@ const BLANK = {
   projectId: null,
   screenshotIds: [],
 };
-
-const departmentOf = ({ directory }: Caller, { status, chargeToId }: DocumentEntity, trip: TravelRequestEntity) =>
-  trip.deptByHand || status !== 'draft' ? trip.deptId : (directory.members.get(chargeToId)?.departmentId ?? null);
-
-function chargesOf(caller: Caller, document: DocumentEntity, trip: TravelRequestEntity): Charge[] {
-  const { startsOn, endsOn, amount } = document;
-  const departmentId = departmentOf(caller, document, trip);
-  const charge = { departmentId, projectId: trip.projectId, expenseDate: startsOn ?? caller.today, amount };
-  return endsOn && hasLapsed(endsOn, caller) ? [] : [charge];
-}
-
-const planOf = ({ company }: Caller, document: DocumentEntity, trip: TravelRequestEntity): TripPlan => ({
-  purpose: document.title,
-  start: document.startsOn,
-  end: document.endsOn,
-  travellerIds: document.travellerIds,
-  legs: trip.legs,
-  otherCosts: toDecimal(trip.otherCosts, company.homeCurrency),
-});
-
-/** An applicant who travels alone is replaced together with the applicant. */
-function travellersAfter({ directory }: Caller, before: DocumentEntity, applicantId: string, named?: string[]) {
-  for (const userId of named ?? []) enforce(directory.refusalOfMember(userId, 'travellerIds', { mayHaveLeft: true }));
-  const kept = named ?? (isEqual(before.travellerIds, [before.applicantId]) ? [] : before.travellerIds);
-  return kept.length > 0 ? uniq(kept) : [applicantId];
-}
-
-async function citiesOf(legs: readonly Leg[]) {
-  const places = await loadPlaces();
-  return compact(legs.flatMap(({ from, to }) => [from, to]))
-    .map((place) => places.find(place)?.city ?? place)
-    .filter((city, index, cities) => city !== cities[index - 1]);
-}
 
 @Injectable()
 export class TravelRequestsService implements KindHandler, OnModuleInit {
@@ -92,18 +52,18 @@ export class TravelRequestsService implements KindHandler, OnModuleInit {
     });
   }
 
-  async stored({ companyId, id }: Pick<DocumentEntity, 'companyId' | 'id'>): Promise<TravelRequestEntity> {
-    const [trip] = await this.db.rows<TravelRequestEntity>(
-      sql`SELECT * FROM travel_requests WHERE company_id = ${companyId} AND id = ${id}`,
+  async stored({ companyId, id }: Pick<DocumentEntity, 'companyId' | 'id'>) {
+    const [trip] = await this.db.rows<TravelRequestEntity & { spent: Minor }>(
+      sql`SELECT *, ${SPENT_ON_TRIP} AS spent FROM travel_requests WHERE company_id = ${companyId} AND id = ${id}`,
     );
-    return trip ?? { ...BLANK, companyId, id };
+    return trip ?? { ...BLANK, companyId, id, spent: 0 };
   }
 
   /** `newLegs` come from `TripLegs`, never from a client. */
   save(caller: Caller, target: Omit<DraftTarget, 'kind'>, changes: TripChanges, newLegs?: Leg[]): Promise<string> {
     const { homeCurrency } = caller.company;
     return this.drafts.save(caller, { ...target, kind: 'travel_request' }, changes, async (draft, before) => {
-      const trip = await this.stored(draft);
+      const { spent, ...trip } = await this.stored(draft);
       const legs = newLegs ?? trip.legs;
       const legDates = compact(changes.legs?.map(({ date }) => date) ?? []);
       const {
@@ -154,7 +114,6 @@ export class TravelRequestsService implements KindHandler, OnModuleInit {
     const base = await this.views.base(caller, { ...document, linked });
     const isUndecided = ['draft', 'submitted', 'in_approval'].includes(document.status);
     const [choice] = trip.legs.flatMap((leg) => leg.choice ?? []);
-    const claimed = linked.filter(({ kind, status }) => kind === 'claim' && isBeyondDraft(status));
     return {
       ...base,
       ...planOf(caller, document, trip),
@@ -169,7 +128,7 @@ export class TravelRequestsService implements KindHandler, OnModuleInit {
             ...pick(choice.offer, ['platform', 'price', 'currency']),
           }
         : null,
-      actual: toDecimal(sumOf(claimed.map(({ amount }) => amount)), caller.company.homeCurrency),
+      actual: toDecimal(trip.spent, caller.company.homeCurrency),
       linked: linked.filter((other) => mayRead(caller, other)).map((other) => presentRow(caller, other)),
     };
   }

@@ -8,7 +8,7 @@ import { startServer } from '../../test/server';
 import { Jobs } from '../platform/jobs/jobs';
 
 const server = await startServer();
-const { admin, leader, accountant, cashier, employee, hire } = await staffedCompany(server.url);
+const { admin, leader, accountant, cashier, employee, hire, typeNamed } = await staffedCompany(server.url);
 const sales = await admin.createDepartment({ body: { name: 'Sales' } });
 const atlas = await admin.createProject({ body: { name: 'Atlas' } });
 const omar = await hire('Omar Haddad', { leaderUserId: leader.id, departmentId: sales.id });
@@ -368,5 +368,38 @@ describe('what is left of the estimate', () => {
     await server.db.rows(sql`DELETE FROM jobs`);
     await server.app.get(Jobs).runDue();
     expect([await heldFor(recent), await heldFor(past)]).toMatchObject([[{ amount: 50000 }], []]);
+  });
+});
+
+describe('a claim is flagged', () => {
+  test('when it takes its trip above the estimate, until it is lowered', async () => {
+    const link = { travelRequestId: (await approvedTrip(employee, [leader], { estCost: 300 })).id };
+    expect((await submitClaim(employee, link, { amount: 200 })).flags).not.toContain('above_estimate');
+    const claim = await submitClaim(employee, link, { amount: '100.01' });
+    expect(claim).toMatchObject({ flags: expect.arrayContaining(['above_estimate']), trip: { actual: '300.01' } });
+
+    const lowered = await leader.lowerLine({
+      params: { id: claim.id, lineId: claim.lines[0].id },
+      body: { amount: '100', comment: 'Rounded' },
+    });
+    expect(lowered.flags).not.toContain('above_estimate');
+  });
+
+  test.each([
+    ['Taxi', '2031-03-03', 50, true],
+    ['Taxi', '2031-03-04', 50, false],
+    ['Taxi', '2031-03-06', 50, false],
+    ['Flights', '2031-02-20', 50, false],
+    ['Flights', '2031-03-07', 50, true],
+    ['Flights', '2031-03-07', -50, false],
+  ])('by its trip’s dates: %s on %s for %d, %s', async (type, date, amount, isOutside) => {
+    const link = { travelRequestId: (await approvedTrip(employee, [leader])).id };
+    const lines = [
+      { date, amount, typeId: typeNamed(type).id },
+      { date: '2031-03-05', amount: 80 },
+    ];
+    const { flags } = await submitClaim(employee, link, ...lines);
+    expect(flags.includes('outside_trip_dates')).toBe(isOutside);
+    expect(flags).not.toContain('above_estimate');
   });
 });

@@ -1,5 +1,5 @@
-import { fields, isOnTrip, mayRead, refusalOfLink, toDecimal } from '@defray/core';
-import type { Page, PageQuery, TripSummary } from '@defray/core';
+import { aboveEstimate, fields, FLAG_NAMES, isOnTrip, mayRead, refusalOfLink, toDecimal } from '@defray/core';
+import type { Flag, Minor, Page, PageQuery, TripSummary } from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import { pick } from 'es-toolkit';
 import sql, { empty } from 'sql-template-tag';
@@ -11,10 +11,11 @@ import type { Caller } from '../platform/http/caller';
 import { pageOf, readCursor } from '../platform/http/paging';
 import { enforce, refuse } from '../platform/refused';
 import type { TravelRequestEntity } from './travel-request.entity';
+import { SPENT_ON_TRIP } from './trip-shares';
 
-type Trip = DocumentEntity & TravelRequestEntity;
+type Trip = DocumentEntity & TravelRequestEntity & { spent: Minor };
 
-const TRIPS = sql`SELECT * FROM documents JOIN travel_requests USING (company_id, id)`;
+const TRIPS = sql`SELECT *, ${SPENT_ON_TRIP} AS spent FROM documents JOIN travel_requests USING (company_id, id)`;
 const CURSOR = z.tuple([fields.calendarDate, fields.id]);
 
 const summaryOf = (caller: Caller, trip: Trip): TripSummary => ({
@@ -23,6 +24,7 @@ const summaryOf = (caller: Caller, trip: Trip): TripSummary => ({
   start: trip.startsOn,
   end: trip.endsOn,
   estCost: toDecimal(trip.amount, caller.company.homeCurrency),
+  actual: toDecimal(trip.spent, caller.company.homeCurrency),
   fares: trip.legs.flatMap(({ choice }) =>
     choice?.offer.homePrice ? { flightNo: choice.offer.flightNo, homePrice: choice.offer.homePrice } : [],
   ),
@@ -52,6 +54,13 @@ export class TripLinks {
     if (!travelRequestId) return null;
     const trip = await this.db.row<Trip>(sql`${TRIPS} WHERE company_id = ${companyId} AND id = ${travelRequestId}`);
     return summaryOf(caller, trip);
+  }
+
+  /** A claim's flags once its shares are written, and so count toward its trip. */
+  async flagsOf(caller: Caller, claim: DocumentEntity): Promise<Flag[]> {
+    const trip = await this.tripOf(caller, claim);
+    const isAbove = trip !== null && aboveEstimate(trip, caller.company.homeCurrency) > 0;
+    return FLAG_NAMES.filter((flag) => (flag === 'above_estimate' ? isAbove : claim.flags.includes(flag)));
   }
 
   /** The trip stays locked, so that it is neither cancelled nor sent back while the document is being submitted. */

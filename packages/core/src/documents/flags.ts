@@ -14,6 +14,8 @@ export const FLAGS = {
   payee_differs: 'warning',
   new_account: 'warning',
   missing_receipt: 'warning',
+  above_estimate: 'warning',
+  outside_trip_dates: 'warning',
   fare_outside_policy: 'warning',
   stale_rate: 'warning',
   card_amount: 'warning',

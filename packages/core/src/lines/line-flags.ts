@@ -2,12 +2,13 @@ import Big from 'big.js';
 import type { ExpenseType } from '../chart/contract';
 import type { Flag } from '../documents/flags';
 import { rateFlagOf } from '../rates/price';
+import { isOutsideTrip } from '../travel-requests/trip-claims';
 import type { ExpenseLine } from './contract';
 import { INVOICE_FLAGS } from './invoice-checks';
 
 /** What is known of an expense besides itself. */
 interface Setting {
-  type: (Pick<ExpenseType, 'entry'> & { receiptAbove: string | number | null }) | undefined;
+  type: (Pick<ExpenseType, 'entry' | 'icon'> & { receiptAbove: string | number | null }) | undefined;
   trip: { start: string | null; end: string | null } | null | undefined;
 }
 
@@ -22,4 +23,5 @@ export const LINE_FLAGS: Partial<Record<Flag, (line: ExpenseLine, setting: Setti
   // A type with a threshold has settled the matter: above it a receipt is required, and below it none is wanted.
   missing_receipt: ({ receipts, amount }, { type }) =>
     receipts.length === 0 && !amount.startsWith('-') && type?.entry !== 'quantity' && type?.receiptAbove === null,
+  outside_trip_dates: (line, { type, trip }) => isOutsideTrip(line, type, trip),
 };

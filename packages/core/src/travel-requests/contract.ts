@@ -107,6 +107,7 @@ const tripFacts = {
   deptId: id.nullable(),
   projectId: id.nullable(),
   estCost: decimal,
+  actual: decimal.describe('The total of its claims beyond draft and its vendor payments'),
 };
 
 export const travelRequest = documentBase.extend({
@@ -118,7 +119,6 @@ export const travelRequest = documentBase.extend({
   otherCosts: decimal,
   deptByHand: z.boolean(),
   budgets: budgetChecks,
-  actual: decimal.describe('The total of all its claims beyond draft'),
   linked: z.array(documentRow).describe('Those of its claims and advances that the caller may read'),
 });
 export type TravelRequest = z.infer<typeof travelRequest>;

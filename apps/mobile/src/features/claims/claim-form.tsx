@@ -63,6 +63,7 @@ export function ClaimForm({ draft, title }: { draft: ClaimDraft; title: string }
         applicantId={people.applicantId}
         trip={trip}
         trips={draft.trips}
+        spends={amount}
         onChange={(travelRequestId) => draft.update({ travelRequestId })}
       />
       <DraftTextField

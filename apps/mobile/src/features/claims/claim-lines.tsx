@@ -5,7 +5,7 @@ import { IconButton, IconTile, Panel, Row, SectionHeader, toast } from '@/compon
 import type { DeviceLine } from '@/features/lines/device-lines';
 import { useLineRowProps, type LineRemark } from '@/features/lines/line-row';
 import { useUnfiledLines } from '@/features/lines/use-lines';
-import { useQuoteRemarks } from '@/features/travel-requests/use-quote-remarks';
+import { useTripRemarks } from '@/features/travel-requests/use-trip-remarks';
 import { AddLinesSheet } from './add-lines-sheet';
 import { StrayLines } from './stray-lines';
 import type { ClaimDraft } from './use-claim-draft';
@@ -14,7 +14,7 @@ export function ClaimLines({ draft }: { draft: ClaimDraft }) {
   const { t } = useTranslation();
   const [isAdding, setAdding] = useState(false);
   const { id, fields, lines } = draft;
-  const remarks = useQuoteRemarks(lines, draft.trip);
+  const remarks = useTripRemarks(lines, draft.trip);
   const addable = useUnfiledLines().lines.filter(
     (line) => line.ownerId === fields.applicantId && !fields.lineIds.includes(line.id),
   );

@@ -34,8 +34,9 @@ export function DocumentRow({ document, purpose = 'follow', ...row }: DocumentRo
   const whose = applicantId !== myId && applicant;
   const filer =
     filedById !== myId && filedById !== applicantId && t('documents.row.filedBy', { name: nameOf(filedById) });
+  const tripDays = document.start && document.end && format.dateRange(document.start, document.end);
   const whereabouts =
-    waitingOn.length > 0 ? t('documents.row.with', { who: takers(waitingOn, waitingRole) }) : format.day(updatedAt);
+    waitingOn.length > 0 ? t('documents.row.with', { who: takers(waitingOn, waitingRole) }) : !tripDays && format.day(updatedAt);
   const age = format.age(updatedAt);
   const marks = flags.filter(isAccountFlag).map((flag) => <FlagBadge key={flag} flags={[flag]} />);
   const flagsOrAge = flags.length > 0 ? <FlagBadge flags={flags} /> : age;
@@ -48,7 +49,7 @@ export function DocumentRow({ document, purpose = 'follow', ...row }: DocumentRo
       leading: <IconTile name={kindOf(document).icon} />,
       subtitle: (
         <>
-          <Facts facts={[whose, filer, whereabouts]} />
+          <Facts facts={[compact([tripDays, whose]).join(' · '), filer, whereabouts]} />
           <View className="flex-row flex-wrap gap-x-2">
             {telling.map((flag) => (
               <Text key={flag} variant="secondary" weight="semibold" tone={toneOfFlag(flag)}>
@@ -62,7 +63,7 @@ export function DocumentRow({ document, purpose = 'follow', ...row }: DocumentRo
     }),
     decide: () => ({
       leading: <Avatar id={applicantId} name={nameOf(applicantId)} />,
-      subtitle: <Facts facts={[compact([t(`documents.kinds.${kind}`), whose]).join(' · '), filer]} />,
+      subtitle: <Facts facts={[compact([tripDays ? t('trips.onDays', { days: tripDays }) : t(`documents.kinds.${kind}`), whose]).join(' · '), filer]} />,
       badge: status === 'submitted' ? <Badge tone="info" label={t('inbox.toConfirm')} /> : flagsOrAge,
     }),
     pay: () => ({

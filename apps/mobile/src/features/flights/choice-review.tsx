@@ -106,7 +106,10 @@ function TodaysPrice({ leg: { from, to }, choice }: ChoiceProps) {
     same
       ? t('compare.review.now', { price: priceOf(same.offer), platform: same.offer.platform })
       : t('compare.review.gone'),
-    lowest && t('compare.review.lowestNow', { lowest: briefOf(lowest) }),
+    lowest &&
+      (lowest.offer.homePrice === same?.offer.homePrice
+        ? t('compare.review.stillLowest')
+        : t('compare.review.lowestNow', { lowest: briefOf(lowest) })),
   ]).join(t('compare.sentenceBreak'));
 
   return (

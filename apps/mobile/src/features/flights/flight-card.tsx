@@ -11,20 +11,25 @@ type FlightCardProps = {
   /** The day's lowest home price. */
   lowestPrice: string | null | undefined;
   breachesOf: (offer: Offer) => FareBreach[];
-  onSelect: (offerId: string | undefined) => void;
+  onSelect: (offerId: string) => void;
   onEditQuote: (quoteId: string) => void;
 };
 
 /** A flight at its best price. Once selected it opens, with each platform's. */
 export function FlightCard({ flight, selectedId, lowestPrice, breachesOf, onSelect, onEditQuote }: FlightCardProps) {
   const { t } = useTranslation();
-  const { timesOf, scheduleOf, priceOf } = useFareText();
+  const { timesOf, nameOf, scheduleOf, priceOf } = useFareText();
   const { offers } = flight;
   const selected = offers.find(({ id }) => id === selectedId);
   const shown = selected ?? offers[0];
   if (!shown) return null;
 
   const prices = offers.length > 1 ? t('compare.prices', { count: offers.length }) : shown.platform;
+  const details = compact([
+    scheduleOf(flight),
+    !selected && prices,
+    !selected && shown.selfReported && t('compare.selfReported'),
+  ]);
   return (
     <Panel className="mb-3">
       <Row
@@ -33,14 +38,10 @@ export function FlightCard({ flight, selectedId, lowestPrice, breachesOf, onSele
             {timesOf(flight)}
           </Text>
         }
-        subtitle={compact([
-          scheduleOf(flight),
-          !selected && prices,
-          !selected && shown.selfReported && t('compare.selfReported'),
-        ]).join(' · ')}
+        subtitle={compact([nameOf(flight), details.join(' · ')]).join('\n')}
         value={!selected && priceOf(shown)}
         badge={<FareBadge breaches={breachesOf(shown)} isLowest={shown.homePrice === lowestPrice} />}
-        onPress={() => onSelect(selected ? undefined : shown.id)}
+        onPress={() => onSelect(shown.id)}
       />
       {selected &&
         offers.map((offer) => (

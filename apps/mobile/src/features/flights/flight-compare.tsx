@@ -1,14 +1,12 @@
-import { FLIGHT_ORDERS, judgeFare, lowestFare, rankFlights, TRIP_LIMITS } from '@defray/core';
-import type { FareChoice, FlightOrder, Leg, Minor, Quote, SourceAnswer } from '@defray/core';
-import { compact, partition, pick } from 'es-toolkit';
+import { findFare, FLIGHT_ORDERS, judgeFare, lowestFare, rankFlights, TRIP_LIMITS } from '@defray/core';
+import type { FareChoice, FlightOrder, Leg, Minor, Quote } from '@defray/core';
+import { compact, pick } from 'es-toolkit';
 import type { Href } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner, Button, Chip, ChipRow, EmptyState, IconButton, List, Note, Screen, toast } from '@/components/ui';
-import type { IconName } from '@/components/ui';
+import { Button, Chip, ChipRow, EmptyState, IconButton, List, Screen, toast } from '@/components/ui';
 import { useFareTerms } from '@/features/places/use-fare-terms';
-import { useFormat } from '@/lib/format';
 import { useCompany } from '@/lib/session';
 import { CompareFooter } from './compare-footer';
 import { DayStrip } from './day-strip';
@@ -17,8 +15,9 @@ import { FlightCard } from './flight-card';
 import { filterFlights, NO_FILTER, type FlightFilter } from './flight-filter';
 import { QuoteSheet } from './quote-sheet';
 import { SettleSheet, type LegFare } from './settle-sheet';
+import { LackBanner, LackState, SourcesNote } from './source-states';
 import { useFareText } from './use-fare-text';
-import { useFares, type Lack } from './use-fares';
+import { useFares } from './use-fares';
 
 type FlightCompareProps = {
   /** With the day that is shown, which becomes the leg's own once it is settled. */
@@ -33,13 +32,6 @@ type FlightCompareProps = {
 
 type OpenSheet = { name: 'filter' } | { name: 'quote'; quote?: Quote } | { name: 'settle'; choice: FareChoice | null };
 
-const LACK_ICONS: Record<Lack, IconName> = {
-  offline: 'cloud-off',
-  noAirport: 'train-front',
-  noSources: 'plane',
-  noFlights: 'calendar-days',
-};
-
 export function FlightCompare({ leg, about, back, totalWith, onDate, onChange, onSettle }: FlightCompareProps) {
   const { t } = useTranslation();
   const { homeCurrency } = useCompany();
@@ -49,15 +41,16 @@ export function FlightCompare({ leg, about, back, totalWith, onDate, onChange, o
   const { items, sources, policy, lack, isLoading, refetch, choose } = useFares(query, leg.quotes);
   const [order, setOrder] = useState<FlightOrder>('time');
   const [filter, setFilter] = useState<FlightFilter>({ ...NO_FILTER, cabin: leg.choice?.offer.cabin ?? 'economy' });
-  const [selectedId, setSelectedId] = useState(leg.choice?.offer.id);
+  const [pickedId, setPickedId] = useState(leg.choice?.offer.id);
   const [sheet, setSheet] = useState<OpenSheet>();
   const close = () => setSheet(undefined);
 
   const { cabin, mostStops, dayParts, carriers } = filter;
   const flights = rankFlights(filterFlights(items, filter), order);
   const lowestPrice = lowestFare(filterFlights(items, { ...NO_FILTER, cabin }))?.offer.homePrice;
+  // Only a fare that is on the screen can be chosen, and the cheapest of them is the one to beat.
+  const selectedId = (findFare(flights, pickedId ?? '') ?? lowestFare(flights))?.offer.id;
   const selected = selectedId === undefined ? undefined : choose(selectedId);
-  const retry = lack === 'offline' ? { label: t('common.retry'), onPress: refetch } : undefined;
 
   /** Quotes are part of the comparison, so a choice that was made before is judged again. */
   function replaceQuote(id: string | undefined, quote?: Quote) {
@@ -67,7 +60,7 @@ export function FlightCompare({ leg, about, back, totalWith, onDate, onChange, o
     const judged = choice && isOfThisDay ? choose(choice.offer.id, quotes) : undefined;
     onChange({ quotes, choice: judged ?? (choice?.offer.id === id ? null : choice) });
     if (!quote) return;
-    setSelectedId(quote.id);
+    setPickedId(quote.id);
     setFilter({ ...NO_FILTER, cabin: quote.cabin });
   }
 
@@ -134,31 +127,18 @@ export function FlightCompare({ leg, about, back, totalWith, onDate, onChange, o
         items={isLoading ? undefined : flights}
         keyOf={({ flightNo }) => flightNo}
         onRefresh={refetch}
-        header={
-          lack &&
-          items.length > 0 && (
-            <Banner tone={retry ? 'warning' : 'muted'} icon={LACK_ICONS[lack]} action={retry}>
-              {t(`compare.lacks.${lack}.title`)}
-            </Banner>
-          )
-        }
+        header={lack && items.length > 0 && <LackBanner lack={lack} onRetry={refetch} />}
         renderItem={(flight) => (
           <FlightCard
             {...{ flight, selectedId, lowestPrice }}
             breachesOf={(offer) => judgeFare({ flight, offer }, items, policy, homeCurrency).breaches}
-            onSelect={setSelectedId}
+            onSelect={setPickedId}
             onEditQuote={(quoteId) => setSheet({ name: 'quote', quote: leg.quotes.find(({ id }) => id === quoteId) })}
           />
         )}
         empty={
           lack && items.length === 0 ? (
-            <EmptyState
-              icon={LACK_ICONS[lack]}
-              tone={retry ? 'warning' : 'info'}
-              title={t(`compare.lacks.${lack}.title`)}
-              message={t(`compare.lacks.${lack}.hint`)}
-              action={retry}
-            />
+            <LackState lack={lack} onRetry={refetch} />
           ) : (
             <EmptyState
               icon="search"
@@ -197,22 +177,5 @@ export function FlightCompare({ leg, about, back, totalWith, onDate, onChange, o
         />
       )}
     </Screen>
-  );
-}
-
-/** The comparison is as old as its oldest answer. */
-function SourcesNote({ sources }: { sources: SourceAnswer[] }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const [oldest] = sources.map(({ at }) => at).sort();
-  if (!oldest) return null;
-  const [answered, silent] = partition(sources, ({ status }) => status === 'answered');
-  return (
-    <Note icon="clock">
-      {compact([
-        t('compare.answered', { answered: answered.length, count: sources.length, time: format.time(oldest) }),
-        silent.length > 0 && t('compare.silent', { names: format.list(silent.map(({ name }) => name)) }),
-      ]).join(t('compare.sentenceBreak'))}
-    </Note>
   );
 }

@@ -19,6 +19,7 @@ export function useFareText() {
 
   const money = (amount: string | number, currency?: string) => format.money(amount, currency, { trim: true });
   const priceOf = ({ homePrice, price, currency }: Offer) => (homePrice ? money(homePrice) : money(price, currency));
+  const routeOf = ({ from, to }: Pick<Leg, 'from' | 'to'>) => compact([from, to]).map(cityName).join(' → ');
   /** "MU5152 at 11:30, ¥1,180" */
   const briefOf = ({ flight, offer }: FrozenFare) =>
     t('compare.brief', { flightNo: flight.flightNo, time: clockOf(flight.depart), price: priceOf(offer) });
@@ -27,17 +28,19 @@ export function useFareText() {
     money,
     priceOf,
     briefOf,
-    routeOf: ({ from, to }: Pick<Leg, 'from' | 'to'>) => compact([from, to]).map(cityName).join(' → '),
+    routeOf,
+    routeAndDayOf: (leg: Leg) =>
+      compact([routeOf(leg), leg.date && format.shortDate(leg.date).replaceAll(' ', '\u00a0')]).join(' · '),
     /** "22:40 – 01:10 +1" */
     timesOf({ depart, arrive }: Schedule) {
       if (!arrive) return clockOf(depart);
       const days = daysBetween(dayOf(depart), dayOf(arrive));
       return compact([clockOf(depart), '–', clockOf(arrive), days > 0 ? `+${days}` : days]).join('\u00a0');
     },
-    /** "Air China CA1501 · PEK–SHA · 2 h 10" */
-    scheduleOf: ({ carrier, flightNo, from, to, stops, durationMinutes }: Schedule) =>
+    nameOf: ({ carrier, flightNo }: Schedule) => `${airlineName(carrier)} ${flightNo}`.trim(),
+    /** "PEK–SHA · 2 h 10" */
+    scheduleOf: ({ from, to, stops, durationMinutes }: Schedule) =>
       compact([
-        `${airlineName(carrier)} ${flightNo}`.trim(),
         from && to && `${from}–${to}`,
         durationMinutes &&
           t('compare.duration', {

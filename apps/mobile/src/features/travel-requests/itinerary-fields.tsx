@@ -1,18 +1,13 @@
-import { fields, TRIP_LIMITS, type Leg } from '@defray/core';
-import { compact, pick } from 'es-toolkit';
-import { router } from 'expo-router';
+import { TRIP_LIMITS, type Leg } from '@defray/core';
+import { pick } from 'es-toolkit';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
-import { Button, DateField, SectionHeader, Segmented, toast, type DateFieldProps } from '@/components/ui';
-import { DraftTextField } from '@/features/documents/draft-text-field';
-import { useFareText } from '@/features/flights/use-fare-text';
-import { PlaceField } from '@/features/places/place-field';
+import { View } from 'react-native';
+import { Button, SectionHeader, Segmented, toast } from '@/components/ui';
 import { useFormat } from '@/lib/format';
 import { asReturn, BLANK_LEG, faresLost, reroute, reshape, shapeOf, SHAPES, through, withLeg } from './itinerary';
 import type { Itinerary, Route } from './itinerary';
-import { LegRow } from './leg-row';
-import { useFieldFault } from './use-field-fault';
+import { Cities, Day, LegFare } from './leg-fields';
 import type { TripDraft } from './use-trip-draft';
 
 export function ItineraryFields({ draft }: { draft: TripDraft }) {
@@ -113,7 +108,7 @@ export function ItineraryFields({ draft }: { draft: TripDraft }) {
               </View>
             </>
           )}
-          <LegFare draft={draft} leg={leg} index={index} />
+          {(shape !== 'return' || index === 0 || Boolean(out.from && out.to)) && <LegFare draft={draft} leg={leg} index={index} />}
         </Fragment>
       ))}
       {shape === 'multi_city' && legs.length < TRIP_LIMITS.legs && (
@@ -123,90 +118,6 @@ export function ItineraryFields({ draft }: { draft: TripDraft }) {
           icon="plus"
           label={t('trips.addLeg')}
           onPress={() => setLegs([...legs, { ...BLANK_LEG, from: legs.at(-1)?.to ?? '' }])}
-        />
-      )}
-    </>
-  );
-}
-
-type CitiesProps = { index: number; leg: Leg; wayBack?: boolean; onChange: (route: Partial<Route>) => void };
-
-function Cities({ index, leg, wayBack, onChange }: CitiesProps) {
-  const { t } = useTranslation();
-  return (
-    <View className="flex-row gap-2.5">
-      <PlaceField
-        {...useFieldFault<View>(wayBack ? 'legs.1.to' : `legs.${index}.from`)}
-        label={t('trips.from')}
-        value={leg.from}
-        onChange={(from) => onChange({ from })}
-        className="flex-1"
-      />
-      <PlaceField
-        {...useFieldFault<View>(`legs.${index}.to`)}
-        label={t('trips.to')}
-        value={leg.to}
-        onChange={(to) => onChange({ to })}
-        className="flex-1"
-      />
-    </View>
-  );
-}
-
-type DayProps = Pick<DateFieldProps, 'label' | 'onChange'> & {
-  fields: (string | false)[];
-  value: string | null;
-  min?: string | null;
-};
-
-/** A browser reports a date on each key while its year is being typed. Only one that can be saved moves the leg. */
-function Day({ fields: names, label, value, min, onChange }: DayProps) {
-  const [unfinished, setUnfinished] = useState<string>();
-  return (
-    <DateField
-      {...useFieldFault<View>(...compact(names))}
-      label={label}
-      value={unfinished ?? value ?? ''}
-      min={min ?? undefined}
-      onChange={(date) => {
-        const { success } = fields.calendarDate.safeParse(date);
-        setUnfinished(success || date === '' ? undefined : date);
-        if (success) onChange(date);
-      }}
-      className="flex-1"
-    />
-  );
-}
-
-function LegFare({ draft, leg, index }: { draft: TripDraft; leg: Leg; index: number }) {
-  const { t } = useTranslation();
-  const { breachesOf } = useFareText();
-  const reasonFault = useFieldFault<TextInput>(`legs.${index}.reason`);
-  const isReady = Boolean(leg.from && leg.to && (leg.date ?? draft.fields.end));
-
-  function compare() {
-    draft.ensureSaved();
-    router.push({ pathname: '/flights', params: { trip: draft.id, leg: index } });
-  }
-
-  return (
-    <>
-      <LegRow
-        leg={leg}
-        position="only"
-        unchosen={{ title: t('trips.chooseFlight'), subtitle: isReady ? undefined : t('trips.routeFirst') }}
-        chevron={isReady}
-        disabled={!isReady}
-        onPress={compare}
-      />
-      {leg.choice && leg.choice.breaches.length > 0 && (
-        <DraftTextField
-          {...reasonFault}
-          label={t('compare.reason.label')}
-          hint={breachesOf(leg.choice)}
-          maxLength={TRIP_LIMITS.reason}
-          value={leg.reason}
-          onChangeText={(reason) => draft.update(withLeg(draft.fields, index, (current) => ({ ...current, reason })))}
         />
       )}
     </>

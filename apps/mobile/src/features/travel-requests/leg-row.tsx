@@ -1,10 +1,8 @@
 import { aboveDaysLowest, type Leg } from '@defray/core';
-import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { IconTile, Row, type RowProps } from '@/components/ui';
 import { FareBadge, OfferText } from '@/features/flights/fare-parts';
 import { useFareText } from '@/features/flights/use-fare-text';
-import { useFormat } from '@/lib/format';
 import { useCompany } from '@/lib/session';
 
 type LegRowProps = Partial<RowProps> & { leg: Leg; unchosen: Pick<RowProps, 'title' | 'subtitle'> };
@@ -12,9 +10,8 @@ type LegRowProps = Partial<RowProps> & { leg: Leg; unchosen: Pick<RowProps, 'tit
 /** A leg with its fare for one traveller: the chosen flight, or else the estimate. */
 export function LegRow({ leg, unchosen, ...row }: LegRowProps) {
   const { t } = useTranslation();
-  const format = useFormat();
   const { homeCurrency } = useCompany();
-  const { routeOf, timesOf, priceOf, money } = useFareText();
+  const { timesOf, priceOf, money } = useFareText();
   const { choice, estimate } = leg;
 
   const fare: RowProps = choice
@@ -29,7 +26,6 @@ export function LegRow({ leg, unchosen, ...row }: LegRowProps) {
   return (
     <Row
       leading={<IconTile name="plane" tone={choice ? 'info' : 'muted'} />}
-      overline={compact([routeOf(leg), leg.date && format.shortDate(leg.date)]).join(' · ')}
       {...fare}
       {...row}
     />

@@ -1,5 +1,5 @@
 import { daysBetween, faresTotal, toDecimal, type TravelRequest } from '@defray/core';
-import { compact } from 'es-toolkit';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, IconTile, Money, Panel, Row, SectionHeader, Text } from '@/components/ui';
 import { DocumentLayout } from '@/features/documents/detail/document-layout';
@@ -17,9 +17,10 @@ export function TripBody({ document: trip }: { document: TravelRequest }) {
   const format = useFormat();
   const { homeCurrency } = useCompany();
   const { leading } = useNames();
-  const { breachesOf } = useFareText();
+  const { breachesOf, routeAndDayOf } = useFareText();
   const targetsOf = useTargetNames();
   const { start, end, legs, travellerIds } = trip;
+  const party = t('trips.travellerCount', { count: travellerIds.length });
 
   const breaches = legs.flatMap(({ choice, reason }) => {
     const text = choice && breachesOf(choice);
@@ -34,26 +35,31 @@ export function TripBody({ document: trip }: { document: TravelRequest }) {
 
   return (
     <DocumentLayout document={trip} notices={notice}>
-      <TripSpending trip={trip} />
-      <SectionHeader
-        title={compact([
-          t('trips.itinerary'),
-          start && end && format.dateRange(start, end),
-          start && end && t('format.days', { count: daysBetween(start, end) + 1 }),
-        ]).join(' · ')}
+      <Row
+        position="only"
+        leading={<IconTile name="calendar-days" tone="muted" />}
+        overline={
+          start && end
+            ? `${format.dateRange(start, end)} · ${t('format.days', { count: daysBetween(start, end) + 1 })} · ${party}`
+            : party
+        }
+        title={<Text weight="semibold">{format.list(travellerIds.map(leading))}</Text>}
       />
+      <TripSpending trip={trip} />
       {legs.map((leg, index) => (
-        <Panel key={index}>
-          <LegRow leg={leg} unchosen={{ title: t('trips.noFlight') }} />
-          {leg.choice && <ChoiceReview leg={leg} choice={leg.choice} />}
-        </Panel>
+        <Fragment key={index}>
+          <SectionHeader title={routeAndDayOf(leg)} />
+          <Panel>
+            <LegRow leg={leg} unchosen={{ title: t('trips.noFlight') }} />
+            {leg.choice && <ChoiceReview leg={leg} choice={leg.choice} />}
+          </Panel>
+        </Fragment>
       ))}
       <SectionHeader title={t('trips.estimate')} />
       <Panel>
         <Row
-          leading={<IconTile name="users" tone="muted" />}
-          overline={t('trips.faresFor', { count: travellerIds.length })}
-          title={<Text weight="semibold">{format.list(travellerIds.map(leading))}</Text>}
+          leading={<IconTile name="plane" tone="muted" />}
+          title={t('trips.faresFor', { count: travellerIds.length })}
           value={<Money amount={toDecimal(faresTotal(trip, homeCurrency), homeCurrency)} />}
         />
         <Row

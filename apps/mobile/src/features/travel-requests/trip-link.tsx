@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, IconTile, PickerSheet, Row } from '@/components/ui';
 import { useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
+import { useTripNotices } from './use-trip-notices';
 
 export function TripRow({ trip, onPress }: { trip: TripSummary; onPress?: () => void }) {
   const { t } = useTranslation();
@@ -26,15 +27,18 @@ type TripLinkProps = {
   trip: TripSummary | undefined;
   /** Those that can be chosen. */
   trips: TripSummary[];
+  /** What the draft would add to the trip's spending. */
+  spends?: string;
   onChange: (travelRequestId: string | null) => void;
 };
 
 /** A draft's trip. Someone with no approved trip never sees it. */
-export function TripLink({ applicantId, trip, trips, onChange }: TripLinkProps) {
+export function TripLink({ applicantId, trip, trips, spends, onChange }: TripLinkProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const errorText = useErrorText();
   const [isOpen, setOpen] = useState(false);
+  const overspent = useTripNotices().estimate(trip, spends);
   if (!trip && trips.length === 0) return null;
 
   const refusal = trip && refusalOfLink(trip, applicantId);
@@ -56,6 +60,11 @@ export function TripLink({ applicantId, trip, trips, onChange }: TripLinkProps) 
       {refusal && (
         <Banner tone="warning" action={unlink}>
           {errorText(refusal)}
+        </Banner>
+      )}
+      {spends !== undefined && overspent !== undefined && (
+        <Banner tone="warning" icon="flag">
+          {overspent}
         </Banner>
       )}
       <PickerSheet

@@ -1,4 +1,4 @@
-import { toDecimal, toMinor, type TravelRequest } from '@defray/core';
+import { aboveEstimate, toDecimal, toMinor, type TravelRequest } from '@defray/core';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,7 +8,7 @@ import { useNames } from '@/features/documents/use-names';
 import { useFormat } from '@/lib/format';
 import { useCompany } from '@/lib/session';
 
-/** What has been claimed against the estimate, and on which documents. */
+/** What has been spent against the estimate, and on which documents. */
 export function TripSpending({ trip }: { trip: TravelRequest }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -17,20 +17,20 @@ export function TripSpending({ trip }: { trip: TravelRequest }) {
   const [actual, estimate] = [toMinor(trip.actual, homeCurrency), toMinor(trip.estCost, homeCurrency)];
   if (actual === 0 && trip.linked.length === 0) return null;
 
-  const isOver = actual > estimate;
-  const claimed = t('trips.claimed', { amount: format.money(trip.actual) });
+  const isOver = aboveEstimate(trip, homeCurrency) > 0;
+  const spent = t('trips.spent', { amount: format.money(trip.actual) });
   const amount = format.money(toDecimal(Math.abs(estimate - actual), homeCurrency));
   return (
     <Panel>
       <View className="gap-2 p-3.5">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-          <Text weight="semibold">{claimed}</Text>
+          <Text weight="semibold">{spent}</Text>
           <Text variant="secondary" {...(isOver && { tone: 'danger', weight: 'semibold' })}>
-            {t(isOver ? 'trips.overEstimate' : 'trips.leftOfEstimate', { amount })}
+            {estimate > 0 && t(isOver ? 'trips.overEstimate' : 'trips.leftOfEstimate', { amount })}
           </Text>
         </View>
         <ProgressBar
-          label={claimed}
+          label={spent}
           value={actual / Math.max(actual, estimate, 1)}
           tone={isOver ? 'danger' : 'accent'}
         />

@@ -8,7 +8,7 @@ import { useExpenseTypes } from '@/features/chart/use-expense-types';
 import { LineRow } from '@/features/lines/line-row';
 import { RecodeSheet } from '@/features/review/recode-sheet';
 import { TripRow } from '@/features/travel-requests/trip-link';
-import { useQuoteRemarks } from '@/features/travel-requests/use-quote-remarks';
+import { useTripRemarks } from '@/features/travel-requests/use-trip-remarks';
 import { CostPanel } from './cost-panel';
 import { DocumentLayout } from './document-layout';
 import { FlagNotices } from './flag-notices';
@@ -25,7 +25,7 @@ export function ClaimBody({ document }: { document: Claim }) {
   const [shown, setShown] = useState(FIRST_LINES);
   const [recoded, setRecoded] = useState<ExpenseLine>();
   const { lines, trip } = document;
-  const remarks = useQuoteRemarks(lines, trip);
+  const remarks = useTripRemarks(lines, trip);
   const chosen = lines.find(({ id }) => id === openId);
   const aside = beside ? (chosen ?? lines.find(({ receipts }) => receipts.length > 0) ?? lines[0]) : undefined;
   const recodeButton = (line: ExpenseLine | undefined, className?: string) =>

@@ -2,13 +2,14 @@ import { daysBetween, INVOICE_FLAGS, type DocumentDetail, type ExpenseLine, type
 import { useTranslation } from 'react-i18next';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
 import { useRateWords } from '@/features/rates/use-rate-words';
-import { useTranslation } from 'react-i18next';
-import { useExpenseTypes } from '@/features/chart/use-expense-types';
 import { useInvoiceFlagText } from '@/features/lines/use-invoice-flag-text';
+import { useTripNotices } from '@/features/travel-requests/use-trip-notices';
 import { useFormat } from '@/lib/format';
 import { useNames } from '../use-names';
 
 const FIRST_EXPENSES = 3;
+
+const tripOf = (document: DocumentDetail) => (document.kind === 'claim' ? document.trip : null);
 
 /** A flag in words. One that has no row here gives its label, and the expenses that raised it. */
 export function useFlagText() {
@@ -18,6 +19,7 @@ export function useFlagText() {
   const { typeOf } = useExpenseTypes();
   const { byTable } = useRateWords();
   const invoiceText = useInvoiceFlagText();
+  const tripNotices = useTripNotices();
   const nameOf = ({ merchant, typeId }: ExpenseLine) => merchant || (typeOf(typeId)?.name ?? t('lines.untitled'));
   const withReason = (text: string, reason: string) =>
     reason ? t('documents.notices.withReason', { text, reason }) : text;
@@ -52,10 +54,13 @@ export function useFlagText() {
   for (const flag of INVOICE_FLAGS)
     ofExpense[flag] = (line) => t('reading.onExpense', { expense: nameOf(line), text: invoiceText(flag, line) });
 
-  const ofDocument: Partial<Record<Flag, (document: DocumentDetail) => string>> = {
+  const ofDocument: Partial<Record<Flag, (document: DocumentDetail) => string | undefined>> = {
     payee_differs: ({ payeeId, applicantId }) =>
       t('documents.notices.payeeDiffers', { payee: within(payeeId), applicant: within(applicantId) }),
     new_account: () => t('documents.notices.new_account'),
+    above_estimate: (document) => tripNotices.estimate(tripOf(document)),
+    outside_trip_dates: (document) => tripNotices.dates(tripOf(document)),
+    self_reported_fare: () => t('documents.notices.self_reported_fare'),
     shared_account: () => t('documents.notices.shared_account'),
   };
 

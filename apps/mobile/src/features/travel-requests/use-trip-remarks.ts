@@ -1,4 +1,5 @@
-import { checkAgainstQuotes, toDecimal, type ExpenseLine, type TripSummary } from '@defray/core';
+import { checkAgainstQuotes, isOutsideTrip, toDecimal, type ExpenseLine, type TripSummary } from '@defray/core';
+import { compact } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
@@ -6,8 +7,8 @@ import type { LineRemark } from '@/features/lines/line-row';
 import { useFormat } from '@/lib/format';
 import { useCompany } from '@/lib/session';
 
-/** Quoted against claimed, for each flight among a claim's expenses, by its id. */
-export function useQuoteRemarks(lines: readonly ExpenseLine[], trip: TripSummary | null | undefined) {
+/** By expense id: quoted against claimed for a flight, and a date that is outside the trip. */
+export function useTripRemarks(lines: readonly ExpenseLine[], trip: TripSummary | null | undefined) {
   const { t } = useTranslation();
   const format = useFormat();
   const { homeCurrency } = useCompany();
@@ -24,6 +25,11 @@ export function useQuoteRemarks(lines: readonly ExpenseLine[], trip: TripSummary
         quoted: money(quoted),
       });
       remarks.set(id, { text, tone: above > 0 ? 'warning' : 'accent' });
+    }
+    for (const line of lines) {
+      if (!isOutsideTrip(line, typesById.get(line.typeId ?? ''), trip)) continue;
+      const text = compact([t('documents.flags.outside_trip_dates'), remarks.get(line.id)?.text]).join(' · ');
+      remarks.set(line.id, { text, tone: 'warning' });
     }
     return remarks;
   }, [lines, trip, typesById, homeCurrency, format, t]);

@@ -1,0 +1,99 @@
+import { fields, TRIP_LIMITS, type Leg } from '@defray/core';
+import { compact } from 'es-toolkit';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type TextInput } from 'react-native';
+import { DateField, type DateFieldProps } from '@/components/ui';
+import { DraftTextField } from '@/features/documents/draft-text-field';
+import { useFareText } from '@/features/flights/use-fare-text';
+import { PlaceField } from '@/features/places/place-field';
+import { withLeg, type Route } from './itinerary';
+import { LegRow } from './leg-row';
+import { useFieldFault } from './use-field-fault';
+import type { TripDraft } from './use-trip-draft';
+
+type CitiesProps = { index: number; leg: Leg; wayBack?: boolean; onChange: (route: Partial<Route>) => void };
+
+export function Cities({ index, leg, wayBack, onChange }: CitiesProps) {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row gap-2.5">
+      <PlaceField
+        {...useFieldFault<View>(wayBack ? 'legs.1.to' : `legs.${index}.from`)}
+        label={t('trips.from')}
+        value={leg.from}
+        onChange={(from) => onChange({ from })}
+        className="flex-1"
+      />
+      <PlaceField
+        {...useFieldFault<View>(`legs.${index}.to`)}
+        label={t('trips.to')}
+        value={leg.to}
+        onChange={(to) => onChange({ to })}
+        className="flex-1"
+      />
+    </View>
+  );
+}
+
+type DayProps = Pick<DateFieldProps, 'label' | 'onChange'> & {
+  fields: (string | false)[];
+  value: string | null;
+  min?: string | null;
+};
+
+/** A browser reports a date on each key while its year is being typed. Only one that can be saved moves the leg. */
+export function Day({ fields: names, label, value, min, onChange }: DayProps) {
+  const [unfinished, setUnfinished] = useState<string>();
+  return (
+    <DateField
+      {...useFieldFault<View>(...compact(names))}
+      label={label}
+      value={unfinished ?? value ?? ''}
+      min={min ?? undefined}
+      onChange={(date) => {
+        const { success } = fields.calendarDate.safeParse(date);
+        setUnfinished(success || date === '' ? undefined : date);
+        if (success) onChange(date);
+      }}
+      className="flex-1"
+    />
+  );
+}
+
+export function LegFare({ draft, leg, index }: { draft: TripDraft; leg: Leg; index: number }) {
+  const { t } = useTranslation();
+  const { breachesOf, routeAndDayOf } = useFareText();
+  const reasonFault = useFieldFault<TextInput>(`legs.${index}.reason`);
+  const isReady = Boolean(leg.from && leg.to && (leg.date ?? draft.fields.end));
+
+  function compare() {
+    draft.ensureSaved();
+    router.push({ pathname: '/flights', params: { trip: draft.id, leg: index } });
+  }
+
+  return (
+    <>
+      <LegRow
+        leg={leg}
+        position="only"
+        overline={leg.from && leg.to && routeAndDayOf(leg)}
+        unchosen={{ title: t('trips.chooseFlight'), subtitle: isReady ? undefined : t('trips.routeFirst') }}
+        chevron={isReady}
+        disabled={!isReady}
+        onPress={compare}
+      />
+      {leg.choice && leg.choice.breaches.length > 0 && (
+        <DraftTextField
+          {...reasonFault}
+          label={t('compare.reason.label')}
+          hint={breachesOf(leg.choice)}
+          maxLength={TRIP_LIMITS.reason}
+          value={leg.reason}
+          onChangeText={(reason) => draft.update(withLeg(draft.fields, index, (current) => ({ ...current, reason })))}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ExpenseType } from '../chart/contract';
+import type { ExpenseLine } from '../lines/contract';
+import { toMinor, type Minor } from '../money/money';
+import type { TripSummary } from './contract';
+
+const TICKET_ICONS: (ExpenseType['icon'] | undefined)[] = ['plane', 'train-front'];
+
+/** Tickets are bought ahead of a trip, and refunds come after it. */
+export function isOutsideTrip(
+  { date, amount }: Pick<ExpenseLine, 'date' | 'amount'>,
+  type: Pick<ExpenseType, 'icon'> | undefined,
+  trip: Pick<TripSummary, 'start' | 'end'> | null | undefined,
+): boolean {
+  if (!trip?.start || !trip.end || amount.startsWith('-')) return false;
+  return date > trip.end || (date < trip.start && !TICKET_ICONS.includes(type?.icon));
+}
+
+/** How far a trip's spending, with a draft's total added, is above its estimate. With no estimate there is no check. */
+export function aboveEstimate(
+  { actual, estCost }: Pick<TripSummary, 'actual' | 'estCost'>,
+  homeCurrency: string,
+  drafted = '0',
+): Minor {
+  const estimate = toMinor(estCost, homeCurrency);
+  return estimate && Math.max(0, toMinor(actual, homeCurrency) + toMinor(drafted, homeCurrency) - estimate);
+}
