@@ -121,10 +121,13 @@ test('offline, Flight compare says so and takes an estimate, which syncs later',
   await expect.poll(() => staff.employee.getDocument(on(trip))).toMatchObject({ estCost: '1300.00' });
 });
 
-test('a return trip is planned for a colleague, leg by leg, and a moved leg loses its fare', async ({ staff, open }) => {
+test('a return trip is planned for a colleague, leg by leg, and a moved leg loses its fare', async ({
+  staff,
+  open,
+}) => {
   const omar = await staff.hire('Omar Haddad', { leaderUserId: staff.leader.id });
   const page = await open(staff.employee, '/travel-requests/new');
-  await press(page, /For you/);
+  await press(page, 'Change');
   await namePerson(page, 'Applicant', 'Omar Haddad');
   await fill(page, 'Purpose', 'Chengdu handover');
   await pick(page, /^From/, /^Beijing PEK, PKX/, 'bj');

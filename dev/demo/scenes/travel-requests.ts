@@ -20,7 +20,9 @@ export const travelRequests: Scene = (demo) => {
     const dearer = faresOf(items).find((fare) => {
       const isOutside = judgeFare(fare, items, policy, HOME_CURRENCY).breaches.length > 0;
       const { cabin, homePrice } = fare.offer;
-      return cabin === 'economy' && homePrice && fare.offer !== lowest?.offer && isOutside === (habit === 'outside policy');
+      return (
+        cabin === 'economy' && homePrice && fare.offer !== lowest?.offer && isOutside === (habit === 'outside policy')
+      );
     });
     return { ...route, reason, offerId: (habit === 'thrifty' ? lowest : dearer)?.offer.id };
   }

@@ -142,7 +142,7 @@ export class ClaimsService implements KindHandler {
     const stage = claim.status === 'approved' ? 'approved' : 'pending';
     await this.tripShares.around(caller, claim, () => this.shares.replace(claim, shares, { stage }));
     const flags = await this.trips.flagsOf(caller, claim);
-    return { ...changes, flags, ...(await this.budgets.judge(caller, { ...claim, flags }, shares)) };
+    return { ...changes, ...(await this.budgets.judge(caller, { ...claim, flags }, shares)) };
   }
 
   /** A target that was archived may stay if it is among those that bear the claim `already`. */

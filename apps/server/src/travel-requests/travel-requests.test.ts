@@ -3,7 +3,7 @@ import { inputOfLeg } from '@defray/core';
 import sql from 'sql-template-tag';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { approveAll, approvedTrip, draftClaim, draftTrip, legWith, on } from '../../test';
-import { staffedCompany, submitClaim, submitTrip } from '../../test';
+import { recordExpense, staffedCompany, submitClaim, submitTrip } from '../../test';
 import { startServer } from '../../test/server';
 import { Jobs } from '../platform/jobs/jobs';
 
@@ -395,10 +395,10 @@ describe('a claim is flagged', () => {
   ])('by its trip’s dates: %s on %s for %d, %s', async (type, date, amount, isOutside) => {
     const link = { travelRequestId: (await approvedTrip(employee, [leader])).id };
     const lines = [
-      { date, amount, typeId: typeNamed(type).id },
-      { date: '2031-03-05', amount: 80 },
+      await recordExpense(employee, { date, amount, typeId: typeNamed(type).id }),
+      await recordExpense(employee, { date: '2031-03-05', amount: 80 }),
     ];
-    const { flags } = await submitClaim(employee, link, ...lines);
+    const { flags } = await submitClaim(employee, { ...link, lineIds: lines.map(({ id }) => id) });
     expect(flags.includes('outside_trip_dates')).toBe(isOutside);
     expect(flags).not.toContain('above_estimate');
   });

@@ -6,8 +6,11 @@ import { enforce } from '../platform/refused';
 import type { TravelRequestEntity } from './travel-request.entity';
 import { hasLapsed } from './trip-shares';
 
-export const departmentOf = ({ directory }: Caller, { status, chargeToId }: DocumentEntity, trip: TravelRequestEntity) =>
-  trip.deptByHand || status !== 'draft' ? trip.deptId : (directory.members.get(chargeToId)?.departmentId ?? null);
+export const departmentOf = (
+  { directory }: Caller,
+  { status, chargeToId }: DocumentEntity,
+  trip: TravelRequestEntity,
+) => (trip.deptByHand || status !== 'draft' ? trip.deptId : (directory.members.get(chargeToId)?.departmentId ?? null));
 
 export function chargesOf(caller: Caller, document: DocumentEntity, trip: TravelRequestEntity): Charge[] {
   const { startsOn, endsOn, amount } = document;
@@ -38,4 +41,3 @@ export async function citiesOf(legs: readonly Leg[]) {
     .map((place) => places.find(place)?.city ?? place)
     .filter((city, index, cities) => city !== cities[index - 1]);
 }
-

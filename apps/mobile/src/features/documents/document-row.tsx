@@ -36,7 +36,9 @@ export function DocumentRow({ document, purpose = 'follow', ...row }: DocumentRo
     filedById !== myId && filedById !== applicantId && t('documents.row.filedBy', { name: nameOf(filedById) });
   const tripDays = document.start && document.end && format.dateRange(document.start, document.end);
   const whereabouts =
-    waitingOn.length > 0 ? t('documents.row.with', { who: takers(waitingOn, waitingRole) }) : !tripDays && format.day(updatedAt);
+    waitingOn.length > 0
+      ? t('documents.row.with', { who: takers(waitingOn, waitingRole) })
+      : !tripDays && format.day(updatedAt);
   const age = format.age(updatedAt);
   const marks = flags.filter(isAccountFlag).map((flag) => <FlagBadge key={flag} flags={[flag]} />);
   const flagsOrAge = flags.length > 0 ? <FlagBadge flags={flags} /> : age;
@@ -63,7 +65,16 @@ export function DocumentRow({ document, purpose = 'follow', ...row }: DocumentRo
     }),
     decide: () => ({
       leading: <Avatar id={applicantId} name={nameOf(applicantId)} />,
-      subtitle: <Facts facts={[compact([tripDays ? t('trips.onDays', { days: tripDays }) : t(`documents.kinds.${kind}`), whose]).join(' · '), filer]} />,
+      subtitle: (
+        <Facts
+          facts={[
+            compact([tripDays ? t('trips.onDays', { days: tripDays }) : t(`documents.kinds.${kind}`), whose]).join(
+              ' · ',
+            ),
+            filer,
+          ]}
+        />
+      ),
       badge: status === 'submitted' ? <Badge tone="info" label={t('inbox.toConfirm')} /> : flagsOrAge,
     }),
     pay: () => ({

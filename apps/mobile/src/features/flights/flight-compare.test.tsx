@@ -30,7 +30,7 @@ function open(items, sources) {
 }
 
 const press = async (name) => userEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-const listed = () => screen.queryAllByText(/\d{4} · \d/).map(({ children }) => /\w\w\d{4}/.exec(children[0])[0]);
+const listed = () => screen.queryAllByText(/\d{4}\s\d+\sh/).map(({ children }) => /\w\w\d{4}/.exec(children[0])[0]);
 
 beforeEach(() => signInAs());
 
@@ -50,6 +50,15 @@ test('it sorts and filters', async () => {
   expect(listed()).toEqual(['CA1501', 'CA1885']);
   await press('After 18:00');
   expect(listed()).toEqual(['CA1885']);
+});
+
+test('the cheapest fare on the screen is selected, and never one that a filter hides', async () => {
+  const onSettle = open(FLIGHTS, [source('answered')]);
+  expect(await screen.findByText('HU7601 · ¥990')).toBeOnTheScreen();
+  await press(/HU7601/);
+  await press('Direct');
+  await press('Choose');
+  expect(onSettle.mock.lastCall).toMatchObject([{ choice: { offer: { id: 'CA1501' } } }]);
 });
 
 test('a fare outside the policy is chosen only with a reason', async () => {

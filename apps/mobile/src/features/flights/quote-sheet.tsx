@@ -55,7 +55,12 @@ export function QuoteSheet({ date, quote, flight, onSave, onRemove, onClose }: Q
   const errorText = useErrorText();
   const { homeCurrency } = useCompany();
   const { cabinName } = useFareTerms();
-  const currencies = useCurrencyOptions().map((option) => ({ ...option, label: option.value, subtitle: option.name, keywords: `${option.name} ${option.keywords}` }));
+  const currencies = useCurrencyOptions().map((option) => ({
+    ...option,
+    label: option.value,
+    subtitle: option.name,
+    keywords: `${option.name} ${option.keywords}`,
+  }));
   const [lastPlatform = ''] = useRecentChoices(PLATFORMS);
 
   const sheet = useSheetForm({

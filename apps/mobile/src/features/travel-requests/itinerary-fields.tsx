@@ -108,7 +108,9 @@ export function ItineraryFields({ draft }: { draft: TripDraft }) {
               </View>
             </>
           )}
-          {(shape !== 'return' || index === 0 || Boolean(out.from && out.to)) && <LegFare draft={draft} leg={leg} index={index} />}
+          {(shape !== 'return' || index === 0 || Boolean(out.from && out.to)) && (
+            <LegFare draft={draft} leg={leg} index={index} />
+          )}
         </Fragment>
       ))}
       {shape === 'multi_city' && legs.length < TRIP_LIMITS.legs && (

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
-import { DateField, type DateFieldProps } from '@/components/ui';
+import { Badge, DateField, type DateFieldProps } from '@/components/ui';
 import { DraftTextField } from '@/features/documents/draft-text-field';
 import { useFareText } from '@/features/flights/use-fare-text';
 import { PlaceField } from '@/features/places/place-field';
@@ -66,6 +66,7 @@ export function LegFare({ draft, leg, index }: { draft: TripDraft; leg: Leg; ind
   const { t } = useTranslation();
   const { breachesOf, routeAndDayOf } = useFareText();
   const reasonFault = useFieldFault<TextInput>(`legs.${index}.reason`);
+  const isGone = draft.record?.refusal?.field === `legs.${index}.offerId`;
   const isReady = Boolean(leg.from && leg.to && (leg.date ?? draft.fields.end));
 
   function compare() {
@@ -83,6 +84,7 @@ export function LegFare({ draft, leg, index }: { draft: TripDraft; leg: Leg; ind
         chevron={isReady}
         disabled={!isReady}
         onPress={compare}
+        {...(isGone && { badge: <Badge tone="danger" label={t('trips.chooseAgain')} /> })}
       />
       {leg.choice && leg.choice.breaches.length > 0 && (
         <DraftTextField

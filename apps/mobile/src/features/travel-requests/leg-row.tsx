@@ -23,11 +23,5 @@ export function LegRow({ leg, unchosen, ...row }: LegRowProps) {
       }
     : { ...unchosen, ...(estimate !== null && { value: money(estimate), badge: t('trips.estimated') }) };
 
-  return (
-    <Row
-      leading={<IconTile name="plane" tone={choice ? 'info' : 'muted'} />}
-      {...fare}
-      {...row}
-    />
-  );
+  return <Row leading={<IconTile name="plane" tone={choice ? 'info' : 'muted'} />} {...fare} {...row} />;
 }

@@ -29,11 +29,7 @@ export function TripSpending({ trip }: { trip: TravelRequest }) {
             {estimate > 0 && t(isOver ? 'trips.overEstimate' : 'trips.leftOfEstimate', { amount })}
           </Text>
         </View>
-        <ProgressBar
-          label={spent}
-          value={actual / Math.max(actual, estimate, 1)}
-          tone={isOver ? 'danger' : 'accent'}
-        />
+        <ProgressBar label={spent} value={actual / Math.max(actual, estimate, 1)} tone={isOver ? 'danger' : 'accent'} />
       </View>
       {trip.linked.map((document) => (
         <Row
