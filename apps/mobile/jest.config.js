@@ -3,7 +3,7 @@ const preset = require('jest-expo/jest-preset');
 // West of UTC, a calendar date that is read as an instant falls on the day before, so the tests see the slip.
 process.env.TZ = 'America/Los_Angeles';
 
-const UNCOMPILED = ['uniwind', 'lucide-react-native', '@shopify/flash-list', '@gorhom'];
+const UNCOMPILED = ['uniwind', 'lucide-react-native', '@shopify/flash-list', '@gorhom', 'marked'];
 
 module.exports = {
   preset: 'jest-expo',

@@ -2,6 +2,7 @@ import type { Scene } from '../demo';
 import { chart } from './chart';
 import { claims } from './claims';
 import { company } from './company';
+import { control } from './control';
 import { fares } from './fares';
 import { filingForOthers } from './filing-for-others';
 import { history } from './history';
@@ -14,6 +15,7 @@ export const SCENES: Record<string, Scene> = {
   chart,
   claims,
   company,
+  control,
   fares,
   filingForOthers,
   history,

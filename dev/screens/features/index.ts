@@ -2,6 +2,7 @@ import type { Screens } from '../screen';
 import { accounts } from './accounts';
 import { chart } from './chart';
 import { claims } from './claims';
+import { control } from './control';
 import { fareSources } from './fare-sources';
 import { filingForOthers } from './filing-for-others';
 import { journal } from './journal';
@@ -13,6 +14,7 @@ export const SCREENS: Screens = {
   ...accounts,
   ...chart,
   ...claims,
+  ...control,
   ...fareSources,
   ...filingForOthers,
   ...journal,

@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 import { watchConnection } from './api/online';
 import { useServer } from './api/server-address';
 import { forgetShownFiles } from './files/file-store';
-import { queryClient, useAll } from './query';
+import { queryClient, useAll, useRoute } from './query';
 import { persistOptions } from './query/persistence';
 import { useSession } from './session';
 import { stopQueues, wakeQueues } from './sync/queues';
@@ -26,6 +26,8 @@ function CompanyUpkeep() {
   useAll('listDelegations');
   useAll('listExpenseTypes');
   useAll('listFlows');
+  useAll('listProjects');
+  useRoute('getPolicy');
   return null;
 }
 

@@ -1,7 +1,7 @@
 import { budgetWatchers, drawsOf, mayRead, standingOf, toDecimal } from '@defray/core';
 import type { BudgetCheck, Charge, Draw, Flag } from '@defray/core';
 import { Injectable } from '@nestjs/common';
-import { clamp, pick } from 'es-toolkit';
+import { clamp, pick, sumBy } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import type { DocumentEntity } from '../documents/document.entity';
 import { Database } from '../platform/database/database';
@@ -31,16 +31,19 @@ export class BudgetChecks {
     private readonly usage: BudgetUsage,
   ) {}
 
-  /** The budgets that a document draws on, as they stand now or, for a draft, as submitting would leave them. */
-  async of(caller: Caller, document: DocumentEntity, charges: readonly Charge[]): Promise<BudgetCheck[]> {
-    const draws = await this.drawsOf(caller, charges);
-    if (document.status !== 'draft' || draws.length === 0) return this.check(caller, draws);
+  /** How the budgets stand that a submitted document draws on. */
+  async of(caller: Caller, charges: readonly Charge[]): Promise<BudgetCheck[]> {
+    return this.check(caller, await this.drawsOf(caller, charges));
+  }
 
-    // A claim takes the place of as much of its trip's estimate.
-    const { companyId, travelRequestId: id, amount } = document;
-    const held = id ? await this.shares.unpaidOf({ companyId, id }) : [];
-    const freed = held.map((share) => ({ ...share, amount: -clamp(amount, 0, share.amount) }));
-    return this.check(caller, draws, await this.drawsOf(caller, [...charges, ...freed]));
+  /** How submitting would leave them. A claim takes the place of as much of its trip's estimate. */
+  async preview(caller: Caller, charges: readonly Charge[], tripId?: string | null): Promise<BudgetCheck[]> {
+    const total = sumBy(charges, ({ amount }) => amount);
+    const held = tripId ? await this.shares.unpaidOf({ companyId: caller.companyId, id: tripId }) : [];
+    const freed = held.flatMap((share) =>
+      share.source === 'trip' ? { ...share, amount: -clamp(total, 0, share.amount) } : [],
+    );
+    return this.check(caller, await this.drawsOf(caller, charges), await this.drawsOf(caller, [...charges, ...freed]));
   }
 
   /** Flags a document that is being submitted or amended, and raises its one alert. Its shares come first. */

@@ -103,6 +103,21 @@ test('an accountant changes the allocation until payment, and the timeline has b
   await expect(accountant.reallocateClaim(change)).rejects.toMatchObject({ code: 'wrong_status' });
 });
 
+test('entered amounts keep their proportions when an approver lowers or strikes a line', async () => {
+  const lineIds = [(await recordExpense(employee, { amount: 200 })).id, (await recordExpense(employee)).id];
+  const whole = await submitClaim(employee, { lineIds, allocations: byAmount(100, 200) });
+  const struck = await leader.strikeLine({
+    params: { id: whole.id, lineId: lineIds[0] },
+    body: { comment: 'Private' },
+  });
+  expect(amountsOf(struck)).toEqual(['33.33', '66.67']);
+
+  const { id, lines } = await submitClaim(employee, {}, { allocations: byAmount(25, 25, 50) });
+  const body = { amount: '80.02', comment: 'Less the minibar' };
+  const lowered = await leader.lowerLine({ params: { id, lineId: lines[0].id }, body });
+  for (const split of [lowered, lowered.lines[0]]) expect(amountsOf(split)).toEqual(['20.01', '20.00', '40.01']);
+});
+
 test('a submitted claim stays with its department when the person moves and a line is recoded', async () => {
   const mover = await staff.hire('Mo Reyes', { departmentId: sales.targetId });
   const claim = await submitClaim(mover);

@@ -1,6 +1,6 @@
 import {
-  allocate,
   allocationTotals,
+  chargesOfClaim,
   isOpen,
   isSameTarget,
   MAX_MINOR,
@@ -11,7 +11,6 @@ import {
   refusalOfEntries,
   rescaled,
   withAmounts,
-  type Bearer,
   type Claim,
   type ClaimChanges,
   type SplitClaim,
@@ -76,6 +75,7 @@ export class ClaimsService implements KindHandler {
     const [base, lines] = await Promise.all([this.views.base(caller, claim), this.lines.of(claim)]);
     const { homeCurrency } = caller.company;
     const fallback = fallbackOf(caller, claim, trip);
+    const split = { ...claim, lines };
     return {
       ...base,
       kind: 'claim',
@@ -85,13 +85,14 @@ export class ClaimsService implements KindHandler {
       totalHome: base.amount,
       ...presentOffsets(caller, claim),
       lines: lines.map((line) => presentLine(caller, line)),
-      allocationMode: modeOf({ ...claim, lines }),
+      allocationMode: modeOf(split),
       typedAllocation: {
         allocationMode: claim.allocationMode,
         allocations: withAmounts(claim.amount, claim.allocations, homeCurrency),
       },
-      allocations: allocationTotals({ ...claim, lines }, fallback, homeCurrency),
-      budgets: await this.budgetsOf(caller, claim, lines, fallback),
+      allocations: allocationTotals(split, fallback, homeCurrency),
+      defaultBearer: fallback,
+      budgets: isOpen(claim.status) ? await this.budgets.of(caller, chargesOfClaim(split, fallback, homeCurrency)) : [],
     };
   }
 
@@ -151,13 +152,5 @@ export class ClaimsService implements KindHandler {
     const isOpenTarget = openTargets(caller.directory, isSplit ? await this.projects.list(caller) : []);
     const isUsable = (target: Target) => isOpenTarget(target) || already.some((held) => isSameTarget(held, target));
     enforce(refusalOfAllocation(claim, caller.company.homeCurrency, isUsable));
-  }
-
-  private budgetsOf(caller: Caller, claim: DocumentEntity, lines: ExpenseLineEntity[], fallback: Bearer) {
-    if (claim.status !== 'draft' && !isOpen(claim.status)) return [];
-    const charges = allocate({ ...claim, lines }, fallback, caller.company.homeCurrency).flatMap(({ line, portions }) =>
-      portions.map((portion) => ({ ...portion, expenseDate: line.date })),
-    );
-    return this.budgets.of(caller, claim, charges);
   }
 }

@@ -5,9 +5,11 @@ import {
   type Minor,
   type Notification,
   type NotificationKind,
+  type Policy,
   type Reminder,
   type Role,
 } from '@defray/core';
+import type { Overrun } from '../budgets/budget-checks';
 import type { Posted } from '../chat/thread-event';
 import type { DocumentEvent } from '../documents/document-event';
 import type { CompanyEvent, EventSubject } from '../platform/events/event';
@@ -69,6 +71,25 @@ export const RECIPIENTS: Partial<Record<EventSubject, Rule>> = {
     const accountants = await findMembers('accountant');
     const userIds = accountants.length > 0 ? accountants : await findMembers('admin');
     return userIds.map((userId) => ({ userId, kind: 'rate_missing', params: { currency, ...detail } }));
+  },
+
+  budget: ({ type, detail }) => {
+    if (type !== 'overrun') return [];
+    const { budgets, watcherIds, readerIds, document } = detail as Overrun;
+    const params = { name: [...new Set(budgets.map(({ name }) => name))].join(', ') };
+    return watcherIds.map((userId) => ({
+      userId,
+      kind: 'over_budget',
+      params,
+      document: readerIds.includes(userId) ? document : undefined,
+      evenIfActor: true,
+    }));
+  },
+
+  policy: async ({ after }, findMembers) => {
+    const { version, summary } = after as Policy;
+    const notice = { kind: 'policy_published', params: { version }, comment: summary || undefined } as const;
+    return (await findMembers()).map((userId) => ({ userId, ...notice }));
   },
 
   member: async ({ type, actorId }, findMembers) => {

@@ -79,6 +79,11 @@ test('each policy is a numbered version that stays, is unread until read, and is
   await admin.publishPolicy({ body: { body: '# Hotels\n- Up to 600', summary: 'Hotel limits changed' } });
 
   expect(await employee.getPolicy()).toMatchObject({ policy: { version: 2 }, unread: true });
+  await server.deliverEvents();
+  expect((await employee.listNotifications()).items[0]).toMatchObject({
+    kind: 'policy_published',
+    comment: 'Hotel limits changed',
+  });
   expect((await admin.getPolicy()).unread).toBe(false);
   expect((await employee.getDocument(on(claim))).policyVersion).toBe(1);
   expect(await employee.getPolicyVersion({ params: { version: 1 } })).toEqual(first);

@@ -112,7 +112,7 @@ export class TravelRequestsService implements KindHandler, OnModuleInit {
   async view(caller: Caller, document: DocumentEntity): Promise<TravelRequest> {
     const [trip, linked] = await Promise.all([this.stored(document), this.documents.linkedTo(document)]);
     const base = await this.views.base(caller, { ...document, linked });
-    const isUndecided = ['draft', 'submitted', 'in_approval'].includes(document.status);
+    const isUndecided = document.status === 'submitted' || document.status === 'in_approval';
     const [choice] = trip.legs.flatMap((leg) => leg.choice ?? []);
     return {
       ...base,
@@ -121,7 +121,7 @@ export class TravelRequestsService implements KindHandler, OnModuleInit {
       kind: 'travel_request',
       deptId: departmentOf(caller, document, trip),
       estCost: base.amount,
-      budgets: isUndecided ? await this.budgets.of(caller, document, chargesOf(caller, document, trip)) : [],
+      budgets: isUndecided ? await this.budgets.of(caller, chargesOf(caller, document, trip)) : [],
       flightChoice: choice
         ? {
             ...pick(choice.flight, ['carrier', 'flightNo', 'depart']),

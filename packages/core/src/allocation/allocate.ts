@@ -25,6 +25,7 @@ export interface SplitClaim<Line extends SplitLine = SplitLine> {
 }
 
 export type Portion = Bearer & { amount: Minor };
+export type Charge = Portion & { expenseDate: string };
 
 const bearerOf = ({ targetType, targetId }: Target): Bearer =>
   targetType === 'dept' ? { departmentId: targetId, projectId: null } : { departmentId: null, projectId: targetId };
@@ -73,18 +74,38 @@ export function allocate<Line extends SplitLine>(claim: SplitClaim<Line>, fallba
   });
 }
 
+const bearerKey = ({ departmentId, projectId }: Bearer) => `${departmentId} ${projectId}`;
+
+export function summedBy<Part extends { amount: Minor }>(
+  parts: readonly Part[],
+  keyOf: (part: Part) => string,
+): Part[] {
+  const sums = new Map<string, Part>();
+  for (const part of parts)
+    sums.set(keyOf(part), { ...part, amount: part.amount + (sums.get(keyOf(part))?.amount ?? 0) });
+  return [...sums.values()];
+}
+
+/** What each target bears in each year, which is what budgets go by. */
+export function chargesOfClaim(
+  claim: SplitClaim<SplitLine & { date: string }>,
+  fallback: Bearer,
+  currency: string,
+): Charge[] {
+  const charges = allocate(claim, fallback, currency).flatMap(({ line, portions }) =>
+    portions.map((portion) => ({ ...portion, expenseDate: line.date })),
+  );
+  return summedBy(charges, (charge) => `${bearerKey(charge)} ${charge.expenseDate.slice(0, 4)}`);
+}
+
 /** What each target bears of the whole claim. */
 export function allocationTotals(claim: SplitClaim, fallback: Bearer, currency: string): Allocation[] {
   if (modeOf(claim) === 'whole' && claim.allocations.length > 0)
     return withAmounts(totalOf(claim), claim.allocations, currency);
 
   const all = allocate(claim, fallback, currency).flatMap(({ portions }) => portions);
-  const totals = new Map<string, Portion>();
-  for (const portion of all.length > 0 ? all : [{ ...fallback, amount: 0 }]) {
-    const key = `${portion.departmentId} ${portion.projectId}`;
-    totals.set(key, { ...portion, amount: portion.amount + (totals.get(key)?.amount ?? 0) });
-  }
-  return [...totals.values()].map(({ departmentId, projectId, amount }) => ({
+  const totals = summedBy(all.length > 0 ? all : [{ ...fallback, amount: 0 }], bearerKey);
+  return totals.map(({ departmentId, projectId, amount }) => ({
     targetType: projectId ? 'project' : 'dept',
     targetId: projectId ?? departmentId ?? '',
     ...(projectId && departmentId && { deptId: departmentId }),

@@ -1,4 +1,4 @@
-import type { Portion } from '../allocation/allocate';
+import { summedBy, type Charge } from '../allocation/allocate';
 import type { Target } from '../allocation/contract';
 import type { Directory } from '../members/directory';
 import { toDecimal, type Minor } from '../money/money';
@@ -18,8 +18,6 @@ export interface BudgetPeriod extends Budget {
 
 export type Draw = BudgetPeriod & { amount: Minor };
 
-export type Charge = Portion & { expenseDate: string };
-
 export const periodOf = (budget: Budget, year: number): BudgetPeriod => ({
   ...budget,
   year: budget.targetType === 'dept' ? year : null,
@@ -27,16 +25,12 @@ export const periodOf = (budget: Budget, year: number): BudgetPeriod => ({
 
 /** How much `charges` take from each budget. A department's cost also counts for those above it. */
 export function drawsOf(charges: readonly Charge[], budgets: ReadonlyMap<string, Budget>, directory: Directory) {
-  const draws = new Map<string, Draw>();
-  for (const { departmentId, projectId, expenseDate, amount } of charges) {
-    for (const budget of [...directory.departmentChain(departmentId), projectId].map((id) => budgets.get(id ?? ''))) {
-      if (!budget) continue;
-      const period = periodOf(budget, Number(expenseDate.slice(0, 4)));
-      const key = `${period.targetId} ${period.year}`;
-      draws.set(key, { ...period, amount: amount + (draws.get(key)?.amount ?? 0) });
-    }
-  }
-  return [...draws.values()].filter(({ amount }) => amount !== 0);
+  const draws = charges.flatMap(({ departmentId, projectId, expenseDate, amount }) =>
+    [...directory.departmentChain(departmentId), projectId]
+      .flatMap((id) => budgets.get(id ?? '') ?? [])
+      .map((budget): Draw => ({ ...periodOf(budget, Number(expenseDate.slice(0, 4))), amount })),
+  );
+  return summedBy(draws, ({ targetId, year }) => `${targetId} ${year}`).filter(({ amount }) => amount !== 0);
 }
 
 /** The percentage never reads as 80 below the warning, nor as 100 above the budget. */

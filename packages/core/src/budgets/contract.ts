@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { target } from '../allocation/contract';
-import { decimal, page } from '../http/fields';
+import { calendarDate, decimal, decimalInput, id, page } from '../http/fields';
 import { defineRoutes } from '../http/route';
 import { BOOKKEEPERS } from '../members/roles';
 
@@ -14,13 +14,15 @@ const standing = target.extend({
 });
 export type BudgetStanding = z.infer<typeof standing>;
 
-export const budgetCheck = standing.extend({
+const budgetCheck = standing.extend({
   used: decimal.describe('By everything but this document'),
   amount: decimal.describe('This document’s part'),
 });
 export type BudgetCheck = z.infer<typeof budgetCheck>;
 
-export const budgetChecks = z.array(budgetCheck).describe('The budgets that it draws on, as they stand now');
+export const budgetChecks = z
+  .array(budgetCheck)
+  .describe('The budgets that it draws on, as they stand now. Empty for a draft');
 
 const budgetUse = standing.extend({
   opening: decimal.describe('Used before the company moved in'),
@@ -31,7 +33,25 @@ const budgetUse = standing.extend({
 });
 export type BudgetUse = z.infer<typeof budgetUse>;
 
+const charge = z.strictObject({
+  departmentId: id.nullable().default(null),
+  projectId: id.nullable().default(null),
+  expenseDate: calendarDate,
+  amount: decimalInput,
+});
+
 export const budgetRoutes = defineRoutes({
+  checkBudgets: {
+    method: 'POST',
+    path: '/budgets/check',
+    summary: 'Say how the budgets would stand if these costs were submitted. It changes nothing',
+    access: 'member',
+    body: z.object({
+      charges: z.array(charge).max(1000),
+      travelRequestId: id.nullish().describe('The trip whose estimate they take the place of'),
+    }),
+    reply: z.object({ budgets: z.array(budgetCheck) }),
+  },
   listBudgets: {
     method: 'GET',
     path: '/budgets',

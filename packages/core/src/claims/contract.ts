@@ -34,6 +34,9 @@ export const claim = documentBase.extend({
   allocationMode,
   typedAllocation: z.object({ allocationMode: allocationMode.nullable(), allocations: z.array(allocation) }),
   allocations: z.array(allocation).describe('What each target bears in all'),
+  defaultBearer: z
+    .object({ departmentId: id.nullable(), projectId: id.nullable() })
+    .describe('Who bears what is not allocated'),
   budgets: budgetChecks,
 });
 export type Claim = z.infer<typeof claim>;

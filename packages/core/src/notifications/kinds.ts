@@ -101,6 +101,17 @@ export const NOTICE_KINDS = {
     zh: '{{actor}}已授权{{person}}代你填报',
     path: '/profile/delegations',
   },
+  over_budget: {
+    topic: 'budgets',
+    en: 'Over budget: {{name}}',
+    zh: '预算已超支：{{name}}',
+  },
+  policy_published: {
+    topic: 'company',
+    en: '{{actor}} published version {{version}} of the expense policy',
+    zh: '{{actor}}发布了第 {{version}} 版报销制度',
+    path: '/policy',
+  },
   member_joined: {
     topic: 'company',
     en: '{{actor}} joined the company',

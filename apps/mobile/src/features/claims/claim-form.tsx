@@ -1,6 +1,8 @@
 import { api, refusalOfClaim, refusalOfPeople, resolvePeople } from '@defray/core';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DraftAllocation, useDraftAllocation } from '@/features/allocation/draft-allocation';
+import { DraftBudgets } from '@/features/budgets/draft-budgets';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
 import { DraftScreen } from '@/features/documents/draft-screen';
 import { DraftTextField } from '@/features/documents/draft-text-field';
@@ -11,7 +13,6 @@ import { usePayout } from '@/features/documents/people/use-payout';
 import { useSubmitDraft } from '@/features/documents/use-submit-draft';
 import { useDirectory } from '@/features/members/use-directory';
 import { TripLink } from '@/features/travel-requests/trip-link';
-import { useTargetNames } from '@/features/travel-requests/use-target-names';
 import { useCompany } from '@/lib/session';
 import { ClaimLines } from './claim-lines';
 import type { ClaimDraft } from './use-claim-draft';
@@ -19,12 +20,12 @@ import type { ClaimDraft } from './use-claim-draft';
 export function ClaimForm({ draft, title }: { draft: ClaimDraft; title: string }) {
   const { id, fields, lines, amount, trip, document } = draft;
   const { t } = useTranslation();
-  const targetsOf = useTargetNames();
   const { homeCurrency } = useCompany();
   const { actor, nameOf, isReady } = useDirectory();
   const types = useExpenseTypes({});
   const people = resolvePeople(document?.filedById ?? actor.userId, fields);
   const payout = usePayout(people.payeeId, fields, document?.payeeBank);
+  const allocation = useDraftAllocation(draft, people.chargeToId);
   const submission = useSubmitDraft(id);
   const { submit, reset } = submission;
   const [isChoosingPayout, setChoosingPayout] = useState(false);
@@ -33,6 +34,7 @@ export function ClaimForm({ draft, title }: { draft: ClaimDraft; title: string }
     isReady && types.isReady
       ? (refusalOfPeople(actor, people) ??
         refusalOfClaim({ ...people, lines }, types.typesById, homeCurrency, actor.directory) ??
+        allocation.refusal ??
         payout.refusal)
       : undefined;
   // What was said against submitting goes once it is put right.
@@ -74,8 +76,16 @@ export function ClaimForm({ draft, title }: { draft: ClaimDraft; title: string }
         onChangeText={(typed) => draft.update({ title: typed })}
       />
       <ClaimLines draft={draft} />
-      <PeopleSummary people={people} payout={payout} targets={trip && targetsOf(trip)} />
-      <RoutePreview kind="claim" people={people} payout={payout} amount={amount} departmentIds={[trip?.deptId]} />
+      <DraftAllocation draft={draft} allocation={allocation} />
+      <DraftBudgets charges={allocation.charges} travelRequestId={fields.travelRequestId} />
+      <PeopleSummary people={people} payout={payout} targets={allocation.names} />
+      <RoutePreview
+        kind="claim"
+        people={people}
+        payout={payout}
+        amount={amount}
+        departmentIds={allocation.charges.map(({ departmentId }) => departmentId)}
+      />
       {isChoosingPayout && (
         <PayoutSheet
           payout={payout}

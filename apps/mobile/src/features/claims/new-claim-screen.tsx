@@ -35,6 +35,8 @@ export function NewClaimScreen() {
     payeeId: null,
     payMethod: useUsualPayMethod(applicantId).payMethod,
     payeeAccount: null,
+    allocationMode: null,
+    allocations: [],
     lineIds: offered
       .filter(({ ownerId }) => ownerId === applicantId)
       .slice(0, MAX_CLAIM_LINES)

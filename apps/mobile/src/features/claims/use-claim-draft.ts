@@ -1,7 +1,8 @@
 import { claimTotal, suggestTitle, toDecimal, type BankDetails, type Claim, type ExpenseLine } from '@defray/core';
-import { compact, difference, sortBy, union } from 'es-toolkit';
+import { compact, difference, omit, sortBy, union } from 'es-toolkit';
+import type { SplitChanges } from '@/features/allocation/claim-split';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
-import { useDraft } from '@/features/documents/use-draft';
+import { TYPING_PAUSE_MS, useDraft } from '@/features/documents/use-draft';
 import { useKnownLines } from '@/features/lines/use-lines';
 import { useAll, useChange } from '@/lib/query';
 import { useCompany } from '@/lib/session';
@@ -11,6 +12,7 @@ function fieldsOf({ typedTitle, lines, setByHand, payeeBank, ...claim }: Claim):
   const savedAccount = payeeBank?.accountId ? { accountId: payeeBank.accountId } : null;
   return {
     title: typedTitle,
+    ...claim.typedAllocation,
     travelRequestId: claim.travelRequestId,
     lineIds: lines.map(({ id }) => id),
     applicantId: claim.applicantId,
@@ -75,6 +77,15 @@ export function useClaimDraft(claimId: string | null, start?: ClaimFields) {
       await updateClaim.mutateAsync({ params: { id }, body: { version, payMethod: 'transfer', payeeAccount } });
     },
     update: (changes: Partial<ClaimFields>) => change(() => changes),
+    /** A line's own split is kept on the line. */
+    allocate({ lines = [], ...typed }: SplitChanges) {
+      for (const { id: lineId, allocations } of lines) {
+        const line = known.linesById.get(lineId);
+        const timing = { version: line?.localOnly ? undefined : line?.version, delayMs: TYPING_PAUSE_MS };
+        if (line) queue.save('line', lineId, { ...omit(line, ['localOnly', 'refusal']), allocations }, timing);
+      }
+      change(() => typed);
+    },
     addLines: (lines: readonly ExpenseLine[]) =>
       change(({ lineIds }) => ({ lineIds: union(lineIds, idsOf(lines)) }), lines),
     removeLines: (lines: readonly Pick<ExpenseLine, 'id'>[]) =>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, confirm, goBack, IconButton, Screen, toast } from '@/components/ui';
 import { useDirectory } from '@/features/members/use-directory';
+import { PolicyChip } from '@/features/policy/policy-reader';
 import { RefusedChange } from '@/features/sync/refused-change';
 import { useSavedState } from '@/features/sync/use-saved-state';
 import { useFormat } from '@/lib/format';
@@ -45,8 +46,12 @@ export function DraftScreen({ draft, title, caption, submission, onSubmit, child
       subtitle={useSavedState(record, document !== undefined)}
       back="/"
       actions={
-        (record ?? document) &&
-        may('delete') && <IconButton icon="trash" label={t('claims.delete')} onPress={deleteDraft} className="-mr-2" />
+        <>
+          <PolicyChip />
+          {(record ?? document) && may('delete') && (
+            <IconButton icon="trash" label={t('claims.delete')} onPress={deleteDraft} className="-mr-2" />
+          )}
+        </>
       }
       footer={
         <DraftFooter

@@ -10,7 +10,7 @@ export type DraftKind = DocumentDetail['kind'] & keyof States;
 type DocumentOf<Kind> = Extract<DocumentDetail, { kind: Kind }>;
 export type FieldsOf<Kind extends DraftKind> = States[Kind]['fields'];
 
-const TYPING_PAUSE_MS = 600;
+export const TYPING_PAUSE_MS = 600;
 
 /**
  * A draft as the device has it, or else the server. `start` stands for one that is saved nowhere yet. Every change goes

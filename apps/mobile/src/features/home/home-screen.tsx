@@ -17,6 +17,7 @@ import {
   Text,
   useWide,
 } from '@/components/ui';
+import { PolicyBanner } from '@/features/policy/policy-reader';
 import { MissingRates } from '@/features/rates/missing-rates';
 import { useErrorText } from '@/lib/api';
 import { queryClient, useAll } from '@/lib/query';
@@ -56,6 +57,7 @@ export function HomeScreen() {
       {!home && !error && <HomeSkeleton />}
       {home && <Incoming {...home.incoming} />}
       {home && <Counts home={home} />}
+      <PolicyBanner />
       <MissingRates />
       {home?.setup && <SetupChecklist setup={home.setup} />}
       <OpenWork home={home} />

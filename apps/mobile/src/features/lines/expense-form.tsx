@@ -2,8 +2,10 @@ import type { Href } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Chip, ChipRow, goBack, IconButton, Screen, toast } from '@/components/ui';
+import { SharedBill } from '@/features/allocation/shared-bill';
 import { useAttachFiles } from '@/features/files/use-attach-files';
 import { useDirectory } from '@/features/members/use-directory';
+import { PolicyChip } from '@/features/policy/policy-reader';
 import { useOnline } from '@/lib/api';
 import { ExpenseFields } from './expense-fields';
 import type { ExpenseValues } from './expense-values';
@@ -60,7 +62,10 @@ export function ExpenseForm({ opensCamera = false, notice, onReset, onNext, ...s
       subtitle={line.ownerId === actor.userId ? undefined : t('lines.owner.for', { name: nameOf(line.ownerId) })}
       close={parent}
       actions={
-        expense.isKept && <IconButton icon="trash" label={t('lines.delete')} onPress={remove} className="-mr-2" />
+        <>
+          <PolicyChip />
+          {expense.isKept && <IconButton icon="trash" label={t('lines.delete')} onPress={remove} className="-mr-2" />}
+        </>
       }
       footer={
         <>
@@ -122,6 +127,7 @@ export function ExpenseForm({ opensCamera = false, notice, onReset, onNext, ...s
           )
         }
       />
+      <SharedBill form={form} line={line} />
       <form.AppField name="ownerId">{() => <OwnerLine fixed={source.claimId !== null} />}</form.AppField>
     </Screen>
   );

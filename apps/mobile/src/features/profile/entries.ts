@@ -27,6 +27,13 @@ export const PROFILE_ENTRIES: MenuEntry[] = [
     hint: 'delegations.summary',
   },
   {
+    href: '/policy',
+    icon: 'book-open',
+    tone: 'info',
+    title: 'policy.entry',
+    hint: 'policy.entryHint',
+  },
+  {
     href: '/settings',
     icon: 'settings',
     tone: 'info',

@@ -1,13 +1,12 @@
 import { minorDigits, readTypedAmount, type Claim, type ExpenseLine } from '@defray/core';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormSheet, useSheetForm } from '@/components/form/form-sheet';
-import { IconTile, toast } from '@/components/ui';
+import { IconTile } from '@/components/ui';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
-import { refusalOf, useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
 import { useAll, useChange } from '@/lib/query';
+import { useAmendment } from './use-amendment';
 
 /** A refund's tax is negative too, but it is typed without the sign, which a decimal keypad lacks. */
 const schemaFor = ({ amount, currency }: ExpenseLine) =>
@@ -27,25 +26,18 @@ type RecodeSheetProps = { claim: Claim; line: ExpenseLine; onClose: () => void }
 export function RecodeSheet({ claim, line, onClose }: RecodeSheetProps) {
   const { t } = useTranslation();
   const { money } = useFormat();
-  const errorText = useErrorText();
   const { activeTypes, typeOf } = useExpenseTypes();
   const subjects = new Map(useAll('listSubjects').data?.map(({ id, code, name }) => [id, `${code} ${name}`]));
   const recode = useChange('recodeLine');
-  const [version] = useState(claim.version);
+  const amend = useAmendment(claim);
 
   const sheet = useSheetForm({
     schema: schemaFor(line),
     defaultValues: { typeId: line.typeId ?? '', taxAmount: line.taxAmount?.replace('-', '') ?? '', comment: '' },
-    async send(changes) {
-      try {
-        await recode.mutateAsync({ params: { id: claim.id, lineId: line.id }, body: { ...changes, version } });
-        toast(t('common.saved'));
-      } catch (error) {
-        // The sheet then closes, onto the claim as it now is.
-        if (refusalOf(error)?.code !== 'stale_version') throw error;
-        toast(t('review.notSaved', { cause: errorText(error) }), { tone: 'danger' });
-      }
-    },
+    send: (changes) =>
+      amend((version) =>
+        recode.mutateAsync({ params: { id: claim.id, lineId: line.id }, body: { ...changes, version } }),
+      ),
     onClose,
   });
   const { form } = sheet;

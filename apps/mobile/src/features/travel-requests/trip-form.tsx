@@ -1,8 +1,9 @@
-import { refusalOfPeople, refusalOfTrip, resolvePeople, TRIP_LIMITS, type Refusal } from '@defray/core';
+import { refusalOfPeople, refusalOfTrip, resolvePeople, toMinor, TRIP_LIMITS, type Refusal } from '@defray/core';
 import { isEqual } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput, View } from 'react-native';
+import { DraftBudgets } from '@/features/budgets/draft-budgets';
 import { DraftScreen } from '@/features/documents/draft-screen';
 import { DraftTextField } from '@/features/documents/draft-text-field';
 import { PeoplePanel } from '@/features/documents/people/people-panel';
@@ -10,6 +11,7 @@ import { RoutePreview } from '@/features/documents/people/route-preview';
 import { useSubmitDraft } from '@/features/documents/use-submit-draft';
 import { MemberField } from '@/features/members/member-picker';
 import { useDirectory } from '@/features/members/use-directory';
+import { useCompany } from '@/lib/session';
 import type { DraftPeople } from '@/lib/sync';
 import { CostTargets, OtherCosts } from './cost-fields';
 import { ItineraryFields } from './itinerary-fields';
@@ -25,6 +27,12 @@ export function TripForm({ draft, title }: { draft: TripDraft; title: string }) 
   const submission = useSubmitDraft(id);
   const [unreadCosts, setUnreadCosts] = useState<Refusal>();
   const people = resolvePeople(document?.filedById ?? actor.userId, fields);
+  const charge = {
+    departmentId: fields.deptId ?? directory.members.get(people.chargeToId)?.departmentId ?? null,
+    projectId: fields.projectId,
+    expenseDate: fields.start ?? actor.today,
+    amount: toMinor(amount, useCompany().homeCurrency),
+  };
 
   const refusal = isReady
     ? (refusalOfPeople(actor, people) ?? refusalOfTrip(fields, directory) ?? unreadCosts)
@@ -51,6 +59,7 @@ export function TripForm({ draft, title }: { draft: TripDraft; title: string }) 
         <Travellers draft={draft} />
         <CostTargets draft={draft} chargeToId={people.chargeToId} />
         <OtherCosts draft={draft} onRefusal={setUnreadCosts} />
+        <DraftBudgets charges={[charge]} />
         <RoutePreview kind="travel_request" people={people} amount={amount} departmentIds={[fields.deptId]} />
       </Fault>
     </DraftScreen>

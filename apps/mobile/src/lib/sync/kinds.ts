@@ -1,5 +1,5 @@
 import { inputOfLeg, screenshotsOf, type TripPlan } from '@defray/core';
-import type { DocumentDetail, ExpenseLine, PayMethod, StoredFile } from '@defray/core';
+import type { Allocation, AllocationMode, DocumentDetail, ExpenseLine, PayMethod, StoredFile } from '@defray/core';
 import { pick } from 'es-toolkit';
 import { client, refusalOf, type CallOptions } from '../api';
 import { dropUnsent, readUnsent } from '../files/file-store';
@@ -30,6 +30,8 @@ export interface ClaimFields extends DraftPeople, DraftPayee {
   title: string;
   travelRequestId: string | null;
   lineIds: string[];
+  allocationMode: AllocationMode | null;
+  allocations: Allocation[];
 }
 
 export interface TripFields extends DraftPeople, TripPlan {

@@ -4,12 +4,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Note, Panel, SectionHeader, Sheet, useWide } from '@/components/ui';
+import { ClaimAllocation } from '@/features/allocation/claim-allocation';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
 import { LineRow } from '@/features/lines/line-row';
 import { RecodeSheet } from '@/features/review/recode-sheet';
 import { TripRow } from '@/features/travel-requests/trip-link';
 import { useTripRemarks } from '@/features/travel-requests/use-trip-remarks';
-import { CostPanel } from './cost-panel';
 import { DocumentLayout } from './document-layout';
 import { FlagNotices } from './flag-notices';
 import { LineDetails } from './line-details';
@@ -26,6 +26,7 @@ export function ClaimBody({ document }: { document: Claim }) {
   const [recoded, setRecoded] = useState<ExpenseLine>();
   const { lines, trip } = document;
   const remarks = useTripRemarks(lines, trip);
+  const isSplit = document.allocationMode === 'perLine';
   const chosen = lines.find(({ id }) => id === openId);
   const aside = beside ? (chosen ?? lines.find(({ receipts }) => receipts.length > 0) ?? lines[0]) : undefined;
   const recodeButton = (line: ExpenseLine | undefined, className?: string) =>
@@ -69,12 +70,12 @@ export function ClaimBody({ document }: { document: Claim }) {
               />
             ))}
           </Panel>
-          <CostPanel allocations={document.allocations} />
+          <ClaimAllocation claim={document} />
         </DocumentLayout>
       </View>
       {aside && (
         <View className="top-0 w-[40%] gap-3 web:sticky">
-          <LineDetails key={aside.id} line={aside} beside />
+          <LineDetails key={aside.id} line={aside} beside isSplit={isSplit} />
           {recodeButton(aside)}
         </View>
       )}
@@ -85,7 +86,7 @@ export function ClaimBody({ document }: { document: Claim }) {
         footer={recodeButton(chosen, 'flex-1')}
       >
         {chosen && <FlagNotices document={document} line={chosen} />}
-        {chosen && <LineDetails line={chosen} />}
+        {chosen && <LineDetails line={chosen} isSplit={isSplit} />}
       </Sheet>
       {recoded && <RecodeSheet claim={document} line={recoded} onClose={() => setRecoded(undefined)} />}
     </View>

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SectionHeader } from '@/components/ui';
+import { BudgetNotices, BudgetPanel, budgetsOf } from '@/features/budgets/budget-panel';
+import { PolicyLink } from '@/features/policy/policy-reader';
 import { DocumentVouchers } from '@/features/review/document-vouchers';
 import { FlagNotices } from './flag-notices';
 import { ConfirmationNotice, ReturnNotice } from './notices';
@@ -25,15 +27,18 @@ export function DocumentLayout({ document, notices, children }: DocumentLayoutPr
       <ReturnNotice document={document} />
       <ConfirmationNotice document={document} />
       <FlagNotices document={document} />
+      <BudgetNotices document={document} />
       {notices}
       <PeopleSummary document={document} />
       {children}
+      <BudgetPanel budgets={budgetsOf(document)} />
       {isPayable(document.kind) && <PaymentPanel document={document} />}
       {isPayable(document.kind) && <DocumentVouchers document={document} />}
       {document.timeline.length > 0 && (
         <>
           <SectionHeader title={t('documents.timeline.title')} />
           <Timeline document={document} />
+          <PolicyLink version={document.policyVersion} />
         </>
       )}
     </View>

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton, Note, Panel, Text } from '@/components/ui';
+import { useTargets } from '@/features/allocation/use-targets';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
 import { useTypeText } from '@/features/chart/use-type-text';
 import { ReceiptPane } from '@/features/files/receipt-pane';
@@ -14,8 +15,15 @@ import { useAll } from '@/lib/query';
 import { useCompany } from '@/lib/session';
 import { useNames } from '../use-names';
 
+type LineDetailsProps = {
+  line: ExpenseLine;
+  beside?: boolean;
+  /** Its claim is allocated per line, so its own split counts. */
+  isSplit?: boolean;
+};
+
 /** `beside` is for the column next to the claim, where the first receipt shows at full size. */
-export function LineDetails({ line, beside }: { line: ExpenseLine; beside?: boolean }) {
+export function LineDetails({ line, beside, isSplit }: LineDetailsProps) {
   const { t } = useTranslation();
   const [openId, setOpenId] = useState<string>();
   const { receipts } = line;
@@ -42,20 +50,21 @@ export function LineDetails({ line, beside }: { line: ExpenseLine; beside?: bool
           ))}
         </View>
       )}
-      <Facts line={line} />
+      <Facts line={line} isSplit={isSplit} />
       {receipts.length === 0 && <Note icon="paperclip">{t('documents.line.noReceipt')}</Note>}
       <ReceiptViewer files={receipts} openId={openId} onClose={() => setOpenId(undefined)} />
     </>
   );
 }
 
-function Facts({ line }: { line: ExpenseLine }) {
+function Facts({ line, isSplit }: LineDetailsProps) {
   const { t } = useTranslation();
-  const { date, money } = useFormat();
+  const { date, list, money } = useFormat();
   const { rateOf, byTable } = useRateWords();
   const { homeCurrency } = useCompany();
   const { leading } = useNames();
   const { measureOf, valueText } = useTypeText();
+  const { summaryOf } = useTargets();
   const type = useExpenseTypes().typeOf(line.typeId);
   const subject = useAll('listSubjects').data?.find(({ id }) => id === (line.subjectId ?? type?.subjectId));
   const { currency, homeAmount, taxAmount } = line;
@@ -73,6 +82,8 @@ function Facts({ line }: { line: ExpenseLine }) {
     ['type', type?.name],
     ['subject', subject && `${subject.code} ${subject.name}`],
     ['invoiceNo', line.invoiceNo],
+    ['sharedWith', list(line.sharedWithIds.map(leading))],
+    ['allocation', isSplit && summaryOf(line.allocations)],
     ['note', line.note],
     ['recordedBy', line.createdById !== line.ownerId && leading(line.createdById)],
   ] as const;

@@ -1,0 +1,1 @@
+export { PolicyVersionScreen as default } from '@/features/policy/policy-reader';

@@ -1,0 +1,1 @@
+export { BudgetImportScreen as default } from '@/features/budgets/budgets-screen';

@@ -1,0 +1,1 @@
+export { PolicyEditorScreen as default } from '@/features/policy/policy-editor-screen';
