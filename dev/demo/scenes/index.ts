@@ -1,4 +1,5 @@
 import type { Scene } from '../demo';
+import { approvals } from './approvals';
 import { chart } from './chart';
 import { claims } from './claims';
 import { company } from './company';
@@ -12,6 +13,7 @@ import { rates } from './rates';
 import { travelRequests } from './travel-requests';
 
 export const SCENES: Record<string, Scene> = {
+  approvals,
   chart,
   claims,
   company,

@@ -1,5 +1,6 @@
 import type { Screens } from '../screen';
 import { accounts } from './accounts';
+import { approvals } from './approvals';
 import { chart } from './chart';
 import { claims } from './claims';
 import { control } from './control';
@@ -12,6 +13,7 @@ import { travelRequests } from './travel-requests';
 
 export const SCREENS: Screens = {
   ...accounts,
+  ...approvals,
   ...chart,
   ...claims,
   ...control,

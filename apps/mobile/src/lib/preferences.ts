@@ -11,6 +11,8 @@ type Theme = (typeof THEMES)[number];
 type Preferences = {
   language: Language;
   theme: Theme;
+  /** Whether single keys act as shortcuts, which gets in the way of dictation. */
+  keys: boolean;
   /** The latest choices of each picker, newest first. */
   recent: Record<string, string[]>;
 };
@@ -23,6 +25,7 @@ export const usePreferences = create<Preferences>()(
     (): Preferences => ({
       language: getLocales()[0].languageCode === 'zh' ? 'zh-CN' : 'en',
       theme: 'system',
+      keys: true,
       recent: {},
     }),
     { name: 'preferences', version: 1, storage: deviceStorage() },

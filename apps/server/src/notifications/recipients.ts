@@ -8,6 +8,7 @@ import {
   type Policy,
   type Reminder,
   type Role,
+  type StandIn,
 } from '@defray/core';
 import type { Overrun } from '../budgets/budget-checks';
 import type { Posted } from '../chat/thread-event';
@@ -90,6 +91,15 @@ export const RECIPIENTS: Partial<Record<EventSubject, Rule>> = {
     const { version, summary } = after as Policy;
     const notice = { kind: 'policy_published', params: { version }, comment: summary || undefined } as const;
     return (await findMembers()).map((userId) => ({ userId, ...notice }));
+  },
+
+  stand_in: ({ type, after }) => {
+    if (type !== 'created') return [];
+    const { userId, standInId } = after as StandIn;
+    return [
+      { userId: standInId, kind: 'you_stand_in', personId: userId },
+      { userId, kind: 'stand_in_set_for_you', personId: standInId },
+    ];
   },
 
   member: async ({ type, actorId }, findMembers) => {

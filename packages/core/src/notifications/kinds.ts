@@ -56,6 +56,28 @@ export const NOTICE_KINDS = {
   confirmed: { topic: 'progress', en: '{{actor}} confirmed what you filed', zh: '{{actor}}确认了你填写的单据' },
   step_approved: { topic: 'progress', en: '{{actor}} approved their step', zh: '{{actor}}已批准，单据进入下一步' },
   approved: { topic: 'progress', en: '{{actor}} gave the final approval', zh: '{{actor}}已批准，审批完成' },
+  lowered: {
+    topic: 'progress',
+    en: '{{actor}} lowered the claim to {{amount}}',
+    zh: '{{actor}}将报销单核减至 {{amount}}',
+  },
+  supplemented: {
+    topic: 'requests',
+    en: '{{actor}} added to a claim that waits for you',
+    zh: '{{actor}}为待你处理的报销单补充了材料',
+  },
+  you_stand_in: {
+    topic: 'company',
+    en: 'You stand in for {{person}} while they are away',
+    zh: '{{person}}外出期间由你代为审批',
+    path: '/stand-ins',
+  },
+  stand_in_set_for_you: {
+    topic: 'company',
+    en: '{{actor}} named {{person}} as your stand-in',
+    zh: '{{actor}}已指定{{person}}为你的代审人',
+    path: '/stand-ins',
+  },
   rejected: { topic: 'progress', en: '{{actor}} rejected it', zh: '{{actor}}驳回了单据' },
   objected: { topic: 'progress', en: '{{actor}} objected', zh: '{{actor}}对单据提出了异议' },
   sent_back: { topic: 'progress', en: '{{actor}} sent it back', zh: '{{actor}}退回了单据' },

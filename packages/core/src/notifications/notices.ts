@@ -50,6 +50,11 @@ function news({ type, after, detail }: Move): Notice[] {
       return after.status === 'approved'
         ? tell('approved', filedById, applicantId, payeeId, ...travellerIds)
         : tell('step_approved', filedById, applicantId);
+    case 'lowered':
+    case 'struck':
+      return tell('lowered', filedById, applicantId, payeeId);
+    case 'supplemented':
+      return tell('supplemented', ...after.waitingOn);
     case 'rejected':
     case 'objected':
     case 'sent_back':

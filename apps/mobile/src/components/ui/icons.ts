@@ -71,6 +71,7 @@ export { default as 'receipt' } from 'lucide-react-native/icons/receipt';
 export { default as 'receipt-text' } from 'lucide-react-native/icons/receipt-text';
 export { default as 'refresh-cw' } from 'lucide-react-native/icons/refresh-cw';
 export { default as 'route' } from 'lucide-react-native/icons/route';
+export { default as 'scissors' } from 'lucide-react-native/icons/scissors';
 export { default as 'search' } from 'lucide-react-native/icons/search';
 export { default as 'send' } from 'lucide-react-native/icons/send';
 export { default as 'server' } from 'lucide-react-native/icons/server';

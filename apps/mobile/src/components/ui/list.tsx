@@ -1,4 +1,5 @@
-import { type ReactElement, type ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { Banner } from './banner';
@@ -13,6 +14,8 @@ type ListProps<Item> = {
   /** Undefined until the first page has come, which shows a skeleton. */
   items: readonly Item[] | undefined;
   keyOf: (item: Item) => string;
+  /** The row that is open beside the list, which is kept in view. */
+  currentKey?: string;
   /** Hand `position` to the `Row`, so that the rows of a section draw one panel. */
   renderItem: (item: Item, position: RowPosition) => ReactElement;
   /** Neighbours with the same heading form a section. */
@@ -54,11 +57,19 @@ export function List<Item>(props: ListProps<Item>) {
   const { t } = useTranslation();
   const spinner = useColor('muted');
   const cells = cellsOf(props);
+  const list = useRef<FlashListRef<Cell<Item>>>(null);
+  const index = cells.findIndex(({ key }) => key === props.currentKey);
+  useEffect(() => {
+    const visible = index >= 0 && list.current?.computeVisibleIndices();
+    if (visible && (index <= visible.startIndex || index >= visible.endIndex))
+      void list.current?.scrollToIndex({ index, viewPosition: 0.5 });
+  }, [index]);
   const waiting = error ? <ErrorState message={error} onRetry={onRefresh} /> : <SkeletonRows />;
   const stale = Boolean(error && items);
   return (
     <View className="-mx-4 flex-1">
       <SheetAwareList
+        ref={list}
         data={cells}
         keyExtractor={(cell) => cell.key}
         getItemType={(cell) => ('heading' in cell ? 'heading' : 'row')}

@@ -8,10 +8,11 @@ import {
   BottomSheetTextInput,
   useBottomSheetScrollableCreator,
 } from '@gorhom/bottom-sheet';
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import {
   type ComponentProps,
   createContext,
+  type Ref,
   use,
   useCallback,
   useEffect,
@@ -127,7 +128,7 @@ export function SheetAwareInput(props: InputProps) {
 }
 
 /** In a sheet, a list shares its drag with the sheet. */
-export function SheetAwareList<Item>(props: FlashListProps<Item>) {
+export function SheetAwareList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
   const scroller = useBottomSheetScrollableCreator();
   return <FlashList {...props} renderScrollComponent={use(InSheet) ? scroller : undefined} />;
 }

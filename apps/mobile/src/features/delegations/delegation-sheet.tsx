@@ -6,7 +6,7 @@ import { useBoundField } from '@/components/form';
 import { FormSheet, useSheetForm } from '@/components/form/form-sheet';
 import { DateField, IconButton, Note } from '@/components/ui';
 import { useNames } from '@/features/documents/use-names';
-import { MemberField } from '@/features/members/member-picker';
+import { BoundMember } from '@/features/members/member-picker';
 import { useDirectory } from '@/features/members/use-directory';
 import { useChange } from '@/lib/query';
 import { useEndDelegation } from './use-end-delegation';
@@ -58,25 +58,15 @@ export function DelegationSheet({ delegation, ownerId = delegation?.ownerId, onC
         }
       }
     >
-      {!ownerId && <form.AppField name="ownerId">{() => <Person label={t('delegations.owner')} />}</form.AppField>}
+      {!ownerId && <form.AppField name="ownerId">{() => <BoundMember label={t('delegations.owner')} />}</form.AppField>}
       {!delegation && (
         <form.AppField name="delegateId">
-          {() => <Person label={t('delegations.delegate')} exceptId={ownerId} />}
+          {() => <BoundMember label={t('delegations.delegate')} exceptId={ownerId} />}
         </form.AppField>
       )}
       <form.AppField name="endsOn">{() => <LastDay />}</form.AppField>
       <Note>{t('delegations.scope')}</Note>
     </FormSheet>
-  );
-}
-
-function Person({ label, exceptId }: { label: string; exceptId?: string }) {
-  return (
-    <MemberField
-      {...useBoundField<string, View>()}
-      label={label}
-      filter={({ userId, status }) => status === 'active' && userId !== exceptId}
-    />
   );
 }
 

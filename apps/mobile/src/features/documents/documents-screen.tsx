@@ -1,18 +1,16 @@
 import { BOOKKEEPERS, hasAnyRole, type Status } from '@defray/core';
-import { debounce } from 'es-toolkit';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow, EmptyState, PickerSheet, SearchField } from '@/components/ui';
+import { Chip, ChipRow, EmptyState, PickerSheet } from '@/components/ui';
 import { usePages } from '@/lib/query';
 import { useCompany } from '@/lib/session';
 import { useDeviceDrafts } from '@/lib/sync';
 import { DocumentList } from './document-list';
+import { DocumentSearch } from './document-search';
 
 const OWN_VIEWS = ['mine', 'filed_for_others', 'charged_to_me', 'paid_to_me', 'drafts'] as const;
 const FILTERED_STATUSES: Status[] = ['draft', 'submitted', 'in_approval', 'approved', 'paid', 'closed'];
-const TYPING_PAUSE_MS = 200;
-const LONGEST_SEARCH = 100;
 
 export function DocumentsScreen() {
   const { t } = useTranslation();
@@ -34,7 +32,7 @@ export function DocumentsScreen() {
       actions={box !== 'drafts' && <StatusFilter status={status} />}
       toolbar={
         <>
-          <Search search={params.search ?? ''} />
+          <DocumentSearch search={params.search ?? ''} />
           <ChipRow>
             {views.map((view) => (
               <Chip
@@ -68,30 +66,6 @@ export function DocumentsScreen() {
           />
         )
       }
-    />
-  );
-}
-
-/** The field keeps what is typed, and the address follows after a pause. */
-function Search({ search }: { search: string }) {
-  const { t } = useTranslation();
-  const [typed, setTyped] = useState<string>();
-  const publish = useMemo(
-    () => debounce((text: string) => router.setParams({ search: text || undefined }), TYPING_PAUSE_MS),
-    [],
-  );
-  useEffect(() => publish.cancel, [publish]);
-  if (typed === search) setTyped(undefined);
-
-  return (
-    <SearchField
-      label={t('documents.search')}
-      value={typed ?? search}
-      maxLength={LONGEST_SEARCH}
-      onChangeText={(text) => {
-        setTyped(text);
-        publish(text);
-      }}
     />
   );
 }

@@ -47,7 +47,8 @@ export function useSubmitDraft(id: string) {
       const difference = differenceOf(current, seen);
       // It is beyond draft already if an earlier try went through and only its answer was lost.
       if (current.status === 'draft' && !difference) {
-        const { approverIds } = choiceFor(current.kind, current);
+        const { approverIds, refusal: unchosen } = choiceFor(current.kind, current);
+        if (unchosen) throw ApiError.of(unchosen);
         return submitDocument.mutateAsync({ params: { id }, body: { version: current.version, approverIds } });
       }
       await noteChange(company.id, 'submitDocument', current);

@@ -1,4 +1,4 @@
-import { type DocumentKind, mayBeChosen, type People } from '@defray/core';
+import { type DocumentKind, mayBeChosen, type People, refusalOfChoice } from '@defray/core';
 import { useDirectory } from '@/features/members/use-directory';
 import { rememberChoices, usePreferences } from '@/lib/preferences';
 import { useAll } from '@/lib/query';
@@ -14,12 +14,16 @@ export function useApproverChoice() {
   return (kind: DocumentKind, people: People) => {
     const list = `approvers ${companyId} ${actor.userId} ${kind}`;
     const flow = flows?.find(({ docType }) => docType === kind);
-    const isEligible = (userId: string) => mayBeChosen(userId, { ...people, submittedById: actor.userId }, directory);
+    const parties = { ...people, submittedById: actor.userId };
+    const isEligible = (userId: string) => mayBeChosen(userId, parties, directory);
+    const approverIds =
+      flow?.mode === 'flexible' ? (recent[list] ?? flow.lastApproverIds).filter(isEligible) : undefined;
     return {
       flow,
       isEligible,
-      approverIds: flow?.mode === 'flexible' ? (recent[list] ?? flow.lastApproverIds).filter(isEligible) : undefined,
-      choose: (approverIds: string[]) => rememberChoices(list, approverIds),
+      approverIds,
+      refusal: approverIds && refusalOfChoice(approverIds, parties, directory),
+      choose: (chosen: string[]) => rememberChoices(list, chosen),
     };
   };
 }

@@ -1,6 +1,8 @@
 import type { Member } from '@defray/core';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
+import { useBoundField } from '@/components/form';
 import { Avatar, PickerField, PickerSheet } from '@/components/ui';
 import type { PickerChoice, PickerFieldFrame, PickerFrame, PickerSource } from '@/components/ui';
 import { useErrorText } from '@/lib/api';
@@ -55,4 +57,15 @@ export function MemberPicker(props: PickerFrame & MemberSource & PickerChoice) {
 
 export function MemberField(props: PickerFieldFrame & MemberSource & PickerChoice) {
   return <PickerField {...useMemberSource(props)} {...props} />;
+}
+
+/** A form's field for one active member. */
+export function BoundMember({ label, exceptId }: { label: string; exceptId?: string }) {
+  return (
+    <MemberField
+      {...useBoundField<string, View>()}
+      label={label}
+      filter={(member) => isActive(member) && member.userId !== exceptId}
+    />
+  );
 }

@@ -1,5 +1,5 @@
 import type { MenuEntry } from '@/components/menu';
-import { JOURNAL, SETTINGS_ROLES } from '@/features/settings/entries';
+import { JOURNAL, SETTINGS_ROLES, STAND_INS } from '@/features/settings/entries';
 
 /** Shown to whoever pays, which roles alone do not tell. */
 export const CASHIER_DESK: MenuEntry = {
@@ -26,6 +26,7 @@ export const PROFILE_ENTRIES: MenuEntry[] = [
     title: 'delegations.title',
     hint: 'delegations.summary',
   },
+  STAND_INS,
   {
     href: '/policy',
     icon: 'book-open',

@@ -1,12 +1,11 @@
-import { minorDigits, readTypedAmount, type Claim, type ExpenseLine } from '@defray/core';
+import { minorDigits, readTypedAmount, type ExpenseLine } from '@defray/core';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormSheet, useSheetForm } from '@/components/form/form-sheet';
 import { IconTile } from '@/components/ui';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
-import { useFormat } from '@/lib/format';
 import { useAll, useChange } from '@/lib/query';
-import { useAmendment } from './use-amendment';
+import { type LineSheetProps, useLineSheet } from './use-line-sheet';
 
 /** A refund's tax is negative too, but it is typed without the sign, which a decimal keypad lacks. */
 const schemaFor = ({ amount, currency }: ExpenseLine) =>
@@ -21,23 +20,17 @@ const schemaFor = ({ amount, currency }: ExpenseLine) =>
     comment: z.string().max(2000),
   });
 
-type RecodeSheetProps = { claim: Claim; line: ExpenseLine; onClose: () => void };
-
-export function RecodeSheet({ claim, line, onClose }: RecodeSheetProps) {
+export function RecodeSheet({ claim, line, onClose }: LineSheetProps) {
   const { t } = useTranslation();
-  const { money } = useFormat();
   const { activeTypes, typeOf } = useExpenseTypes();
   const subjects = new Map(useAll('listSubjects').data?.map(({ id, code, name }) => [id, `${code} ${name}`]));
   const recode = useChange('recodeLine');
-  const amend = useAmendment(claim);
+  const { params, subtitle, amend } = useLineSheet(claim, line);
 
   const sheet = useSheetForm({
     schema: schemaFor(line),
     defaultValues: { typeId: line.typeId ?? '', taxAmount: line.taxAmount?.replace('-', '') ?? '', comment: '' },
-    send: (changes) =>
-      amend((version) =>
-        recode.mutateAsync({ params: { id: claim.id, lineId: line.id }, body: { ...changes, version } }),
-      ),
+    send: (changes) => amend((version) => recode.mutateAsync({ params, body: { ...changes, version } })),
     onClose,
   });
   const { form } = sheet;
@@ -52,11 +45,7 @@ export function RecodeSheet({ claim, line, onClose }: RecodeSheetProps) {
   }));
 
   return (
-    <FormSheet
-      {...sheet}
-      title={t('review.recode')}
-      subtitle={[line.merchant, money(line.amount, line.currency)].filter(Boolean).join(' · ')}
-    >
+    <FormSheet {...sheet} title={t('review.recode')} subtitle={subtitle}>
       <form.AppField name="typeId">
         {(field) => (
           <field.Picker label={t('documents.line.type')} options={options} hint={subjectOf(field.state.value)} />

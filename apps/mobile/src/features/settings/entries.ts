@@ -11,6 +11,14 @@ export const JOURNAL: Required<MenuEntry> = {
   roles: BOOKKEEPERS,
 };
 
+export const STAND_INS = {
+  href: '/stand-ins',
+  icon: 'calendar-days',
+  tone: 'violet',
+  title: 'standIns.title',
+  hint: 'standIns.summary',
+} satisfies MenuEntry;
+
 export const SETTINGS: Required<MenuEntry>[] = [
   {
     href: '/settings/members',
@@ -76,6 +84,8 @@ export const SETTINGS: Required<MenuEntry>[] = [
     hint: 'rates.summary',
     roles: BOOKKEEPERS,
   },
+  { href: '/settings/flows', icon: 'route', tone: 'info', title: 'flows.title', hint: 'flows.summary', roles: ADMINS },
+  { ...STAND_INS, roles: ADMINS },
   {
     href: '/settings/invoices',
     icon: 'receipt-text',

@@ -37,5 +37,6 @@ export { default as review } from './review.json';
 export { default as settings } from './settings.json';
 export { default as shell } from './shell.json';
 export { default as standards } from './standards.json';
+export { default as standIns } from './stand-ins.json';
 export { default as sync } from './sync.json';
 export { default as trips } from './trips.json';

@@ -11,6 +11,7 @@ import { linesOf, useQueue, useRecords } from '@/lib/sync';
 import { kindOf } from '../kinds';
 import { ActionButton, type Failure, type Perform } from './action-button';
 import { ACTION_TABLE, type BarAction } from './action-table';
+import { KeyHint } from './key-hint';
 
 type ActionBarProps = {
   document: DocumentDetail;
@@ -82,6 +83,7 @@ export function ActionBar({ document, onOutdated, onGone, onNext }: ActionBarPro
         </Banner>
       )}
       <View className="flex-row flex-wrap justify-end gap-2.5">
+        {document.actions.includes('approve') && <KeyHint />}
         {offered.map((action) => {
           const { variant } = ACTION_TABLE[action];
           const button = {

@@ -3,12 +3,16 @@ import { type ComponentProps, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, confirm } from '@/components/ui';
 import { useFormat } from '@/lib/format';
+import { useKeys } from '@/lib/keys';
 import { useChange } from '@/lib/query';
 import { ACTION_TABLE, type ActionWith, asks } from './action-table';
 import { PaySheet } from './pay-sheet';
 import { ReasonSheet } from './reason-sheet';
 
 type SentAction = ActionWith<{ route: string }>;
+
+/** An approval cannot be undone, so its key needs Shift. */
+const KEYS: Partial<Record<SentAction, string>> = { approve: 'A', reject: 'r' };
 
 /** Runs `send` as the bar's one action. It throws whatever the user could put right or try again. */
 export type Perform = (action: SentAction, seen: DocumentDetail, send: () => Promise<unknown>) => Promise<void>;
@@ -59,6 +63,9 @@ export function ActionButton({ action, document, button, perform, onFail }: Acti
       }));
     if (agreed) await sendAtOnce();
   }
+
+  const key = KEYS[action];
+  useKeys(key && !button.loading && !button.disabled ? { [key]: press } : {});
 
   return (
     <>

@@ -1,15 +1,16 @@
-import type { Claim, ExpenseLine } from '@defray/core';
+import type { Claim } from '@defray/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Note, Panel, SectionHeader, Sheet, useWide } from '@/components/ui';
+import { Note, Panel, SectionHeader, Sheet, useWide } from '@/components/ui';
 import { ClaimAllocation } from '@/features/allocation/claim-allocation';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
 import { LineRow } from '@/features/lines/line-row';
-import { RecodeSheet } from '@/features/review/recode-sheet';
+import { useLineAmendments } from '@/features/review/use-line-amendments';
 import { TripRow } from '@/features/travel-requests/trip-link';
 import { useTripRemarks } from '@/features/travel-requests/use-trip-remarks';
+import { useKeys } from '@/lib/keys';
 import { DocumentLayout } from './document-layout';
 import { FlagNotices } from './flag-notices';
 import { LineDetails } from './line-details';
@@ -23,25 +24,14 @@ export function ClaimBody({ document }: { document: Claim }) {
   const [beside, setBeside] = useState(useWide());
   const [openId, setOpenId] = useState<string>();
   const [shown, setShown] = useState(FIRST_LINES);
-  const [recoded, setRecoded] = useState<ExpenseLine>();
   const { lines, trip } = document;
   const remarks = useTripRemarks(lines, trip);
   const isSplit = document.allocationMode === 'perLine';
   const chosen = lines.find(({ id }) => id === openId);
   const aside = beside ? (chosen ?? lines.find(({ receipts }) => receipts.length > 0) ?? lines[0]) : undefined;
-  const recodeButton = (line: ExpenseLine | undefined, className?: string) =>
-    document.actions.includes('recode') && (
-      <Button
-        variant="secondary"
-        icon="pencil-line"
-        label={t('review.recode')}
-        className={className}
-        onPress={() => {
-          if (!beside) setOpenId(undefined);
-          setRecoded(line);
-        }}
-      />
-    );
+  const amendments = useLineAmendments(document, () => beside || setOpenId(undefined));
+  const step = (by: number) => aside && setOpenId((lines[lines.indexOf(aside) + by] ?? aside).id);
+  useKeys({ n: () => step(1), p: () => step(-1) });
 
   return (
     <View
@@ -70,25 +60,26 @@ export function ClaimBody({ document }: { document: Claim }) {
               />
             ))}
           </Panel>
+          {document.actions.includes('supplement') && <Note icon="paperclip">{t('review.supplementHint')}</Note>}
           <ClaimAllocation claim={document} />
         </DocumentLayout>
       </View>
       {aside && (
         <View className="top-0 w-[40%] gap-3 web:sticky">
           <LineDetails key={aside.id} line={aside} beside isSplit={isSplit} />
-          {recodeButton(aside)}
+          {amendments.buttonsFor(aside)}
         </View>
       )}
       <Sheet
         open={Boolean(chosen) && !beside}
         onClose={() => setOpenId(undefined)}
         title={chosen?.merchant || typeOf(chosen?.typeId)?.name || t('documents.line.expense')}
-        footer={recodeButton(chosen, 'flex-1')}
+        footer={amendments.buttonsFor(chosen)}
       >
         {chosen && <FlagNotices document={document} line={chosen} />}
         {chosen && <LineDetails line={chosen} isSplit={isSplit} />}
       </Sheet>
-      {recoded && <RecodeSheet claim={document} line={recoded} onClose={() => setRecoded(undefined)} />}
+      {amendments.sheet}
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { BudgetNotices, BudgetPanel, budgetsOf } from '@/features/budgets/budget
 import { PolicyLink } from '@/features/policy/policy-reader';
 import { DocumentVouchers } from '@/features/review/document-vouchers';
 import { FlagNotices } from './flag-notices';
-import { ConfirmationNotice, ReturnNotice } from './notices';
+import { ConfirmationNotice, ReturnNotice, RoundNotice } from './notices';
 import { PaymentPanel } from './payment-panel';
 import { PeopleSummary } from './people-summary';
 import { Timeline } from './timeline';
@@ -29,6 +29,7 @@ export function DocumentLayout({ document, notices, children }: DocumentLayoutPr
       <FlagNotices document={document} />
       <BudgetNotices document={document} />
       {notices}
+      <RoundNotice document={document} />
       <PeopleSummary document={document} />
       {children}
       <BudgetPanel budgets={budgetsOf(document)} />

@@ -1,15 +1,17 @@
 import type { DocumentDetail } from '@defray/core';
-import { type Href, useLocalSearchParams } from 'expo-router';
+import { type Href, router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner, ErrorState, goBack, Money, Screen, Skeleton, SkeletonRows } from '@/components/ui';
+import { useInboxQuery } from '@/features/inbox/use-inbox-query';
 import { refusalOf, useErrorText } from '@/lib/api';
-import { useRoute } from '@/lib/query';
+import { usePages, useRoute } from '@/lib/query';
 import { ActionBar } from '../actions/action-bar';
 import { ACTION_TABLE } from '../actions/action-table';
 import { StatusBadge } from '../badges';
 import { kindOf } from '../kinds';
+import { useNextInQueue } from '../use-next-in-queue';
 import { WhatChanged } from './what-changed';
 
 type DocumentViewProps = {
@@ -22,8 +24,12 @@ type DocumentViewProps = {
 };
 
 export function DocumentScreen() {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return <DocumentView key={id} id={id} back="/documents" onGone={() => goBack('/documents')} />;
+  const { id, from } = useLocalSearchParams<{ id: string; from?: string }>();
+  const back = from === 'inbox' ? '/inbox' : '/documents';
+  const inbox = usePages('listDocuments', { query: useInboxQuery() }, { enabled: from === 'inbox' });
+  const next = useNextInQueue(from === 'inbox' ? inbox.data : undefined, id);
+  const onNext = next && (() => router.setParams({ id: next.id }));
+  return <DocumentView key={id} id={id} back={back} onGone={() => goBack(back)} onNext={onNext} />;
 }
 
 export function DocumentView({ id, back, ...exits }: DocumentViewProps) {

@@ -9,6 +9,8 @@ import { useEventText } from './use-event-text';
 
 type NoticeProps = { document: DocumentBase };
 
+const FIRST_CHANGES = 5;
+
 export function ReturnNotice({ document }: NoticeProps) {
   const { withReason } = useEventText();
   const event = document.timeline.at(-1);
@@ -16,6 +18,25 @@ export function ReturnNotice({ document }: NoticeProps) {
   return (
     <Banner tone="warning" icon="undo-2">
       {withReason(event)}
+    </Banner>
+  );
+}
+
+/** For whoever saw an earlier round. The timeline lists every change. */
+export function RoundNotice({ document }: NoticeProps) {
+  const { t } = useTranslation();
+  const { changesOf, withReason } = useEventText();
+  const start = document.timeline.findIndex(({ round }) => round === document.round);
+  const [returned, submitted] = [document.timeline[start - 1], document.timeline[start]];
+  if (!returned || !submitted?.changes || currentSteps(document).length === 0) return null;
+
+  const changes = changesOf(submitted);
+  const count = changes.length - FIRST_CHANGES;
+  const lead = t(changes.length > 0 ? 'documents.sinceLast.lead' : 'documents.sinceLast.nothing');
+  const rest = count > 0 ? [t('documents.sinceLast.more', { count })] : [];
+  return (
+    <Banner tone={changes.length > 0 ? 'info' : 'warning'} icon="history">
+      {`${withReason(returned)}\n${[lead, ...changes.slice(0, FIRST_CHANGES), ...rest].join('\n• ')}`}
     </Banner>
   );
 }

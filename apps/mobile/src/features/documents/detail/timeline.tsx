@@ -1,10 +1,11 @@
 import { currentSteps, type DocumentBase, isPayable, type Step, type TimelineEntry } from '@defray/core';
 import { compact, upperFirst } from 'es-toolkit';
-import { Fragment } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { cn } from 'tailwind-variants';
 import { Icon, type IconName, Panel, SOFT_GROUND, Text, type Tone } from '@/components/ui';
+import { Reassign } from '@/features/flows/reassign';
 import { useFormat } from '@/lib/format';
 import { useNames } from '../use-names';
 import { useEventText } from './use-event-text';
@@ -48,7 +49,7 @@ const MARKS: Record<TimelineEntry['type'], Mark> = {
 export function Timeline({ document }: { document: DocumentBase }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { within, takers } = useNames();
+  const { leading, within, takers } = useNames();
   const { deedOf, changesOf } = useEventText();
   const { timeline, status, waitingOn, waitingRole } = document;
 
@@ -87,9 +88,18 @@ export function Timeline({ document }: { document: DocumentBase }) {
         <Entry
           key={`step ${step.order}`}
           {...turn(current.includes(step))}
-          title={upperFirst(takers(step.approverIds, step.pool))}
-          notes={[taskOf(step)]}
-        />
+          title={upperFirst(takers(step.approverId ? [step.approverId] : step.approverIds, step.pool))}
+          notes={[
+            taskOf(step),
+            ...step.standIns.map(({ userId, forId }) =>
+              t('documents.timeline.standIn', { standIn: leading(userId), away: within(forId) }),
+            ),
+          ]}
+        >
+          {step.kind === 'approve' && document.actions.includes('reassign') && (
+            <Reassign document={document} step={step} />
+          )}
+        </Entry>
       ))}
       {isPayable(document.kind) && (running || status === 'approved') && (
         <Entry
@@ -102,9 +112,9 @@ export function Timeline({ document }: { document: DocumentBase }) {
   );
 }
 
-type EntryProps = Mark & { title: string; when?: string; notes: (string | false | undefined)[] };
+type EntryProps = Mark & { title: string; when?: string; notes: (string | false | undefined)[]; children?: ReactNode };
 
-function Entry({ icon, tone, title, when, notes }: EntryProps) {
+function Entry({ icon, tone, title, when, notes, children }: EntryProps) {
   return (
     <View role="listitem" className="flex-row gap-2.5">
       <View className={cn('size-7 items-center justify-center rounded-full', icon !== LATER.icon && SOFT_GROUND[tone])}>
@@ -121,11 +131,12 @@ function Entry({ icon, tone, title, when, notes }: EntryProps) {
             </Text>
           ) : null}
         </View>
-        {compact(notes).map((note) => (
-          <Text key={note} variant="secondary">
+        {compact(notes).map((note, index) => (
+          <Text key={index} variant="secondary">
             {note}
           </Text>
         ))}
+        {children}
       </View>
     </View>
   );

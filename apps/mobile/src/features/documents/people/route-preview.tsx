@@ -50,11 +50,11 @@ export function PeopleSummary({ people: { applicantId, chargeToId, payeeId }, pa
 export function RoutePreview({ kind, people, payout, amount, departmentIds }: PreviewProps) {
   const { t } = useTranslation();
   const { myId, within, takers } = useNames();
-  const { actor, members, isReady } = useDirectory();
-  const { flow, approverIds, ...choice } = useApproverChoice()(kind, people);
+  const { actor, isReady } = useDirectory();
+  const { flow, approverIds, refusal, ...choice } = useApproverChoice()(kind, people);
   if (!flow || !isReady) return null;
 
-  const picker = approverIds && members.some(({ userId }) => choice.isEligible(userId)) && (
+  const picker = approverIds && (approverIds.length > 0 || refusal) && (
     <ApproverChoice approverIds={approverIds} {...choice} />
   );
 
@@ -93,7 +93,7 @@ export function RoutePreview({ kind, people, payout, amount, departmentIds }: Pr
   return (
     <>
       {picker}
-      {(!picker || approverIds.length > 0) && <Note icon="route">{sentences.join(' ')}</Note>}
+      {!refusal && <Note icon="route">{sentences.join(' ')}</Note>}
     </>
   );
 }

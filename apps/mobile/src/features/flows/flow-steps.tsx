@@ -1,0 +1,68 @@
+import { type FlowStep, MAX_FLOW_STEPS } from '@defray/core';
+import { compact, upperFirst } from 'es-toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar, IconTile, Note, Panel, Row, SectionHeader } from '@/components/ui';
+import { useDirectory } from '@/features/members/use-directory';
+import { useFormat } from '@/lib/format';
+import { OrderButtons } from './order-buttons';
+import { StepSheet } from './step-sheet';
+
+const ICONS = { leader: 'user-check', cost_owners: 'building', role: 'users' } as const;
+
+export function FlowSteps({ steps, onChange }: { steps: FlowStep[]; onChange: (steps: FlowStep[]) => void }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { memberOf, nameOf } = useDirectory();
+  const [openAt, setOpenAt] = useState<number>();
+  const arrange = (arranged: FlowStep[]) => onChange(arranged.map((step, index) => ({ ...step, order: index + 1 })));
+
+  function titleOf(step: FlowStep) {
+    if (step.by === 'role') return upperFirst(t(`documents.anyOf.${step.role}`));
+    return step.by === 'member' ? nameOf(step.userId) : t(`flows.by.${step.by}.label`);
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('flows.steps')} />
+      <Panel>
+        {steps.map((step, index) => (
+          <Row
+            key={step.order}
+            leading={
+              step.by === 'member' ? (
+                <Avatar id={step.userId} name={nameOf(step.userId)} />
+              ) : (
+                <IconTile name={ICONS[step.by]} />
+              )
+            }
+            title={titleOf(step)}
+            subtitle={compact([
+              t('flows.step', { order: step.order }),
+              step.above && t('flows.above', { amount: format.money(step.above, undefined, { trim: true }) }),
+              step.by === 'member' && memberOf(step.userId)?.status === 'left' && t('members.left'),
+            ]).join(' · ')}
+            onPress={() => setOpenAt(index)}
+            trailing={<OrderButtons items={steps} index={index} name={titleOf(step)} onChange={arrange} />}
+          />
+        ))}
+        {steps.length < MAX_FLOW_STEPS && (
+          <Row
+            leading={<IconTile name="plus" tone="muted" />}
+            title={t('flows.add')}
+            onPress={() => setOpenAt(steps.length)}
+          />
+        )}
+      </Panel>
+      {steps.every(({ above }) => above) && <Note>{t('flows.fallback')}</Note>}
+      {openAt !== undefined && (
+        <StepSheet
+          order={openAt + 1}
+          step={steps[openAt]}
+          onDone={(step) => arrange([...steps.slice(0, openAt), step, ...steps.slice(openAt + 1)])}
+          onClose={() => setOpenAt(undefined)}
+        />
+      )}
+    </>
+  );
+}
