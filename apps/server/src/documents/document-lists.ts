@@ -13,6 +13,10 @@ import { presentRow } from './present-row';
 
 const CURSOR = z.tuple([fields.timestamp, fields.id]);
 
+/** With the flags that `presentRow` works out. */
+const HAS_CONCERN = sql`(d.flags && ${concernsAmong(FLAG_NAMES)} OR d.payee_id <> d.applicant_id
+  OR (d.round > 1 AND d.status = 'in_approval'))`;
+
 function matching({ directory }: Caller, search: string) {
   const wanted = search.toLowerCase();
   const people = [...directory.members.values()]
@@ -41,7 +45,7 @@ export class DocumentLists {
       box.where,
       status && sql`d.status = ${status}`,
       kind && sql`d.kind = ${kind}`,
-      flagged && sql`(d.payee_id <> d.applicant_id OR d.flags && ${concernsAmong(FLAG_NAMES)}) = ${flagged}`,
+      flagged && sql`${HAS_CONCERN} = ${flagged}`,
       search && matching(caller, search),
       last && sql`(${box.sortAt}, d.id) ${beyond} (${last[0]}, ${last[1]})`,
     ];

@@ -44,7 +44,12 @@ export function presentRow(
     finished: document.finished && status === 'approved',
     payMethod: document.payMethod ?? 'transfer',
     payeeBank: account && { ...shownPartOf(account), accountId: account.accountId, typedById: account.typedById },
-    flags: [...(payeeId === applicantId ? [] : ['payee_differs' as const]), ...document.flags, ...marks],
+    flags: [
+      ...(payeeId === applicantId ? [] : ['payee_differs' as const]),
+      ...document.flags,
+      ...(round > 1 && status === 'in_approval' ? ['resubmitted' as const] : []),
+      ...marks,
+    ],
     chat: chatFor(userId, document),
     createdAt: document.createdAt.toISOString(),
     updatedAt: document.updatedAt.toISOString(),

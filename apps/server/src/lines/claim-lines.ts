@@ -74,8 +74,9 @@ export class ClaimLines {
   async revise(line: ExpenseLineEntity, changes: Partial<ExpenseLineEntity>): Promise<void> {
     const { companyId, id, version } = line;
     const written = { ...changes, version: version + 1 };
-    Object.assign(line, written);
     await this.db.manager.update(ExpenseLineEntity, { companyId, id }, written);
+    const stored = sql`SELECT *, possible_duplicate(expense_lines) FROM expense_lines`;
+    Object.assign(line, await this.db.row(sql`${stored} WHERE company_id = ${companyId} AND id = ${id}`));
   }
 
   async thaw({ companyId, id }: DocumentEntity): Promise<void> {

@@ -44,6 +44,20 @@ describe('fixed flows', () => {
     await refused(setFlow({ steps: [{ by: 'leader', above: -1 }] }), 'amount_negative');
   });
 
+  test('the heads of the other departments in the allocation are among the cost’s owners', async () => {
+    const { admin, leader, accountant, cashier, employee } = staff;
+    const sales = await admin.createDepartment({ body: { name: 'Sales', headUserId: cashier.id } });
+    const headless = await admin.createDepartment({ body: { name: 'Support' } });
+    const allocations = [
+      { targetType: 'dept', targetId: sales.id, amount: '60' },
+      { targetType: 'dept', targetId: headless.id, amount: '40' },
+    ];
+    const claim = await submitClaim(employee, { allocations });
+    expect(routeOf(claim)).toEqual([[leader.id], [cashier.id], [accountant.id]]);
+    const lowered = await leader.lowerLine(onLine(claim, claim.lines[0], { amount: '50.01', comment: 'Half' }));
+    expect(lowered.allocations.map(({ amount }) => amount)).toEqual(['30.01', '20.00']);
+  });
+
   test('an admin reassigns a step, though not to someone involved, nor on their own claim', async () => {
     const { admin, leader, accountant, cashier, employee, hire } = staff;
     const claim = await submitClaim(employee);
@@ -111,6 +125,9 @@ describe('settling without refiling', () => {
     expect([await inbox('true'), await inbox('false')]).toEqual([0, 1]);
     expect(String(await leader.downloadFile({ params: file }))).toBe('receipt');
     await refused(leader.approveDocument(on(claim, { version: claim.version })), 'stale_version');
+
+    const [another, its] = await claimOf({ amount: '12' });
+    expect((await employee.supplementLine(onLine(another, its, addition))).flags).toEqual(['possible_duplicate']);
   });
 
   test('what is lowered and struck is not paid or reported', async () => {
@@ -133,6 +150,18 @@ describe('settling without refiling', () => {
 
     expect((await employee.listLines()).items).toMatchObject([{ amount: '80.00', cut: { reason: 'Private' } }]);
     expect((await submitClaim(employee, { lineIds: [wine.id] })).flags).toContain('cut_before');
+  });
+
+  test('mileage is lowered by its distance, and stays lowered in the next round', async () => {
+    const { admin, leader, employee, typeNamed } = staff;
+    const type = await admin.updateExpenseType(
+      on(typeNamed('Taxi'), { entry: 'quantity', unit: 'km', unitRate: '1.2' }),
+    );
+    const [claim, drive] = await claimOf({ typeId: type.id, quantity: '100' });
+    await refused(leader.lowerLine(onLine(claim, drive, { amount: '96', comment: 'Detour' })), 'quantity_required');
+    await leader.lowerLine(onLine(claim, drive, { quantity: '80', comment: 'Detour' }));
+    await leader.rejectDocument(on(claim, { comment: 'Wrong account' }));
+    expect(await employee.submitDocument(on(claim))).toMatchObject({ amount: '96.00', flags: ['resubmitted'] });
   });
 
   test('only the current approver cuts, and only so that the total falls and stays above zero', async () => {
@@ -169,6 +198,7 @@ describe('settling without refiling', () => {
     ]);
     await leader.rejectDocument(on(claim, { comment: 'Still too much' }));
     expect((await employee.submitDocument(on(claim))).timeline.at(-1)?.changes).toEqual([]);
+    expect((await leader.getDocument(on(claim))).flags).toContain('resubmitted');
   });
 });
 

@@ -20,6 +20,10 @@ import { Events } from '../platform/events/events';
 import type { Caller } from '../platform/http/caller';
 import { enforce, refuse } from '../platform/refused';
 
+export function onBehalf({ userId }: Caller, personId: string | null | undefined): TimelineNote {
+  return personId && personId !== userId ? { forId: personId } : {};
+}
+
 function turnOf({ directory }: Caller, document: DocumentState): { waitingOn: string[]; waitingRole: Role | null } {
   const people = waitingOn(document, directory);
   const awaitsPayment = document.status === 'approved' && people.length > 0;

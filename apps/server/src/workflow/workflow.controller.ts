@@ -3,6 +3,7 @@ import { Controller } from '@nestjs/common';
 import type { DocumentEntity } from '../documents/document.entity';
 import { Input, Serves, type Call, type Reply } from '../platform/http/call';
 import { Moves } from './moves';
+import { Submissions } from './submissions';
 import { WorkflowService } from './workflow.service';
 
 type ActionCall = Pick<Call<'withdrawDocument'>, 'caller' | 'params' | 'body' | 'change'>;
@@ -11,6 +12,7 @@ type ActionCall = Pick<Call<'withdrawDocument'>, 'caller' | 'params' | 'body' | 
 export class WorkflowController {
   constructor(
     private readonly workflow: WorkflowService,
+    private readonly submissions: Submissions,
     private readonly moves: Moves,
   ) {}
 
@@ -26,7 +28,9 @@ export class WorkflowController {
 
   @Serves('submitDocument')
   submit(@Input() call: Call<'submitDocument'>) {
-    return this.act('submit', call, (document) => this.workflow.submit(call.caller, document, call.body.approverIds));
+    return this.act('submit', call, (document) =>
+      this.submissions.submit(call.caller, document, call.body.approverIds),
+    );
   }
 
   @Serves('withdrawDocument')

@@ -12,6 +12,7 @@ import { TravelRequestsModule } from '../travel-requests/travel-requests.module'
 import { KindHandlers } from './kind-handlers';
 import { Moves } from './moves';
 import { RoundChanges } from './round-changes';
+import { Submissions } from './submissions';
 import { WorkflowController } from './workflow.controller';
 import { WorkflowService } from './workflow.service';
 
@@ -29,7 +30,7 @@ import { WorkflowService } from './workflow.service';
     PaymentsModule,
   ],
   controllers: [WorkflowController],
-  providers: [KindHandlers, Moves, RoundChanges, WorkflowService],
+  providers: [KindHandlers, Moves, RoundChanges, Submissions, WorkflowService],
   exports: [KindHandlers, Moves, WorkflowService],
 })
 export class WorkflowModule {}

@@ -1,17 +1,10 @@
 import {
-  chosenIn,
   currentSteps,
   decide,
-  documentNumber,
   OPEN_STATUSES,
-  planRound,
   refusalOfAction,
-  refusalOfChoice,
-  refusalOfPayMethod,
-  refusalOfPeople,
   standsInFor,
   statusOfRound,
-  toDecimal,
   type Action,
   type Decision,
   type DocumentDetail,
@@ -21,22 +14,18 @@ import {
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Offsets } from '../advances/offsets';
-import { BudgetChecks } from '../budgets/budget-checks';
 import type { TimelineNote } from '../documents/document-event';
 import type { DocumentChanges, DocumentEntity } from '../documents/document.entity';
 import { DocumentsService } from '../documents/documents.service';
 import { PayeeAccounts } from '../documents/payee-accounts';
-import { FlowsService } from '../flows/flows.service';
 import { Directories } from '../members/directories';
 import { PaymentsService } from '../payments/payments.service';
 import { Clock } from '../platform/clock';
-import { Counters } from '../platform/database/counters';
 import type { Caller } from '../platform/http/caller';
 import { checkVersion } from '../platform/http/versions';
 import { enforce, refuse } from '../platform/refused';
-import { PolicyService } from '../policy/policy.service';
 import { KindHandlers } from './kind-handlers';
-import { Moves } from './moves';
+import { Moves, onBehalf } from './moves';
 import { RoundChanges } from './round-changes';
 
 /** The actions of the state table, for every kind of document. Each takes a document that `lockFor` has cleared. */
@@ -44,13 +33,9 @@ import { RoundChanges } from './round-changes';
 export class WorkflowService {
   constructor(
     private readonly clock: Clock,
-    private readonly counters: Counters,
     private readonly directories: Directories,
-    private readonly policy: PolicyService,
-    private readonly flows: FlowsService,
     private readonly documents: DocumentsService,
     private readonly payeeAccounts: PayeeAccounts,
-    private readonly budgets: BudgetChecks,
     private readonly offsets: Offsets,
     private readonly payments: PaymentsService,
     private readonly kinds: KindHandlers,
@@ -74,49 +59,6 @@ export class WorkflowService {
     const document = await this.lock(caller, id, seenVersion);
     enforce(refusalOfAction(action, caller, { ...document, linked: await this.documents.linkedTo(document) }));
     return document;
-  }
-
-  async submit(caller: Caller, document: DocumentEntity, approverIds = chosenIn(document)): Promise<void> {
-    const { companyId, kind, returnedAs } = document;
-    enforce(refusalOfPeople(caller, document));
-    const { charges = [], ...content } = await this.kinds.of(document).submit(caller, document);
-    const { payMethod, account } = await this.payeeAccounts.settle(document);
-    enforce(refusalOfPayMethod(payMethod, account !== null));
-
-    const round = document.round + 1;
-    const flow = await this.flows.of(caller, kind);
-    const submission = {
-      ...document,
-      ...content,
-      round,
-      approverIds,
-      costDepartmentIds: charges.map(({ departmentId }) => departmentId),
-      submittedById: caller.userId,
-      accountTypedById: account?.typedById ?? null,
-      total: toDecimal(content.amount ?? document.amount, caller.company.homeCurrency),
-    };
-    if (flow.mode === 'flexible') enforce(refusalOfChoice(approverIds, submission, caller.directory));
-    const steps = [...document.steps, ...planRound(caller, submission, flow)];
-    const year = caller.today.slice(0, 4);
-    const changes = {
-      ...content,
-      ...(await this.budgets.judge(caller, { ...submission, steps }, charges)),
-      policyVersion: await this.policy.versionInForce(caller),
-      payMethod,
-      account,
-      round,
-      steps,
-      status: statusOfRound({ round, steps }),
-      number: document.number ?? documentNumber(kind, year, await this.counters.next(companyId, `${kind} ${year}`)),
-      submittedById: caller.userId,
-      submittedAt: this.clock.now(),
-      returnedAs: null,
-    };
-    await this.moves.make(caller, document, 'submitted', changes, {
-      ...onBehalf(caller, document.applicantId),
-      ...(returnedAs && { changes: await this.roundChanges.since(caller, returnedAs, { ...document, ...changes }) }),
-    });
-    await this.payeeAccounts.rememberVouchedFor(caller, document);
   }
 
   async accept(
@@ -206,8 +148,4 @@ export class WorkflowService {
     await this.moves.make(caller, document, type, changes, note);
     if (document.status !== from) await this.kinds.of(document).moved?.(caller, document, from);
   }
-}
-
-function onBehalf({ userId }: Caller, personId: string | null | undefined): TimelineNote {
-  return personId && personId !== userId ? { forId: personId } : {};
 }

@@ -20,6 +20,7 @@ export const FLAGS = {
   stale_rate: 'warning',
   card_amount: 'warning',
   self_reported_fare: 'info',
+  resubmitted: 'info',
   lowest_fare: 'good',
 } as const satisfies Record<string, 'danger' | 'warning' | 'info' | 'good'>;
 

@@ -1,10 +1,10 @@
 import { MAX_FLOW_STEPS } from '@defray/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, IconTile, Panel, Row, SectionHeader } from '@/components/ui';
+import { Avatar, IconButton, IconTile, Panel, Row, SectionHeader } from '@/components/ui';
+import { MoveButtons } from '@/features/chart/move-buttons';
 import { MemberPicker } from '@/features/members/member-picker';
 import { useDirectory } from '@/features/members/use-directory';
-import { OrderButtons } from './order-buttons';
 
 type ApproverChoiceProps = {
   approverIds: string[];
@@ -28,7 +28,19 @@ export function ApproverChoice({ approverIds, isEligible, choose }: ApproverChoi
             leading={<Avatar id={userId} name={nameOf(userId)} />}
             overline={t('flows.step', { order: index + 1 })}
             title={nameOf(userId)}
-            trailing={<OrderButtons items={approverIds} index={index} name={nameOf(userId)} onChange={choose} />}
+            trailing={
+              <>
+                {approverIds.length > 1 && (
+                  <MoveButtons items={approverIds} index={index} name={nameOf(userId)} onChange={choose} />
+                )}
+                <IconButton
+                  icon="x"
+                  tone="muted"
+                  label={t('flows.remove', { name: nameOf(userId) })}
+                  onPress={() => choose(approverIds.filter((other) => other !== userId))}
+                />
+              </>
+            }
           />
         ))}
         {approverIds.length < MAX_FLOW_STEPS && members.some(isLeft) && (

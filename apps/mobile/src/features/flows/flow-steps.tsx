@@ -3,9 +3,9 @@ import { compact, upperFirst } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, IconTile, Note, Panel, Row, SectionHeader } from '@/components/ui';
+import { MoveButtons } from '@/features/chart/move-buttons';
 import { useDirectory } from '@/features/members/use-directory';
 import { useFormat } from '@/lib/format';
-import { OrderButtons } from './order-buttons';
 import { StepSheet } from './step-sheet';
 
 const ICONS = { leader: 'user-check', cost_owners: 'building', role: 'users' } as const;
@@ -43,7 +43,9 @@ export function FlowSteps({ steps, onChange }: { steps: FlowStep[]; onChange: (s
               step.by === 'member' && memberOf(step.userId)?.status === 'left' && t('members.left'),
             ]).join(' · ')}
             onPress={() => setOpenAt(index)}
-            trailing={<OrderButtons items={steps} index={index} name={titleOf(step)} onChange={arrange} />}
+            trailing={
+              steps.length > 1 && <MoveButtons items={steps} index={index} name={titleOf(step)} onChange={arrange} />
+            }
           />
         ))}
         {steps.length < MAX_FLOW_STEPS && (
@@ -60,6 +62,7 @@ export function FlowSteps({ steps, onChange }: { steps: FlowStep[]; onChange: (s
           order={openAt + 1}
           step={steps[openAt]}
           onDone={(step) => arrange([...steps.slice(0, openAt), step, ...steps.slice(openAt + 1)])}
+          onRemove={() => arrange(steps.filter((_, index) => index !== openAt))}
           onClose={() => setOpenAt(undefined)}
         />
       )}

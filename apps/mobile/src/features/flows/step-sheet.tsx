@@ -10,9 +10,15 @@ import { BoundMember } from '@/features/members/member-picker';
 
 const TAKERS = ['leader', 'cost_owners', 'role', 'member'] as const;
 
-type StepSheetProps = { order: number; step?: FlowStep; onDone: (step: FlowStep) => void; onClose: () => void };
+type StepSheetProps = {
+  order: number;
+  step?: FlowStep;
+  onDone: (step: FlowStep) => void;
+  onRemove: () => void;
+  onClose: () => void;
+};
 
-export function StepSheet({ order, step, onDone, onClose }: StepSheetProps) {
+export function StepSheet({ order, step, onDone, onRemove, onClose }: StepSheetProps) {
   const { t } = useTranslation();
   const threshold = useBudget();
   const schema = z
@@ -38,6 +44,13 @@ export function StepSheet({ order, step, onDone, onClose }: StepSheetProps) {
       title={t('flows.step', { order })}
       subtitle={t('flows.who')}
       submit={{ label: t('common.done') }}
+      other={
+        step && {
+          label: t('flows.removeStep'),
+          variant: 'danger',
+          onPress: () => sheet.attempt(() => Promise.resolve(onRemove())),
+        }
+      }
     >
       <Panel role="radiogroup" aria-label={t('flows.who')}>
         {TAKERS.map((taker) => (

@@ -7,6 +7,7 @@ import { Avatar, IconTile, Panel, Row, SectionHeader, TextField } from '@/compon
 import { MemberField } from '@/features/members/member-picker';
 import { useDirectory } from '@/features/members/use-directory';
 import { useErrorText } from '@/lib/api';
+import { useFormat } from '@/lib/format';
 import { useCompany } from '@/lib/session';
 import { readAmount } from '@/lib/typed-amount';
 
@@ -15,6 +16,7 @@ const MOST_NAMES = 4;
 /** The route that a flow gives as it stands on the screen, by the rules that the server routes with. */
 export function TryIt({ flow }: { flow: ApprovalFlow }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const errorText = useErrorText();
   const { homeCurrency } = useCompany();
   const { actor, directory, members, nameOf, isReady } = useDirectory();
@@ -79,8 +81,8 @@ export function TryIt({ flow }: { flow: ApprovalFlow }) {
         {choices.length > 0 ? (
           <Row
             leading={<IconTile name="users" />}
-            title={anyOf(choices)}
-            subtitle={t('flows.try.picks', { name: nameOf(userId) })}
+            title={t('flows.try.picks', { name: nameOf(userId) })}
+            subtitle={format.list(choices.map(nameOf))}
           />
         ) : (
           // One decision covers the later steps that only the same person could decide.

@@ -80,11 +80,10 @@ export function useLineRowProps(line: DeviceLine, assumedOwnerId?: string, remar
       <>
         <Text variant="secondary">{details.join(' · ')}</Text>
         <Remark line={line} />
-        {line.cut && (
+        {line.cut && (line.cut.to ?? line.amount) === line.amount && (
           <Text variant="secondary" weight="semibold" tone="warning">
             {t(line.cut.to === null ? 'review.wasStruck' : 'review.wasLowered', {
               from: format.money(line.cut.from, line.cut.currency),
-              to: format.money(line.cut.to ?? 0, line.cut.currency),
               reason: line.cut.reason,
             })}
           </Text>

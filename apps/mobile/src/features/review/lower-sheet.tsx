@@ -1,13 +1,24 @@
-import { api, type ExpenseLine, loweredFieldOf, lowerTo, minorDigits, readTypedAmount } from '@defray/core';
+import {
+  api,
+  type ExpenseLine,
+  loweredFieldOf,
+  lowerTo,
+  minorDigits,
+  readTypedAmount,
+  toDecimal,
+  toMinor,
+} from '@defray/core';
 import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { z } from 'zod';
 import { FormSheet, useSheetForm } from '@/components/form/form-sheet';
-import { Note, Segmented } from '@/components/ui';
+import { Chip, Note, Segmented } from '@/components/ui';
 import { useNames } from '@/features/documents/use-names';
 import { useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
 import { useChange } from '@/lib/query';
+import { useCompany } from '@/lib/session';
 import { type LineSheetProps, useLineSheet } from './use-line-sheet';
 
 const CUTS = ['lower', 'strike'] as const;
@@ -19,6 +30,13 @@ function readFigure(line: ExpenseLine, typed: Record<'amount' | 'quantity', stri
   return { [field]: size && (line.amount.startsWith('-') ? `-${size}` : size) };
 }
 
+/** What is left of an expense in the home currency once its excess over standard is taken off. */
+function withoutExcess({ amount, currency, overBy, unitRate }: ExpenseLine, homeCurrency: string) {
+  if (overBy === null || unitRate !== null || currency !== homeCurrency) return undefined;
+  const left = toMinor(amount, currency) - toMinor(overBy, currency);
+  return left > 0 ? toDecimal(left, currency) : undefined;
+}
+
 export function LowerSheet({ claim, line, onClose }: LineSheetProps) {
   const { t } = useTranslation();
   const { money } = useFormat();
@@ -28,6 +46,7 @@ export function LowerSheet({ claim, line, onClose }: LineSheetProps) {
   const strike = useChange('strikeLine');
   const { params, subtitle, amend } = useLineSheet(claim, line);
   const name = loweredFieldOf(line);
+  const standard = withoutExcess(line, useCompany().homeCurrency);
 
   const schema = z
     .object({ cut: z.enum(CUTS), amount: z.string(), quantity: z.string(), comment: api.strikeLine.body.shape.comment })
@@ -70,10 +89,21 @@ export function LowerSheet({ claim, line, onClose }: LineSheetProps) {
               label={t('review.allowed', { unit: name === 'quantity' ? line.unit : line.currency })}
               inputMode="decimal"
               autoFocus
-              hint={line.overBy ? t('review.overBy', { amount: money(line.overBy) }) : undefined}
             />
           )}
         </form.AppField>
+      )}
+      {cut === 'lower' && standard && (
+        <View className="-my-1.5 items-start">
+          <Chip
+            icon="flag"
+            label={t('review.toStandard', { amount: money(line.overBy ?? 0) })}
+            onPress={() => {
+              form.setFieldValue('amount', standard);
+              form.setFieldValue('comment', (comment) => comment || t('documents.flags.over_standard'));
+            }}
+          />
+        </View>
       )}
       <form.AppField name="comment">
         {(field) => <field.Text label={t('documents.reason.label')} multiline />}

@@ -5,7 +5,7 @@ import { isAccountFlag, toneOfFlag } from '../badges';
 import { useFlagText } from './use-flag-text';
 
 /** These have a banner in their own feature. */
-const EXPLAINED_ELSEWHERE: Flag[] = ['fare_outside_policy', 'over_budget', 'budget_warning'];
+const EXPLAINED_ELSEWHERE: Flag[] = ['resubmitted', 'fare_outside_policy', 'over_budget', 'budget_warning'];
 
 const ICONS: Partial<Record<Flag, IconName>> = {
   payee_differs: 'arrow-left-right',
