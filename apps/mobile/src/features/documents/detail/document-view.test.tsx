@@ -82,6 +82,7 @@ test('whoever must confirm reads where the money goes', async () => {
     basis: 'applicant',
     personId: 'me',
     approverIds: ['me'],
+    standIns: [],
     decision: 'pending',
   };
   await open({
