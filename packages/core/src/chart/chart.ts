@@ -16,7 +16,7 @@ export class Chart<Type extends Pick<ExpenseType, 'id' | 'name' | 'subjectId'> =
   private readonly childCounts = new Map<string | null, number>();
 
   /** The subjects of the company's paying accounts. */
-  private readonly paidFrom: readonly string[];
+  readonly paidFrom: readonly string[];
 
   constructor(types: readonly Type[], subjects: Iterable<Subject>, paidFrom: readonly string[] = []) {
     this.paidFrom = paidFrom;

@@ -90,6 +90,7 @@ function Pairing({ chart, subject, onClose, disabled }: Required<SubjectSheetPro
     return (
       <Note icon="landmark">{t('chart.subject.isControl', { role: t(`chart.control.names.${subject.control}`) })}</Note>
     );
+  if (chart.paidFrom.includes(subject.id)) return <Note icon="landmark">{t('chart.subject.isPaidFrom')}</Note>;
   if (subject.archived) return null;
   if (!chart.isPairable(subject)) return <Note>{t('chart.subject.isParent')}</Note>;
   return (

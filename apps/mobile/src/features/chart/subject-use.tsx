@@ -8,6 +8,7 @@ export function SubjectUse({ chart, subject: { id, control } }: { chart: Chart; 
   const { t } = useTranslation();
   const holder = chart.holderOf(id);
   if (control) return <Badge icon="landmark" label={t('chart.control.badge')} />;
+  if (chart.paidFrom.includes(id)) return <Badge icon="landmark" label={t('chart.subject.bankAccount')} />;
   if (!holder) return null;
   const { name, icon, colour, archived } = holder;
   return (

@@ -8,11 +8,19 @@ export function useChart() {
   const errorText = useErrorText();
   const types = useAll('listExpenseTypes');
   const subjects = useAll('listSubjects');
+  const accounts = useAll('listPayingAccounts').data;
   const failure = types.error ?? subjects.error;
   return {
     chart: useMemo(
-      () => types.data && subjects.data && new Chart(types.data, subjects.data),
-      [types.data, subjects.data],
+      () =>
+        types.data &&
+        subjects.data &&
+        new Chart(
+          types.data,
+          subjects.data,
+          accounts?.map(({ subjectId }) => subjectId),
+        ),
+      [types.data, subjects.data, accounts],
     ),
     error: failure ? errorText(failure) : undefined,
     onRefresh: () => Promise.all([types.refetch(), subjects.refetch()]),

@@ -1,7 +1,8 @@
 import { ENTRIES } from '@defray/core';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Note, Panel, SectionHeader } from '@/components/ui';
+import { Banner, Panel, SectionHeader } from '@/components/ui';
 import { pathOf, treeOf } from '@/features/departments/department-tree';
 import { useDirectory } from '@/features/members/use-directory';
 import { useCompany } from '@/lib/session';
@@ -37,7 +38,9 @@ export function TypeSettings(props: SubjectFieldsProps) {
 
       <Amounts form={form} values={values} />
       {exceptions.some(({ perItemLimit, perDayLimit }) => perItemLimit ?? perDayLimit) && (
-        <Note>{t('chart.editor.ownLimits')}</Note>
+        <Banner tone="muted" action={{ label: t('common.seeAll'), onPress: () => router.push('/settings/standards') }}>
+          {t('chart.editor.ownLimits')}
+        </Banner>
       )}
       <Requirements form={form} values={values} />
 
