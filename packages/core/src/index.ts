@@ -51,6 +51,7 @@ export * from './http/contract';
 export * from './http/route';
 export * from './imports/contract';
 export * from './journal/contract';
+export * from './journal/entry-name';
 export * from './language';
 export * from './ledger/voucher';
 export * from './lines/contract';

@@ -163,3 +163,21 @@ test('a closed period takes no entries, and its accrual outlasts the payment', a
   expect(await accountant.getClosing()).toEqual({ closedThrough: '2020-02-29' });
   expect(await pay(await approved([{}]), '2020-03-31')).toMatchObject({ status: 'paid' });
 });
+
+test('a vendor payment’s voucher and its reversal link to the payment, and are told apart in a file', async () => {
+  const { accountant, cashier, typeNamed, exported } = await books();
+  const deptId = (await cashier.listDepartments()).items[0].id;
+  const payment = await cashier.recordDirectPayment({
+    body: { vendor: 'Acme', amount: '90', typeId: typeNamed('Hotel').id, deptId },
+  });
+  await cashier.reverseDirectPayment(on(payment, { comment: 'Paid twice' }));
+
+  expect((await accountant.listJournalEntries()).items).toMatchObject([
+    { directPaymentId: payment.id, reversalReason: 'Paid twice' },
+    { directPaymentId: payment.id, reversalReason: null },
+  ]);
+  expect(Object.keys(groupBy(await exported({ layout: 'csv' }), (row) => row.Memo))).toEqual([
+    'Vendor payment Acme',
+    'Reversal: Vendor payment Acme',
+  ]);
+});

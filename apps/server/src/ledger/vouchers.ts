@@ -45,12 +45,13 @@ export class Vouchers {
     const inOrder = raw(`ORDER BY e.date ${order}, e.number ${order}`);
     const entries = await this.db.rows<Omit<JournalEntry, keyof Voucher>>(sql`
       SELECT e.id, e.number, e.date, e.kind, e.memo, e.reason AS reversal_reason, e.document_id,
-        d.number AS document_number, b.number AS batch_number
+        d.number AS document_number, v.id AS direct_payment_id, b.number AS batch_number
       FROM (
         SELECT * FROM journal_entries e WHERE e.company_id = ${companyId} AND ${IS_VOUCHER} AND ${condition}
         ${inOrder} LIMIT ${limit ?? null}
       ) e
       LEFT JOIN documents d ON d.company_id = e.company_id AND d.id = e.document_id
+      LEFT JOIN direct_payments v ON v.company_id = e.company_id AND v.entry_id = coalesce(e.reverses_id, e.id)
       LEFT JOIN exported_entries x ON x.company_id = e.company_id AND x.entry_id = e.id
       LEFT JOIN journal_batches b ON b.company_id = e.company_id AND b.id = x.batch_id
       ${inOrder}`);

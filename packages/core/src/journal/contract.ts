@@ -42,6 +42,7 @@ export const journalEntry = voucher.extend({
   reversalReason: z.string().nullable().describe('Set on an entry that reverses an earlier one'),
   documentId: id.nullable(),
   documentNumber: z.string().nullable(),
+  directPaymentId: id.nullable(),
   batchNumber: z.int().nullable().describe('The batch that first exported it'),
 });
 export type JournalEntry = z.infer<typeof journalEntry>;

@@ -3,19 +3,34 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Button, Chip, ChipRow, EmptyState, List, Money, Row, Sheet, Text, TextLink } from '@/components/ui';
+import {
+  Badge,
+  Button,
+  Chip,
+  ChipRow,
+  EmptyState,
+  List,
+  Money,
+  Note,
+  Row,
+  Sheet,
+  Text,
+  TextLink,
+} from '@/components/ui';
 import { useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
 import { usePages, useRoute } from '@/lib/query';
 import { BatchSheet } from './export-sheets';
 import { JournalFrame } from './journal-frame';
 import { MonthChip, useMonths } from './month-chip';
+import { useEntryKind } from './use-entry-kind';
 import { VoucherPanel } from './voucher-panel';
 
 export function EntriesTab() {
   const { t } = useTranslation();
   const format = useFormat();
   const errorText = useErrorText();
+  const kindOf = useEntryKind();
   const { months, chosen } = useMonths();
   const query = chosen ? { ...chosen, entries: 'all' as const } : {};
   const entries = usePages('listJournalEntries', { query });
@@ -51,6 +66,7 @@ export function EntriesTab() {
         renderItem={(entry, position) => (
           <Row
             position={position}
+            overline={kindOf(entry)}
             title={entry.memo.replace(`${entry.documentNumber} `, '')}
             subtitle={[t('journal.number', { number: entry.number }), entry.documentNumber].filter(Boolean).join(' · ')}
             value={<Money amount={entry.total} />}
@@ -89,22 +105,23 @@ export function EntriesTab() {
 
 function EntrySheet({ entry, onClose }: { entry: JournalEntry; onClose: () => void }) {
   const { t } = useTranslation();
-  const { number, date, memo, documentId, documentNumber } = entry;
+  const { number, date, memo, documentId, documentNumber, directPaymentId, reversalReason } = entry;
+  const kind = useEntryKind()(entry);
   function openDocument() {
     onClose();
-    router.push(`/documents/${documentId}`);
+    router.push(documentId ? `/documents/${documentId}` : `/direct-payments/${directPaymentId}`);
   }
   return (
     <Sheet
       open
       onClose={onClose}
-      title={t('journal.number', { number })}
+      title={[t('journal.number', { number }), kind].filter(Boolean).join(' · ')}
       subtitle={`${useFormat().shortDate(date)} · ${memo}`}
       footer={
-        documentId && (
+        (documentId ?? directPaymentId) && (
           <Button
             variant="secondary"
-            label={t('journal.openDocument', { documentNumber })}
+            label={t(documentId ? 'journal.openDocument' : 'journal.openPayment', { documentNumber })}
             onPress={openDocument}
             className="flex-1"
           />
@@ -112,6 +129,7 @@ function EntrySheet({ entry, onClose }: { entry: JournalEntry; onClose: () => vo
       }
     >
       <VoucherPanel {...entry} />
+      {reversalReason ? <Note icon="undo-2">{t('documents.quote', { comment: reversalReason })}</Note> : null}
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import { BOOKKEEPERS, hasAnyRole, type DocumentBase } from '@defray/core';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, SectionHeader, SkeletonRows } from '@/components/ui';
+import { useEntryKind } from '@/features/journal/use-entry-kind';
 import { VoucherPanel } from '@/features/journal/voucher-panel';
 import { useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
@@ -13,6 +14,7 @@ export function DocumentVouchers({ document: { id, status } }: { document: Docum
   const { t } = useTranslation();
   const { shortDate } = useFormat();
   const errorText = useErrorText();
+  const kindOf = useEntryKind();
   const enabled = hasAnyRole(useCompany().roles, BOOKKEEPERS) && status !== 'draft';
   const { data, error, refetch } = useRoute('getVouchers', { params: { id } }, { enabled });
   if (!enabled) return null;
@@ -29,7 +31,11 @@ export function DocumentVouchers({ document: { id, status } }: { document: Docum
     <>
       {data.posted.map((entry) => (
         <Fragment key={entry.id}>
-          <SectionHeader title={`${t('journal.number', { number: entry.number })} · ${shortDate(entry.date)}`} />
+          <SectionHeader
+            title={[t('journal.number', { number: entry.number }), shortDate(entry.date), kindOf(entry)]
+              .filter(Boolean)
+              .join(' · ')}
+          />
           <VoucherPanel {...entry} />
         </Fragment>
       ))}
