@@ -18,14 +18,18 @@ export class PairActivities {
     const { companyId, company, today } = caller;
     const { subjectId } = await this.types.view(caller, typeId);
     const year = Number(today.slice(0, 4));
-    const counted = sql`type_id = ${typeId} AND subject_id IS NOT NULL
-      AND date BETWEEN ${`${year}-01-01`} AND ${`${year}-12-31`}`;
+    const inYear = sql`BETWEEN ${`${year}-01-01`} AND ${`${year}-12-31`}`;
+    const counted = sql`type_id = ${typeId} AND subject_id IS NOT NULL AND date ${inYear}`;
 
-    const use = await this.db.row<{ amount: Minor } & Pick<PairActivity, 'count' | 'openLines' | 'drafts'>>(sql`
+    const use = await this.db.row<
+      Record<'amount' | 'paidToVendors', Minor> & Pick<PairActivity, 'count' | 'openLines' | 'drafts'>
+    >(sql`
       SELECT coalesce(sum(home_amount) FILTER (WHERE ${counted}), 0)::bigint AS amount,
         count(*) FILTER (WHERE ${counted}) AS count,
         count(*) FILTER (WHERE subject_id IS NULL) AS open_lines,
-        count(DISTINCT claim_id) FILTER (WHERE subject_id IS NULL) AS drafts
+        count(DISTINCT claim_id) FILTER (WHERE subject_id IS NULL) AS drafts,
+        (SELECT coalesce(sum(v.amount), 0)::bigint FROM direct_payments v WHERE v.company_id = ${companyId}
+          AND v.type_id = ${typeId} AND NOT v.reversed AND v.paid_at ${inYear}) AS paid_to_vendors
       FROM expense_lines WHERE company_id = ${companyId} AND type_id IN (${typeId}, ${swapWith})`);
     const changes = await this.db.rows<Omit<PairChange, 'at'> & { at: Date }>(sql`
       SELECT id, subject AS about, type = 'created' AS created, actor_id, at, before, after FROM events
@@ -37,6 +41,7 @@ export class PairActivities {
       ...use,
       year,
       amount: toDecimal(use.amount, company.homeCurrency),
+      paidToVendors: toDecimal(use.paidToVendors, company.homeCurrency),
       history: changes.map((change) => ({ ...change, at: change.at.toISOString() })),
     };
   }

@@ -170,7 +170,10 @@ test('a vendor payment’s voucher and its reversal link to the payment, and are
   const payment = await cashier.recordDirectPayment({
     body: { vendor: 'Acme', amount: '90', typeId: typeNamed('Hotel').id, deptId },
   });
+  const use = async () => (await accountant.getPairActivity(on(typeNamed('Hotel')))).paidToVendors;
+  expect(await use()).toBe('90.00');
   await cashier.reverseDirectPayment(on(payment, { comment: 'Paid twice' }));
+  expect(await use()).toBe('0.00');
 
   expect((await accountant.listJournalEntries()).items).toMatchObject([
     { directPaymentId: payment.id, reversalReason: 'Paid twice' },

@@ -130,6 +130,7 @@ const pairActivity = z.object({
   year: z.int(),
   amount: decimal.describe('Submitted or paid, with an expense date in the year'),
   count: z.int(),
+  paidToVendors: decimal.describe('Paid directly in the year, and not reversed'),
   openLines: z.int().describe('Expenses not yet submitted, which follow a remap'),
   drafts: z.int().describe('The draft claims that some of those are on'),
   history: z.array(pairChange).describe('The latest changes to the type and to its subject, newest first'),

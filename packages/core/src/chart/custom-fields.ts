@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { calendarDate, decimal, id, text } from '../http/fields';
 
 export const FIELD_KINDS = ['text', 'number', 'date', 'choice', 'members'] as const;
-export type FieldKind = (typeof FIELD_KINDS)[number];
 
 export const MAX_CUSTOM_FIELDS = 20;
 export const MAX_CUSTOM_TEXT = 500;

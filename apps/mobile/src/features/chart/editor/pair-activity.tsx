@@ -18,7 +18,7 @@ export function PairActivity({ chart, type: { id } }: { chart: Chart; type: Expe
   const { data, error, refetch } = useRoute('getPairActivity', { params: { id } });
   if (!data) return error ? <ErrorState message={errorText(error)} onRetry={refetch} /> : <SkeletonRows />;
 
-  const { year, amount, count, openLines, history } = data;
+  const { year, amount, count, openLines, paidToVendors, history } = data;
   return (
     <>
       <View>
@@ -28,6 +28,9 @@ export function PairActivity({ chart, type: { id } }: { chart: Chart; type: Expe
           {t('chart.history.expenses', { count })}
           {openLines > 0 && ` · ${t('chart.history.open', { open: openLines })}`}
         </Text>
+        {Number(paidToVendors) > 0 && (
+          <Text variant="secondary">{t('chart.history.vendors', { amount: format.money(paidToVendors) })}</Text>
+        )}
       </View>
       <SectionHeader title={t('chart.history.changes')} />
       {history.length === 0 && <Note icon="history">{t('chart.history.none')}</Note>}
