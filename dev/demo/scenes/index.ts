@@ -1,5 +1,6 @@
 import type { Scene } from '../demo';
 import { approvals } from './approvals';
+import { cashier } from './cashier';
 import { chart } from './chart';
 import { claims } from './claims';
 import { company } from './company';
@@ -15,6 +16,7 @@ import { travelRequests } from './travel-requests';
 export const SCENES: Record<string, Scene> = {
   approvals,
   chart,
+  cashier,
   claims,
   company,
   control,

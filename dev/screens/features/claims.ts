@@ -24,7 +24,6 @@ export const claims: Screens = {
     path: toApprove,
     prepare: ({ press, t }) => press(t('documents.actions.reject.label')),
   },
-  cashier: { as: 'cashier', path: '/cashier' },
   'claim-pay': {
     as: 'cashier',
     path: documentIn('to_pay', 'Beijing standards meeting'),

@@ -1,6 +1,7 @@
 import type { Screens } from '../screen';
 import { accounts } from './accounts';
 import { approvals } from './approvals';
+import { cashier } from './cashier';
 import { chart } from './chart';
 import { claims } from './claims';
 import { control } from './control';
@@ -15,6 +16,7 @@ export const SCREENS: Screens = {
   ...accounts,
   ...approvals,
   ...chart,
+  ...cashier,
   ...claims,
   ...control,
   ...fareSources,

@@ -60,6 +60,8 @@ export const aClaim = (changes = {}) => ({
   actions: [],
   lines: [],
   allocations: [],
+  offsets: [],
+  advanceOffset: '0.00',
   budgets: [],
   policyVersion: null,
   ...changes,

@@ -54,6 +54,7 @@ export function fakeFiling(network = (handle) => handle()) {
       kind: 'claim',
       round: 0,
       typedTitle: claim.title,
+      offsets: claim.offsets ?? [],
       typedAllocation: { allocationMode: claim.allocationMode ?? null, allocations: claim.allocations ?? [] },
       budgets: [],
       setByHand: { chargeTo: claim.chargeToId !== null, payee: claim.payeeId !== null },

@@ -153,6 +153,12 @@ describe('offsets', () => {
     expect((await holder.updateClaim(on(draft, { payeeId: leader.id }))).offsets).toEqual([]);
   });
 
+  test('a draft remembers that an advance is not to be offset', async () => {
+    const draft = await draftClaim(holder, offsetting(await holds('50'), '0'));
+    expect(draft.offsets).toMatchObject([{ amount: '0.00' }]);
+    expect(await holder.submitDocument(on(draft))).toMatchObject({ offsets: [], netPayable: '100.00' });
+  });
+
   test('advanceOffset takes from the trip’s advance first, then from the oldest', async () => {
     const trip = await approvedTrip(holder, [leader]);
     const [oldest, , ofTrip] = [

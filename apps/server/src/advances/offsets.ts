@@ -76,30 +76,21 @@ export class Offsets {
     private readonly balances: Balances,
   ) {}
 
-  /** A request that says nothing of offsets keeps the document's own. */
   async orderFor(caller: Caller, document: DocumentEntity, choice: OffsetChoice): Promise<PayOrder> {
-    if (!choice.offsets) {
-      const total = readHomeAmount(caller, choice.advanceOffset ?? null, 'advanceOffset');
-      return { document, offsets: total === null ? document.offsets : await this.spread(caller, document, total) };
-    }
-    const offsets = choice.offsets.map(({ advanceId, amount, outstanding }) => ({
-      advanceId,
-      amount: readHomeAmount(caller, amount, field),
-      seenOutstanding: outstanding ? toMinor(outstanding, caller.company.homeCurrency) : undefined,
-    }));
-    if (uniqBy(offsets, ({ advanceId }) => advanceId).length < offsets.length) refuse('offset_repeated', { field });
-    return { document, offsets: offsets.filter(({ amount }) => amount > 0) };
+    return { document, offsets: (await this.read(caller, document, choice)).filter(({ amount }) => amount > 0) };
   }
 
-  /** A draft may name more than is outstanding. `check` refuses that when it is submitted. */
+  /** A draft may name more than is outstanding, or 0 for an advance that its author chose not to offset. */
   async forDraft(caller: Caller, draft: DocumentEntity, choice: OffsetChoice): Promise<NamedOffset[]> {
-    const order = await this.orderFor(caller, draft, choice);
+    const order = { document: draft, offsets: await this.read(caller, draft, choice) };
     return namedOffsets(order, await this.advancesOf(caller, [order]));
   }
 
-  async check(caller: Caller, claim: DocumentEntity): Promise<void> {
-    const orders = [{ document: claim, offsets: claim.offsets }];
-    checkOffsets(caller, orders, await this.advancesOf(caller, orders));
+  async forSubmission(caller: Caller, claim: DocumentEntity): Promise<NamedOffset[]> {
+    const order = await this.orderFor(caller, claim, {});
+    const advances = await this.advancesOf(caller, [order]);
+    checkOffsets(caller, [order], advances);
+    return namedOffsets(order, advances);
   }
 
   async advancesOf(
@@ -110,6 +101,21 @@ export class Offsets {
     const ids = orders.flatMap(({ offsets }) => offsets.map(({ advanceId }) => advanceId));
     const advances = await this.documents.findAll(companyId, ids, { kind: 'advance', lock });
     return new Map(advances.map((advance) => [advance.id, advance]));
+  }
+
+  /** A request that says nothing of offsets keeps the document's own. */
+  private async read(caller: Caller, document: DocumentEntity, choice: OffsetChoice): Promise<PayOrder['offsets']> {
+    if (!choice.offsets) {
+      const total = readHomeAmount(caller, choice.advanceOffset ?? null, 'advanceOffset');
+      return total === null ? document.offsets : this.spread(caller, document, total);
+    }
+    const offsets = choice.offsets.map(({ advanceId, amount, outstanding }) => ({
+      advanceId,
+      amount: readHomeAmount(caller, amount, field),
+      seenOutstanding: outstanding ? toMinor(outstanding, caller.company.homeCurrency) : undefined,
+    }));
+    if (uniqBy(offsets, ({ advanceId }) => advanceId).length < offsets.length) refuse('offset_repeated', { field });
+    return offsets;
   }
 
   private async spread(caller: Caller, { payeeId, travelRequestId }: DocumentEntity, total: Minor) {

@@ -23,8 +23,11 @@ export class Payables {
   async list(caller: Caller): Reply<'listPayables'> {
     const { company } = caller;
     const [waiting, owed] = await Promise.all([
-      this.db.rows<DocumentEntity>(sql`
-        SELECT * FROM documents d
+      this.db.rows<DocumentEntity & { returned: boolean }>(sql`
+        SELECT d.*, d.booked_on IS NOT NULL AND EXISTS (
+          SELECT FROM payments p WHERE p.company_id = d.company_id AND p.document_id = d.id
+            AND p.account_fingerprint = d.account->>'fingerprint') AS returned
+        FROM documents d
         WHERE d.company_id = ${company.id} AND ${BOX_QUERIES.to_pay(caller).where} AND d.pay_run_id IS NULL
         ORDER BY d.submitted_at, d.id LIMIT ${MAX_RUN_ITEMS + 1}`),
       this.balances.owed(company.id),
@@ -57,6 +60,7 @@ export class Payables {
         })),
         offset: inHome(document.amount - payable),
         payable: inHome(payable),
+        returned: document.returned,
         notOffset: inHome(sumOf(couldOffset.map(({ left }) => left))),
       };
     });

@@ -110,12 +110,12 @@ export class ClaimsService implements KindHandler {
       ),
     );
     if ((changes.amount ?? 0) > MAX_MINOR) refuse('amount_too_large', { field: 'lineIds' });
-    await this.offsets.check(caller, claim);
+    const offsets = await this.offsets.forSubmission(caller, claim);
     await this.checkAllocation(caller, { ...claim, lines });
     const shares = sharesOf(caller, claim, lines, defaultBearer);
     await this.tripShares.around(caller, claim, () => this.shares.replace(claim, shares));
     const flags = await this.trips.flagsOf(caller, { ...claim, ...changes });
-    return { ...changes, flags, defaultBearer, charges: shares };
+    return { ...changes, flags, defaultBearer, offsets, charges: shares };
   }
 
   async moved(caller: Caller, claim: DocumentEntity): Promise<void> {

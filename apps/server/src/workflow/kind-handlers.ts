@@ -1,6 +1,5 @@
 import type { DocumentKind } from '@defray/core';
 import { Injectable } from '@nestjs/common';
-import { invariant } from 'es-toolkit';
 import { AdvancesService } from '../advances/advances.service';
 import { ClaimsService } from '../claims/claims.service';
 import type { KindHandler } from '../documents/kind-handler';
@@ -8,15 +7,13 @@ import { TravelRequestsService } from '../travel-requests/travel-requests.servic
 
 @Injectable()
 export class KindHandlers {
-  private readonly handlers: Partial<Record<DocumentKind, KindHandler>>;
+  private readonly handlers: Record<DocumentKind, KindHandler>;
 
   constructor(claim: ClaimsService, trip: TravelRequestsService, advance: AdvancesService) {
     this.handlers = { claim, travel_request: trip, advance };
   }
 
   of({ kind }: { kind: DocumentKind }): KindHandler {
-    const handler = this.handlers[kind];
-    invariant(handler, `No handler for ${kind}`);
-    return handler;
+    return this.handlers[kind];
   }
 }

@@ -14,6 +14,7 @@ const payable = documentRow.extend({
     .describe('Those that the claim proposes, lowered to what the claims before it leave'),
   offset: decimal.describe('What they take off'),
   payable: decimal,
+  returned: z.boolean().describe('An earlier payment of it to the same account was reversed'),
   notOffset: decimal.describe('What the payee would still owe once everything listed is paid'),
 });
 export type Payable = z.infer<typeof payable>;

@@ -1,5 +1,7 @@
+import { Pressable } from 'react-native';
 import { Icon } from './icon';
 import { Row, type RowProps } from './row';
+import { pressOnSpace } from './space-key';
 import { Switch } from './switch';
 
 type ChoiceProps = Omit<RowProps, 'onPress' | 'role'> & { checked: boolean; onChange: (checked: boolean) => unknown };
@@ -23,6 +25,23 @@ function ChoiceRow({ role, checked, onChange, leading, ...row }: ChoiceProps & {
       }
       {...row}
     />
+  );
+}
+
+/** For a `Row`'s `control`. */
+export function Checkbox({ label, checked, onChange }: Pick<ChoiceProps, 'checked' | 'onChange'> & { label: string }) {
+  const toggle = () => onChange(!checked);
+  return (
+    <Pressable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={checked}
+      onPress={toggle}
+      {...pressOnSpace(toggle)}
+      className="w-12 items-center justify-center self-stretch active:bg-rule web:-outline-offset-2"
+    >
+      <Icon name={MARKS.checkbox[checked ? 'on' : 'off']} tone={checked ? 'accent' : 'muted'} size={22} />
+    </Pressable>
   );
 }
 

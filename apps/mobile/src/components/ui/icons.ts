@@ -47,6 +47,7 @@ export { default as 'graduation-cap' } from 'lucide-react-native/icons/graduatio
 export { default as 'heading' } from 'lucide-react-native/icons/heading';
 export { default as 'list' } from 'lucide-react-native/icons/list';
 export { default as 'list-ordered' } from 'lucide-react-native/icons/list-ordered';
+export { default as 'hand-coins' } from 'lucide-react-native/icons/hand-coins';
 export { default as 'history' } from 'lucide-react-native/icons/rotate-ccw-clock';
 export { default as 'house' } from 'lucide-react-native/icons/house';
 export { default as 'image' } from 'lucide-react-native/icons/image';
@@ -82,6 +83,7 @@ export { default as 'smartphone' } from 'lucide-react-native/icons/smartphone';
 export { default as 'square' } from 'lucide-react-native/icons/square';
 export { default as 'square-check' } from 'lucide-react-native/icons/square-check';
 export { default as 'stamp' } from 'lucide-react-native/icons/stamp';
+export { default as 'store' } from 'lucide-react-native/icons/store';
 export { default as 'sun-moon' } from 'lucide-react-native/icons/sun-moon';
 export { default as 'tag' } from 'lucide-react-native/icons/tag';
 export { default as 'train-front' } from 'lucide-react-native/icons/train-front';

@@ -3,7 +3,7 @@ export { Badge, CountDot } from './badge';
 export { Banner, Note } from './banner';
 export { Button, IconButton, TextLink } from './button';
 export { Chip, ChipRow } from './chip';
-export { CheckboxRow, RadioRow, SwitchRow } from './choice-rows';
+export { Checkbox, CheckboxRow, RadioRow, SwitchRow } from './choice-rows';
 export { confirm } from './confirm';
 export { DateField, type DateFieldProps } from './date-field';
 export { FieldFrame, SearchField, SelectField, TextField, type TextFieldProps } from './field';

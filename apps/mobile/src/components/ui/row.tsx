@@ -27,6 +27,7 @@ const row = tv({
       last: { frame: 'rounded-b-panel bg-panel' },
       bare: { frame: 'rounded-field' },
     },
+    afterControl: { true: { body: 'pl-0.5' } },
     selected: { true: { line: 'bg-rule/60' } },
     pressable: { true: { body: 'active:bg-rule web:hover:bg-rule/40' } },
   },
@@ -34,6 +35,8 @@ const row = tv({
 });
 
 export type RowProps = Pick<AccessibilityProps, 'role' | 'aria-label' | 'aria-checked'> & {
+  /** A `Checkbox` before it, for a row that is chosen one way and opened another. */
+  control?: ReactNode;
   /** An `IconTile` or an `Avatar`. */
   leading?: ReactNode;
   /** A small line above the title. */
@@ -63,10 +66,15 @@ function Slot({ children, ...style }: TextProps) {
   return typeof children === 'string' || typeof children === 'number' ? <Text {...style}>{children}</Text> : children;
 }
 
-export function Row(props: RowProps) {
+export function Row({ control, ...props }: RowProps) {
   const { leading, overline, title, subtitle, value, badge, trailing, chevron, selected, position, onPress, ...press } =
     props;
-  const { frame, line, body } = row({ position, selected, pressable: Boolean(onPress) && !press.disabled });
+  const { frame, line, body } = row({
+    position,
+    selected,
+    afterControl: Boolean(control),
+    pressable: Boolean(onPress) && !press.disabled,
+  });
   const content = (
     <>
       {leading}
@@ -98,6 +106,7 @@ export function Row(props: RowProps) {
     <View className={frame()}>
       {(position === 'middle' || position === 'last') && <Divider />}
       <View className={line()}>
+        {control}
         {onPress ? (
           <Pressable
             role="button"

@@ -1,6 +1,7 @@
 import { api, refusalOfClaim, refusalOfPeople, resolvePeople } from '@defray/core';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ClaimOffsets, useClaimOffsets } from '@/features/advances/claim-offsets';
 import { DraftAllocation, useDraftAllocation } from '@/features/allocation/draft-allocation';
 import { DraftBudgets } from '@/features/budgets/draft-budgets';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
@@ -26,6 +27,7 @@ export function ClaimForm({ draft, title }: { draft: ClaimDraft; title: string }
   const people = resolvePeople(document?.filedById ?? actor.userId, fields);
   const payout = usePayout(people.payeeId, fields, document?.payeeBank);
   const allocation = useDraftAllocation(draft, people.chargeToId);
+  const offsets = useClaimOffsets(draft, people.payeeId);
   const submission = useSubmitDraft(id);
   const { submit, reset } = submission;
   const [isChoosingPayout, setChoosingPayout] = useState(false);
@@ -42,7 +44,10 @@ export function ClaimForm({ draft, title }: { draft: ClaimDraft; title: string }
 
   function submitClaim() {
     if (refusal?.field === 'payeeAccount') return setChoosingPayout(true);
-    if (!refusal) draft.ensureSaved();
+    if (!refusal) {
+      draft.ensureSaved();
+      offsets.adopt();
+    }
     submit(
       { refusal, recordIds: fields.lineIds, seen: { amount, people, last4: payout.bank?.last4 } },
       { onError: () => void payout.accounts.refetch() },
@@ -52,7 +57,14 @@ export function ClaimForm({ draft, title }: { draft: ClaimDraft; title: string }
   const caption =
     people.payeeId === actor.userId ? t('claims.toYou') : t('claims.toPerson', { name: nameOf(people.payeeId) });
   return (
-    <DraftScreen draft={draft} title={title} caption={caption} submission={submission} onSubmit={submitClaim}>
+    <DraftScreen
+      draft={draft}
+      title={title}
+      caption={caption}
+      {...offsets.footer}
+      submission={submission}
+      onSubmit={submitClaim}
+    >
       <PeoplePanel
         kind="claim"
         chosen={fields}
@@ -76,6 +88,7 @@ export function ClaimForm({ draft, title }: { draft: ClaimDraft; title: string }
         onChangeText={(typed) => draft.update({ title: typed })}
       />
       <ClaimLines draft={draft} />
+      <ClaimOffsets state={offsets} />
       <DraftAllocation draft={draft} allocation={allocation} />
       <DraftBudgets charges={allocation.charges} travelRequestId={fields.travelRequestId} />
       <PeopleSummary people={people} payout={payout} targets={allocation.names} />

@@ -37,6 +37,7 @@ export function NewClaimScreen() {
     payeeAccount: null,
     allocationMode: null,
     allocations: [],
+    offsets: [],
     lineIds: offered
       .filter(({ ownerId }) => ownerId === applicantId)
       .slice(0, MAX_CLAIM_LINES)

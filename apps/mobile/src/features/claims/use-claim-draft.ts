@@ -1,15 +1,15 @@
-import { claimTotal, suggestTitle, toDecimal, type BankDetails, type Claim, type ExpenseLine } from '@defray/core';
+import { claimTotal, suggestTitle, toDecimal, type Claim, type ExpenseLine } from '@defray/core';
 import { compact, difference, omit, sortBy, union } from 'es-toolkit';
 import type { SplitChanges } from '@/features/allocation/claim-split';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
+import { accountFieldsOf, useSendAccount } from '@/features/documents/people/draft-account';
 import { TYPING_PAUSE_MS, useDraft } from '@/features/documents/use-draft';
 import { useKnownLines } from '@/features/lines/use-lines';
-import { useAll, useChange } from '@/lib/query';
+import { useAll } from '@/lib/query';
 import { useCompany } from '@/lib/session';
-import { cachedDocument, useQueue, type ClaimFields } from '@/lib/sync';
+import { useQueue, type ClaimFields } from '@/lib/sync';
 
-function fieldsOf({ typedTitle, lines, setByHand, payeeBank, ...claim }: Claim): ClaimFields {
-  const savedAccount = payeeBank?.accountId ? { accountId: payeeBank.accountId } : null;
+function fieldsOf({ typedTitle, lines, setByHand, ...claim }: Claim): ClaimFields {
   return {
     title: typedTitle,
     ...claim.typedAllocation,
@@ -18,8 +18,8 @@ function fieldsOf({ typedTitle, lines, setByHand, payeeBank, ...claim }: Claim):
     applicantId: claim.applicantId,
     chargeToId: setByHand.chargeTo ? claim.chargeToId : null,
     payeeId: setByHand.payee ? claim.payeeId : null,
-    payMethod: claim.payMethod,
-    payeeAccount: payeeBank?.typedById ? undefined : savedAccount,
+    offsets: claim.offsets,
+    ...accountFieldsOf(claim),
   };
 }
 
@@ -27,9 +27,8 @@ const idsOf = (lines: readonly Pick<ExpenseLine, 'id'>[]) => lines.map(({ id }) 
 
 export function useClaimDraft(claimId: string | null, start?: ClaimFields) {
   const queue = useQueue();
-  const { id: companyId, homeCurrency } = useCompany();
+  const { homeCurrency } = useCompany();
   const { typesById } = useExpenseTypes();
-  const updateClaim = useChange('updateClaim');
   const draft = useDraft('claim', claimId, fieldsOf, start);
   const { id, fields, document, readStored } = draft;
   const known = useKnownLines(document?.lines);
@@ -55,6 +54,7 @@ export function useClaimDraft(claimId: string | null, start?: ClaimFields) {
     const current = readStored() ?? start;
     if (!current) return;
     const next = { ...current, ...changesTo(current) };
+    if ((next.payeeId ?? next.applicantId) !== (current.payeeId ?? current.applicantId)) next.offsets = [];
     const { amount, suggestedTitle } = contentOf(next, added);
     draft.save({ fields: next, amount, title: next.title || suggestedTitle });
   }
@@ -69,13 +69,7 @@ export function useClaimDraft(claimId: string | null, start?: ClaimFields) {
     known,
     trips,
     ensureSaved,
-    /** A full account number goes straight to the server, and so needs a connection. */
-    async sendAccount(payeeAccount: BankDetails) {
-      ensureSaved();
-      await queue.flush(id);
-      const version = cachedDocument(companyId, id)?.version;
-      await updateClaim.mutateAsync({ params: { id }, body: { version, payMethod: 'transfer', payeeAccount } });
-    },
+    sendAccount: useSendAccount('updateClaim', id, ensureSaved),
     update: (changes: Partial<ClaimFields>) => change(() => changes),
     /** A line's own split is kept on the line. */
     allocate({ lines = [], ...typed }: SplitChanges) {

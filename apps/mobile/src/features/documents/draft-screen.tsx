@@ -16,13 +16,15 @@ type DraftScreenProps = {
   title: string;
   /** Says what the amount is. */
   caption: string;
+  /** In place of the draft's amount. */
+  figure?: string;
   submission: ReturnType<typeof useSubmitDraft>;
   onSubmit: () => void;
   children: ReactNode;
 };
 
 /** What the form of every kind has around its own fields. */
-export function DraftScreen({ draft, title, caption, submission, onSubmit, children }: DraftScreenProps) {
+export function DraftScreen({ draft, title, caption, figure, submission, onSubmit, children }: DraftScreenProps) {
   const { kind, fields, amount, record, document } = draft;
   const { t } = useTranslation();
   const format = useFormat();
@@ -56,7 +58,7 @@ export function DraftScreen({ draft, title, caption, submission, onSubmit, child
       footer={
         <DraftFooter
           caption={caption}
-          amount={amount}
+          amount={figure ?? amount}
           fault={submission.fault}
           isSubmitting={submission.isPending}
           onSubmit={may('submit') ? onSubmit : undefined}

@@ -6,7 +6,7 @@ import { useCompany } from '@/lib/session';
 import { cachedDocument, isGone, isOnlyOnDevice, useQueue, useRecords } from '@/lib/sync';
 import type { QueuedRecord, States } from '@/lib/sync';
 
-export type DraftKind = DocumentDetail['kind'] & keyof States;
+export type DraftKind = DocumentDetail['kind'];
 type DocumentOf<Kind> = Extract<DocumentDetail, { kind: Kind }>;
 export type FieldsOf<Kind extends DraftKind> = States[Kind]['fields'];
 

@@ -23,8 +23,9 @@ export function ReceiptsField({
   isCameraDenied,
   fault,
   required,
+  label,
   countFilled,
-}: Attaching & { required?: boolean; countFilled?: (file: StoredFile) => number }) {
+}: Attaching & { label?: string; required?: boolean; countFilled?: (file: StoredFile) => number }) {
   const { t } = useTranslation();
   const queue = useQueue();
   const records = useRecords();
@@ -61,7 +62,7 @@ export function ReceiptsField({
           />
         ))}
         <Row
-          title={t(isBusy ? 'files.keeping' : files.length > 0 ? 'files.addAnother' : 'files.add')}
+          title={isBusy ? t('files.keeping') : files.length > 0 ? t('files.addAnother') : (label ?? t('files.add'))}
           subtitle={required && files.length === 0 && t('lines.neededToSubmit')}
           trailing={SOURCES.map(({ source, icon }) => (
             <IconButton

@@ -17,6 +17,7 @@ import {
   Text,
   useWide,
 } from '@/components/ui';
+import { MyAdvances } from '@/features/advances/my-advances';
 import { PolicyBanner } from '@/features/policy/policy-reader';
 import { MissingRates } from '@/features/rates/missing-rates';
 import { useErrorText } from '@/lib/api';
@@ -60,6 +61,7 @@ export function HomeScreen() {
       <PolicyBanner />
       <MissingRates />
       {home?.setup && <SetupChecklist setup={home.setup} />}
+      <MyAdvances />
       <OpenWork home={home} />
     </Screen>
   );

@@ -1,5 +1,5 @@
 import type { MenuEntry } from '@/components/menu';
-import { JOURNAL, SETTINGS_ROLES, STAND_INS } from '@/features/settings/entries';
+import { ADVANCES, JOURNAL, SETTINGS_ROLES, STAND_INS } from '@/features/settings/entries';
 
 /** Shown to whoever pays, which roles alone do not tell. */
 export const CASHIER_DESK: MenuEntry = {
@@ -12,6 +12,7 @@ export const CASHIER_DESK: MenuEntry = {
 
 export const PROFILE_ENTRIES: MenuEntry[] = [
   JOURNAL,
+  ADVANCES,
   {
     href: '/profile/accounts',
     icon: 'landmark',

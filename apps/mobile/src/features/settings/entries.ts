@@ -19,6 +19,15 @@ export const STAND_INS = {
   hint: 'standIns.summary',
 } satisfies MenuEntry;
 
+export const ADVANCES: Required<MenuEntry> = {
+  href: '/cashier?tab=advances',
+  icon: 'hand-coins',
+  tone: 'violet',
+  title: 'advances.entry',
+  hint: 'advances.entryHint',
+  roles: BOOKKEEPERS,
+};
+
 export const SETTINGS: Required<MenuEntry>[] = [
   {
     href: '/settings/members',
@@ -110,6 +119,15 @@ export const SETTINGS: Required<MenuEntry>[] = [
     hint: 'chart.summary',
     roles: BOOKKEEPERS,
   },
+  {
+    href: '/cashier/accounts',
+    icon: 'landmark',
+    tone: 'accent',
+    title: 'payments.accounts.title',
+    hint: 'payments.accounts.summary',
+    roles: BOOKKEEPERS,
+  },
+  ADVANCES,
   JOURNAL,
 ];
 

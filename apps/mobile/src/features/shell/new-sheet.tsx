@@ -12,6 +12,13 @@ const ENTRIES: MenuEntry[] = [
     title: 'documents.kinds.travel_request',
     hint: 'trips.newHint',
   },
+  {
+    href: '/advances/new',
+    icon: 'hand-coins',
+    tone: 'violet',
+    title: 'documents.kinds.advance',
+    hint: 'advances.newHint',
+  },
 ];
 
 export function NewSheet({ open, onClose }: { open: boolean; onClose: () => void }) {

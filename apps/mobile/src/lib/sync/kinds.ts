@@ -32,6 +32,14 @@ export interface ClaimFields extends DraftPeople, DraftPayee {
   lineIds: string[];
   allocationMode: AllocationMode | null;
   allocations: Allocation[];
+  offsets: { advanceId: string; amount: string }[];
+}
+
+export interface AdvanceFields extends DraftPeople, Omit<DraftPayee, 'payeeId'> {
+  amount: string;
+  reason: string;
+  travelRequestId: string | null;
+  settleBy: string | null;
 }
 
 export interface TripFields extends DraftPeople, TripPlan {
@@ -46,6 +54,7 @@ export interface States {
   line: ExpenseLine;
   claim: Draft<ClaimFields>;
   travel_request: Draft<TripFields>;
+  advance: Draft<AdvanceFields>;
 }
 
 export interface Owner {
@@ -121,6 +130,7 @@ export function kindsFor(owner: Owner): { [Name in keyof States]: Kind<States[Na
       },
     },
     claim: draftKind<ClaimFields>(client.saveClaim, ({ lineIds }) => lineIds),
+    advance: draftKind<AdvanceFields>(client.saveAdvance),
     travel_request: draftKind<TripFields>(
       ({ body }, options) => client.saveTravelRequest({ body: { ...body, legs: body.legs.map(inputOfLeg) } }, options),
       ({ legs }) => screenshotsOf(legs).map(({ id }) => id),

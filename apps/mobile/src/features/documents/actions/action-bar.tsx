@@ -63,6 +63,7 @@ export function ActionBar({ document, onOutdated, onGone, onNext }: ActionBarPro
   const offered = ORDER.filter((action) => document.actions.includes(action) && !(unsent && action === 'submit'));
   const forms = {
     edit: kindOf(document).editHref(document.id),
+    request_advance: `/advances/new?trip=${document.id}` as const,
     claim_expenses: `/claims/new?trip=${document.id}` as const,
   };
   const failed = failure?.version === document.version ? failure : undefined;
@@ -95,7 +96,7 @@ export function ActionBar({ document, onOutdated, onGone, onNext }: ActionBarPro
             disabled: running !== undefined && running !== action,
             className: variant === 'primary' ? 'grow-4 wide:grow-0 wide:px-8' : 'grow wide:grow-0 wide:px-5',
           };
-          return action === 'edit' || action === 'claim_expenses' ? (
+          return action === 'edit' || action === 'claim_expenses' || action === 'request_advance' ? (
             <Button key={action} {...button} onPress={() => router.push(forms[action])} />
           ) : (
             <ActionButton key={action} {...{ action, document, button, perform }} onFail={setFailure} />

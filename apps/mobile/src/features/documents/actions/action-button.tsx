@@ -1,12 +1,13 @@
-import type { DocumentDetail, PaymentInput } from '@defray/core';
+import type { DocumentDetail, PaymentInput, RepaymentInput } from '@defray/core';
 import { type ComponentProps, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, confirm } from '@/components/ui';
+import { RepaymentSheet } from '@/features/advances/repayment-sheet';
+import { PaySheet } from '@/features/payments/pay-sheet';
 import { useFormat } from '@/lib/format';
 import { useKeys } from '@/lib/keys';
 import { useChange } from '@/lib/query';
 import { ACTION_TABLE, type ActionWith, asks } from './action-table';
-import { PaySheet } from './pay-sheet';
 import { ReasonSheet } from './reason-sheet';
 
 type SentAction = ActionWith<{ route: string }>;
@@ -38,7 +39,7 @@ export function ActionButton({ action, document, button, perform, onFail }: Acti
   const seen = asked && asked.version !== document.version ? asked : document;
   const close = () => setAsked(undefined);
 
-  async function send(answers?: { comment: string } | PaymentInput) {
+  async function send(answers?: { comment: string } | PaymentInput | RepaymentInput) {
     const params = { id: seen.id };
     const request = action === 'delete' ? { params } : { params, body: { ...answers, version: seen.version } };
     await perform(action, seen, () => change.mutateAsync(request));
@@ -48,7 +49,7 @@ export function ActionButton({ action, document, button, perform, onFail }: Acti
     send().catch((error: unknown) => onFail({ error, version: seen.version, retry: sendAtOnce }));
 
   async function press() {
-    if (asks(action, 'reason') || asks(action, 'payment')) return setAsked(document);
+    if (asks(action, 'reason') || asks(action, 'payment') || asks(action, 'repayment')) return setAsked(document);
     const agreed =
       !asks(action, 'consent') ||
       (await confirm({
@@ -72,6 +73,9 @@ export function ActionButton({ action, document, button, perform, onFail }: Acti
       <Button {...button} onPress={press} />
       {asked && asks(action, 'reason') && <ReasonSheet action={action} document={seen} send={send} onClose={close} />}
       {asked && asks(action, 'payment') && <PaySheet document={seen} send={send} onClose={close} />}
+      {asked && asks(action, 'repayment') && seen.kind === 'advance' && (
+        <RepaymentSheet advance={seen} send={send} onClose={close} />
+      )}
     </>
   );
 }

@@ -19,11 +19,15 @@ export function ReasonSheet({ action, document, send, onClose }: ReasonSheetProp
   const format = useFormat();
   const { within } = useNames();
   const sheet = useSheetForm({ schema, defaultValues: { comment: '' }, send, onClose });
+  const amount = action === 'write_off' && document.kind === 'advance' ? document.outstanding : document.amount;
   return (
     <FormSheet
       {...sheet}
-      title={t(`documents.actions.${action}.title`, { amount: format.money(document.amount) })}
-      subtitle={t(`documents.actions.${action}.effect`, { filer: within(document.filedById) })}
+      title={t(`documents.actions.${action}.title`, { amount: format.money(amount) })}
+      subtitle={t(`documents.actions.${action}.effect`, {
+        filer: within(document.filedById),
+        context: document.submittedAt ? undefined : 'imported',
+      })}
       submit={{ label: t(`documents.actions.${action}.label`) }}
     >
       <sheet.form.AppField name="comment">

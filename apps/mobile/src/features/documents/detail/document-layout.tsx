@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SectionHeader } from '@/components/ui';
 import { BudgetNotices, BudgetPanel, budgetsOf } from '@/features/budgets/budget-panel';
+import { PaymentNotices } from '@/features/payments/payment-notices';
 import { PolicyLink } from '@/features/policy/policy-reader';
 import { DocumentVouchers } from '@/features/review/document-vouchers';
 import { FlagNotices } from './flag-notices';
@@ -26,6 +27,7 @@ export function DocumentLayout({ document, notices, children }: DocumentLayoutPr
     <View className="gap-3">
       <ReturnNotice document={document} />
       <ConfirmationNotice document={document} />
+      <PaymentNotices document={document} />
       <FlagNotices document={document} />
       <BudgetNotices document={document} />
       {notices}

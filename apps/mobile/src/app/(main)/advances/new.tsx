@@ -1,0 +1,1 @@
+export { NewAdvanceScreen as default } from '@/features/advances/advance-screen';

@@ -1,0 +1,1 @@
+export { PayingAccountsScreen as default } from '@/features/payments/paying-accounts-screen';

@@ -1,0 +1,1 @@
+export { AdvanceImportScreen as default } from '@/features/advances/advance-import-screen';

@@ -1,0 +1,1 @@
+export { DirectPaymentScreen as default } from '@/features/direct-payments/direct-payment-view';

@@ -1,0 +1,49 @@
+import type { Payable } from '@defray/core';
+import { useTranslation } from 'react-i18next';
+import { Checkbox, Money, Row, Text, type RowProps } from '@/components/ui';
+import { howPaid } from '@/features/documents/account-text';
+import { FlagBadge, isAccountFlag } from '@/features/documents/badges';
+import { useDirectory } from '@/features/members/use-directory';
+import { useFormat } from '@/lib/format';
+
+type PayableRowProps = Pick<RowProps, 'position' | 'selected' | 'onPress'> & {
+  item: Payable;
+  checked: boolean;
+  onCheck: () => void;
+};
+
+export function PayableRow({ item, checked, onCheck, ...row }: PayableRowProps) {
+  const { number, payeeId, payable, offset, notOffset, flags, returned } = item;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const name = useDirectory().nameOf(payeeId);
+  const money = (amount: string) => format.money(amount, undefined, { trim: true });
+  const warning = (text: string) => (
+    <Text variant="secondary" weight="semibold" tone="warning">
+      {text}
+    </Text>
+  );
+  return (
+    <Row
+      {...row}
+      control={<Checkbox label={t('cashier.select', { number })} checked={checked} onChange={onCheck} />}
+      title={name}
+      subtitle={
+        <>
+          <Text variant="secondary">{`${number} · ${howPaid(item, t)}`}</Text>
+          {returned && warning(t('cashier.returned'))}
+          {Number(notOffset) > 0 && warning(t('cashier.notOffset', { amount: money(notOffset) }))}
+        </>
+      }
+      value={<Money amount={payable} />}
+      badge={
+        <>
+          {Number(offset) > 0 && <Text variant="secondary">{t('cashier.offset', { amount: money(offset) })}</Text>}
+          {flags.filter(isAccountFlag).map((flag) => (
+            <FlagBadge key={flag} flags={[flag]} />
+          ))}
+        </>
+      }
+    />
+  );
+}

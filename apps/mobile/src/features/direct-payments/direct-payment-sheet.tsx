@@ -1,0 +1,168 @@
+import { fields, payMethod } from '@defray/core';
+import { useStore } from '@tanstack/react-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { z } from 'zod';
+import { FormSheet, useSheetForm } from '@/components/form/form-sheet';
+import { IconTile, toast } from '@/components/ui';
+import { useExpenseTypes } from '@/features/chart/use-expense-types';
+import { useDirectory } from '@/features/members/use-directory';
+import { FilesField, MethodField, PaidOnField, PayingAccountField } from '@/features/payments/payment-fields';
+import { useAmountSchema, useUpload } from '@/features/payments/payment-fields';
+import { useFormat } from '@/lib/format';
+import { useAll, useChange, usePages } from '@/lib/query';
+import { useCompany } from '@/lib/session';
+import { readAmount } from '@/lib/typed-amount';
+import { descriptionSchema, InvoiceNoField, NoteField } from './description-sheet';
+import { VendorField } from './vendor-field';
+
+const optionalId = z.string().nullable();
+
+const schema = descriptionSchema.extend({
+  typeId: z.string().min(1, 'refusals.type_required'),
+  deptId: z.string().min(1, 'vendors.departmentRequired'),
+  projectId: optionalId,
+  travelRequestId: optionalId,
+  paidAt: fields.calendarDate,
+  method: payMethod,
+  payingAccountId: optionalId,
+});
+
+const BLANK = { vendor: '', amount: '', taxAmount: '', typeId: '', deptId: '', invoiceNo: '', note: '', receipts: [] };
+const UNCHOSEN = { projectId: null, travelRequestId: null, payingAccountId: null };
+const APPROVED_TRIPS = { query: { box: 'all', kind: 'travel_request', status: 'approved', limit: 200 } } as const;
+
+const optionOf = ({ id, name }: { id: string; name: string }) => ({ value: id, label: name });
+
+export function DirectPaymentSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const { id: companyId, homeCurrency: currency } = useCompany();
+  const { departments, nameOf, actor } = useDirectory();
+  const { activeTypes, typeOf } = useExpenseTypes();
+  const projects = useAll('listProjects').data?.filter(({ active }) => active) ?? [];
+  const trips = usePages('listDocuments', APPROVED_TRIPS).data?.filter(({ finished }) => !finished) ?? [];
+  const upload = useUpload();
+  const record = useChange('recordDirectPayment');
+  const sheet = useSheetForm({
+    schema: schema.extend({
+      amount: useAmountSchema((amount) => (Number(amount) > 0 ? undefined : { code: 'amount_required' })),
+      taxAmount: useAmountSchema(),
+    }),
+    defaultValues: { ...BLANK, ...UNCHOSEN, paidAt: actor.today, method: 'transfer' },
+    async send({ receipts, taxAmount, ...payment }) {
+      const tax = typeOf(payment.typeId)?.taxDeductible && Number(taxAmount) > 0 ? taxAmount : null;
+      const saved = await record.mutateAsync({
+        body: { ...payment, taxAmount: tax, receiptPaths: await upload(receipts) },
+      });
+      if (saved.possibleDuplicate) toast(t('vendors.recordedTwin'), { tone: 'danger' });
+      else toast(t('vendors.recorded', { amount: money(saved.amount) }));
+    },
+    onClose,
+  });
+  const { form } = sheet;
+  const values = useStore(form.store, (state) => state.values);
+  const optional = (name: 'projectId' | 'travelRequestId') => ({
+    placeholder: t('common.optional'),
+    action: values[name] ? { label: t('common.none'), onPress: () => form.setFieldValue(name, null) } : undefined,
+    className: 'flex-1',
+  });
+
+  return (
+    <FormSheet
+      {...sheet}
+      title={t('vendors.record')}
+      submit={{ label: t('payments.record', { amount: money(readAmount(values.amount, currency).amount ?? 0) }) }}
+    >
+      <form.AppField name="vendor">
+        {() => (
+          <VendorField
+            onKnown={(known) => {
+              for (const name of ['typeId', 'deptId'] as const)
+                if (!values[name]) form.setFieldValue(name, known[name]);
+            }}
+          />
+        )}
+      </form.AppField>
+      <View className="flex-row gap-2.5">
+        <form.AppField name="amount">
+          {(field) => (
+            <field.Text label={t('payments.amountIn', { currency })} inputMode="decimal" className="flex-1" />
+          )}
+        </form.AppField>
+        <form.AppField name="paidAt">{() => <PaidOnField />}</form.AppField>
+      </View>
+      <View className="flex-row gap-2.5">
+        <form.AppField name="typeId">
+          {(field) => (
+            <field.Picker
+              label={t('documents.line.type')}
+              options={activeTypes.map((type) => ({
+                ...optionOf(type),
+                leading: <IconTile name={type.icon} tone={type.colour} />,
+              }))}
+              className="flex-1"
+            />
+          )}
+        </form.AppField>
+        <form.AppField name="deptId">
+          {(field) => (
+            <field.Picker
+              label={t('trips.department')}
+              options={departments.filter(({ archived }) => !archived).map(optionOf)}
+              recentKey={`departments ${companyId}`}
+              className="flex-1"
+            />
+          )}
+        </form.AppField>
+      </View>
+      {projects.length + trips.length > 0 && (
+        <View className="flex-row gap-2.5">
+          {projects.length > 0 && (
+            <form.AppField name="projectId">
+              {(field) => (
+                <field.Picker {...optional('projectId')} label={t('trips.project')} options={projects.map(optionOf)} />
+              )}
+            </form.AppField>
+          )}
+          {trips.length > 0 && (
+            <form.AppField name="travelRequestId">
+              {(field) => (
+                <field.Picker
+                  {...optional('travelRequestId')}
+                  label={t('documents.kinds.travel_request')}
+                  options={trips.map(({ id, title, number, applicantId }) => ({
+                    value: id,
+                    label: title,
+                    subtitle: `${number} · ${nameOf(applicantId)}`,
+                  }))}
+                />
+              )}
+            </form.AppField>
+          )}
+        </View>
+      )}
+      <View className="flex-row gap-2.5">
+        <form.AppField name="invoiceNo">{() => <InvoiceNoField className="flex-1" />}</form.AppField>
+        {typeOf(values.typeId)?.taxDeductible && (
+          <form.AppField name="taxAmount">
+            {(field) => (
+              <field.Text
+                label={t('documents.line.tax')}
+                placeholder={t('common.none')}
+                inputMode="decimal"
+                className="flex-1"
+              />
+            )}
+          </form.AppField>
+        )}
+      </View>
+      <form.AppField name="receipts">{() => <FilesField label={t('vendors.addInvoice')} />}</form.AppField>
+      <form.AppField name="method">{() => <MethodField />}</form.AppField>
+      {values.method === 'transfer' && (
+        <form.AppField name="payingAccountId">{() => <PayingAccountField />}</form.AppField>
+      )}
+      <form.AppField name="note">{() => <NoteField />}</form.AppField>
+    </FormSheet>
+  );
+}
