@@ -34,7 +34,7 @@ export function OffsetsField({ read, holder }: OffsetsFieldProps) {
 
   return (
     <>
-      {error && !faulty ? <Banner tone="danger">{error}</Banner> : null}
+      {error && error !== faulty?.error ? <Banner tone="danger">{error}</Banner> : null}
       {holder && owed > 0 ? (
         <Banner tone="warning">{t('advances.offsets.left', { name: holder, amount: money(decimalOf(owed)) })}</Banner>
       ) : null}

@@ -5,13 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Avatar, Badge, IconTile, Money, Row, type RowProps, Text } from '@/components/ui';
 import { useFormat } from '@/lib/format';
-import { howPaid } from './account-text';
-import { FlagBadge, isAccountFlag, StatusBadge, toneOfFlag } from './badges';
+import { FlagBadge, StatusBadge, toneOfFlag } from './badges';
 import { kindOf } from './kinds';
 import { useNames } from './use-names';
 
-/** What its reader is there for: to follow a document, to decide it, or to pay it. */
-export type Purpose = 'follow' | 'decide' | 'pay';
+/** What its reader is there for: to follow a document, or to decide it. */
+export type Purpose = 'follow' | 'decide';
 
 type DocumentRowProps = Pick<RowProps, 'position' | 'selected' | 'onPress'> & { document: Document; purpose?: Purpose };
 
@@ -28,7 +27,7 @@ export function DocumentRow({ document, purpose = 'follow', ...row }: DocumentRo
   const format = useFormat();
   const { myId, nameOf, takers } = useNames();
   const { width, fontScale } = useWindowDimensions();
-  const { kind, number, status, flags, filedById, applicantId, payeeId, waitingOn, waitingRole, updatedAt } = document;
+  const { kind, number, status, flags, filedById, applicantId, waitingOn, waitingRole, updatedAt } = document;
 
   const applicant = filedById === myId ? t('documents.row.for', { name: nameOf(applicantId) }) : nameOf(applicantId);
   const whose = applicantId !== myId && applicant;
@@ -40,11 +39,9 @@ export function DocumentRow({ document, purpose = 'follow', ...row }: DocumentRo
       ? t('documents.row.with', { who: takers(waitingOn, waitingRole) })
       : !tripDays && format.day(updatedAt);
   const age = format.age(updatedAt);
-  const marks = flags.filter(isAccountFlag).map((flag) => <FlagBadge key={flag} flags={[flag]} />);
   const flagsOrAge = flags.length > 0 ? <FlagBadge flags={flags} /> : age;
   // Once it is settled, only where the money went is still news.
   const telling = flags.filter((flag) => flag === 'payee_differs' || status === 'draft' || isOpen(status));
-  const marksOrAge = marks.length > 0 ? marks : age;
 
   const parts: Record<Purpose, () => Partial<RowProps>> = {
     follow: () => ({
@@ -76,17 +73,6 @@ export function DocumentRow({ document, purpose = 'follow', ...row }: DocumentRo
         />
       ),
       badge: status === 'submitted' ? <Badge tone="info" label={t('inbox.toConfirm')} /> : flagsOrAge,
-    }),
-    pay: () => ({
-      leading: <Avatar id={payeeId} name={nameOf(payeeId)} />,
-      title: nameOf(payeeId),
-      subtitle: (
-        <>
-          <Text variant="secondary">{howPaid(document, t)}</Text>
-          <Facts facts={[number]} />
-        </>
-      ),
-      badge: status === 'approved' ? marksOrAge : t('documents.row.recorded', { date: format.shortDate(updatedAt) }),
     }),
   };
 
