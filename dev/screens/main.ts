@@ -36,9 +36,10 @@ if (screens.length === 0) {
   process.exit(1);
 }
 
-// The demo is filled again only on a new day or by changed code, and each run works on a copy.
+// The demo is filled again only on a new day, or for new scenes or tables, and each run works on a copy.
 const edition = createHash('sha256').update(new Date().toDateString());
-for (const path of globSync(['dist/server/*', 'dev/demo/**', 'dev/*.ts']).sort()) edition.update(readFileSync(path));
+for (const path of globSync(['apps/server/src/**/migrations/*', 'dev/demo/**']).sort())
+  edition.update(readFileSync(path));
 await fillDemo(FILLED, edition.digest('hex'));
 const folder = scratchFolder();
 cpSync(FILLED, folder, { recursive: true });
