@@ -1,8 +1,8 @@
 import { spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { rmSync } from 'node:fs';
-import { join } from 'node:path';
-import { approveAll, on, staffedCompany, submitClaim } from '@defray/server/testing';
+import { rmSync, writeFileSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+import { approveAll, digitalPrint, INVOICE, on, pdfOf, staffedCompany, submitClaim } from '@defray/server/testing';
 import { expect, test } from '@playwright/test';
 import { CLI, ISOLATED, launch, scratchFolder, type Environment } from '../dev/servers';
 
@@ -55,4 +55,25 @@ test('defray verify passes sound books, and names a receipt that has gone missin
     status: 1,
     stdout: expect.stringContaining(`BROKEN  Every stored file exists (1): ${file.id}`),
   });
+});
+
+test('defray read prints a line for each file, and goes on past one that is damaged', () => {
+  const cwd = scratchFolder();
+  writeFileSync(join(cwd, 'torn.pdf'), '%PDF-1.4 cut short');
+  writeFileSync(join(cwd, 'hotel.pdf'), pdfOf([digitalPrint(INVOICE)]));
+  const { status, stdout } = spawnSync(process.execPath, [resolve(CLI), 'read', 'torn.pdf', 'hotel.pdf'], {
+    cwd,
+    encoding: 'utf8',
+  });
+  const { number: invoiceNo, date, total, tax, seller } = INVOICE;
+  expect(
+    stdout
+      .trim()
+      .split('\n')
+      .map((line) => JSON.parse(line)),
+  ).toEqual([
+    { file: 'torn.pdf', error: 'The PDF is damaged' },
+    { file: 'hotel.pdf', invoiceNo, date, currency: 'CNY', total, tax, seller },
+  ]);
+  expect(status).toBe(1);
 });

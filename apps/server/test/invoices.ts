@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import type { Client } from '@defray/core';
 import type { Printed } from './pdf';
-import type { Person } from './person';
 
 /** A made-up invoice, which the functions below write in each format. */
 export const INVOICE = {
@@ -17,7 +17,7 @@ export const INVOICE = {
 };
 export type Invoice = typeof INVOICE;
 
-export const upload = (person: Pick<Person, 'uploadFile'>, body: Buffer, name = 'file') =>
+export const upload = (person: Client<never>, body: Buffer, name = 'file') =>
   person.uploadFile({ params: { id: randomUUID() }, query: { name }, body });
 
 export const digitalXml = (of: Invoice) =>

@@ -8,6 +8,7 @@ import { control } from './control';
 import { fares } from './fares';
 import { filingForOthers } from './filing-for-others';
 import { history } from './history';
+import { invoices } from './invoices';
 import { journal } from './journal';
 import { notifications } from './notifications';
 import { rates } from './rates';
@@ -23,6 +24,7 @@ export const SCENES: Record<string, Scene> = {
   fares,
   filingForOthers,
   history,
+  invoices,
   journal,
   notifications,
   rates,

@@ -7,6 +7,7 @@ import { claims } from './claims';
 import { control } from './control';
 import { fareSources } from './fare-sources';
 import { filingForOthers } from './filing-for-others';
+import { invoices } from './invoices';
 import { journal } from './journal';
 import { rates } from './rates';
 import { settings } from './settings';
@@ -21,6 +22,7 @@ export const SCREENS: Screens = {
   ...control,
   ...fareSources,
   ...filingForOthers,
+  ...invoices,
   ...journal,
   ...rates,
   ...settings,

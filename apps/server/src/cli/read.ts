@@ -30,6 +30,7 @@ async function read(file: string, reader: ReaderProcess): Promise<object> {
   if ((await stat(file)).size > MAX_FILE_MB * 2 ** 20)
     throw new Unreadable(`The file is larger than ${MAX_FILE_MB} MB`);
   const bytes = await readFile(file);
+  if (bytes.length === 0) throw new Unreadable('The file is empty');
   return fareOffers(bytes) ?? fieldsOf(await reader.read(async () => bytes));
 }
 

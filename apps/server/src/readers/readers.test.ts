@@ -212,3 +212,15 @@ describe('a file that is not read says why', () => {
     limited.close();
   });
 });
+
+test('the process starts with the first file, ends when it is idle, and starts again', async () => {
+  const processes = () => process.getActiveResourcesInfo().filter((kind) => kind === 'ProcessWrap').length;
+  reader.close();
+  const lazy = new ReaderProcess({ idleSeconds: 0.05 });
+  for (const total of ['1.00', '2.00']) {
+    await expect.poll(processes, { timeout: 10_000 }).toBe(0);
+    expect(await lazy.read(async () => ublXml({ ...INVOICE, total }))).toMatchObject({ total });
+    expect(processes()).toBe(1);
+  }
+  lazy.close();
+});

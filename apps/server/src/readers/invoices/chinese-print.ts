@@ -14,21 +14,30 @@ const NET_AND_TAX = new RegExp(`¥${AMOUNT}¥${AMOUNT}`, 'g');
 
 const NAME = /名\s*称\s*:\s*([\p{L}(][\p{L}\d()·&.-]+(?: [A-Za-z][A-Za-z.,]+)*)?/gu;
 const TAX_ID = /识\s*别\s*号\s*:? *([0-9A-Z]{15,20}(?!\S))?/g;
-const ITEM = new RegExp(`(?: (-?[\\d.]+) -?[\\d.]+)? ${AMOUNT} ?([\\d.]+%|免税|不征税|\\*+) ?(?:${AMOUNT}|\\*+)$`);
+const ITEM = new RegExp(`(?: (-?[\\d.]+) (-?[\\d.]+))? ${AMOUNT} ?([\\d.]+%|免税|不征税|\\*+) ?(?:${AMOUNT}|\\*+)$`);
+
+function firstCellOf(row: Placed[]) {
+  const last = row.findIndex(
+    ({ right, height }, index) => Math.abs((row[index + 1]?.left ?? Infinity) - right) > 0.6 * height,
+  );
+  return textOf(row.slice(0, last + 1));
+}
 
 /** A long name goes on in the rows below its figures. */
 function itemsOf(rows: Placed[][]) {
   return rows.flatMap((row, index) => {
-    const [figures, quantity, amount, taxPercent] = ITEM.exec(textOf(row)) ?? [];
+    const [figures, quantity, price, amount, taxPercent] = ITEM.exec(textOf(row)) ?? [];
     const [start] = row;
     if (!figures || !start) return [];
-    let name = start.text;
+    let name = firstCellOf(row);
     for (const below of rows.slice(index + 1, index + 4)) {
       const isAligned = below[0] && Math.abs(below[0].left - start.left) < start.height / 2;
       if (!isAligned || ITEM.test(textOf(below)) || /¥|[合小]\s*计/.test(textOf(below))) break;
-      name += below[0]?.text;
+      name += firstCellOf(below);
     }
-    return [{ name, quantity, amount, taxPercent }];
+    // A toll invoice has two dates in these columns.
+    const isQuantity = Math.abs(Number(quantity) * Number(price) - Number(numberOf(amount))) < 1;
+    return [{ name, quantity: isQuantity ? quantity : undefined, amount, taxPercent }];
   });
 }
 

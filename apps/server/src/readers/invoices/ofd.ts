@@ -34,13 +34,14 @@ const textObjectsIn = (element: XmlElement): XmlElement[] =>
 function piecesOf(page: Uint8Array) {
   return textObjectsIn(readXml(page)).map((object) => {
     const codes = object.all('TextCode');
-    const [x = 0, top = 0, width = 0] = (object.attribute('Boundary') ?? '').split(/\s+/).map(Number);
+    const [x = 0, top = 0] = (object.attribute('Boundary') ?? '').split(/\s+/).map(Number);
     const height = Number(object.attribute('Size') ?? 0);
     return {
       id: object.attribute('ID'),
       text: codes.map(({ text }) => text).join(''),
       left: x + Number(codes[0]?.attribute('X') ?? 0),
-      right: x + width,
+      // Its boundary is that of its cell, and says nothing of where the text ends.
+      right: x,
       y: top + Number(codes[0]?.attribute('Y') ?? 0) - height / 2,
       height,
     };

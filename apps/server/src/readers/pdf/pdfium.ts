@@ -2,10 +2,11 @@ import { readFileSync } from 'node:fs';
 import { init, type WrappedPdfiumModule } from '@embedpdf/pdfium';
 import { once } from 'es-toolkit';
 
-const packaged = (specifier: string, path = '') => readFileSync(new URL(path, import.meta.resolve(specifier)));
+const WASM = new URL(import.meta.resolve('@embedpdf/pdfium/pdfium.wasm'));
+const FONT = new URL('../fonts/NotoSansHans-Regular.otf', import.meta.resolve('@embedpdf/fonts-sc'));
 
 export const pdfium: WrappedPdfiumModule = await init({
-  wasmBinary: new Uint8Array(packaged('@embedpdf/pdfium/pdfium.wasm')).buffer,
+  wasmBinary: new Uint8Array(readFileSync(WASM)).buffer,
 });
 export const memory = pdfium.pdfium;
 
@@ -22,7 +23,7 @@ export function borrow<Result>(size: number, use: (address: number) => Result): 
 export const copyOf = (address: number, size: number) => Buffer.from(memory.HEAPU8.subarray(address, address + size));
 
 const CJK_CHARSETS = new Set([128, 134, 136]);
-const chineseFont = once(() => packaged('@embedpdf/fonts-sc', '../fonts/NotoSansHans-Regular.otf'));
+const chineseFont = once(() => readFileSync(FONT));
 
 /** Many Chinese invoices name a font and do not embed it. This is an FPDF_SYSFONTINFO with one font to offer. */
 function offerChineseFont() {

@@ -20,12 +20,13 @@ const MAX_STRIP_WIDTH = 1600;
 const SENTENCE_SHAPE = 5;
 /** The model learnt mostly from Chinese and seldom ranks a space first, so a hint of one between letters is taken. */
 const SPACE_HINT = 0.03;
-const MAX_THREADS = 2;
+const MAX_THREADS = 4;
 const MAX_BOXES = 400;
 const MIN_CONFIDENCE = 0.6;
 
 const loadModels = once(async () => {
-  env.wasm.numThreads = Math.min(availableParallelism(), MAX_THREADS);
+  // Its threads spin while they wait for each other, which is slow unless each has a core to itself.
+  env.wasm.numThreads = clamp(Math.floor(availableParallelism() / 2), 1, MAX_THREADS);
   env.logLevel = 'error';
   const open = async (path: string) =>
     InferenceSession.create(await readFile(path), { extra: { session: { intra_op: { allow_spinning: '0' } } } });

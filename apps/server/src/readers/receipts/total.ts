@@ -43,9 +43,25 @@ function roleOf(line: string) {
   return ROLES.find(([, pattern]) => pattern.test(words))?.[0];
 }
 
+/** Undoes the usual misreadings. A lost decimal point is put back only in a figure that has one somewhere else. */
+function mended(printed: string[]) {
+  const lines = printed.map((line) =>
+    line
+      .replace(/(tota)[1!]/gi, '$1l ')
+      .replace(/(?<=\d) (?=\d{3},\d\d\b)/g, '')
+      .replace(/(?<=^\D+ \d{1,4})-(?=\d\d$)/, '.'),
+  );
+  const known = new Set(lines.flatMap(amountsIn));
+  return lines.map((line) =>
+    line.replace(/(?<=[a-z][ :)]+)(\d+) ?(\d\d)$/i, (figure, units: string, cents: string) =>
+      known.has(Number(units + cents)) ? `${units}.${cents}` : figure,
+    ),
+  );
+}
+
 /** A figure that stands alone belongs to the label above it. A tax table's own total is left out. */
 function rowsIn(printed: string[]): Row[] {
-  const lines = printed.map((line) => line.replace(/(tota)[1!]/gi, '$1l ').replace(/(?<=\d) (?=\d{3},\d\d\b)/g, ''));
+  const lines = mended(printed);
   const taxTable = lines.findIndex((line) => /summ?ary|analysis|tax ?code/i.test(line));
   return lines.flatMap((line, index) => {
     const amounts = amountsIn(line);

@@ -1,0 +1,71 @@
+import {
+  ciiXml,
+  digitalPrint,
+  digitalXml,
+  INVOICE,
+  on,
+  pdfOf,
+  recordExpense,
+  upload,
+  type Invoice,
+} from '@defray/server/testing';
+import { FOUNDED, type Scene } from '../demo';
+
+const DINNER = {
+  number: '26332000000087650021',
+  seller: '宁波甬江渔港餐饮有限公司',
+  sellerTaxId: '91330200MA0000004B',
+  buyer: '个人',
+  buyerTaxId: '',
+  item: '*餐饮服务*餐费',
+  net: '80.19',
+  tax: '4.81',
+  total: '85.00',
+};
+const MANUAL = {
+  number: 'RE-40117',
+  seller: 'Messtechnik Verlag GmbH',
+  sellerTaxId: 'DE000000017',
+  item: 'Calibration handbook',
+  net: '50.00',
+  tax: '3.00',
+  total: '53.00',
+};
+
+const asPdf = (invoice: Invoice) => pdfOf([digitalPrint(invoice)]);
+
+/** Expenses made of e-invoices. One of them was made out to a person, and its approver is told. */
+export const invoices: Scene = (demo) => {
+  const { admin, employee, leader } = demo.people;
+
+  async function spend(type: string, changes: Partial<Invoice>, write: (invoice: Invoice) => Buffer, name: string) {
+    const invoice = { ...INVOICE, date: demo.date(-1), ...changes };
+    const file = await upload(employee, write(invoice), name);
+    const { currency } = await employee.getFileReading(on(file));
+    return recordExpense(employee, {
+      typeId: (await demo.typeNamed(type)).id,
+      date: invoice.date,
+      amount: invoice.total,
+      taxAmount: invoice.tax,
+      currency: currency ?? undefined,
+      merchant: invoice.seller,
+      invoiceNo: invoice.number,
+      receiptPaths: [file.path],
+    });
+  }
+
+  demo.at(FOUNDED - 1, () => admin.updateCompany({ body: { legalName: INVOICE.buyer, taxId: INVOICE.buyerTaxId } }));
+  demo.file(
+    2,
+    employee,
+    async () => {
+      const lines = [
+        await spend('Hotel', {}, asPdf, '住宿发票.pdf'),
+        await spend('Meals', DINNER, digitalXml, '餐饮发票.xml'),
+      ];
+      return employee.saveClaim({ body: { title: 'Sensor supplier audit', lineIds: lines.map(({ id }) => id) } });
+    },
+    leader,
+  );
+  demo.at(3, () => spend('Office supplies', MANUAL, ciiXml, 'xrechnung.xml'));
+};
