@@ -11,6 +11,7 @@ import {
 } from '@defray/server/testing';
 import { FOUNDED, type Scene } from '../demo';
 
+const LEGAL_NAME = '兰亭仪器（上海）有限公司';
 const DINNER = {
   number: '26332000000087650021',
   seller: '宁波甬江渔港餐饮有限公司',
@@ -39,7 +40,7 @@ export const invoices: Scene = (demo) => {
   const { admin, employee, leader } = demo.people;
 
   async function spend(type: string, changes: Partial<Invoice>, write: (invoice: Invoice) => Buffer, name: string) {
-    const invoice = { ...INVOICE, date: demo.date(-1), ...changes };
+    const invoice = { ...INVOICE, buyer: LEGAL_NAME, date: demo.date(-1), ...changes };
     const file = await upload(employee, write(invoice), name);
     const { currency } = await employee.getFileReading(on(file));
     return recordExpense(employee, {
@@ -54,7 +55,7 @@ export const invoices: Scene = (demo) => {
     });
   }
 
-  demo.at(FOUNDED - 1, () => admin.updateCompany({ body: { legalName: INVOICE.buyer, taxId: INVOICE.buyerTaxId } }));
+  demo.at(FOUNDED - 1, () => admin.updateCompany({ body: { legalName: LEGAL_NAME, taxId: INVOICE.buyerTaxId } }));
   demo.file(
     2,
     employee,

@@ -1,3 +1,4 @@
+import { blankReading } from '@defray/core';
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
@@ -188,4 +189,44 @@ test('an expense whose type was archived takes its custom values along to the ne
       customValues: [{ ...guests, id: current }],
     }),
   );
+});
+
+describe('what was read in a file', () => {
+  const stated = { total: '424.00', tax: '24.00', currency: 'CNY', date: '2026-11-03', seller: 'Fjord Hotel' };
+
+  async function attachInvoice() {
+    answer('getFileReading', () => ({ ...blankReading('e_invoice'), ...stated, invoiceNo: 'A108' }));
+    getDocumentAsync.mockResolvedValue({ assets: [{ uri: fileWith('a.xml', '<Invoice/>').uri, name: 'a.xml' }] });
+    await press('Attach a file');
+  }
+
+  test('fills the form, and goes when the file does', async () => {
+    await open();
+    await attachInvoice();
+    await screen.findByText('5 fields filled from it');
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('424.00');
+    expect(screen.getByLabelText('Invoice number')).toHaveDisplayValue('A108');
+    await type('Merchant', 'Fjord');
+    await press('Remove a.xml');
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('');
+    expect(screen.getByLabelText('Merchant')).toHaveDisplayValue('Fjord');
+    await attachInvoice();
+    await screen.findByText('4 fields filled from it');
+  });
+
+  test('replaces what was typed only when asked', async () => {
+    await open();
+    await type('Amount', '450');
+    await press('Hotel');
+    await attachInvoice();
+    await screen.findByText('The amount is above the invoice’s ¥424.00');
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('450');
+    await press('Use it');
+    await press('Save');
+    await waitFor(() =>
+      expect([...server.lines.values()]).toMatchObject([
+        { amount: '424.00', taxAmount: '24.00', date: '2026-11-03', merchant: 'Fjord Hotel', invoiceNo: 'A108' },
+      ]),
+    );
+  });
 });
