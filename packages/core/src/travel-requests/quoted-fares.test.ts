@@ -34,6 +34,7 @@ test('each ticket meets the fare that fits it, in whatever order they come', () 
 test('a ticket that names its flight meets that flight’s fare, whatever its type', () => {
   expect(check(1, [1260, 'mu 5152', 'hotel'])).toEqual([[1000, 260]]);
   expect(check(1, [1260, 'MU51520', 'hotel'])).toEqual([undefined]);
+  expect(check(1, [80, 'Taxi to MU5152', 'hotel'])).toEqual([undefined]);
 });
 
 test('one ticket may cover both ways, and several travellers', () => {

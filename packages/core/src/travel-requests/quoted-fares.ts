@@ -38,8 +38,9 @@ function readingsOf(lineId: string, claimed: Minor, fares: Seats[], named: boole
 }
 
 /**
- * Sets a claim's flight expenses against the fares on its trip, by expense id. An expense is a flight if it names a
- * chosen flight or its type has the plane icon. The closest fit goes first, and each seat counts once.
+ * Sets a claim's flight expenses against the fares on its trip, by expense id. An expense is a flight if its type has
+ * the plane icon, or if it names a chosen flight and costs at least half its fare, which the taxi to it does not. The
+ * closest fit goes first, and each seat counts once.
  */
 export function checkAgainstQuotes(
   lines: readonly Line[],
@@ -61,7 +62,7 @@ export function checkAgainstQuotes(
       named: fares.filter((fare) => names(line, fare)),
     }))
     .filter(
-      ({ line, claimed, named }) => claimed > 0 && (named.length > 0 || types.get(line.typeId ?? '')?.icon === 'plane'),
+      ({ line, claimed, named }) => claimed > 0 && (named.some(({ price }) => claimed * 2 >= price) || types.get(line.typeId ?? '')?.icon === 'plane'),
     );
   const checks = new Map(tickets.map(({ line, claimed }) => [line.id, { quoted: 0, above: claimed }]));
 
