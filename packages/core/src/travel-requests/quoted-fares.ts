@@ -62,7 +62,9 @@ export function checkAgainstQuotes(
       named: fares.filter((fare) => names(line, fare)),
     }))
     .filter(
-      ({ line, claimed, named }) => claimed > 0 && (named.some(({ price }) => claimed * 2 >= price) || types.get(line.typeId ?? '')?.icon === 'plane'),
+      ({ line, claimed, named }) =>
+        claimed > 0 &&
+        (named.some(({ price }) => claimed * 2 >= price) || types.get(line.typeId ?? '')?.icon === 'plane'),
     );
   const checks = new Map(tickets.map(({ line, claimed }) => [line.id, { quoted: 0, above: claimed }]));
 

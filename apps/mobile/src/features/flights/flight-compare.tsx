@@ -170,7 +170,7 @@ export function FlightCompare({ leg, about, back, totalWith, onDate, onChange, o
         <QuoteSheet
           date={leg.date}
           quote={sheet.quote}
-          flight={selected?.flight}
+          flight={selectedId === pickedId ? selected?.flight : undefined}
           onSave={(quote) => replaceQuote(quote.id, quote)}
           onRemove={() => replaceQuote(sheet.quote?.id)}
           onClose={close}

@@ -1,4 +1,5 @@
 import { daysBetween, faresTotal, toDecimal, type TravelRequest } from '@defray/core';
+import { compact, isEqual } from 'es-toolkit';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, IconTile, Money, Panel, Row, SectionHeader, Text } from '@/components/ui';
@@ -20,6 +21,9 @@ export function TripBody({ document: trip }: { document: TravelRequest }) {
   const { breachesOf, routeAndDayOf } = useFareText();
   const targetsOf = useTargetNames();
   const { start, end, legs, travellerIds } = trip;
+  const travelsAlone = isEqual(travellerIds, [trip.applicantId]);
+  const days =
+    start && end && `${format.dateRange(start, end)} · ${t('format.days', { count: daysBetween(start, end) + 1 })}`;
   const party = t('trips.travellerCount', { count: travellerIds.length });
 
   const breaches = legs.flatMap(({ choice, reason }) => {
@@ -38,12 +42,8 @@ export function TripBody({ document: trip }: { document: TravelRequest }) {
       <Row
         position="only"
         leading={<IconTile name="calendar-days" tone="muted" />}
-        overline={
-          start && end
-            ? `${format.dateRange(start, end)} · ${t('format.days', { count: daysBetween(start, end) + 1 })} · ${party}`
-            : party
-        }
-        title={<Text weight="semibold">{format.list(travellerIds.map(leading))}</Text>}
+        overline={travelsAlone ? undefined : compact([days, party]).join(' · ')}
+        title={<Text weight="semibold">{travelsAlone && days ? days : format.list(travellerIds.map(leading))}</Text>}
       />
       <TripSpending trip={trip} />
       {legs.map((leg, index) => (

@@ -1,4 +1,5 @@
 import { aboveEstimate, toDecimal, toMinor, type TravelRequest } from '@defray/core';
+import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -35,8 +36,8 @@ export function TripSpending({ trip }: { trip: TravelRequest }) {
         <Row
           key={document.id}
           leading={<Avatar id={document.applicantId} name={nameOf(document.applicantId)} />}
-          title={leading(document.applicantId)}
-          subtitle={document.number ?? t(`documents.kinds.${document.kind}`)}
+          title={t(`documents.kinds.${document.kind}`)}
+          subtitle={compact([document.number, leading(document.applicantId)]).join(' · ')}
           value={<Money amount={document.amount} />}
           badge={<StatusBadge document={document} />}
           onPress={() => router.push(`/documents/${document.id}`)}
