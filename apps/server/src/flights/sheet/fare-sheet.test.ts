@@ -124,7 +124,7 @@ test.each(TABLE_FORMATS)('the %s template imports, and its export imports back u
 });
 
 test.each([
-  [['135', '1.3.5..', '1-3-5--', '5, 3, 1', 'Mon/Wed/Fri', '一三五', '每周一、周三、周五'], '135'],
+  [['135', '135.0', '1.3.5..', '1-3-5--', '5, 3, 1', 'Mon/Wed/Fri', '一三五', '每周一、周三、周五'], '135'],
   [['1-5', 'Monday to Friday', 'weekdays', '工作日'], '12345'],
   [['Fri-Mon'], '1567'],
   [['Tuesday, Thurs', 'Tues Thursday'], '24'],
