@@ -38,11 +38,11 @@ test('the accountant enters a missing rate on Home, and the waiting claim goes t
   await expectShown(lin, 'Rate pending');
 
   const ana = await open(staff.accountant);
-  await expectShown(ana, '1 expense waits for the THB rate');
+  await expectShown(ana, 'No THB rate for', '1 expense is waiting');
   await press(ana, 'Enter rate');
   await fill(sheet(ana), 'CNY for 1 THB', '0,21');
   await press(sheet(ana), 'Save');
-  await expect(shown(ana, 'waits for the THB rate')).toBeHidden();
+  await expect(shown(ana, 'No THB rate for')).toBeHidden();
 
   await lin.reload();
   await expectShown(lin, '¥94.50');

@@ -11,7 +11,7 @@ export const fareSources: Screens = {
     async prepare({ page, press, t }) {
       await press('Sample fares');
       await press(t('fareSources.check.run'));
-      await page.getByRole('dialog').getByRole('status').waitFor();
+      await page.getByRole('dialog').getByRole('status').filter({ hasText: /\d/ }).waitFor();
     },
   },
   'fare-sheet': { as: 'admin', path: '/settings/fare-sheet' },

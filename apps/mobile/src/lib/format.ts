@@ -46,6 +46,8 @@ function formatsFor(t: TFunction, language: string, home: string) {
     /** "18–20 Jan" */
     dateRange(from: string, to: string) {
       if (from === to) return shortDate(from);
+      if (from.slice(0, 4) !== to.slice(0, 4))
+        return [from, to].map((iso) => print(iso, t('format.dayMonthYear'))).join(' – ');
       if (from.slice(0, 7) !== to.slice(0, 7) || !isThisYear(from)) return `${shortDate(from)} – ${shortDate(to)}`;
       return `${print(from, t('format.rangeStart'))}–${print(to, t('format.rangeEnd'))}`;
     },

@@ -74,7 +74,16 @@ function CurrentRates({ onOpen }: TabProps) {
     );
   return (
     <List
-      header={<MissingRates />}
+      header={
+        <>
+          <MissingRates />
+          {roles.includes('admin') && (
+            <Panel>
+              <CompanySwitch name="cardAmounts" title={t('rates.card.allow')} hint={t('rates.card.allowHint')} />
+            </Panel>
+          )}
+        </>
+      }
       items={rates}
       keyOf={({ from }) => from}
       renderItem={({ from, label, rate, date, fromFeed, isStale }, position) => (
@@ -88,16 +97,7 @@ function CurrentRates({ onOpen }: TabProps) {
         />
       )}
       empty={<EmptyState icon="arrow-left-right" title={t('rates.empty')} message={t('rates.emptyHint')} />}
-      footer={
-        <>
-          {Boolean(rates?.length) && <Note>{t('rates.rule')}</Note>}
-          {roles.includes('admin') && (
-            <Panel>
-              <CompanySwitch name="cardAmounts" title={t('rates.card.allow')} hint={t('rates.card.allowHint')} />
-            </Panel>
-          )}
-        </>
-      }
+      footer={Boolean(rates?.length) && <Note>{t('rates.rule')}</Note>}
       error={error ? errorText(error) : undefined}
       onRefresh={refetch}
     />
