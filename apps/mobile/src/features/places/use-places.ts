@@ -14,7 +14,7 @@ const fetchPlaceTable = () =>
   );
 
 /** Undefined until the table of airports has loaded. */
-export function usePlaces() {
+function usePlaces() {
   const places = usePlaceTable((table) => table.places);
   const online = useOnline();
   useEffect(() => {
