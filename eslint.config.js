@@ -6,7 +6,7 @@ import tseslint from 'typescript-eslint';
 
 /** A server feature may import from its own layer's earlier entries and from every layer above it in this list. */
 const SERVER_FEATURES = [
-  ['platform'],
+  ['platform', 'backup'],
   ['accounts'],
   ['companies', 'members', 'departments', 'projects', 'delegations', 'bank-accounts', 'readers', 'files'],
   ['chart', 'standards', 'policy', 'rates', 'flows'],

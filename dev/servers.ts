@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
+import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
@@ -16,6 +17,9 @@ export const ISOLATED: Environment = {
   HOST: '127.0.0.1',
   DATABASE_URL: '',
   DEFRAY_SECRET: '',
+  DEFRAY_S3_URL: '',
+  DEFRAY_BACKUP_DIR: '',
+  DEFRAY_BACKUPS_KEPT: '0',
   SMTP_URL: '',
   DEFRAY_SMS_URL: '',
 };
@@ -30,6 +34,15 @@ export function scratchFolder(): string {
   return folder;
 }
 
+/** For a program that cannot take port 0 and say which it got. */
+export async function freePort(): Promise<number> {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address() as AddressInfo;
+  await once(probe.close(), 'close');
+  return port;
+}
+
 /** Starts the built product, or another server that announces its address as the product does. */
 export async function launch(settings: Environment, [program, ...words]: Command = [process.execPath, CLI, 'serve']) {
   // npm's shell passes no signal on, so it gets a process group, which is stopped whole as a terminal would.
@@ -40,9 +53,9 @@ export async function launch(settings: Environment, [program, ...words]: Command
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const closed = once(child, 'close');
-  function kill() {
+  function kill(signal?: NodeJS.Signals) {
     if (child.pid && child.exitCode === null && child.signalCode === null)
-      process.kill(detached ? -child.pid : child.pid);
+      process.kill(detached ? -child.pid : child.pid, signal);
   }
   leftovers.push(kill);
 
@@ -55,8 +68,8 @@ export async function launch(settings: Environment, [program, ...words]: Command
     closed.then(() => reject(new Error(`${words.join(' ')} ended before it was ready`)), reject);
   });
 
-  async function stop() {
-    kill();
+  async function stop(signal?: NodeJS.Signals) {
+    kill(signal);
     await closed;
   }
   return { url, pid: child.pid, stop };

@@ -10,6 +10,11 @@ export default defineConfig({
   workers: 2,
   timeout: 180_000,
   expect: { timeout: 20_000 },
+  projects: [
+    { name: 'app', testIgnore: 'operations/*' },
+    // These also need PostgreSQL, SeaweedFS, Kannel and the npm registry.
+    { name: 'operations', testMatch: 'operations/*' },
+  ],
   use: {
     ...SIZES.phone,
     launchOptions: launchOptions(),

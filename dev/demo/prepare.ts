@@ -5,14 +5,14 @@ import { STUB_SETTINGS } from '../stub-settings';
 import { CAST, loginOf, PART_NAMES, PASSWORD } from './cast';
 import { fillDemo } from './fill';
 
-const FOLDER = '.cache/demo';
-
 /** Gives the settings that serve the demo. What visitors change in it stays until the command is given `--reset`. */
 export async function prepareDemo(): Promise<Environment> {
-  const { values } = parseArgs({ options: { reset: { type: 'boolean' } } });
-  if (values.reset) rmSync(FOLDER, { recursive: true, force: true });
-  await fillDemo(FOLDER);
-  return { ...STUB_SETTINGS, DEFRAY_DATA_DIR: FOLDER, PORT: process.env.PORT, HOST: process.env.HOST };
+  const { values } = parseArgs({
+    options: { reset: { type: 'boolean' }, folder: { type: 'string', default: '.cache/demo' } },
+  });
+  if (values.reset) rmSync(values.folder, { recursive: true, force: true });
+  await fillDemo(values.folder);
+  return { ...STUB_SETTINGS, DEFRAY_DATA_DIR: values.folder, PORT: process.env.PORT, HOST: process.env.HOST };
 }
 
 export function printLogins(): void {

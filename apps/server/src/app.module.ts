@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { AccountsModule } from './accounts/accounts.module';
 import { AdministrationModule } from './administration/administration.module';
 import { AdvancesModule } from './advances/advances.module';
+import { DailyBackups } from './backup/automatic-backups';
 import { BankAccountsModule } from './bank-accounts/bank-accounts.module';
 import { BudgetsModule } from './budgets/budgets.module';
 import { CashierModule } from './cashier/cashier.module';
@@ -37,6 +38,7 @@ import { WorkflowModule } from './workflow/workflow.module';
 
 @Module({
   imports: [
+    DailyBackups,
     AccountsModule,
     CompaniesModule,
     MembersModule,

@@ -2,11 +2,13 @@ import 'reflect-metadata';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import { AppModule } from './app.module';
+import { keepBackup } from './backup/automatic-backups';
 import { ENTITIES } from './entities';
 import { Clock } from './platform/clock';
 import { createDataFolder } from './platform/data-folder';
 import { openDatabase } from './platform/database/open-database';
 import { readBodiesAsBytes } from './platform/http/bodies';
+import { logOptions, nestLoggerOver, sendRequestIds } from './platform/http/logging';
 import { sendSecurityHeaders, serveWebApp } from './platform/http/web-app';
 import { PlatformModule } from './platform/platform.module';
 import type { Settings } from './platform/settings';
@@ -25,20 +27,29 @@ export async function createApp(
   { clock = new Clock(), inMemory, webRoot }: AppOptions = {},
 ): Promise<NestFastifyApplication> {
   const adapter = new FastifyAdapter({
+    ...logOptions(settings),
     trustProxy: settings.DEFRAY_TRUST_PROXY,
     skipMiddie: true,
     forceCloseConnections: 'idle',
   });
   const server = adapter.getInstance();
   readBodiesAsBytes(server);
+  sendRequestIds(server);
   await sendSecurityHeaders(server);
   if (webRoot) await serveWebApp(server, webRoot);
 
   createDataFolder(settings.DEFRAY_DATA_DIR);
-  const database = await openDatabase(settings, ENTITIES, inMemory);
+  const database = await openDatabase(settings, {
+    entities: ENTITIES,
+    inMemory,
+    beforeUpgrade: (db) => keepBackup(db, settings, 'before-upgrade', clock.now()),
+  });
+  if (settings.DEFRAY_METRICS_TOKEN)
+    (await import('./platform/http/metrics')).serveMetrics(server, database, settings.DEFRAY_METRICS_TOKEN);
+
   const root = { module: AppModule, imports: [PlatformModule.with(settings, database, clock)] };
   const app = await NestFactory.create<NestFastifyApplication>(root, adapter, {
-    logger: ['error', 'warn'],
+    logger: nestLoggerOver(server.log),
     bodyParser: false,
     abortOnError: false,
   });

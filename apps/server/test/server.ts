@@ -24,7 +24,13 @@ class MovableClock extends Clock {
 export async function startServer(environment: Record<string, string> = {}) {
   const folder = await mkdtemp(join(tmpdir(), 'defray-'));
   const database = await scratchDatabase();
-  const settings = readSettings({ PORT: '0', DEFRAY_DATA_DIR: folder, DATABASE_URL: database?.url, ...environment });
+  const settings = readSettings({
+    PORT: '0',
+    DEFRAY_DATA_DIR: folder,
+    DATABASE_URL: database?.url,
+    DEFRAY_BACKUPS_KEPT: '0',
+    ...environment,
+  });
   const clock = new MovableClock();
   const app = await createApp(settings, { clock, inMemory: !database });
   const url = await listen(app, settings);

@@ -11,6 +11,7 @@ export const REFUSALS = {
   too_large: [413, 'This is larger than the limit of {{limitMb}} MB'],
   idempotency_key_reused: [422, 'This idempotency key was already used for a different request'],
   rate_limited: [429, 'Too many attempts. Try again in {{minutes}} min'],
+  database_unavailable: [503, 'The server cannot reach its database. Try again in a moment'],
   internal: [500, 'Something went wrong on the server'],
 
   wrong_credentials: [401, 'The email or the password is wrong'],

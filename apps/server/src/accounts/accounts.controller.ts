@@ -1,5 +1,5 @@
 import { Controller, Headers, Ip } from '@nestjs/common';
-import { AttemptLimit } from '../platform/http/attempt-limit';
+import { Attempts } from '../platform/http/attempts';
 import { Input, Serves, type Call, type Reply } from '../platform/http/call';
 import { AccountsService } from './accounts.service';
 import { SessionsService } from './sessions.service';
@@ -7,13 +7,8 @@ import { Tokens } from './tokens';
 
 @Controller()
 export class AccountsController {
-  // A whole office shares one address, so only the limit on one account from one address is tight.
-  private readonly signUpsByAddress = new AttemptLimit(1000);
-  private readonly failuresByAddress = new AttemptLimit(1000);
-  private readonly failuresByAccount = new AttemptLimit(100);
-  private readonly failuresByBoth = new AttemptLimit(10);
-
   constructor(
+    private readonly attempts: Attempts,
     private readonly accounts: AccountsService,
     private readonly sessions: SessionsService,
     private readonly tokens: Tokens,
@@ -21,17 +16,19 @@ export class AccountsController {
 
   @Serves('signUp')
   async signUp(@Input() { body }: Call<'signUp'>, @Ip() address: string): Reply<'signUp'> {
-    await this.signUpsByAddress.count(address);
+    await this.attempts.count({ [`sign-up from ${address}`]: 1000 });
     return this.sessions.start(await this.accounts.create(body.email, body.password, body.displayName));
   }
 
   @Serves('signIn')
   async signIn(@Input() { body: { email, password } }: Call<'signIn'>, @Ip() address: string): Reply<'signIn'> {
-    const user = await this.failuresByBoth.countFailure(`${address} ${email}`, () =>
-      this.failuresByAddress.countFailure(address, () =>
-        this.failuresByAccount.countFailure(email, () => this.accounts.authenticate(email, password)),
-      ),
-    );
+    // A whole office shares one address, so only the limit on one account from one address is tight.
+    const limits = {
+      [`sign-in from ${address} as ${email}`]: 10,
+      [`sign-in from ${address}`]: 1000,
+      [`sign-in as ${email}`]: 100,
+    };
+    const user = await this.attempts.countFailure(limits, () => this.accounts.authenticate(email, password));
     return this.sessions.start(user);
   }
 

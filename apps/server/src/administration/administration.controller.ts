@@ -1,16 +1,14 @@
 import { Controller, Ip } from '@nestjs/common';
 import { CompaniesService } from '../companies/companies.service';
 import { MembersService } from '../members/members.service';
-import { AttemptLimit } from '../platform/http/attempt-limit';
+import { Attempts } from '../platform/http/attempts';
 import { Input, Serves, type Call, type Reply } from '../platform/http/call';
 import { AdministrationService } from './administration.service';
 
 @Controller()
 export class AdministrationController {
-  private readonly guessesByUser = new AttemptLimit(10);
-  private readonly guessesByAddress = new AttemptLimit(500);
-
   constructor(
+    private readonly attempts: Attempts,
     private readonly administration: AdministrationService,
     private readonly companies: CompaniesService,
     private readonly members: MembersService,
@@ -26,10 +24,9 @@ export class AdministrationController {
     @Input() { caller: { userId }, body, change }: Call<'joinCompany'>,
     @Ip() address: string,
   ): Reply<'joinCompany'> {
-    const companyId = await this.guessesByUser.countFailure(userId, () =>
-      this.guessesByAddress.countFailure(address, () =>
-        change(() => this.administration.join(userId, body.inviteCode)),
-      ),
+    const limits = { [`invite code by ${userId}`]: 10, [`invite code from ${address}`]: 500 };
+    const companyId = await this.attempts.countFailure(limits, () =>
+      change(() => this.administration.join(userId, body.inviteCode)),
     );
     return this.companies.view(userId, companyId);
   }

@@ -13,6 +13,18 @@ program
   .action(async () => (await import('./serve')).serve(readSettings(process.env)));
 
 program
+  .command('backup')
+  .argument('<file>')
+  .description('write the database, the files and the secret to one file, also while the server runs')
+  .action(async (file: string) => (await import('./backup')).backUpTo(readSettings(process.env), file));
+
+program
+  .command('restore')
+  .argument('<file>')
+  .description('fill a new database and file store from a backup')
+  .action(async (file: string) => (await import('./backup')).restoreFrom(readSettings(process.env), file));
+
+program
   .command('verify')
   .description('check that the books, the documents and the files agree')
   .action(async () => (await import('./verify')).printVerification(readSettings(process.env)));

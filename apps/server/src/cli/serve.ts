@@ -3,8 +3,9 @@ import type { AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import { createApp } from '../create-app';
-import type { Settings } from '../platform/settings';
+import { isLoopbackOnly, type Settings } from '../platform/settings';
 import { StartupError } from '../platform/startup-error';
+import { openOperatorPort } from './operator-port';
 
 const WEB_ROOT = fileURLToPath(new URL('../web', import.meta.url));
 
@@ -26,6 +27,9 @@ export async function listen(app: NestFastifyApplication, { PORT, HOST }: Settin
 
 export async function serve(settings: Settings): Promise<void> {
   const app = await createApp(settings, { webRoot: existsSync(WEB_ROOT) ? WEB_ROOT : undefined });
-  app.enableShutdownHooks(['SIGINT', 'SIGTERM']);
-  console.log(`Defray is ready at ${await listen(app, settings)}`);
+  app.enableShutdownHooks(['SIGINT', 'SIGTERM'], { useProcessExit: true });
+  const address = await listen(app, settings);
+  if (!settings.DATABASE_URL) await openOperatorPort(app, settings);
+  const hint = isLoopbackOnly(settings) ? ' (this computer only; start it with HOST=0.0.0.0 to let phones in)' : '';
+  console.log(`Defray is ready at ${address}${hint}`);
 }

@@ -1,12 +1,13 @@
-import { createApp } from '../create-app';
+import { json } from 'node:stream/consumers';
 import type { Settings } from '../platform/settings';
-import { verify } from '../verify/verify';
+import type { Finding } from '../verify/verify';
+import { operate } from './operator-port';
 
 const IDS_SHOWN = 5;
 
 export async function printVerification(settings: Settings): Promise<void> {
-  const app = await createApp(settings);
-  for (const { invariant, brokenBy } of await verify(app).finally(() => app.close())) {
+  const findings = (await operate(settings, { operation: 'verify' }, json)) as Finding[];
+  for (const { invariant, brokenBy } of findings) {
     if (brokenBy.length > 0) process.exitCode = 1;
     console.log(
       brokenBy.length > 0

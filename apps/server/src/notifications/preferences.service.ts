@@ -6,7 +6,7 @@ import { UserEntity } from '../accounts/user.entity';
 import { MINUTE_MS } from '../platform/clock';
 import { Codes, type CodePurpose } from '../platform/codes';
 import { Database } from '../platform/database/database';
-import { AttemptLimit } from '../platform/http/attempt-limit';
+import { Attempts } from '../platform/http/attempts';
 import type { Call } from '../platform/http/call';
 import { Mailer } from '../platform/mail/mailer';
 import { refuse } from '../platform/refused';
@@ -30,11 +30,8 @@ async function internationalNumber(typed: string, region = '') {
 /** How a user is reached, in all of their companies. */
 @Injectable()
 export class PreferencesService {
-  // Anyone can sign up and each SMS costs money, so new accounts must not bring new allowances without end.
-  private readonly codesByNumber = new AttemptLimit(5);
-  private readonly codesByAddress = new AttemptLimit(50);
-
   constructor(
+    private readonly attempts: Attempts,
     private readonly db: Database,
     private readonly codes: Codes,
     private readonly mailer: Mailer,
@@ -60,8 +57,8 @@ export class PreferencesService {
   async sendPhoneCode(userId: string, address: string, typed: string, region?: string): Promise<string> {
     if (!this.sms.isSetUp) refuse('sms_not_set_up');
     const to = await internationalNumber(typed, region);
-    await this.codesByAddress.count(address);
-    await this.codesByNumber.count(to);
+    // Anyone can sign up and each SMS costs money, so new accounts must not bring new allowances without end.
+    await this.attempts.count({ [`SMS code from ${address}`]: 50, [`SMS code to ${to}`]: 5 });
     const { language } = await this.of(userId);
     await this.db.transaction(async () => {
       const code = await this.codes.issue(PHONE_CODE, userId, to);

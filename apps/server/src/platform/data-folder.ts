@@ -2,6 +2,8 @@ import { closeSync, mkdirSync, openSync } from 'node:fs';
 import { join } from 'node:path';
 import { StartupError } from './startup-error';
 
+export class FolderInUse extends StartupError {}
+
 export function createDataFolder(folder: string): void {
   try {
     mkdirSync(folder, { recursive: true, mode: 0o700 });
@@ -17,5 +19,5 @@ export async function lockDataFolder(folder: string): Promise<() => void> {
   const release = () => closeSync(descriptor);
   if (tryLock(descriptor)) return release;
   release();
-  throw new StartupError(`The data folder ${folder} is in use by another Defray. Stop it, or set DEFRAY_DATA_DIR.`);
+  throw new FolderInUse(`The data folder ${folder} is in use by another Defray. Stop it, or set DEFRAY_DATA_DIR.`);
 }

@@ -1,5 +1,5 @@
 import { createCipheriv, createDecipheriv, createHmac, hkdfSync, randomBytes } from 'node:crypto';
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readFileSync, renameSync } from 'node:fs';
 import { join } from 'node:path';
 import writeFileAtomic from 'write-file-atomic';
 import type { Settings } from './settings';
@@ -10,19 +10,30 @@ const TAG_BYTES = 16;
 
 export const SECRET_FILE = 'secret.key';
 
+const OWNER_ONLY = { mode: 0o600 };
+
+/** Makes one at the first start. */
+export function loadSecret({ DEFRAY_SECRET, DEFRAY_DATA_DIR }: Settings): string {
+  if (DEFRAY_SECRET) return DEFRAY_SECRET;
+  const path = join(DEFRAY_DATA_DIR, SECRET_FILE);
+  if (!existsSync(path)) writeFileAtomic.sync(path, randomBytes(32).toString('base64url'), OWNER_ONLY);
+  return readFileSync(path, 'utf8').trim();
+}
+
+/** For a restore. A secret that it displaces may still open another database, so that one is set aside. */
+export function adoptSecret(settings: Settings, secret: string): void {
+  if (settings.DEFRAY_SECRET) return;
+  const path = join(settings.DEFRAY_DATA_DIR, SECRET_FILE);
+  if (existsSync(path) && loadSecret(settings) !== secret) renameSync(path, `${path}.${Date.now()}`);
+  writeFileAtomic.sync(path, secret, OWNER_ONLY);
+}
+
 /** Every key of an installation, each derived for one purpose from its one secret. */
 export class Keys {
   private readonly sealing = this.derive('sealing');
   private readonly fingerprinting = this.derive('fingerprinting');
 
-  private constructor(private readonly secret: string) {}
-
-  static load({ DEFRAY_SECRET, DEFRAY_DATA_DIR }: Settings): Keys {
-    if (DEFRAY_SECRET) return new Keys(DEFRAY_SECRET);
-    const path = join(DEFRAY_DATA_DIR, SECRET_FILE);
-    if (!existsSync(path)) writeFileAtomic.sync(path, randomBytes(32).toString('base64url'), { mode: 0o600 });
-    return new Keys(readFileSync(path, 'utf8').trim());
-  }
+  constructor(private readonly secret: string) {}
 
   derive(purpose: string): Buffer {
     return Buffer.from(hkdfSync('sha256', this.secret, 'defray', purpose, 32));

@@ -11,12 +11,13 @@ import { Broadcast } from './events/broadcast';
 import { Events } from './events/events';
 import { Outbox } from './events/outbox';
 import { BlobStore } from './files/blob-store';
-import { FolderBlobStore } from './files/folder-blob-store';
+import { openBlobStore } from './files/open-blob-store';
+import { Attempts } from './http/attempts';
 import { Changes } from './http/changes';
 import { ProblemFilter } from './http/problem.filter';
 import { ServiceController } from './http/service.controller';
 import { Jobs } from './jobs/jobs';
-import { Keys } from './keys';
+import { Keys, loadSecret } from './keys';
 import { Mailer } from './mail/mailer';
 import { SETTINGS, type Settings } from './settings';
 import { SmsSender } from './sms/sms-sender';
@@ -33,8 +34,9 @@ export class PlatformModule {
       { provide: SETTINGS, useValue: settings },
       { provide: Database, useValue: database },
       { provide: Clock, useValue: clock },
-      { provide: Keys, useValue: Keys.load(settings) },
-      { provide: BlobStore, useValue: new FolderBlobStore(settings.DEFRAY_DATA_DIR) },
+      { provide: Keys, useValue: new Keys(loadSecret(settings)) },
+      { provide: BlobStore, useValue: openBlobStore(settings) },
+      Attempts,
       Broadcast,
       Changes,
       Codes,

@@ -10,6 +10,7 @@ export default {
   too_large: '大小超过 {{limitMb}} MB 的上限',
   idempotency_key_reused: '该幂等键已用于另一个请求',
   rate_limited: '尝试次数过多，请 {{minutes}} 分钟后再试',
+  database_unavailable: '服务器暂时连不上数据库，请稍后重试',
   internal: '服务器出错了',
 
   wrong_credentials: '邮箱或密码不正确',

@@ -1,16 +1,16 @@
 import { join } from 'node:path';
 import pg from 'pg';
-import { DataSource, DefaultNamingStrategy, MigrationExecutor, type DataSourceOptions } from 'typeorm';
+import { DataSource, DefaultNamingStrategy, type DataSourceOptions } from 'typeorm';
 import { lockDataFolder } from '../data-folder';
 import type { Settings } from '../settings';
 import { StartupError } from '../startup-error';
 import { Database } from './database';
 import { startEmbedded } from './embedded';
+import { migrate, type Upgrade } from './migrate';
 import { MIGRATIONS } from './migrations';
 import { PreparingClient } from './preparing-client';
 import { columnOf } from './rows-of';
 
-const MIGRATION_LOCK = 0x646566;
 /** A new connection has to plan its statements afresh, so an idle one is kept for a while. */
 const IDLE_MS = 240_000;
 
@@ -49,24 +49,20 @@ async function connectionTo({ DATABASE_URL, DEFRAY_DATA_DIR }: Settings, inMemor
   };
 }
 
-/** Servers that start together take turns, so each migration runs once. */
-async function migrate(source: DataSource) {
-  await source.transaction(async ({ queryRunner }) => {
-    await queryRunner?.query('SELECT pg_advisory_xact_lock($1)', [MIGRATION_LOCK]);
-    await new MigrationExecutor(source, queryRunner).executePendingMigrations();
-  });
+interface Opening extends Partial<Upgrade> {
+  entities?: DataSourceOptions['entities'];
+  inMemory?: boolean;
 }
 
 export async function openDatabase(
   settings: Settings,
-  entities: DataSourceOptions['entities'],
-  inMemory = false,
+  { entities, inMemory = false, schema = MIGRATIONS.length, beforeUpgrade }: Opening,
 ): Promise<Database> {
   const { options, stop } = await connectionTo(settings, inMemory);
   const source = new DataSource({
     type: 'postgres',
     entities,
-    migrations: MIGRATIONS,
+    migrations: MIGRATIONS.slice(0, schema),
     namingStrategy: new SnakeCaseColumns(),
     installExtensions: false,
     ...options,
@@ -77,12 +73,15 @@ export async function openDatabase(
     await stop?.();
   };
 
+  const db = new Database(source, close);
   try {
-    await migrate(await source.initialize());
+    await source.initialize();
+    await migrate(db, { schema, beforeUpgrade });
   } catch (cause) {
     await close();
+    if (cause instanceof StartupError) throw cause;
     const { message, code } = cause as NodeJS.ErrnoException;
     throw new StartupError(`The database cannot be opened: ${message || code}`, { cause });
   }
-  return new Database(source, close);
+  return db;
 }

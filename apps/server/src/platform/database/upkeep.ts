@@ -9,6 +9,8 @@ import { Database } from './database';
 
 @Injectable()
 export class Upkeep implements OnModuleInit {
+  private readonly secretCheck = this.keys.fingerprint('installation');
+
   constructor(
     @Inject(SETTINGS) private readonly settings: Settings,
     private readonly db: Database,
@@ -17,6 +19,9 @@ export class Upkeep implements OnModuleInit {
   ) {}
 
   async onModuleInit() {
+    await this.db.rows(
+      sql`INSERT INTO installation (secret_check) VALUES (${this.secretCheck}) ON CONFLICT DO NOTHING`,
+    );
     await this.checkSecret();
     if (this.settings.DATABASE_URL) return;
     // The embedded database has no background processes to do these.
@@ -27,12 +32,11 @@ export class Upkeep implements OnModuleInit {
   }
 
   /** Under another secret the server would start, and fail only when a cashier opened a bank account. */
-  private async checkSecret() {
-    const ours = this.keys.fingerprint('installation');
-    const { secretCheck } = await this.db.row<{ secretCheck: string }>(sql`
-      INSERT INTO installation (secret_check) VALUES (${ours})
-      ON CONFLICT (id) DO UPDATE SET id = true RETURNING secret_check`);
-    if (secretCheck !== ours) {
+  async checkSecret(): Promise<void> {
+    const [stored] = await this.db.rows<{ secretCheck: string }>(sql`SELECT secret_check FROM installation`);
+    if (!stored)
+      throw new StartupError('Defray has never run on this database. Check DEFRAY_DATA_DIR and DATABASE_URL.');
+    if (stored.secretCheck !== this.secretCheck) {
       throw new StartupError(
         `This database was set up with another secret. Restore ${SECRET_FILE} to DEFRAY_DATA_DIR, or set DEFRAY_SECRET to its content.`,
       );

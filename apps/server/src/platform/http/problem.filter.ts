@@ -1,6 +1,6 @@
 import { STATUS_CODES } from 'node:http';
 import { describeRefusal, REFUSALS, type Problem, type Refusal } from '@defray/core';
-import { Catch, HttpException, Logger, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
+import { Catch, HttpException, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { Refused } from '../refused';
 import { MEGABYTE } from './bodies';
@@ -12,7 +12,7 @@ function refusalFor(error: Error & { statusCode?: number }, request: FastifyRequ
   if (status === 413) return { code: 'too_large', params: { limitMb: request.routeOptions.bodyLimit / MEGABYTE } };
   if (status < 500) return { code: 'malformed', params: { reason: error.message } };
   // Only the stack is logged: a failed query also carries its parameters.
-  Logger.error(`${request.method} ${request.routeOptions.url}`, error.stack, 'Http');
+  request.log.error({ stack: error.stack }, `${request.method} ${request.routeOptions.url}`);
   return { code: 'internal' };
 }
 

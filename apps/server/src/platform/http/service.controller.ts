@@ -2,6 +2,7 @@ import { Controller } from '@nestjs/common';
 import { once } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import { Database } from '../database/database';
+import { refuse } from '../refused';
 import { Serves, type Reply } from './call';
 import { describeApi } from './open-api';
 
@@ -13,7 +14,7 @@ export class ServiceController {
 
   @Serves('getHealth')
   async health(): Reply<'getHealth'> {
-    await this.db.rows(sql`SELECT 1`);
+    await this.db.rows(sql`SELECT 1`).catch(() => refuse('database_unavailable'));
     return { status: 'ok' };
   }
 

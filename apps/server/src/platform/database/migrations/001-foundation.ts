@@ -32,6 +32,13 @@ CREATE TABLE sessions (
 );
 CREATE INDEX ON sessions (user_id);
 
+-- Counts for the rate limits, which a crash may forget.
+CREATE UNLOGGED TABLE attempts (
+  key text PRIMARY KEY,
+  count integer NOT NULL,
+  ends_at timestamptz NOT NULL
+);
+
 CREATE TABLE idempotency_keys (
   user_id uuid NOT NULL,
   key text NOT NULL,
