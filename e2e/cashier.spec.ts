@@ -94,7 +94,11 @@ test('a vendor payment is recorded with its invoice, unless that is already clai
   await fill(page, 'Amount (CNY)', '8,640');
   await pick(page, /^Type/, /Flights/);
   await pick(page, /^Department/, /General/);
-  await attach(page, /file/i, { name: 'invoice.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.4') });
+  await attach(page, 'Attach a file', {
+    name: 'invoice.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.from('%PDF-1.4'),
+  });
   await fill(page, 'Invoice number', 'inv 1');
   await press(page, 'Record ¥8,640.00');
   await expectShown(sheet(page), /already/);

@@ -52,6 +52,10 @@ export class AdvancesService implements KindHandler {
     enforce(refusalOfAdvance({ ...advance, reason: advance.title }, caller.today));
     await this.trips.check(caller, advance);
     const trip = await this.trips.tripOf(caller, advance);
-    return { settleBy: advance.settleBy ?? defaultSettleBy(caller.today, trip?.end) };
+    const held = await this.balances.owed(caller.companyId, advance.applicantId);
+    return {
+      settleBy: advance.settleBy ?? defaultSettleBy(caller.today, trip?.end),
+      flags: held.some((other) => presentBalance(caller, other).overdue) ? ['overdue_advance'] : [],
+    };
   }
 }

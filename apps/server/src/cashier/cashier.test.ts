@@ -3,7 +3,7 @@ import { dateIn, shiftDate } from '@defray/core';
 import { parse } from 'csv-parse/sync';
 import { describe, expect, test } from 'vitest';
 import { approvedAdvance, approvedClaim, approvedTrip, offsetting, on, paidAdvance } from '../../test';
-import { recordExpense, staffedCompany, type Staff } from '../../test';
+import { recordExpense, staffedCompany, submitAdvance, type Staff } from '../../test';
 import { startServer } from '../../test/server';
 import { readXml } from '../platform/xml';
 
@@ -207,12 +207,13 @@ test('open advances are imported once, without approval or export, and settle li
 
   await accountant.closeBooks({ body: { closedThrough: yesterday } });
   const body = Buffer.from(
-    `员工借款余额表\n借款人;余额;借款日期;事由\nlin wu;1.200,50;2025/3/1;备用金\n\n${staff.leader.email};300;2025-04-01;`,
+    `员工借款余额表\n借款人;余额;借款日期;事由;应还日期\nlin wu;1.200,50;2025/3/1;备用金;2025/4/1\n\n${staff.leader.email};300;2025-04-01;`,
   );
   await accountant.applyImport({ query, body });
   const [own, leaders] = (await cashier.listAdvances()).items;
   expect(own).toMatchObject({ applicantId: employee.id, outstanding: '1200.50', paidAt: '2025-03-01' });
   await refused(accountant.createJournalBatch(), 'nothing_to_export');
+  expect([own.overdue, (await submitAdvance(employee, '5')).flags]).toEqual([true, ['overdue_advance']]);
 
   await cashier.payDocument(on(await approvedClaim(staff, employee, '200', offsetting(own, '200'))));
   for (const again of [body, await accountant.exportTable({ query })])

@@ -66,7 +66,7 @@ export class DirectPaymentsService implements OnModuleInit {
   async record(caller: Caller, input: NewDirectPayment): Promise<string> {
     const { companyId, userId, company } = caller;
     const id = randomUUID();
-    const { vendor, typeId, deptId, projectId, travelRequestId, method } = input;
+    const { vendor, typeId, deptId = company.defaultDepartmentId, projectId, travelRequestId, method } = input;
     await this.directories.hold(caller);
     enforce(refusalOfLineAmounts({ ...input, currency: company.homeCurrency }));
     const amount = toMinor(input.amount, company.homeCurrency);
@@ -77,7 +77,8 @@ export class DirectPaymentsService implements OnModuleInit {
     const chart = await this.charts.of(company);
     const type = chart.types.get(typeId) ?? refuse('type_unknown', { field: 'typeId' });
     if (type.archived) refuse('type_archived', { field: 'typeId', params: { name: type.name } });
-    await this.checkTargets(caller, input);
+    enforce(caller.directory.refusalOfDepartment(deptId, 'deptId'));
+    await this.checkLinks(caller, input);
     const described = await this.describe(caller, { id, vendor, invoiceNo: null, note: '', receipts: [] }, input);
     const { subjectId, payingAccountId } = (await this.accounts.sources(caller, input.payingAccountId))[method];
 
@@ -170,8 +171,7 @@ export class DirectPaymentsService implements OnModuleInit {
     };
   }
 
-  private async checkTargets(caller: Caller, { deptId, projectId, travelRequestId }: NewDirectPayment) {
-    enforce(caller.directory.refusalOfDepartment(deptId, 'deptId'));
+  private async checkLinks(caller: Caller, { projectId, travelRequestId }: NewDirectPayment) {
     if (projectId && !(await this.projects.list(caller)).some(({ id, active }) => id === projectId && active))
       refuse('project_unknown', { field: 'projectId' });
     if (!travelRequestId) return;

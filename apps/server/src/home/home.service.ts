@@ -17,6 +17,8 @@ const AFTER_OFFSETS = sql`greatest(0, d.amount - (
 interface Tally {
   count: number;
   amount: Minor;
+  /** Before any offset. */
+  total: Minor;
 }
 
 interface Figures extends Record<'inbox' | 'toPay' | 'drafts' | 'incoming', Tally> {
@@ -49,7 +51,7 @@ export class HomeService {
       AND (d.finished OR d.ends_on < ${shiftDate(caller.today, -TRIP_LAPSES_AFTER_DAYS)}))`;
     const isUnread = sql`d.thread IS NOT NULL AND d.thread -> 'unread' ? ${userId}`;
     const tally = (where: Sql, amount = sql`d.amount`) => sql`(
-      SELECT json_build_object('count', count(*), 'amount', coalesce(sum(${amount}), 0))
+      SELECT json_build_object('count', count(*), 'amount', coalesce(sum(${amount}), 0), 'total', coalesce(sum(d.amount), 0))
       FROM documents d WHERE d.company_id = ${companyId} AND ${where})`;
 
     const [figures, inProgress] = await Promise.all([
@@ -84,7 +86,11 @@ export class HomeService {
       unreadNotifications,
       unreadMessages: sumBy(unread, ({ chat }) => chat?.unread ?? 0),
       unreadChats: unread.slice(0, SHOWN_UNREAD),
-      incoming: { count: incoming.count, amount: toDecimal(incoming.amount, company.homeCurrency) },
+      incoming: {
+        count: incoming.count,
+        amount: toDecimal(incoming.amount, company.homeCurrency),
+        offset: toDecimal(incoming.total - incoming.amount, company.homeCurrency),
+      },
       inProgress: inProgress.items,
       setup: setupOf(caller, figures),
     };

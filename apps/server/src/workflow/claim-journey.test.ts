@@ -47,7 +47,7 @@ test('a claim goes from its expenses to a balanced ledger entry', async () => {
   });
   expect(submitted.number).toMatch(/^CL-\d{4}-0001$/);
   expect(await leader.getHome()).toMatchObject({ toApprove: 1, toPay: 0 });
-  expect((await employee.getHome()).incoming).toEqual({ count: 1, amount: '120.00' });
+  expect((await employee.getHome()).incoming).toEqual({ count: 1, amount: '120.00', offset: '0.00' });
 
   expect(await leader.approveDocument(on(draft))).toMatchObject({ status: 'in_approval', waitingRole: 'accountant' });
   expect(await accountant.approveDocument(on(draft))).toMatchObject({ status: 'approved', waitingOn: [cashier.id] });

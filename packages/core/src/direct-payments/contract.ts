@@ -29,7 +29,7 @@ const newDirectPayment = description.extend({
   amount: decimalInput,
   taxAmount: decimalInput.nullable().default(null),
   typeId: id,
-  deptId: id,
+  deptId: id.optional().describe('By default the one that new members start in'),
   projectId: id.nullable().default(null),
   travelRequestId: id.nullable().default(null).describe('The trip whose estimate it uses up'),
   paidAt: z

@@ -11,6 +11,7 @@ export const FLAGS = {
   shared_invoice_no: 'warning',
   other_invoice_currency: 'warning',
   budget_warning: 'warning',
+  overdue_advance: 'warning',
   payee_differs: 'warning',
   new_account: 'warning',
   missing_receipt: 'warning',

@@ -11,7 +11,9 @@ const home = z.object({
   unreadNotifications: z.int(),
   unreadMessages: z.int(),
   unreadChats: z.array(documentRow).describe('The first few documents that have them'),
-  incoming: z.object({ count: z.int(), amount: decimal }).describe('What is submitted and will be paid to the caller'),
+  incoming: z
+    .object({ count: z.int(), amount: decimal, offset: decimal.describe('Already taken off `amount`') })
+    .describe('What is submitted and will be paid to the caller'),
   inProgress: z
     .array(documentRow)
     .describe('The latest open documents that the caller filed, applied for or is paid by'),

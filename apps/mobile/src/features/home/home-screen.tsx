@@ -21,6 +21,7 @@ import { MyAdvances } from '@/features/advances/my-advances';
 import { PolicyBanner } from '@/features/policy/policy-reader';
 import { MissingRates } from '@/features/rates/missing-rates';
 import { useErrorText } from '@/lib/api';
+import { useFormat } from '@/lib/format';
 import { queryClient, useAll } from '@/lib/query';
 import { useCompany, useMe } from '@/lib/session';
 import { Counts } from './counts';
@@ -111,13 +112,17 @@ function HeaderActions({ unread }: { unread: number }) {
   );
 }
 
-function Incoming({ amount, count }: Home['incoming']) {
+function Incoming({ amount, count, offset }: Home['incoming']) {
   const { t } = useTranslation();
+  const { money } = useFormat();
+  const documents = count > 0 ? t('home.incomingCount', { count }) : t('home.incomingNone');
   return (
     <View className="pb-1">
       <Text variant="secondary">{t('home.incoming')}</Text>
       <Money variant="display" amount={amount} />
-      <Text variant="secondary">{count > 0 ? t('home.incomingClaims', { count }) : t('home.incomingNone')}</Text>
+      <Text variant="secondary">
+        {Number(offset) > 0 ? t('home.incomingAfter', { documents, amount: money(offset) }) : documents}
+      </Text>
     </View>
   );
 }
