@@ -33,8 +33,8 @@ export class CashierController {
   ) {}
 
   @Serves('listPayables')
-  listPayables(@Input() { caller }: Call<'listPayables'>): Reply<'listPayables'> {
-    return this.payables.list(caller);
+  listPayables(@Input() { caller, query }: Call<'listPayables'>): Reply<'listPayables'> {
+    return this.payables.list(caller, query);
   }
 
   @Serves('listPaymentHistory')

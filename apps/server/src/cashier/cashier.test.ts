@@ -88,6 +88,25 @@ describe('pay runs', () => {
     await refused(employee.downloadFile(on(proof)), 'not_found');
   });
 
+  test('the desk can offset all that is outstanding, and what it lists is paid as listed', async () => {
+    const staff = await staffedCompany(server.url);
+    const { cashier, employee } = staff;
+    const advance = await paidAdvance(staff, employee, '500');
+    await approvedClaim(staff, employee, '200', offsetting(advance, '50'));
+    await approvedClaim(staff, employee, '100', offsetting(advance, '500'));
+    await approvedClaim(staff, employee, '900');
+    const { items } = await cashier.listPayables({ query: { offsets: 'all' } });
+    expect(items.map(({ payable }) => payable)).toEqual(['0.00', '0.00', '700.00']);
+    const run = await cashier.createPayRun({
+      body: { items: items.map(({ id, offsets }) => ({ id, offsets })), paid: {} },
+    });
+    expect([run.total, (await cashier.getDocument(on(advance))).status]).toEqual(['700.00', 'repaid']);
+
+    await server.deliverEvents();
+    const told = (await employee.listNotifications()).items.slice(0, 2);
+    expect(told).toMatchObject([{ kind: 'you_were_paid', params: { amount: '700.00' } }, { kind: 'offset_in_full' }]);
+  });
+
   test('bank files hold each transfer, and pain.001 has its elements in order and the right control sum', async () => {
     const staff = await staffedCompany(server.url, { homeCurrency: 'EUR' });
     const { cashier } = staff;

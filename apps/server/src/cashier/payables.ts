@@ -1,15 +1,49 @@
-import { applyOffsets, availableOf, MAX_RUN_ITEMS, sumOf, toDecimal, type Minor } from '@defray/core';
+import {
+  applyOffsets,
+  availableOf,
+  MAX_RUN_ITEMS,
+  proposeOffsets,
+  sumOf,
+  toDecimal,
+  type Minor,
+  type Offset,
+} from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import { groupBy } from 'es-toolkit';
 import sql from 'sql-template-tag';
-import { Balances } from '../advances/balances';
+import { Balances, type PaidAdvance } from '../advances/balances';
 import { BOX_QUERIES } from '../documents/boxes';
 import type { DocumentEntity } from '../documents/document.entity';
 import { PayeeAccounts } from '../documents/payee-accounts';
 import { presentRow } from '../documents/present-row';
 import { Database } from '../platform/database/database';
-import type { Reply } from '../platform/http/call';
+import type { Call, Reply } from '../platform/http/call';
 import type { Caller } from '../platform/http/caller';
+
+type Held = PaidAdvance & { available: Minor };
+
+/** A claim's offsets, lowered to what is available or with `topUp` raised to it. What they apply is then gone. */
+function takeOffsets(claim: DocumentEntity, held: readonly Held[], topUp: boolean) {
+  const byId = new Map(held.map((advance) => [advance.id, advance]));
+  const offsets = new Map<string, Offset & { advance: Held }>();
+  let payable = claim.amount;
+
+  function take(asked: readonly Offset[]) {
+    const lowered = asked.flatMap(({ advanceId, amount }) => {
+      const advance = byId.get(advanceId);
+      return advance?.available ? [{ advanceId, advance, amount: Math.min(amount, advance.available) }] : [];
+    });
+    for (const { advanceId, advance, amount, applied } of applyOffsets(payable, lowered).offsets) {
+      offsets.set(advanceId, { advanceId, advance, amount: amount + (offsets.get(advanceId)?.amount ?? 0) });
+      advance.available -= applied;
+      payable -= applied;
+    }
+  }
+
+  take(claim.offsets);
+  if (topUp) take(proposeOffsets(payable, held, claim.travelRequestId));
+  return { offsets: [...offsets.values()], payable };
+}
 
 /** What waits for the caller to pay, with offsets that hold for any part of the list paid in one run. */
 @Injectable()
@@ -20,7 +54,7 @@ export class Payables {
     private readonly balances: Balances,
   ) {}
 
-  async list(caller: Caller): Reply<'listPayables'> {
+  async list(caller: Caller, query: Call<'listPayables'>['query']): Reply<'listPayables'> {
     const { company } = caller;
     const [waiting, owed] = await Promise.all([
       this.db.rows<DocumentEntity & { returned: boolean }>(sql`
@@ -35,33 +69,28 @@ export class Payables {
     const documents = waiting.slice(0, MAX_RUN_ITEMS);
     const marks = await this.payeeAccounts.marksFor(caller, documents);
 
-    const advances = new Map(owed.map((advance) => [advance.id, { ...advance, left: availableOf(advance) }]));
+    const advances = owed.map((advance) => ({ ...advance, available: availableOf(advance) }));
+    const byHolder = groupBy(advances, ({ applicantId }) => applicantId);
     const planned = documents.map((document) => {
-      const lowered = document.offsets.flatMap((offset) => {
-        const advance = advances.get(offset.advanceId);
-        return advance?.left ? [{ ...offset, advance, amount: Math.min(offset.amount, advance.left) }] : [];
-      });
-      const { offsets, payable } = applyOffsets(document.amount, lowered);
-      for (const { advance, applied } of offsets) advance.left -= applied;
-      return { document, offsets, payable };
+      const held = document.kind === 'claim' ? (byHolder[document.payeeId] ?? []) : [];
+      return { document, held, ...takeOffsets(document, held, query.offsets === 'all') };
     });
 
     const inHome = (amount: Minor) => toDecimal(amount, company.homeCurrency);
-    const byHolder = groupBy([...advances.values()], ({ applicantId }) => applicantId);
-    const items = planned.map(({ document, offsets, payable }) => {
-      const couldOffset = document.kind === 'claim' && payable > 0 ? (byHolder[document.payeeId] ?? []) : [];
+    const items = planned.map(({ document, held, offsets, payable }) => {
+      const couldOffset = payable > 0 ? held : [];
       return {
         ...presentRow(caller, document, marks.get(document.id)),
-        offsets: offsets.map(({ advanceId, number, amount, advance }) => ({
+        offsets: offsets.map(({ advanceId, amount, advance }) => ({
           advanceId,
-          number,
+          number: advance.number,
           amount: inHome(amount),
           outstanding: inHome(advance.outstanding),
         })),
         offset: inHome(document.amount - payable),
         payable: inHome(payable),
         returned: document.returned,
-        notOffset: inHome(sumOf(couldOffset.map(({ left }) => left))),
+        notOffset: inHome(sumOf(couldOffset.map(({ available }) => available))),
       };
     });
     return { items, total: inHome(sumOf(planned.map(({ payable }) => payable))), more: waiting.length > items.length };

@@ -54,6 +54,9 @@ export const cashierRoutes = defineRoutes({
     path: '/payables',
     summary: 'List as much of what waits for the caller to pay as one run holds, the oldest first',
     access: FINANCE,
+    query: z.object({
+      offsets: z.enum(['proposed', 'all']).default('proposed').describe('`all` also offsets what the claims leave out'),
+    }),
     reply: z.object({ items: z.array(payable), total: decimal, more: z.boolean() }),
   },
   listPaymentHistory: {

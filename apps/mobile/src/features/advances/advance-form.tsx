@@ -4,6 +4,7 @@ import {
   refusalOfAdvance,
   refusalOfPeople,
   resolvePeople,
+  toDecimal,
   toMinor,
   type Refusal,
 } from '@defray/core';
@@ -111,6 +112,7 @@ function AdvanceFields({ draft: { fields, amount, trip, update }, onRefusal }: A
       <DraftTextField
         {...useFieldFault<TextInput>('amount')}
         label={t('payments.amountIn', { currency: homeCurrency })}
+        placeholder={toDecimal(0, homeCurrency)}
         inputMode="decimal"
         value={Number(amount) === 0 ? '' : amount}
         onChangeText={read}

@@ -4,8 +4,7 @@ import { router, useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, EmptyState, List, Note, Panel, Row, SectionHeader, TextLink, useWide } from '@/components/ui';
-import { AdvanceRow } from '@/features/advances/advance-row';
+import { Banner, Button, EmptyState, List, Note, TextLink, useWide } from '@/components/ui';
 import { RecordRepayment } from '@/features/advances/record-repayment';
 import { DirectPaymentSheet } from '@/features/direct-payments/direct-payment-sheet';
 import { DocumentView } from '@/features/documents/detail/document-view';
@@ -13,16 +12,14 @@ import { KEEP_CURRENT } from '@/features/documents/document-list';
 import { useRefreshOnReturn } from '@/features/documents/use-refresh-on-return';
 import { RunRow } from '@/features/pay-runs/run-row';
 import { isTransfer } from '@/features/pay-runs/run-sheets';
-import { EntryTile } from '@/features/payments/entry-kinds';
 import { useSums } from '@/features/payments/use-sums';
 import { useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
 import { useAll, useRoute } from '@/lib/query';
 import { DeskFrame, Headline, useDesk } from './desk-frame';
+import { Errands } from './errands';
 import { NewRun } from './new-run';
 import { PayableRow } from './payable-row';
-
-const SHOWN_ADVANCES = 3;
 
 export function PayTab() {
   const { t } = useTranslation();
@@ -30,7 +27,8 @@ export function PayTab() {
   const errorText = useErrorText();
   const { sum } = useSums();
   const { open, select, rowFor } = useDesk();
-  const { data, error, refetch, isFetching } = useRoute('listPayables', {}, KEEP_CURRENT);
+  const [offsets, setOffsets] = useState<'proposed' | 'all'>('proposed');
+  const { data, error, refetch, isFetching } = useRoute('listPayables', { query: { offsets } }, KEEP_CURRENT);
   const runs = useAll('listPayRuns', { query: { status: 'open' } }, KEEP_CURRENT).data ?? [];
   const [checkedIds, setCheckedIds] = useState<string[]>([]);
   const [sheet, setSheet] = useState<'file' | 'paid' | 'repayment' | 'vendor'>();
@@ -41,6 +39,7 @@ export function PayTab() {
   const checked = new Set(checkedIds);
   const chosenOf = (all: Payable[] = []) => all.filter(({ id }) => checked.has(id));
   const chosen = chosenOf(items);
+  const owing = items.filter(({ notOffset }) => Number(notOffset) > 0).length;
   const checkAll = () => setCheckedIds(items.map(({ id }) => id));
 
   // The choice goes into the address, so that a refreshed list never swaps the document under a finger.
@@ -104,6 +103,16 @@ export function PayTab() {
                 )}
               </View>
             )}
+            {owing > 0 && (
+              <Banner tone="warning" action={{ label: t('cashier.offsetAll'), onPress: () => setOffsets('all') }}>
+                {t('cashier.warn.owing', { count: owing })}
+              </Banner>
+            )}
+            {offsets === 'all' && items.length > 0 && (
+              <Banner action={{ label: t('common.undo'), onPress: () => setOffsets('proposed') }}>
+                {t('cashier.allOffset')}
+              </Banner>
+            )}
             {data?.more && <Note>{t('cashier.more', { limit: MAX_RUN_ITEMS })}</Note>}
           </>
         }
@@ -132,49 +141,5 @@ export function PayTab() {
       {sheet === 'vendor' && <DirectPaymentSheet onClose={close} />}
       <RecordRepayment open={sheet === 'repayment'} onClose={close} />
     </DeskFrame>
-  );
-}
-
-/** What else a cashier does on a payday: chase the advances that are late, and record money in and out. */
-function Errands({ onChoose }: { onChoose: (sheet: 'repayment' | 'vendor') => void }) {
-  const { t } = useTranslation();
-  const { rowFor } = useDesk();
-  const advances = useAll('listAdvances').data ?? [];
-  const late = advances.filter(({ overdue, due }) => overdue || Number(due) > 0).slice(0, SHOWN_ADVANCES);
-  const seeAll = { label: t('common.seeAll'), onPress: () => router.setParams({ tab: 'advances', open: undefined }) };
-  return (
-    <>
-      {late.length > 0 && (
-        <>
-          <SectionHeader title={t('cashier.late')} action={seeAll} />
-          <Panel>
-            {late.map((advance) => (
-              <AdvanceRow
-                key={advance.id}
-                advance={advance}
-                named
-                {...rowFor(advance.id, `/documents/${advance.id}`)}
-              />
-            ))}
-          </Panel>
-        </>
-      )}
-      <Panel>
-        {advances.length > 0 && (
-          <Row
-            leading={<EntryTile entry={{ kind: 'repayment' }} />}
-            title={t('documents.actions.repay.label')}
-            chevron
-            onPress={() => onChoose('repayment')}
-          />
-        )}
-        <Row
-          leading={<EntryTile entry={{ kind: 'vendor_payment' }} />}
-          title={t('vendors.record')}
-          chevron
-          onPress={() => onChoose('vendor')}
-        />
-      </Panel>
-    </>
   );
 }

@@ -1,5 +1,5 @@
 import { CASHIERS, FINANCE, hasAnyRole, type BankFileFormat, type PayRun } from '@defray/core';
-import { compact, groupBy, mapValues, xor } from 'es-toolkit';
+import { groupBy, mapValues, xor } from 'es-toolkit';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +16,7 @@ import {
   PickerSheet,
   Row,
   Screen,
+  Text,
   toast,
 } from '@/components/ui';
 import { maskedAccount } from '@/features/documents/account-text';
@@ -75,7 +76,7 @@ function Run({ id }: { id: string }) {
   return (
     <Screen
       title={run ? t('payRuns.numbered', { number: run.number }) : t('payRuns.one')}
-      subtitle={run && compact([date(run.payOn), account && maskedAccount(account)]).join(' · ')}
+      subtitle={run && date(run.payOn)}
       back="/cashier"
       scroll={false}
       actions={works && <Chip label={t('payRuns.cancel.label')} onPress={cancelRun} />}
@@ -110,7 +111,10 @@ function Run({ id }: { id: string }) {
           run && (
             <>
               <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-                <Money amount={run.total} variant="display" />
+                <View accessible className="shrink">
+                  <Money amount={run.total} variant="display" />
+                  {account && <Text variant="secondary">{maskedAccount(account)}</Text>}
+                </View>
                 <RunBadge status={run.status} />
               </View>
               {works && <Banner>{t('payRuns.instructions')}</Banner>}
