@@ -4,15 +4,15 @@ import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { SOFT_GROUND, type Tone } from './theme';
 
-type BadgeProps = { label: string; tone?: Tone; icon?: IconName; className?: string };
+type BadgeProps = { label: string; tone?: Tone; icon?: IconName; numberOfLines?: number; className?: string };
 
-export function Badge({ label, tone = 'muted', icon, className }: BadgeProps) {
+export function Badge({ label, tone = 'muted', icon, numberOfLines, className }: BadgeProps) {
   return (
     <View
       className={cn('max-w-full flex-row items-center gap-1 rounded-full px-2 py-0.5', SOFT_GROUND[tone], className)}
     >
       {icon && <Icon name={icon} tone={tone} size={12} />}
-      <Text variant="caption" weight="semibold" tone={tone} className="shrink">
+      <Text variant="caption" weight="semibold" tone={tone} numberOfLines={numberOfLines} className="shrink">
         {label}
       </Text>
     </View>

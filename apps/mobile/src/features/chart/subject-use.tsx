@@ -16,7 +16,8 @@ export function SubjectUse({ chart, subject: { id, control } }: { chart: Chart; 
       icon={icon}
       tone={archived ? 'muted' : colour}
       label={archived ? t('chart.archivedName', { name }) : name}
-      className="max-w-36"
+      numberOfLines={1}
+      className="max-w-32"
     />
   );
 }
