@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { draftClaim, on, type Person, recordExpense, submitClaim } from '@defray/server/testing';
+import { approvedTrip, draftClaim, on, type Person, recordExpense, submitClaim } from '@defray/server/testing';
+import { drawReceipt } from '../dev/receipt';
 import { approve, submit } from './support/claims';
 import { attach, button, expectShown, fill, pick, press, sheet } from './support/controls';
 import { expect, test } from './support/test';
-import { drawReceipt } from '../dev/receipt';
 
 const DESKTOP = { viewport: { width: 1280, height: 800 }, isMobile: false, hasTouch: false };
 
@@ -45,6 +45,7 @@ test('a submitter picks the approver of a flexible flow, and a stand-in approves
   await press(form, 'Submit');
   await expectShown(form, 'Choose at least one approver');
   await pick(form, /^Add an approver/, 'Jun Park');
+  await expect(form.getByText('Choose at least one approver')).toBeHidden();
   const { path } = await submit(form);
   const elsewhere = await open(employee, `/claims/${(await draftClaim(employee)).id}`);
   await expectShown(elsewhere, 'It goes for approval to Jun Park.');
@@ -124,4 +125,33 @@ test('the inbox is worked by keyboard, and the rest is approved at once', async 
   await expectShown(sheet(page), '1 of 2 approved', 'Someone changed this since you opened it');
   await press(page, 'Done');
   await expectShown(page, 'You rejected it: “A receipt, ok?”', 'Title: Third → Third again');
+});
+
+test('every flag is counted on the row and explained at the top of the claim', async ({ staff, open }) => {
+  const { admin, leader, cashier, employee, typeNamed } = staff;
+  await admin.updateCompany({ body: { cardAmounts: true } });
+  await admin.updateExpenseType(on(typeNamed('Hotel'), { perItemLimit: '500' }));
+  for (const department of (await admin.listDepartments()).items)
+    await admin.updateDepartment(on(department, { budgetAnnual: '1000' }));
+  const trip = await approvedTrip(employee, [leader], { otherCosts: '300' });
+  const hotel = { typeId: typeNamed('Hotel').id, merchant: 'Bund View', currency: 'USD', cardAmount: '840' };
+  await recordExpense(employee, hotel);
+  const claim = { travelRequestId: trip.id, payeeId: cashier.id };
+  await submitClaim(employee, claim, { ...hotel, overReason: 'Fair week' });
+  await submitUnflagged(employee, 'Stamps', '1');
+
+  const page = await open(leader, '/inbox?search=Shanghai', DESKTOP);
+  await expectShown(
+    page,
+    '8 flags',
+    'Hotel is ¥340.00 over standard: “Fair week”',
+    'reaches 84% of its budget',
+    'Another expense has the same receipt',
+    'No receipt: Bund View',
+    'The money goes to Carl Berg',
+    'the card was charged ¥840.00',
+    '¥540.00 above its estimate',
+    'Not within the trip',
+  );
+  await expect(button(page, /Stamps/)).toBeHidden();
 });

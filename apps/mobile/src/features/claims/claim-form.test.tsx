@@ -103,3 +103,21 @@ test('offline, submit says what it waits for', async () => {
   act(() => onlineManager.setOnline(false));
   expect(screen.getByRole('button', { name: 'Connect to continue' })).toBeDisabled();
 });
+
+test('a flexible flow asks for approvers, and sends them in the order chosen', async () => {
+  answer('listFlows', [{ docType: 'claim', mode: 'flexible', steps: [], lastApproverIds: [] }]);
+  renderInApp(<NewClaimScreen />);
+  await screen.findByText('1 expense');
+  await screen.findByText('Add an approver');
+  await press('Submit');
+  await press(/Pay in cash/, 'radio');
+  await press('Submit');
+  await screen.findByText('Choose at least one approver');
+
+  await choose(/Add an approver/, /Ana Silva/);
+  expect(screen.queryByText('Choose at least one approver')).toBeNull();
+  await choose(/Add an approver/, /Jun Park/);
+  await press('Move Jun Park up');
+  await press('Submit');
+  await waitFor(() => expect(requestsTo('submitDocument')).toMatchObject([{ body: { approverIds: ['jun', 'ana'] } }]));
+});

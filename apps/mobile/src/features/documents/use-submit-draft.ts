@@ -2,7 +2,7 @@ import type { DocumentDetail, People, Refusal } from '@defray/core';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { toast } from '@/components/ui';
-import { useApproverChoice } from '@/features/flows/use-approver-choice';
+import { useApproverChoice, useChoiceFault } from '@/features/flows/use-approver-choice';
 import { ApiError, client, refusalOf, useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
 import { noteChange, useChange } from '@/lib/query';
@@ -57,6 +57,8 @@ export function useSubmitDraft(id: string) {
     },
     onSuccess: ({ number }) => toast(t('sync.submitted', { number })),
   });
+
+  useChoiceFault(refusalOf(error), reset);
 
   const fault = error && (error instanceof Changed ? error.message : errorText(error));
   return { submit: mutate, isPending, reset, fault, refusal: refusalOf(error) };

@@ -1,4 +1,5 @@
 import { type DocumentKind, mayBeChosen, type People, refusalOfChoice } from '@defray/core';
+import { useEffect } from 'react';
 import { useDirectory } from '@/features/members/use-directory';
 import { rememberChoices, usePreferences } from '@/lib/preferences';
 import { useAll } from '@/lib/query';
@@ -26,4 +27,10 @@ export function useApproverChoice() {
       choose: (chosen: string[]) => rememberChoices(list, chosen),
     };
   };
+}
+
+/** Takes back a complaint about the approvers as soon as the user picks anew. */
+export function useChoiceFault(fault: { field?: string } | undefined, clear: () => void) {
+  const isAboutChoice = fault?.field === 'approverIds';
+  useEffect(() => (isAboutChoice ? usePreferences.subscribe(clear) : undefined), [isAboutChoice, clear]);
 }

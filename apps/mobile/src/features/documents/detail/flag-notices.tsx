@@ -14,6 +14,10 @@ const ICONS: Partial<Record<Flag, IconName>> = {
   new_account: 'landmark',
   shared_account: 'landmark',
   missing_receipt: 'paperclip',
+  possible_duplicate: 'copy',
+  above_estimate: 'plane',
+  outside_trip_dates: 'calendar',
+  cut_before: 'scissors',
 };
 
 /** A banner for each of a document's flags, or for those that one `line` of it raises. */
