@@ -35,7 +35,7 @@ export const control: Screens = {
   budgets: { as: 'admin', path: '/settings/budgets' },
   'budgets-import': { as: 'accountant', path: '/settings/import-budget-used' },
   standards: { as: 'admin', path: '/settings/standards' },
-  'standards-limit': { as: 'admin', path: '/settings/standards', prepare: ({ press }) => press('Meals, Manager') },
+  'standards-limit': { as: 'admin', path: '/settings/standards', prepare: ({ press }) => press('Hotel, Manager') },
   'standards-grade': {
     as: 'admin',
     path: '/settings/standards',

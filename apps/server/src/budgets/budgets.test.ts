@@ -4,7 +4,7 @@ import { approveAll, draftClaim, on, recordExpense, staffedCompany, submitClaim,
 import { startServer } from '../../test/server';
 
 const server = await startServer();
-const { admin, employee, leader, accountant, cashier, hire } = await staffedCompany(server.url);
+const { admin, employee, leader, accountant, cashier, hire, typeNamed } = await staffedCompany(server.url);
 const { date: today } = await recordExpense(employee);
 const year = Number(today.slice(0, 4));
 
@@ -102,6 +102,21 @@ test('an overrun alerts the leader, the head and the accountants, once for each 
     ]);
   expect(await alertsOf(head)).toMatchObject([{ document: null }]);
   for (const person of [employee, cashier]) expect(await alertsOf(person)).toEqual([]);
+});
+
+test('a vendor payment uses a budget until it is reversed, and alerts too', async () => {
+  const booth = await project({ name: 'Booth', budget: 500 });
+  const body = { vendor: 'Expo Build', amount: 600, typeId: typeNamed('Taxi').id, deptId: (await department()).id };
+  const payment = await cashier.recordDirectPayment({ body: { ...body, projectId: booth.id } });
+  expect(await useOf(booth)).toMatchObject({ paid: '600.00', level: 'over' });
+  await server.deliverEvents();
+  expect((await accountant.listNotifications()).items[0]).toMatchObject({
+    kind: 'over_budget',
+    params: { name: 'Booth' },
+  });
+
+  await cashier.reverseDirectPayment(on(payment, { comment: 'Paid twice' }));
+  expect(await useOf(booth)).toMatchObject({ used: '0.00' });
 });
 
 test('moving a cost moves the flag', async () => {

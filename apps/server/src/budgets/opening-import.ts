@@ -27,6 +27,9 @@ const COLUMNS = {
   },
 } satisfies Columns;
 
+/** 2027, FY2027, 2027年 or 2027.0 */
+const YEAR = /^\D*(2[01]\d\d)([.,]0+)?\D*$/;
+
 type Row = TableRow<typeof COLUMNS>;
 type Opening = Bearer & { year: number | null; amount: Minor };
 type Named = Bearer & { name: string; path: string };
@@ -94,7 +97,7 @@ export class OpeningImport implements OnModuleInit {
       if (!values.department === !values.project) return { code: 'opening_one_target', field: 'department' };
       const target = values.project ? findProject(values.project) : findDepartment(values.department ?? '');
       if ('code' in target) return target;
-      const year = /^\D*(2[01]\d\d)\D*$/.exec(folded(values.year ?? caller.today.slice(0, 4)))?.[1];
+      const year = YEAR.exec(values.year?.normalize('NFKC') ?? caller.today.slice(0, 4))?.[1];
       if (!year) return { code: 'opening_year', field: 'year', params: { value: values.year ?? '' } };
       const used = values.used ?? '0';
       const refusal = refusalOfAmount(used, homeCurrency, 'used');

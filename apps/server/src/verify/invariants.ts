@@ -67,6 +67,12 @@ export const INVARIANTS: Record<string, Sql> = {
       AND NOT EXISTS (
         SELECT FROM members m WHERE m.company_id = d.company_id AND m.user_id = ANY(d.waiting_on) AND m.status = 'active')`,
 
+  'A document’s policy and a type’s grades are of their own company': sql`
+    SELECT d.id FROM documents d WHERE d.policy_version IS NOT NULL
+      AND NOT EXISTS (SELECT FROM policies p WHERE p.company_id = d.company_id AND p.version = d.policy_version)
+    UNION ALL SELECT t.id FROM expense_types t, jsonb_object_keys(t.grade_limits) AS grade_id
+    WHERE NOT EXISTS (SELECT FROM grades g WHERE g.company_id = t.company_id AND g.id = grade_id::uuid)`,
+
   'Every company has an admin': sql`
     SELECT id FROM companies EXCEPT SELECT company_id FROM members WHERE status = 'active' AND 'admin' = ANY(roles)`,
 

@@ -37,7 +37,7 @@ export function drawsOf(charges: readonly Charge[], budgets: ReadonlyMap<string,
 export function standingOf(period: BudgetPeriod, used: Minor, currency: string): BudgetStanding {
   const { targetType, targetId, name, year, budget } = period;
   const isOver = used > budget;
-  const whole = budget === 0 ? null : Number((BigInt(used) * BigInt(100)) / BigInt(budget));
+  const whole = budget === 0 ? null : Number((BigInt(used) * 100n) / BigInt(budget));
   return {
     targetType,
     targetId,

@@ -29,3 +29,4 @@ export { Switch } from './switch';
 export { Text, type TextProps } from './text';
 export { PRESSABLE, SOFT_GROUND, type Tone, useColor, useWide } from './theme';
 export { toast } from './toast';
+export { UnitField } from './unit-field';

@@ -26,6 +26,11 @@ export function changeOfMode(
     return { allocationMode: mode, lines: lines.map(({ id }) => ({ id, allocations: ratios })) };
   }
   if (mode === 'whole' && linesAreSplit && allocations.length === 0)
-    return { allocationMode: mode, allocations: allocationTotals(split, fallback, currency).slice(0, MAX_TARGETS) };
+    return {
+      allocationMode: mode,
+      allocations: allocationTotals(split, fallback, currency)
+        .slice(0, MAX_TARGETS)
+        .map(({ deptId, ...entry }) => entry),
+    };
   return { allocationMode: mode };
 }

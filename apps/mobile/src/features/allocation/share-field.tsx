@@ -2,30 +2,36 @@ import { readTypedAmount, type Allocation } from '@defray/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton, Swatch, Text, TextField, type Tone } from '@/components/ui';
+import { cn } from 'tailwind-variants';
+import { FieldFrame, IconButton, Money, Swatch, Text, UnitField, type Tone } from '@/components/ui';
 import { useErrorText } from '@/lib/api';
-import { useFormat } from '@/lib/format';
 import { useCompany } from '@/lib/session';
 import { readAmount } from '@/lib/typed-amount';
 import { useTargets } from './use-targets';
 
 const RATIO = /^\d{1,4}(\.\d{1,16})?$/;
 
-type ShareFieldProps = { entry: Allocation; tone: Tone; onChange: (value: string) => void; onRemove: () => void };
+type ShareFieldProps = {
+  entry: Allocation;
+  isRefund: boolean;
+  tone: Tone;
+  onChange: (value: string) => void;
+  onRemove: () => void;
+};
 
 /** One target's ratio or amount. What cannot be read counts as nothing, and says so. */
-export function ShareField({ entry, tone, onChange, onRemove }: ShareFieldProps) {
+export function ShareField({ entry, isRefund, tone, onChange, onRemove }: ShareFieldProps) {
   const { t } = useTranslation();
-  const format = useFormat();
   const errorText = useErrorText();
   const { homeCurrency } = useCompany();
   const { nameOf, isUsable } = useTargets();
-  const start = entry.ratio ?? entry.amount.replace('-', '');
+  const start = entry.ratio ?? (isRefund ? entry.amount.replace('-', '') : entry.amount);
+  const isRatio = entry.ratio !== null;
   const [text, setText] = useState(Number(start) === 0 ? '' : start);
   const name = nameOf(entry);
 
   function read(typed: string): { value?: string; error?: string } {
-    if (entry.ratio === null) {
+    if (!isRatio) {
       const { amount, refusal } = readAmount(typed, homeCurrency);
       return { value: amount, error: refusal && errorText(refusal) };
     }
@@ -33,36 +39,36 @@ export function ShareField({ entry, tone, onChange, onRemove }: ShareFieldProps)
     return value && RATIO.test(value) ? { value } : { error: t('allocation.notARatio') };
   }
 
+  const error = isUsable(entry) ? read(text).error : t('allocation.closed');
   return (
-    <View className="flex-row items-start">
-      <TextField
-        label={name}
-        value={text}
-        onChangeText={(typed) => {
-          setText(typed);
-          onChange(read(typed).value ?? '0');
-        }}
-        error={isUsable(entry) ? read(text).error : t('allocation.closed')}
-        placeholder="0"
-        inputMode="decimal"
-        selectTextOnFocus
-        className="flex-1"
-        trailing={
-          <>
-            <Text variant="secondary" tabular className="max-w-[55%] text-right">
-              {entry.ratio === null ? homeCurrency : `% · ${format.money(entry.amount)}`}
-            </Text>
-            <Swatch tone={tone} />
-          </>
-        }
-      />
-      <IconButton
-        icon="x"
-        tone="muted"
-        label={t('allocation.remove', { name })}
-        onPress={onRemove}
-        className="mt-1.25 -mr-2.5"
-      />
-    </View>
+    <FieldFrame error={error}>
+      <View className="flex-row items-center gap-2 pl-0.5">
+        <Swatch tone={tone} />
+        <View className="flex-1">
+          <Text weight="medium" numberOfLines={2}>
+            {name}
+          </Text>
+          {isRatio && <Money amount={entry.amount} variant="secondary" />}
+        </View>
+        <UnitField
+          label={name}
+          unit={isRatio ? '%' : homeCurrency}
+          error={error}
+          value={text}
+          onChangeText={(typed) => {
+            setText(typed);
+            onChange(read(typed).value ?? '0');
+          }}
+          className={cn('max-w-1/2', isRatio ? 'w-28' : 'w-40')}
+        />
+        <IconButton
+          icon="x"
+          tone="muted"
+          label={t('allocation.remove', { name })}
+          onPress={onRemove}
+          className="-mx-2"
+        />
+      </View>
+    </FieldFrame>
   );
 }

@@ -77,6 +77,7 @@ export function SplitEditor({ total, entries, defaultName, onChange }: SplitEdit
         <ShareField
           key={`${fill} ${index} ${by}`}
           entry={entry}
+          isRefund={total < 0}
           tone={toneAt(index)}
           onChange={(value) => onChange(entries.map((other, at) => (at === index ? { ...other, [by]: value } : other)))}
           onRemove={() => replace(entries.filter((_, at) => at !== index))}

@@ -1,10 +1,13 @@
 import type { BudgetCheck, BudgetStanding, DocumentDetail } from '@defray/core';
+import { partition } from 'es-toolkit';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Banner, Money, Panel, SectionHeader, StackedBar, Text } from '@/components/ui';
 import { today, useFormat } from '@/lib/format';
 
-export const LEVEL_TONES = { ok: 'accent', warning: 'warning', over: 'danger' } as const;
+const FIRST_BUDGETS = 3;
+const LEVEL_TONES = { ok: 'accent', warning: 'warning', over: 'danger' } as const;
 
 export const budgetsOf = (document: DocumentDetail) => ('budgets' in document ? document.budgets : []);
 
@@ -20,12 +23,20 @@ export function LevelBadge({ level, percent }: Pick<BudgetStanding, 'level' | 'p
 /** What is used, what the document takes and what is left, for each budget that it draws on. */
 export function BudgetPanel({ budgets }: { budgets: readonly BudgetCheck[] }) {
   const { t } = useTranslation();
+  const [showsAll, setShowsAll] = useState(false);
+  const [tight, easy] = partition(budgets, ({ level }) => level !== 'ok');
+  const shown = [...tight, ...easy].slice(0, showsAll ? undefined : Math.max(tight.length, FIRST_BUDGETS));
   if (budgets.length === 0) return null;
   return (
     <>
-      <SectionHeader title={t('budgets.title')} />
+      <SectionHeader
+        title={t('budgets.title')}
+        action={
+          shown.length < budgets.length ? { label: t('common.seeAll'), onPress: () => setShowsAll(true) } : undefined
+        }
+      />
       <Panel role="group" aria-label={t('budgets.title')}>
-        {budgets.map((check) => (
+        {shown.map((check) => (
           <Figures key={keyOf(check)} check={check} />
         ))}
       </Panel>

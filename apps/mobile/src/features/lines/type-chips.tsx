@@ -1,4 +1,4 @@
-import { refusalOfTypeChoice, type ExpenseType } from '@defray/core';
+import { refusalOfTypeChoice, standardFor, type ExpenseType } from '@defray/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -56,7 +56,7 @@ export function TypeChips({ ownerId, offered, onChoose }: TypeChipsProps) {
           value: type.id,
           label: type.name,
           leading: <IconTile name={type.icon} tone={type.colour} />,
-          subtitle: termsOf(type) || type.hint,
+          subtitle: termsOf(standardFor(type, ownerId, directory)) || type.hint,
           keywords: type.hint,
         }))}
       />

@@ -1,5 +1,6 @@
 import type { ExpenseType } from '@defray/core';
-import { type ReactNode, type Ref } from 'react';
+import { partition } from 'es-toolkit';
+import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PixelRatio, Platform, Pressable, ScrollView, View } from 'react-native';
 import { cn } from 'tailwind-variants';
@@ -17,19 +18,32 @@ type StandardsTableProps = {
   onWiden: () => void;
 };
 
-// The names stay put while the limits scroll, so every row has one height. On the web it grows with the text by itself.
-const ROW_HEIGHT = Platform.select({ native: { height: 60 * Math.max(1, PixelRatio.getFontScale()) } });
+// The names stay put while the limits scroll, so each row's height is fixed. On the web it grows with the text by itself.
+const heightOf = (points: number) =>
+  Platform.select({ native: { height: points * Math.max(1, PixelRatio.getFontScale()) } });
 
-function Line({ isFirst, children }: { isFirst?: boolean; children?: ReactNode }) {
+const limitKinds = (type: ExpenseType) =>
+  LIMITS.filter(([field]) =>
+    [type, ...Object.values(type.gradeLimits), ...Object.values(type.personLimits)].some(
+      (pair) => pair[field] !== null,
+    ),
+  ).length;
+
+/** The heading row, if it has no type. */
+function Line({ type, children }: { type?: ExpenseType; children?: ReactNode }) {
+  const isTall = type && limitKinds(type) > 1;
   return (
-    <View className={cn('h-15 flex-row', !isFirst && 'border-t border-rule')} style={ROW_HEIGHT}>
+    <View
+      className={cn('flex-row', isTall ? 'h-22' : 'h-13', type && 'border-t border-rule')}
+      style={heightOf(isTall ? 88 : 52)}
+    >
       {children}
     </View>
   );
 }
 
 function Cell({ label, onPress, children }: { label: string; onPress?: () => void; children: ReactNode }) {
-  const look = 'w-34 grow justify-center px-3';
+  const look = 'w-24 grow justify-center pl-3 wide:w-36';
   if (!onPress) return <View className={look}>{children}</View>;
   return (
     <Pressable
@@ -45,22 +59,25 @@ function Cell({ label, onPress, children }: { label: string; onPress?: () => voi
 
 export function StandardsTable({ types, columns, onCell, onGrade, scroller, onWiden }: StandardsTableProps) {
   const { t } = useTranslation();
+  // Types with limits come first. That is settled once, so that a row stays where it is while it is filled in.
+  const [limitedIds] = useState(() => types.filter(limitKinds).map(({ id }) => id));
+  const rows = partition(types, ({ id }) => limitedIds.includes(id)).flat();
   return (
     <View className="flex-row overflow-hidden rounded-panel bg-panel">
-      <View className="w-[32%] max-w-56 border-r border-rule">
-        <Line isFirst>
+      <View className="w-[29%] max-w-56 border-r border-rule">
+        <Line>
           <Text variant="secondary" weight="semibold" className="self-center px-3">
             {t('documents.line.type')}
           </Text>
         </Line>
-        {types.map(({ id, name, icon, colour }) => (
-          <Line key={id}>
+        {rows.map((type) => (
+          <Line key={type.id} type={type}>
             <View className="flex-1 flex-row items-center gap-2 px-3">
               <View className="hidden wide:flex">
-                <Icon name={icon} tone={colour} size={18} />
+                <Icon name={type.icon} tone={type.colour} size={18} />
               </View>
-              <Text variant="secondary" weight="semibold" tone="ink" numberOfLines={3} className="flex-1">
-                {name}
+              <Text variant="secondary" weight="semibold" tone="ink" numberOfLines={2} className="flex-1">
+                {type.name}
               </Text>
             </View>
           </Line>
@@ -68,13 +85,13 @@ export function StandardsTable({ types, columns, onCell, onGrade, scroller, onWi
       </View>
       <ScrollView ref={scroller} horizontal onContentSizeChange={onWiden} contentContainerClassName="grow">
         <View className="grow">
-          <Line isFirst>
+          <Line>
             {columns.map(({ id, of, title, note }) => {
               const onPress = of === 'gradeLimits' && onGrade ? () => onGrade(id) : undefined;
               return (
                 <Cell key={id} label={t('standards.editGrade', { name: title })} onPress={onPress}>
                   <View className="flex-row items-center gap-1.5">
-                    <Text weight="semibold" numberOfLines={1} className="shrink">
+                    <Text variant="secondary" tone="ink" weight="semibold" numberOfLines={1} className="shrink">
                       {title}
                     </Text>
                     {onPress && <Icon name="pencil-line" tone="muted" size={14} />}
@@ -86,8 +103,8 @@ export function StandardsTable({ types, columns, onCell, onGrade, scroller, onWi
               );
             })}
           </Line>
-          {types.map((type) => (
-            <Line key={type.id}>
+          {rows.map((type) => (
+            <Line key={type.id} type={type}>
               {columns.map((column) => (
                 <Limits key={column.id} column={column} type={type} onPress={() => onCell(column, type)} />
               ))}
@@ -113,12 +130,7 @@ function Limits({ column, type, onPress }: { column: Column; type: ExpenseType; 
     <Cell label={`${type.name}, ${column.title}: ${words}`} onPress={onPress}>
       {limits.length === 0 && <Text variant="secondary">–</Text>}
       {limits.map(({ field, text, isOwn }) => (
-        <Text
-          key={field}
-          variant="secondary"
-          numberOfLines={limits.length > 1 ? 1 : 2}
-          {...(isOwn && { tone: 'ink', weight: 'semibold' })}
-        >
+        <Text key={field} variant="secondary" numberOfLines={2} {...(isOwn && { tone: 'ink', weight: 'semibold' })}>
           {text}
         </Text>
       ))}
