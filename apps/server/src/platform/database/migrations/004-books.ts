@@ -111,12 +111,14 @@ CREATE TABLE cost_shares (
   project_id uuid,
   amount bigint NOT NULL,
   tax bigint NOT NULL DEFAULT 0,
+  over_by bigint,
   PRIMARY KEY (company_id, record_id, id),
   FOREIGN KEY (company_id, department_id) REFERENCES departments,
   FOREIGN KEY (company_id, project_id) REFERENCES projects
 );
 CREATE INDEX ON cost_shares (company_id, expense_date) WHERE stage <> 'paid';
 CREATE INDEX ON cost_shares (company_id, paid_on) WHERE stage = 'paid';
+CREATE INDEX ON cost_shares (company_id, paid_on) WHERE source = 'vendor';
 
 CREATE TABLE monthly_totals (
   company_id uuid NOT NULL REFERENCES companies,

@@ -52,4 +52,22 @@ CREATE TABLE sheet_fares (
   PRIMARY KEY (company_id, position)
 );
 CREATE INDEX ON sheet_fares (company_id, "from", "to");
+
+CREATE TABLE trip_figures (
+  company_id uuid NOT NULL,
+  id uuid NOT NULL,
+  approved boolean NOT NULL,
+  starts_on date NOT NULL,
+  applicant_id uuid NOT NULL,
+  charge_to_id uuid NOT NULL,
+  department_id uuid,
+  project_id uuid,
+  estimate bigint NOT NULL,
+  spent bigint NOT NULL,
+  fares bigint NOT NULL,
+  lowest_fares bigint NOT NULL,
+  PRIMARY KEY (company_id, id),
+  FOREIGN KEY (company_id, id) REFERENCES travel_requests ON DELETE CASCADE
+);
+CREATE INDEX ON trip_figures (company_id, starts_on, id);
 `;
