@@ -1,9 +1,11 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
+import { api } from '@defray/core';
 import { anonymous, type Person } from '@defray/server/testing';
-import type { BrowserContext, BrowserContextOptions, LaunchOptions } from '@playwright/test';
+import type { BrowserContext, BrowserContextOptions, LaunchOptions, Page, Request } from '@playwright/test';
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const QUIET_MS = 400;
 
 export const SIZES = {
   phone: { viewport: { width: 390, height: 844 }, isMobile: true, hasTouch: true },
@@ -47,4 +49,16 @@ export async function watchForErrors(context: BrowserContext, report: (text: str
       console.error(`Content security policy: ${violatedDirective} blocked ${blockedURI}`),
     ),
   );
+}
+
+/** In place of Playwright's `networkidle`, which never comes while the event stream is open. */
+export async function whenQuiet(page: Page): Promise<void> {
+  const busy = new Set<Request>();
+  let lastAt: number;
+  const end = (request: Request) => busy.delete(request) && (lastAt = Date.now());
+  page.on('request', (request) => request.url().endsWith(api.streamEvents.path) || busy.add(request));
+  page.on('requestfinished', end).on('requestfailed', end);
+  for (const request of await page.requests()) await request.response();
+  lastAt = Date.now();
+  while (busy.size > 0 || Date.now() - lastAt < QUIET_MS) await page.waitForTimeout(50);
 }

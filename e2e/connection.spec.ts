@@ -1,4 +1,5 @@
 import { approveAll, on, submitClaim } from '@defray/server/testing';
+import { whenQuiet } from '../dev/browser';
 import { launch } from '../dev/servers';
 import { setFaults } from '../dev/stand-in/faults';
 import { button, expectShown, press, sheet, shown } from './support/controls';
@@ -42,8 +43,8 @@ test('several calls that meet a 401 together share one refresh', async ({ url, s
   expectedErrors.push(/status of 401/);
   const page = await open(staff.leader);
   await expect(button(page, 'To approve: 0')).toBeVisible();
-  await page.waitForLoadState('networkidle');
   await submitClaim(staff.employee);
+  await whenQuiet(page);
 
   const answers: string[] = [];
   page.on('response', (response) => answers.push(`${response.status()} ${new URL(response.url()).pathname}`));

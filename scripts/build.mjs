@@ -53,20 +53,20 @@ const TARGETS = {
   server: { says: 'Building the server…', sources: 'apps/server/**', folder: 'dist/server', build: buildServer },
   web: {
     says: 'Building the web app. The first time takes a minute or two…',
-    sources: 'apps/mobile/**',
+    sources: '{apps/mobile,dev/push}/**',
     folder: 'dist/web',
     build: buildWeb,
   },
   phones: {
     says: 'Bundling the app for iOS and Android…',
-    sources: 'apps/mobile/**',
+    sources: '{apps/mobile,dev/push}/**',
     folder: '.cache/phones',
     build: buildPhones,
   },
 };
 
 function fingerprintOf(sources) {
-  const hash = createHash('sha256');
+  const hash = createHash('sha256').update(process.env.DEFRAY_PUSH_GATEWAY ?? '');
   for (const path of globSync([...SHARED_SOURCES, sources], { ignore: NOT_SOURCES }).sort())
     hash.update(path).update(readFileSync(path));
   return hash.digest('hex');

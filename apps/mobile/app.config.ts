@@ -14,6 +14,8 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: IDENTIFIER, supportsTablet: true },
   android: {
     package: IDENTIFIER,
+    // expo-screen-capture asks for this to notice screenshots. Blocking them does not need it.
+    blockedPermissions: ['android.permission.READ_MEDIA_IMAGES'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -24,6 +26,7 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-font',
+    ['expo-notifications', { icon: './assets/adaptive-icon.png', color: '#0B6B57' }],
     ['expo-secure-store', { faceIDPermission: false }],
     '@react-native-community/datetimepicker',
     ['expo-localization', { supportedLocales: { ios: ['en', 'zh-Hans'], android: ['en', 'zh-CN'] } }],

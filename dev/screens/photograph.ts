@@ -3,7 +3,7 @@ import type { Person } from '@defray/server/testing';
 import type { Browser, Page } from '@playwright/test';
 import { get } from 'es-toolkit/compat';
 import { resources } from '../../apps/mobile/src/translations';
-import { signedInState, SIZES, watchForErrors } from '../browser';
+import { signedInState, SIZES, watchForErrors, whenQuiet } from '../browser';
 import type { Screen, Stage } from './screen';
 
 const LOCALES = { en: 'en', zh: 'zh-CN' } as const;
@@ -48,6 +48,7 @@ export async function photograph(browser: Browser, sitting: Sitting): Promise<st
     ...(tall && { viewport: { ...SIZES[size].viewport, height: TALL } }),
     deviceScaleFactor: size === 'phone' ? 2 : 1,
     locale: LOCALES[language],
+    permissions: ['notifications'],
     colorScheme: themes[0],
     storageState: person && (await signedInState(person)),
   });
@@ -57,7 +58,7 @@ export async function photograph(browser: Browser, sitting: Sitting): Promise<st
   try {
     await page.goto(address);
     await page.getByRole('heading').first().waitFor();
-    await page.waitForLoadState('networkidle');
+    await whenQuiet(page);
     page.setDefaultTimeout(10_000);
     await prepare?.(stageOf(page, language));
     for (const theme of themes) {

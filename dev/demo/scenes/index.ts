@@ -2,6 +2,7 @@ import type { Scene } from '../demo';
 import { approvals } from './approvals';
 import { cashier } from './cashier';
 import { chart } from './chart';
+import { chat } from './chat';
 import { claims } from './claims';
 import { company } from './company';
 import { control } from './control';
@@ -18,6 +19,7 @@ export const SCENES: Record<string, Scene> = {
   approvals,
   chart,
   cashier,
+  chat,
   claims,
   company,
   control,

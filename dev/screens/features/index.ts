@@ -3,6 +3,7 @@ import { accounts } from './accounts';
 import { approvals } from './approvals';
 import { cashier } from './cashier';
 import { chart } from './chart';
+import { chat } from './chat';
 import { claims } from './claims';
 import { control } from './control';
 import { fareSources } from './fare-sources';
@@ -18,6 +19,7 @@ export const SCREENS: Screens = {
   ...approvals,
   ...chart,
   ...cashier,
+  ...chat,
   ...claims,
   ...control,
   ...fareSources,

@@ -1,3 +1,4 @@
+import type { Language } from '@defray/core';
 import * as en from './en';
 import * as zhCN from './zh-CN';
 
@@ -6,7 +7,7 @@ export const resources = {
   'zh-CN': { translation: { ...zhCN } },
 };
 
-export type Language = keyof typeof resources;
+export type { Language };
 
 /** Each is named in its own words, so that a reader of either finds theirs. */
 export const LANGUAGES: { value: Language; label: string }[] = [

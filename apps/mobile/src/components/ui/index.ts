@@ -9,7 +9,7 @@ export { DateField, type DateFieldProps } from './date-field';
 export { FieldFrame, SearchField, SelectField, TextField, type TextFieldProps } from './field';
 export { Icon, type IconName, IconTile } from './icon';
 export { Input } from './input';
-export { type Control, useReveal } from './keyboard';
+export { type Control, KeyboardRoom, useReveal } from './keyboard';
 export { List } from './list';
 export { Mark } from './mark';
 export { Money } from './money';

@@ -4,6 +4,7 @@ import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
   KeyboardStickyView,
+  useKeyboardState,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRefresh } from './use-refresh';
@@ -44,6 +45,13 @@ export function ScrollArea({ footerHeight, onRefresh, children }: ScrollAreaProp
 export function AboveKeyboard(props: ViewProps) {
   // The keyboard covers the home bar, so the room kept for that goes while it is open.
   return <KeyboardStickyView offset={{ opened: useSafeAreaInsets().bottom }} {...props} />;
+}
+
+/** Under a list whose end must stay in view above the keyboard. */
+export function KeyboardRoom() {
+  const height =
+    useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0)) - useSafeAreaInsets().bottom;
+  return height > 0 ? <View style={{ height }} /> : null;
 }
 
 /** Gives a function that focuses a control and brings it into view. */

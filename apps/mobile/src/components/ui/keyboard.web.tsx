@@ -9,4 +9,6 @@ export function ScrollArea({ children }: ScrollAreaProps) {
   return <ScrollView contentContainerClassName="grow">{children}</ScrollView>;
 }
 
+export const KeyboardRoom = () => null;
+
 export const useReveal = () => (control: Control) => control.focus();

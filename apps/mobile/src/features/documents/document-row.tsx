@@ -4,6 +4,7 @@ import { type Href, router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Avatar, Badge, IconTile, Money, Row, type RowProps, Text } from '@/components/ui';
+import { ChatMark } from '@/features/chat/chat-marks';
 import { useFormat } from '@/lib/format';
 import { FlagBadge, StatusBadge, toneOfFlag } from './badges';
 import { kindOf } from './kinds';
@@ -76,12 +77,19 @@ export function DocumentRow({ document, purpose = 'follow', ...row }: DocumentRo
     }),
   };
 
+  const { subtitle, ...part } = parts[purpose]();
   return (
     <Row
       title={document.title || t(`documents.kinds.${kind}`)}
       value={<Money amount={document.amount} />}
       onPress={() => router.push(hrefOf(document))}
-      {...parts[purpose]()}
+      subtitle={
+        <>
+          {subtitle}
+          <ChatMark document={document} />
+        </>
+      }
+      {...part}
       {...(width / fontScale < ROOM_FOR_PICTURE && { leading: null })}
       {...row}
     />

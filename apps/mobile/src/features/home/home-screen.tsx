@@ -19,6 +19,8 @@ import {
 } from '@/components/ui';
 import { MyAdvances } from '@/features/advances/my-advances';
 import { PolicyBanner } from '@/features/policy/policy-reader';
+import { UnreadChats } from '@/features/chat/unread-chats';
+import { SmsOffer } from '@/features/notifications/sms-offer';
 import { MissingRates } from '@/features/rates/missing-rates';
 import { useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
@@ -61,6 +63,8 @@ export function HomeScreen() {
       {home && <Counts home={home} />}
       <PolicyBanner />
       <MissingRates />
+      <SmsOffer />
+      {home && <UnreadChats home={home} />}
       {home?.setup && <SetupChecklist setup={home.setup} />}
       <MyAdvances />
       <OpenWork home={home} />

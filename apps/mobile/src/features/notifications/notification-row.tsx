@@ -9,7 +9,7 @@ import { usePreferences } from '@/lib/preferences';
 
 type Look = { icon: IconName; tone: Tone };
 
-const TOPIC_LOOKS: Record<Topic, Look> = {
+export const TOPIC_LOOKS: Record<Topic, Look> = {
   requests: { icon: 'stamp', tone: 'info' },
   progress: { icon: 'file-text', tone: 'violet' },
   messages: { icon: 'message-circle', tone: 'info' },
@@ -19,6 +19,7 @@ const TOPIC_LOOKS: Record<Topic, Look> = {
 };
 
 const KIND_LOOKS: Partial<Record<NotificationKind, Look>> = {
+  confidential: { icon: 'lock', tone: 'warning' },
   confirmation_needed: { icon: 'user-check', tone: 'info' },
   approval_needed: { icon: 'stamp', tone: 'info' },
   payment_needed: { icon: 'wallet', tone: 'info' },
@@ -49,7 +50,7 @@ export function NotificationRow({ notification, unread, position }: Notification
   const format = useFormat();
   const { myId, nameOf } = useNames();
   const language = usePreferences((preferences) => preferences.language);
-  const { kind, createdAt } = notification;
+  const { kind, settled, createdAt } = notification;
   const { icon, tone } = KIND_LOOKS[kind] ?? TOPIC_LOOKS[NOTICE_KINDS[kind].topic];
   const { title, lines, path } = wordNotice(notification, {
     userId: myId,
@@ -61,11 +62,17 @@ export function NotificationRow({ notification, unread, position }: Notification
   return (
     <Row
       position={position}
-      leading={<IconTile name={icon} tone={tone} />}
+      leading={<IconTile name={icon} tone={settled ? 'muted' : tone} />}
       title={<Text weight={unread ? 'semibold' : 'normal'}>{title}</Text>}
       subtitle={lines.join('\n')}
       value={<Text variant="secondary">{format.time(createdAt)}</Text>}
-      badge={unread && <Badge tone="info" label={t('notifications.unread')} />}
+      badge={
+        settled ? (
+          <Badge icon="check" label={t('notifications.settled')} />
+        ) : (
+          unread && <Badge tone="info" label={t('notifications.unread')} />
+        )
+      }
       onPress={() => router.push(path as Href)}
     />
   );

@@ -36,6 +36,13 @@ export const PROFILE_ENTRIES: MenuEntry[] = [
     hint: 'policy.entryHint',
   },
   {
+    href: '/profile/notifications',
+    icon: 'bell',
+    tone: 'info',
+    title: 'notifications.preferences.title',
+    hint: 'notifications.preferences.summary',
+  },
+  {
     href: '/settings',
     icon: 'settings',
     tone: 'info',

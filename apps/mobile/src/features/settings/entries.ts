@@ -128,6 +128,14 @@ export const SETTINGS: Required<MenuEntry>[] = [
     roles: BOOKKEEPERS,
   },
   ADVANCES,
+  {
+    href: '/settings/deliveries',
+    icon: 'mail',
+    tone: 'info',
+    title: 'notifications.deliveries.title',
+    hint: 'notifications.deliveries.summary',
+    roles: ADMINS,
+  },
   JOURNAL,
 ];
 

@@ -7,6 +7,7 @@ import { Stack } from 'expo-router';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { UiProvider } from '@/components/ui';
+import { LiveUpdates } from '@/features/notifications/live-updates';
 import { DataProvider } from '@/lib/data-provider';
 import { HomeCurrency } from '@/lib/format';
 import { useSession } from '@/lib/session';
@@ -29,6 +30,7 @@ export function RootLayout() {
       <HomeCurrency value={homeCurrency}>
         <UiProvider>
           <Stack screenOptions={{ headerShown: false }} />
+          <LiveUpdates />
         </UiProvider>
       </HomeCurrency>
     </DataProvider>

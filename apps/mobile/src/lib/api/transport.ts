@@ -2,6 +2,7 @@ import { fields, type OutgoingRequest } from '@defray/core';
 import { create } from 'axios';
 import { ApiError } from './api-error';
 import { serverAddress } from './server-address';
+import { streaming, type OpenStream } from './streaming';
 
 const TIME_LIMIT_MS = 15_000;
 
@@ -33,12 +34,14 @@ export async function exchange(
       signal: limit.signal,
       onUploadProgress: uploads ? restartTimer : undefined,
       onDownloadProgress: downloads ? restartTimer : undefined,
+      ...(route.events && streaming(limit.signal)),
     })
     .catch(() => Promise.reject(new ApiError(limit.signal.aborted ? 'timeout' : 'offline')))
     .finally(() => clearTimeout(timer));
 
   const { status, data } = response;
   const isJson = String(response.headers['content-type']).includes('json');
+  if (status === 200 && route.events) return { body: data, close: () => limit.abort() } as OpenStream;
   if (status === 204) return undefined;
   if (status < 300 && (isJson || downloads)) return data;
   throw ApiError.fromAnswer(isJson && data instanceof ArrayBuffer ? JSON.parse(new TextDecoder().decode(data)) : data);

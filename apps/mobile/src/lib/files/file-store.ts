@@ -11,6 +11,12 @@ const shownFile = ({ id, name }: Pick<StoredFile, 'id' | 'name'>) =>
 
 export const readPicked = (uri: string) => new File(uri).arrayBuffer();
 
+/** The picker's copy in the app's cache, not the user's own photo. */
+export function dropPicked(uri: string) {
+  const picked = new File(uri);
+  if (picked.exists) picked.delete();
+}
+
 /** Copies a picked file into the app's own storage, and gives its size in bytes. */
 export async function keepUnsent(id: string, uri: string): Promise<number> {
   const kept = unsentFile(id);

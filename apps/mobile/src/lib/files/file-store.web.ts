@@ -7,6 +7,8 @@ const shown = new Map<string, string>();
 
 export const readPicked = async (uri: string) => (await fetch(uri)).arrayBuffer();
 
+export const dropPicked = (uri: string) => URL.revokeObjectURL(uri);
+
 export async function keepUnsent(id: string, uri: string): Promise<number> {
   const bytes = await readPicked(uri);
   await set(id, bytes, unsent);

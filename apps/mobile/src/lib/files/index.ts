@@ -1,4 +1,12 @@
 export { dropUnsent } from './file-store';
 export { isImage } from './is-image';
-export { CameraDenied, keepFile, pickBytes, pickFiles, type FileSource } from './pick-files';
+export {
+  CameraDenied,
+  keepFile,
+  pickBytes,
+  pickFiles,
+  takeBytes,
+  type FileSource,
+  type PickedFile,
+} from './pick-files';
 export { shareBytes, shareFile, useFileUri } from './use-file-uri';

@@ -10,7 +10,7 @@ import {
 import { ApiError } from '../api';
 import { newId } from '../ids';
 import { StorageError } from '../storage-error';
-import { dropUnsent, keepUnsent, readPicked } from './file-store';
+import { dropPicked, dropUnsent, keepUnsent, readPicked } from './file-store';
 
 // A limit on the area and not on a side keeps a long till roll legible.
 const MAX_PIXELS = 4_000_000;
@@ -74,6 +74,12 @@ async function compressed(file: PickedFile): Promise<PickedFile> {
   context.release();
   image.release();
   return { uri, name: `${file.name.replace(/\.\w+$/, '')}.jpg`, mimeType: 'image/jpeg' };
+}
+
+/** For a photo that must leave nothing behind on the device. */
+export async function takeBytes(picked: PickedFile): Promise<ArrayBuffer> {
+  const { uri } = await compressed(picked);
+  return readPicked(uri).finally(() => [uri, picked.uri].forEach(dropPicked));
 }
 
 /** Puts a picked file into the app's own storage, under the id that it will have on the server. */

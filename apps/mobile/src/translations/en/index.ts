@@ -5,6 +5,7 @@ export { default as bankAccounts } from './bank-accounts.json';
 export { default as budgets } from './budgets.json';
 export { default as cashier } from './cashier.json';
 export { default as chart } from './chart.json';
+export { default as chat } from './chat.json';
 export { default as claims } from './claims.json';
 export { default as common } from './common.json';
 export { default as companies } from './companies.json';

@@ -1,10 +1,11 @@
 import type { Action, DocumentDetail } from '@defray/core';
 import { delay } from 'es-toolkit';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner, Button, Note, toast } from '@/components/ui';
+import { AskButton } from '@/features/chat/chat-marks';
 import { isPassing, refusalOf, useErrorText, useOnline } from '@/lib/api';
 import { useFormat } from '@/lib/format';
 import { linesOf, useQueue, useRecords } from '@/lib/sync';
@@ -99,7 +100,10 @@ export function ActionBar({ document, onOutdated, onGone, onNext }: ActionBarPro
           return action === 'edit' || action === 'claim_expenses' || action === 'request_advance' ? (
             <Button key={action} {...button} onPress={() => router.push(forms[action])} />
           ) : (
-            <ActionButton key={action} {...{ action, document, button, perform }} onFail={setFailure} />
+            <Fragment key={action}>
+              {variant === 'primary' && <AskButton document={document} />}
+              <ActionButton {...{ action, document, button, perform }} onFail={setFailure} />
+            </Fragment>
           );
         })}
       </View>

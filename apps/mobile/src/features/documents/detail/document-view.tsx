@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner, ErrorState, goBack, Money, Screen, Skeleton, SkeletonRows } from '@/components/ui';
 import { useInboxQuery } from '@/features/inbox/use-inbox-query';
+import { AwaitedReply, ChatButton } from '@/features/chat/chat-marks';
 import { refusalOf, useErrorText } from '@/lib/api';
 import { usePages, useRoute } from '@/lib/query';
 import { ActionBar } from '../actions/action-bar';
@@ -65,6 +66,7 @@ export function DocumentView({ id, back, ...exits }: DocumentViewProps) {
       subtitle={data.number ?? kind}
       back={back}
       width="full"
+      actions={<ChatButton document={data} />}
       onRefresh={refetch}
       footer={
         data.actions.some((action) => action in ACTION_TABLE) && (
@@ -82,6 +84,7 @@ export function DocumentView({ id, back, ...exits }: DocumentViewProps) {
         </Banner>
       )}
       {outdated && <WhatChanged before={outdated} after={data} />}
+      <AwaitedReply document={data} linked />
       <Body document={data} />
     </Screen>
   );

@@ -1,0 +1,35 @@
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ErrorState, Screen, SkeletonRows } from '@/components/ui';
+import { Detour, useNextAddress } from '@/features/shell/detour';
+import { useErrorText } from '@/lib/api';
+import { useAll } from '@/lib/query';
+import { switchCompany, useSession } from '@/lib/session';
+
+/** Where a notification or an email leads: it changes to the right company, and goes on to the document. */
+export function OpenScreen() {
+  return useSession(({ user }) => user) ? <Opening /> : <Detour to="/sign-in" />;
+}
+
+function Opening() {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  const { company: companyId } = useLocalSearchParams();
+  const { next = '/' } = useNextAddress();
+  const { data, error, isFetching, refetch } = useAll('listCompanies');
+  const company = data?.find(({ id }) => id === companyId);
+
+  useEffect(() => {
+    if (!company) return;
+    switchCompany(company);
+    router.dismissTo(next);
+  }, [company, next]);
+
+  if (data && !company && !isFetching) return <Redirect href="/companies" />;
+  return (
+    <Screen title={t('common.loading')} back="/">
+      {error ? <ErrorState message={errorText(error)} onRetry={refetch} /> : <SkeletonRows />}
+    </Screen>
+  );
+}

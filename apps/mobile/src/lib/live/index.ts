@@ -1,0 +1,2 @@
+export { followEvents, onLiveEvent } from './stream';
+export { refreshAfter, refreshChat } from './refresh';
