@@ -54,9 +54,10 @@ export class Notifier implements OnModuleInit {
     // A reminder is listed in each company, but the reminder job sends one for all of them.
     if (event.subject === 'reminder') return void (await this.write(event, recipients));
 
+    const contacts = await this.outreach.reachableOf(recipients.map(({ userId }) => userId));
     const written =
-      this.outreach.isSetUp && recipients.length > 0
-        ? await this.db.transaction(async () => this.reachOut(event, await this.write(event, recipients)))
+      contacts.length > 0
+        ? await this.db.transaction(async () => this.reachOut(event, contacts, await this.write(event, recipients)))
         : await this.write(event, recipients);
     const idsOf = (isNew: boolean) => written.filter((row) => row.isNew === isNew).map(({ userId }) => userId);
     this.live.announce(event, difference(idsOf(false), idsOf(true)));
@@ -99,18 +100,19 @@ export class Notifier implements OnModuleInit {
       SELECT *, true AS is_new FROM added UNION ALL SELECT *, false FROM cleared`);
   }
 
-  private async reachOut({ companyId, actorId, subject }: CompanyEvent, written: Written[]) {
+  private async reachOut({ companyId, actorId, subject }: CompanyEvent, contacts: Contact[], written: Written[]) {
     // A run of messages sends one email, until its reader has opened the chat.
     const toldAlready = written.filter(({ isNew }) => !isNew && subject === 'thread').map(({ userId }) => userId);
-    const fresh = written.filter(({ isNew, userId }) => isNew && !toldAlready.includes(userId));
-    if (fresh.length === 0) return written;
+    const fresh = keyBy(
+      written.filter(({ isNew, userId }) => isNew && !toldAlready.includes(userId)),
+      ({ userId }) => userId,
+    );
 
     const office = await this.directories.officeOf(companyId);
-    const contacts = keyBy(await this.outreach.contactsOf(fresh.map(({ userId }) => userId)), ({ userId }) => userId);
     await this.outreach.send(
-      fresh.flatMap((told) => {
-        const contact = contacts[told.userId];
-        if (!contact || !office.directory.isActive(told.userId)) return [];
+      contacts.flatMap((contact) => {
+        const told = fresh[contact.userId];
+        if (!told || !office.directory.isActive(told.userId)) return [];
         return [{ ...contact, ...announcementOf(office, { ...told, actorId }, contact) }];
       }),
     );

@@ -29,8 +29,10 @@ export class Outreach {
     private readonly sms: SmsSender,
   ) {}
 
-  get isSetUp(): boolean {
-    return this.mailer.isSetUp || this.sms.isSetUp;
+  /** Those of the users whom this server has some way to reach. */
+  async reachableOf(userIds: readonly string[]): Promise<Contact[]> {
+    if (userIds.length === 0 || !(this.mailer.isSetUp || this.sms.isSetUp)) return [];
+    return (await this.contactsOf(userIds)).filter(({ phone }) => this.mailer.isSetUp || phone);
   }
 
   contactsOf(userIds: readonly string[]): Promise<Contact[]> {

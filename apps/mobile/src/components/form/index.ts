@@ -13,8 +13,7 @@ import { messageOfIssue } from './messages';
 export { revealField, useBoundField } from './bound-field';
 export { useRefusalReason } from './use-refusal-reason';
 
-// The web app's content security policy forbids the code that zod would otherwise try to generate.
-z.config({ customError: messageOfIssue, jitless: true });
+z.config({ customError: messageOfIssue });
 
 const { useAppForm } = createFormHook({
   fieldContext,

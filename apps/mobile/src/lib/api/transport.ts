@@ -1,10 +1,14 @@
 import { fields, type OutgoingRequest } from '@defray/core';
 import { create } from 'axios';
+import { z } from 'zod';
 import { ApiError } from './api-error';
 import { serverAddress } from './server-address';
 import { streaming, type OpenStream } from './streaming';
 
 const TIME_LIMIT_MS = 15_000;
+
+// The web app's content security policy forbids the code that zod would otherwise try to generate.
+z.config({ jitless: true });
 
 export const http = create({ validateStatus: null });
 
