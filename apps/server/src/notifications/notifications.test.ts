@@ -1,10 +1,21 @@
 import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { dateIn } from '@defray/core';
 import { uniq } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import { afterAll, describe, expect, test, vi } from 'vitest';
-import { approveAll, foundCompany, on, openStream, signIn, signUp, staffedCompany, submitClaim } from '../../test';
+import {
+  approveAll,
+  foundCompany,
+  on,
+  openStream,
+  paidAdvance,
+  signIn,
+  signUp,
+  staffedCompany,
+  submitClaim,
+} from '../../test';
 import { startMailServer } from '../../test/mail-server';
 import { startServer } from '../../test/server';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../platform/clock';
@@ -270,6 +281,29 @@ describe('reminders', () => {
     expect(reminders.map(({ at }) => (at.getUTCHours() + 8) % 24)).toEqual([9, 9, 9]);
     expect(reminders[0].text).toMatch(/for your approval: 2\nFair, CL-\S+, Test Co\nAudit, CL-\S+, Other Co$/);
     await eventually(() => expect(pushesOf(stream)).toHaveLength(3));
+  });
+
+  test('it names the user’s own advance from the day after it is due until it is repaid', async () => {
+    endTheDay();
+    advance(10 * HOUR_MS);
+    const staff = await staffedCompany(server.url);
+    const advanced = await paidAdvance(staff, staff.employee, '500', {
+      settleBy: dateIn('Asia/Shanghai', server.clock.now()),
+    });
+    const named = () =>
+      mail
+        .mailTo(staff.employee.email)
+        .filter(({ subject }) => subject.startsWith(`Your advance is overdue: ${advanced.number}`));
+    await pass(13);
+    expect(named()).toHaveLength(0);
+    await pass(12);
+    expect(named()).toHaveLength(1);
+    expect((await (await signIn(server.url, staff.employee)).listNotifications()).items[0].kind).toBe(
+      'advances_overdue',
+    );
+    await (await signIn(server.url, staff.cashier)).recordRepayment(on(advanced, { amount: '500', method: 'cash' }));
+    await pass(24);
+    expect(named()).toHaveLength(1);
   });
 
   test('the wait starts again at each step, and the job sends it', async () => {

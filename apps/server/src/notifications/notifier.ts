@@ -8,7 +8,7 @@ import { rowsOf } from '../platform/database/rows-of';
 import type { CompanyEvent, EventSubject } from '../platform/events/event';
 import { Outbox } from '../platform/events/outbox';
 import { LiveService } from './live.service';
-import { Outreach } from './outreach';
+import { Outreach, type Contact } from './outreach';
 import { RECIPIENTS, type Recipient } from './recipients';
 import { announcementOf, type Told } from './told';
 

@@ -29,7 +29,10 @@ const keptOnDevice = () =>
   JSON.stringify([
     storage.getAllKeys().map((key) => storage.getString(key)),
     queryClient.getQueriesData({}),
-    queryClient.getMutationCache().getAll().map(({ state }) => state),
+    queryClient
+      .getMutationCache()
+      .getAll()
+      .map(({ state }) => state),
   ]);
 
 async function openChat(messages) {
@@ -85,7 +88,10 @@ test('days are the device’s own, and decisions stand among the messages that a
     timeline: [anEvent(1, 'submitted', 'me', { at: at('07:00') }), anEvent(2, 'approved', 'mei', { at: at('07:45') })],
     outgoing: [],
   };
-  const typesOf = (hasEarlier) => threadItems({ ...parts, hasEarlier }).map(({ type }) => type).join(' ');
+  const typesOf = (hasEarlier) =>
+    threadItems({ ...parts, hasEarlier })
+      .map(({ type }) => type)
+      .join(' ');
   expect(typesOf(true)).toBe('day message event day message');
   expect(typesOf(false)).toBe('day event message event day message');
 });

@@ -5,7 +5,11 @@ import { answer, ME, refusal, requestsTo, signInAs } from '@/test/fake-server';
 import { renderInApp } from '@/test/render';
 import { LiveUpdates } from './live-updates';
 
-jest.mock('expo-router', () => ({ ...jest.requireActual('expo-router'), usePathname: () => '/chat/open', router: { push: jest.fn() } }));
+jest.mock('expo-router', () => ({
+  ...jest.requireActual('expo-router'),
+  usePathname: () => '/chat/open',
+  router: { push: jest.fn() },
+}));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
   setNotificationHandler: jest.fn(),
@@ -24,11 +28,22 @@ test('the stream renews its token and reconnects, and its events become notifica
   const streams = [];
   globalThis.fetch = async (_url, { headers, signal }) => {
     if (headers.Authorization !== 'Bearer renewed') {
-      return { ok: false, status: 401, headers: { 'content-type': 'application/json' }, json: async () => refusal('unauthenticated') };
+      return {
+        ok: false,
+        status: 401,
+        headers: { 'content-type': 'application/json' },
+        json: async () => refusal('unauthenticated'),
+      };
     }
-    return { ok: true, status: 200, headers: {}, body: new ReadableStream({ start: (source) => void streams.push({ source, signal }) }) };
+    return {
+      ok: true,
+      status: 200,
+      headers: {},
+      body: new ReadableStream({ start: (source) => void streams.push({ source, signal }) }),
+    };
   };
-  const emit = (event) => act(async () => streams.at(-1).source.enqueue(new TextEncoder().encode(`data: ${JSON.stringify(event)}\n\n`)));
+  const emit = (event) =>
+    act(async () => streams.at(-1).source.enqueue(new TextEncoder().encode(`data: ${JSON.stringify(event)}\n\n`)));
   await signInAs();
   answer('refresh', { user: ME, accessToken: 'renewed', refreshToken: 'next' });
   answer('getPreferences', { language: 'zh-CN' });

@@ -13,7 +13,7 @@ import { ACTION_TABLE } from '../actions/action-table';
 import { StatusBadge } from '../badges';
 import { kindOf } from '../kinds';
 import { useNextInQueue } from '../use-next-in-queue';
-import { WhatChanged } from './what-changed';
+import { ChangedInView, WhatChanged } from './what-changed';
 
 type DocumentViewProps = {
   id: string;
@@ -83,7 +83,7 @@ export function DocumentView({ id, back, ...exits }: DocumentViewProps) {
           {t('documents.lastKnown')}
         </Banner>
       )}
-      {outdated && <WhatChanged before={outdated} after={data} />}
+      {outdated ? <WhatChanged before={outdated} after={data} /> : <ChangedInView document={data} />}
       <AwaitedReply document={data} linked />
       <Body document={data} />
     </Screen>
