@@ -20,5 +20,3 @@ export interface DocumentEvent extends CompanyEvent<
 > {
   type: TimelineEntry['type'];
 }
-
-export const isDocumentEvent = (event: CompanyEvent): event is DocumentEvent => event.subject === 'document';

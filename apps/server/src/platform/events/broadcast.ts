@@ -80,6 +80,7 @@ export class Broadcast<Signal> implements OnModuleDestroy {
       return client;
     } catch (error) {
       await client.end();
+      this.connection = undefined;
       throw error;
     }
   }
