@@ -6,6 +6,9 @@ const thread = documentIn('mine', TITLE, '/chat');
 const preferences = '/profile/notifications';
 
 export const chat: Screens = {
+  // Before the thread, since opening that reads it.
+  'chat-unread': { as, path: '/' },
+  'chat-inbox': { as: 'leader', path: '/inbox', prepare: ({ page }) => page.getByRole('searchbox').fill(TITLE) },
   chat: { as, path: thread },
   'chat-document': { as: 'leader', path: documentIn('inbox', TITLE) },
   'chat-ask': {
@@ -23,6 +26,15 @@ export const chat: Screens = {
         route.fulfill({ json: { text: 'Keep the tender to yourself.' } }),
       );
       await press(t('chat.secret.open'));
+    },
+  },
+  'notification-denied': {
+    as: 'leader',
+    path: '/',
+    async prepare({ page, t }) {
+      await page.addInitScript(() => Object.defineProperty(Notification, 'permission', { value: 'denied' }));
+      await page.reload();
+      await page.getByText(t('notifications.offer.text')).waitFor();
     },
   },
   'notification-preferences': { as, path: preferences },

@@ -64,7 +64,7 @@ export function Composer(props: ComposerProps) {
             autoComplete="off"
             multiline
             numberOfLines={Platform.select({ web: 1 })}
-            className="max-h-32 flex-1 self-center py-2.5 web:field-sizing-content"
+            className="max-h-32 flex-1 self-center py-2.5 web:field-sizing-content web:resize-none"
           />
           {Platform.OS !== 'web' && (
             <IconButton

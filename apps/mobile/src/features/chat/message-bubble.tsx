@@ -24,7 +24,7 @@ export function MessageBubble({ message, startsRun, onOpenSecret }: MessageBubbl
   const isMine = senderId === myId;
 
   return (
-    <View className={cn('flex-row gap-2', startsRun ? 'pt-3' : 'pt-1.5', isMine ? 'pl-12' : 'pr-8')}>
+    <View className={cn('flex-row gap-2', startsRun ? 'pt-4' : 'pt-3', isMine ? 'pl-12' : 'pr-8')}>
       {!isMine && (
         <View className="w-7">{startsRun && <Avatar id={senderId} name={nameOf(senderId)} size="small" />}</View>
       )}
