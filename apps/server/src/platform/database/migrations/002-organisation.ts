@@ -30,6 +30,7 @@ CREATE TABLE members (
   leader_user_id uuid,
   status text NOT NULL CHECK (status IN ('active', 'left')),
   grade_id uuid,
+  removed boolean NOT NULL DEFAULT false,
   PRIMARY KEY (company_id, user_id),
   FOREIGN KEY (company_id, department_id) REFERENCES departments,
   FOREIGN KEY (company_id, leader_user_id) REFERENCES members,
@@ -166,5 +167,28 @@ CREATE TABLE stand_ins (
   FOREIGN KEY (company_id, user_id) REFERENCES members,
   FOREIGN KEY (company_id, stand_in_id) REFERENCES members,
   FOREIGN KEY (company_id, named_by_id) REFERENCES members
+);
+
+CREATE TABLE invitations (
+  company_id uuid NOT NULL,
+  id uuid NOT NULL,
+  email text NOT NULL,
+  name text NOT NULL,
+  sealed_code text NOT NULL,
+  fingerprint text NOT NULL UNIQUE,
+  roles text[] NOT NULL,
+  department_id uuid,
+  grade_id uuid,
+  leader_user_id uuid,
+  leader_email text,
+  invited_by_id uuid NOT NULL,
+  expires_at timestamptz NOT NULL,
+  used_by_id uuid,
+  PRIMARY KEY (company_id, id),
+  UNIQUE (company_id, email),
+  FOREIGN KEY (company_id, department_id) REFERENCES departments,
+  FOREIGN KEY (company_id, leader_user_id) REFERENCES members,
+  FOREIGN KEY (company_id, invited_by_id) REFERENCES members,
+  FOREIGN KEY (company_id, used_by_id) REFERENCES members
 );
 `;

@@ -14,6 +14,12 @@ CREATE TABLE files (
   FOREIGN KEY (company_id, uploaded_by_id) REFERENCES members
 );
 CREATE INDEX ON files (read_due_at) WHERE read_due_at IS NOT NULL;
+CREATE INDEX ON files (hash);
+
+CREATE TABLE released_files (
+  hash text PRIMARY KEY,
+  released_at timestamptz NOT NULL
+);
 
 CREATE TABLE documents (
   company_id uuid NOT NULL,

@@ -45,6 +45,8 @@ CREATE INDEX ON postings (company_id, advance_id) WHERE advance_id IS NOT NULL;
 
 CREATE FUNCTION refuse_rewrite() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
+  -- Only the transaction that deletes a whole company sets this.
+  IF TG_OP = 'DELETE' AND current_setting('defray.erasing', true) = OLD.company_id::text THEN RETURN OLD; END IF;
   RAISE EXCEPTION '% is append-only', TG_TABLE_NAME;
 END $$;
 CREATE TRIGGER append_only BEFORE UPDATE OR DELETE ON journal_entries FOR EACH ROW EXECUTE FUNCTION refuse_rewrite();
