@@ -8,6 +8,7 @@ import { travel } from './006-travel';
 import { control } from './007-control';
 import { cashier } from './008-cashier';
 import { messages } from './009-messages';
+import { crm } from './010-crm';
 
 /** TypeORM orders migrations by the 13 digits that end their name. */
 const migration = (serial: number, title: string, statements: string) =>
@@ -33,4 +34,5 @@ export const MIGRATIONS = [
   migration(7, 'Control', control),
   migration(8, 'Cashier', cashier),
   migration(9, 'Messages', messages),
+  migration(10, 'Crm', crm),
 ];
