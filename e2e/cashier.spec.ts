@@ -33,7 +33,9 @@ test('an advance is asked for from its trip, and the trip’s claim proposes to 
   await press(page, 'Submit');
   await expectShown(page, 'You submitted');
 
-  const asked = await leader.getDocument(on({ id: page.url().split('/').at(-1) ?? '' }));
+  const { items } = await leader.listDocuments({ query: { box: 'inbox' } });
+  const asked = await leader.getDocument(on({ id: items[0]?.id ?? '' }));
+  await expect(page).toHaveURL(new RegExp(`/documents/${asked.id}`));
   await cashier.payDocument(on(await approveAll(asked, [leader])));
   await recordExpense(employee, { amount: '700', date: '2031-03-05' });
   await visit(page, `/documents/${trip.id}`);

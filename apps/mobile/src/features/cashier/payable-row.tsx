@@ -1,5 +1,6 @@
 import type { Payable } from '@defray/core';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Checkbox, Money, Row, Text, type RowProps } from '@/components/ui';
 import { howPaid } from '@/features/documents/account-text';
 import { FlagBadge, isAccountFlag } from '@/features/documents/badges';
@@ -30,7 +31,12 @@ export function PayableRow({ item, checked, onCheck, ...row }: PayableRowProps) 
       title={name}
       subtitle={
         <>
-          <Text variant="secondary">{`${number} · ${howPaid(item, t)}`}</Text>
+          <View className="flex-row flex-wrap gap-x-2">
+            <Text variant="secondary">{number}</Text>
+            <Text variant="secondary" className="shrink">
+              {howPaid(item, t)}
+            </Text>
+          </View>
           {returned && warning(t('cashier.returned'))}
           {Number(notOffset) > 0 && warning(t('cashier.notOffset', { amount: money(notOffset) }))}
         </>

@@ -2,7 +2,7 @@ import type { DocumentDetail } from '@defray/core';
 import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconTile, Money, Panel, Row, TextLink } from '@/components/ui';
+import { IconTile, Money, Panel, Row, SectionHeader, TextLink } from '@/components/ui';
 import { OffsetSummary } from '@/features/advances/offset-summary';
 import { FileRows } from '@/features/payments/file-rows';
 import { SwitchAccountSheet } from '@/features/payments/switch-account-sheet';
@@ -26,7 +26,12 @@ export function PaymentPanel({ document }: { document: DocumentDetail }) {
 
   return (
     <>
-      {document.kind === 'claim' && Number(document.advanceOffset) > 0 && <OffsetSummary {...document} />}
+      {document.kind === 'claim' && Number(document.advanceOffset) > 0 && (
+        <>
+          <SectionHeader title={t('advances.offsets.title')} />
+          <OffsetSummary {...document} />
+        </>
+      )}
       <Panel>
         <Row
           leading={<IconTile name={cash ? 'banknote' : 'landmark'} tone="muted" />}
