@@ -1,0 +1,3 @@
+import type { Soak } from './soak';
+
+export const SOAKS: Record<string, Soak> = {};
