@@ -42,32 +42,34 @@ export function ShareField({ entry, isRefund, tone, onChange, onRemove }: ShareF
   const error = isUsable(entry) ? read(text).error : t('allocation.closed');
   return (
     <FieldFrame error={error}>
-      <View className="flex-row items-center gap-2 pl-0.5">
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pl-0.5">
         <Swatch tone={tone} />
-        <View className="flex-1">
+        <View className="min-w-24 flex-1">
           <Text weight="medium" numberOfLines={2}>
             {name}
           </Text>
           {isRatio && <Money amount={entry.amount} variant="secondary" />}
         </View>
-        <UnitField
-          label={name}
-          unit={isRatio ? '%' : homeCurrency}
-          error={error}
-          value={text}
-          onChangeText={(typed) => {
-            setText(typed);
-            onChange(read(typed).value ?? '0');
-          }}
-          className={cn('max-w-1/2', isRatio ? 'w-28' : 'w-40')}
-        />
-        <IconButton
-          icon="x"
-          tone="muted"
-          label={t('allocation.remove', { name })}
-          onPress={onRemove}
-          className="-mx-2"
-        />
+        <View className="ml-auto max-w-full flex-row items-center gap-2">
+          <UnitField
+            label={name}
+            unit={isRatio ? '%' : homeCurrency}
+            error={error}
+            value={text}
+            onChangeText={(typed) => {
+              setText(typed);
+              onChange(read(typed).value ?? '0');
+            }}
+            className={cn('shrink', isRatio ? 'w-28' : 'w-44')}
+          />
+          <IconButton
+            icon="x"
+            tone="muted"
+            label={t('allocation.remove', { name })}
+            onPress={onRemove}
+            className="-mx-2"
+          />
+        </View>
       </View>
     </FieldFrame>
   );

@@ -13,7 +13,8 @@ type Look = Pick<TextProps, 'variant' | 'weight' | 'tone'>;
 
 const MARKS = {
   strong: { weight: 'semibold' },
-  em: { className: 'italic' },
+  // The bundled typeface has no italics.
+  em: { weight: 'medium' },
   del: { className: 'line-through' },
 } as const;
 

@@ -68,9 +68,7 @@ export function StandardsScreen() {
               onPress={() => setPicking(true)}
               className="flex-1"
             />
-            {isAdmin && (
-              <Button icon="plus" label={t('standards.addGrade')} onPress={() => setEdited({})} className="flex-1" />
-            )}
+            {isAdmin && <Button label={t('standards.addGrade')} onPress={() => setEdited({})} className="flex-1" />}
           </>
         }
       >
