@@ -47,9 +47,9 @@ export class BudgetUsage {
     return this.cache.of(company);
   }
 
-  async list(caller: Caller, year: number): Promise<BudgetUse[]> {
+  async list(caller: Caller, year: number, isWanted: (budget: Budget) => boolean = () => true): Promise<BudgetUse[]> {
     const { homeCurrency } = caller.company;
-    const periods = [...(await this.budgets(caller)).values()].map((budget) => periodOf(budget, year));
+    const periods = [...(await this.budgets(caller)).values()].filter(isWanted).map((budget) => periodOf(budget, year));
     return (await this.of(caller, periods)).map(({ period, stages, used }) => ({
       ...standingOf(period, used, homeCurrency),
       ...mapValues({ ...stages, used }, (amount) => toDecimal(amount, homeCurrency)),

@@ -14,6 +14,7 @@ export function sharesOf(caller: Caller, claim: DocumentEntity, lines: ExpenseLi
   return allocate({ ...claim, lines }, fallback, homeCurrency).flatMap(({ line, portions }) => {
     const amounts = portions.map(({ amount }) => amount);
     const taxes = splitBy(deductibleTaxOf(line, homeCurrency), amounts);
+    const excesses = line.overBy ? splitBy(line.overBy, amounts) : [];
     return portions.map((portion, index): Share => ({
       ...portion,
       ...pick(line, ['typeId', 'subjectId']),
@@ -22,6 +23,7 @@ export function sharesOf(caller: Caller, claim: DocumentEntity, lines: ExpenseLi
       lineId: line.id,
       expenseDate: line.date,
       tax: taxes[index] ?? 0,
+      overBy: excesses[index],
     }));
   });
 }

@@ -1,74 +1,67 @@
-import {
-  BOOKKEEPERS,
-  chainFrom,
-  hasAnyRole,
-  shiftDate,
-  sumOf,
-  toDecimal,
-  type Grouping,
-  type Minor,
-  type SpendingReport,
+import { fields, NO_ROW, REPORTS, settledQuery } from '@defray/core';
+import type {
+  AskedReport,
+  LinesQuery,
+  Page,
+  PageQuery,
+  Report,
+  ReportLine,
+  ReportName,
+  ReportQuery,
 } from '@defray/core';
 import { Injectable } from '@nestjs/common';
-import sql, { raw, type Sql } from 'sql-template-tag';
-import { Database } from '../platform/database/database';
-import type { Call } from '../platform/http/call';
+import { z } from 'zod';
 import type { Caller } from '../platform/http/caller';
-import { DIMENSIONS, NO_KEY } from '../shares/monthly-totals';
+import { refuse } from '../platform/refused';
 
-const NAMES: Record<Grouping, Sql> = {
-  type: sql`expense_types`,
-  department: sql`departments`,
-  project: sql`projects`,
-  person: sql`(SELECT company_id, id, display_name AS name FROM members JOIN users ON id = user_id)`,
-};
-
-const monthStartOf = (date: string) => `${date.slice(0, 7)}-01`;
-
-/** The shares that the caller may report on: their own, their people's, and those of the departments that they head. */
-function ownScope({ userId, directory }: Caller): Sql {
-  const people = [...directory.members.keys()].filter((id) =>
-    chainFrom(id, (person) => directory.leaderOf(person)).includes(userId),
-  );
-  const heads = (id: string) => directory.departments.get(id)?.headUserId === userId;
-  const departments = [...directory.departments.keys()].filter((id) => directory.departmentChain(id).some(heads));
-  return sql`(payee_id = ${userId} OR applicant_id = ANY(${people}) OR charge_to_id = ANY(${people}) OR department_id = ANY(${departments}))`;
+/** Gives the figures of a row of core's `REPORTS`, and only those that the caller may see. */
+export interface ReportSource {
+  summarize(caller: Caller, query: ReportQuery): Promise<Report>;
+  list(caller: Caller, query: LinesQuery & PageQuery): Promise<Page<ReportLine>>;
 }
 
-function paidAmounts(caller: Caller, by: Grouping, from: string, to: string): Sql {
-  const { companyId, userId, directory } = caller;
-  const paid = sql`company_id = ${companyId} AND stage = 'paid' AND source = 'line'`;
-  const shares = (start: string, end: string) => sql`
-    SELECT ${raw(DIMENSIONS[by])} AS id, amount FROM cost_shares WHERE ${paid} AND paid_on >= ${start} AND paid_on < ${end}`;
-  const end = shiftDate(to, 1);
-  if (!hasAnyRole(directory.rolesOf(userId), BOOKKEEPERS)) return sql`${shares(from, end)} AND ${ownScope(caller)}`;
+type AskedLines = AskedReport & Pick<LinesQuery, 'row' | 'stage'>;
 
-  // Whole months come from their totals, and only the odd days at either end from the shares.
-  const firstWhole = monthStartOf(shiftDate(monthStartOf(shiftDate(from, -1)), 31));
-  const afterWhole = monthStartOf(end);
-  if (firstWhole >= afterWhole) return shares(from, end);
-  return sql`${shares(from, firstWhole)} UNION ALL ${shares(afterWhole, end)} UNION ALL
-    SELECT nullif(key_id, ${NO_KEY}), amount FROM monthly_totals
-    WHERE ${paid} AND dimension = ${by} AND basis = 'payment' AND month >= ${firstWhole} AND month < ${afterWhole}`;
+const target = fields.id.or(z.literal(NO_ROW));
+
+/** Any other grouping names its rows by a text. */
+const ROW_IDS: Partial<Record<ReportQuery['by'], z.ZodType>> = {
+  ...{ type: target, subject: target, department: target, project: target, person: target },
+  month: fields.calendarDate,
+};
+
+const malformed = (field: string, reason: string) =>
+  refuse('malformed', { field, params: { reason: `${field}: ${reason}` } });
+
+function checked<Asked extends AskedLines>(asked: Asked) {
+  const query = settledQuery(asked);
+  const { report, by, row, from, to, compareFrom, compareTo } = query;
+  const { groupings } = REPORTS[report];
+  if (!groupings.includes(by)) malformed('by', `Expected one of ${groupings.join(', ')}`);
+  if (from && to && from > to) malformed('to', 'Expected a day on or after `from`');
+  if ((compareFrom || compareTo) && !(from && compareFrom && compareTo && compareFrom <= compareTo))
+    malformed('compareFrom', 'A comparison needs `from`, and `compareFrom` on or before `compareTo`');
+  if (row !== undefined && ROW_IDS[by]?.safeParse(row).error) malformed('row', 'Expected the id of a row');
+  return query;
 }
 
 @Injectable()
 export class ReportsService {
-  constructor(private readonly db: Database) {}
+  private readonly sources = new Map<ReportName, ReportSource>();
 
-  async spending(
-    caller: Caller,
-    { by, from = '1970-01-01', to = '2199-12-31' }: Call<'getSpendingReport'>['query'],
-  ): Promise<SpendingReport> {
-    const rows = await this.db.rows<{ id: string | null; name: string | null; amount: Minor }>(sql`
-      SELECT sums.id, named.name, sums.amount
-      FROM (SELECT id, sum(amount)::bigint AS amount FROM (${paidAmounts(caller, by, from, to)}) paid GROUP BY id) sums
-      LEFT JOIN ${NAMES[by]} named ON named.company_id = ${caller.companyId} AND named.id = sums.id
-      WHERE sums.amount <> 0 ORDER BY sums.amount DESC, named.name`);
-    const inHome = (amount: Minor) => toDecimal(amount, caller.company.homeCurrency);
-    return {
-      rows: rows.map((row) => ({ ...row, amount: inHome(row.amount) })),
-      total: inHome(sumOf(rows.map(({ amount }) => amount))),
-    };
+  register(name: ReportName, source: ReportSource): void {
+    this.sources.set(name, source);
+  }
+
+  async summarize(caller: Caller, asked: AskedReport): Promise<Report> {
+    return this.sourceOf(asked).summarize(caller, checked(asked));
+  }
+
+  async list(caller: Caller, asked: AskedLines & PageQuery): Promise<Page<ReportLine>> {
+    return this.sourceOf(asked).list(caller, checked(asked));
+  }
+
+  private sourceOf({ report }: AskedReport) {
+    return this.sources.get(report) ?? refuse('not_found');
   }
 }

@@ -1,12 +1,10 @@
-import type { Grouping } from '@defray/core';
 import sql, { raw, type Sql } from 'sql-template-tag';
 
-/** The column of `cost_shares` that each grouping goes by. */
-export const DIMENSIONS: Record<Grouping, string> = {
+/** The groupings that have few enough rows to be worth totals, with their columns of `cost_shares`. */
+export const DIMENSIONS = {
   type: 'type_id',
   department: 'department_id',
   project: 'project_id',
-  person: 'charge_to_id',
 };
 
 /** Stands for "none" in a key, so that every grouping has the same total. */

@@ -21,6 +21,8 @@ export interface Share {
   amount: Minor;
   /** The part of `amount` that is deductible tax. */
   tax: Minor;
+  /** The part of `amount` that is over standard. */
+  overBy?: Minor | null;
 }
 
 export type Stage = { stage: 'pending' | 'approved'; paidOn?: undefined } | { stage: 'paid'; paidOn: string };
@@ -31,11 +33,17 @@ interface RecordKey {
 }
 
 const SHARE_COLUMNS = raw(`source, line_id, expense_date, type_id, subject_id, applicant_id, charge_to_id, payee_id,
-  department_id, project_id, amount, tax`);
+  department_id, project_id, amount, tax, over_by`);
 
 export function costOf({ lineId, subjectId, amount, tax, departmentId, projectId, chargeToId }: Share): Cost {
   invariant(subjectId, `A share of line ${lineId} has no subject`);
   return { subjectId, amount, tax, departmentId, projectId, personId: chargeToId };
+}
+
+/** Shares that differ only in their amounts, as one. */
+function summed(alike: readonly Share[], sign: 1 | -1): Share[] {
+  const sum = (part: 'amount' | 'tax' | 'overBy') => sign * sumOf(alike.map((share) => share[part] ?? 0));
+  return alike[0] ? [{ ...alike[0], amount: sum('amount'), tax: sum('tax'), overBy: sum('overBy') || null }] : [];
 }
 
 const staged = (recordId: string, shares: readonly Share[], stage: Stage) =>
@@ -68,13 +76,10 @@ export class SharesService {
     const paid = await this.db.rows<Share>(sql`
       SELECT ${SHARE_COLUMNS} FROM cost_shares WHERE company_id = ${companyId} AND record_id = ${id} ORDER BY id`);
     // Earlier payments and their reversals cancel out.
-    const standing = Object.values(groupBy(paid, ({ amount, tax, ...rest }) => JSON.stringify(rest))).flatMap(
-      (alike) => {
-        const [amount, tax] = [sumOf(alike.map((share) => share.amount)), sumOf(alike.map((share) => share.tax))];
-        return alike[0] && (amount !== 0 || tax !== 0) ? [{ ...alike[0], amount, tax }] : [];
-      },
-    );
-    const negated = standing.map((share) => ({ ...share, amount: -share.amount, tax: -share.tax }));
+    const standing = Object.values(groupBy(paid, ({ amount, tax, overBy, ...rest }) => JSON.stringify(rest)))
+      .flatMap((alike) => summed(alike, 1))
+      .filter(({ amount, tax }) => amount !== 0 || tax !== 0);
+    const negated = standing.flatMap((share) => summed([share], -1));
     const rows = [
       ...staged(id, negated, { stage: 'paid', paidOn: date }),
       ...staged(id, stillOwed ? standing : [], { stage: 'approved' }),

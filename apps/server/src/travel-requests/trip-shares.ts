@@ -1,13 +1,12 @@
 import { dateIn, isOpen, shiftDate, TRIP_LAPSES_AFTER_DAYS, type Minor } from '@defray/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import sql from 'sql-template-tag';
+import sql, { raw, type Sql } from 'sql-template-tag';
 import type { DocumentEntity } from '../documents/document.entity';
 import { DocumentsService } from '../documents/documents.service';
 import { Clock, HOUR_MS } from '../platform/clock';
 import { Database } from '../platform/database/database';
 import { Jobs } from '../platform/jobs/jobs';
 import { SharesService, type Share } from '../shares/shares.service';
-import type { TravelRequestEntity } from './travel-request.entity';
 
 /** For a row of `travel_requests`: the total of its vendor payments and its claims beyond draft, which have shares. */
 export const SPENT_ON_TRIP = sql`(
@@ -16,6 +15,15 @@ export const SPENT_ON_TRIP = sql`(
     SELECT id FROM documents WHERE company_id = travel_requests.company_id AND travel_request_id = travel_requests.id
     UNION ALL SELECT id FROM direct_payments
     WHERE company_id = travel_requests.company_id AND travel_request_id = travel_requests.id)))`;
+
+/** Sums one price of each leg's choice. A home price has all its decimals, so without its point it is in minor units. */
+const sumOfChoices = (price: Sql) => sql`(
+  SELECT coalesce(sum(replace(${price}, '.', '')::bigint), 0) FROM jsonb_path_query(legs, '$[*].choice') choice)`;
+
+const FIGURES = [
+  ...['approved', 'starts_on', 'applicant_id', 'charge_to_id', 'department_id', 'project_id'],
+  ...['estimate', 'spent', 'fares', 'lowest_fares'],
+];
 
 type Day = { today: string };
 
@@ -50,10 +58,8 @@ export class TripShares implements OnModuleInit {
 
   /** Takes a locked trip. */
   async refresh({ today }: Day, trip: DocumentEntity): Promise<void> {
-    const { companyId, id, status, startsOn, endsOn, applicantId, chargeToId } = trip;
-    const { deptId, projectId, spent } = await this.db.row<TravelRequestEntity & { spent: Minor }>(sql`
-      SELECT dept_id, project_id, ${SPENT_ON_TRIP} AS spent
-      FROM travel_requests WHERE company_id = ${companyId} AND id = ${id}`);
+    const { status, startsOn, endsOn, applicantId, chargeToId } = trip;
+    const { departmentId, projectId, spent } = await this.restateFigures({ today }, trip);
     const isOver = trip.finished || !endsOn || hasLapsed(endsOn, { today });
     const left: Share = {
       source: 'trip',
@@ -64,7 +70,7 @@ export class TripShares implements OnModuleInit {
       applicantId,
       chargeToId,
       payeeId: null,
-      departmentId: deptId,
+      departmentId,
       projectId,
       amount: isOpen(status) && !isOver ? trip.amount - spent : 0,
       tax: 0,
@@ -72,6 +78,22 @@ export class TripShares implements OnModuleInit {
     await this.shares.replace(trip, left.amount > 0 ? [left] : [], {
       stage: status === 'approved' ? 'approved' : 'pending',
     });
+  }
+
+  /** Reports sum these narrow rows, and so need not open each trip's legs and claims. */
+  private restateFigures({ today }: Day, trip: DocumentEntity) {
+    const travellers = sql`${trip.travellerIds.length}::int`;
+    return this.db.row<Pick<Share, 'departmentId' | 'projectId'> & { spent: Minor }>(sql`
+      INSERT INTO trip_figures (company_id, id, ${raw(FIGURES.join())})
+      SELECT company_id, id, ${trip.status === 'approved'}, ${trip.startsOn ?? today}, ${trip.applicantId},
+        ${trip.chargeToId}, dept_id, project_id, ${trip.amount}, ${SPENT_ON_TRIP},
+        chosen * ${travellers}, (chosen - above_lowest) * ${travellers}
+      FROM travel_requests, LATERAL (
+        SELECT ${sumOfChoices(sql`choice #>> '{offer,homePrice}'`)} AS chosen,
+          ${sumOfChoices(sql`choice ->> 'aboveLowest'`)} AS above_lowest) fares
+      WHERE company_id = ${trip.companyId} AND id = ${trip.id}
+      ON CONFLICT (company_id, id) DO UPDATE SET ${raw(FIGURES.map((name) => `${name} = excluded.${name}`).join())}
+      RETURNING department_id, project_id, spent`);
   }
 
   private async releaseLapsed() {

@@ -30,6 +30,11 @@ export const INVARIANTS: Record<string, Sql> = {
       JOIN travel_requests ON travel_requests.company_id = d.company_id AND travel_requests.id = d.id
     WHERE d.finished OR d.status IN ('draft', 'closed') OR s.amount <> d.amount - ${SPENT_ON_TRIP}`,
 
+  'An approved trip’s figures are its estimate and what was spent on it': sql`
+    SELECT d.id FROM travel_requests JOIN documents d USING (company_id, id) LEFT JOIN trip_figures f USING (company_id, id)
+    WHERE coalesce(f.approved, false) <> (d.status = 'approved')
+      OR f.approved AND (f.estimate <> d.amount OR f.spent <> ${SPENT_ON_TRIP})`,
+
   'Monthly totals equal their shares': sql`
     SELECT concat_ws(' ', ${TOTALS_KEY}) AS id FROM (
       ${monthlyTotalsOf(sql`(SELECT *, -1 AS sign FROM cost_shares)`)}

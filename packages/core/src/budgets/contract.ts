@@ -24,7 +24,7 @@ export const budgetChecks = z
   .array(budgetCheck)
   .describe('The budgets that it draws on, as they stand now. Empty for a draft');
 
-const budgetUse = standing.extend({
+export const budgetUse = standing.extend({
   opening: decimal.describe('Used before the company moved in'),
   paid: decimal,
   approved: decimal,

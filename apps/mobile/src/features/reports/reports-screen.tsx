@@ -1,4 +1,4 @@
-import { dateIn, GROUPINGS } from '@defray/core';
+import { dateIn } from '@defray/core';
 import { upperFirst } from 'es-toolkit';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -25,6 +25,8 @@ import { useCompany } from '@/lib/session';
 import { MonthTrend } from './month-trend';
 import { changeOf, PERIOD_NAMES, periodOf, type Span } from './periods';
 import { RankedBars } from './ranked-bars';
+
+const GROUPINGS = ['type', 'department', 'project', 'person'] as const;
 
 export function ReportsScreen() {
   const { t } = useTranslation();

@@ -1,3 +1,4 @@
+import { buffer } from 'node:stream/consumers';
 import { MAX_IMPORT_ROWS, MAX_UNZIPPED_MB, TABLE_FORMATS } from '@defray/core';
 import fc from 'fast-check';
 import { zipSync } from 'fflate';
@@ -8,6 +9,8 @@ import writeXlsxFile from 'write-excel-file/node';
 import { cell, compareRow, tableOf, type Columns } from '.';
 import { readTable } from './read-table';
 import { writeTable } from './write-table';
+
+const bytesOf = (...table: Parameters<typeof writeTable>) => buffer(writeTable(...table));
 
 const COLUMNS = {
   code: { names: ['Code', '编码'], cell: cell.text(40), required: true },
@@ -116,8 +119,8 @@ test('a formula is exported as text, and numbers and dates as what they are', as
     ['Valid from', () => '2027-03-04', 'date'],
   ];
   const table = tableOf(columns, [{}]);
-  expect(String(await writeTable(table, 'csv'))).toBe("\uFEFFName,Price,Valid from\r\n'=1+1,-12.50,2027-03-04\r\n");
-  expect((await readSheet(await writeTable(table, 'xlsx')))[1]).toEqual(['=1+1', -12.5, new Date('2027-03-04')]);
+  expect(String(await bytesOf(table, 'csv'))).toBe("\uFEFFName,Price,Valid from\r\n'=1+1,-12.50,2027-03-04\r\n");
+  expect((await readSheet(await bytesOf(table, 'xlsx')))[1]).toEqual(['=1+1', -12.5, new Date('2027-03-04')]);
 });
 
 test.each(TABLE_FORMATS)('whatever is exported as %s imports back unchanged', async (format) => {
@@ -135,7 +138,7 @@ test.each(TABLE_FORMATS)('whatever is exported as %s imports back unchanged', as
     fc.asyncProperty(
       fc.array(fc.record({ code: text, name: fc.option(text), price }), { minLength: 1 }),
       async (rows) => {
-        expect(await valuesOf(await writeTable(tableOf(columns, rows), format))).toEqual(rows);
+        expect(await valuesOf(await bytesOf(tableOf(columns, rows), format))).toEqual(rows);
       },
     ),
     { seed: 1, numRuns: 60 },

@@ -1,9 +1,8 @@
+import { Readable } from 'node:stream';
 import { TABLE_MIME_TYPES, type TableFormat } from '@defray/core';
 import { StreamableFile } from '@nestjs/common';
 import { stringify } from 'csv-stringify/sync';
 import { clamp } from 'es-toolkit';
-import { unzipSync, zipSync } from 'fflate';
-import writeXlsxFile, { type Cell } from 'write-excel-file/node';
 
 export type CellKind = 'text' | 'decimal' | 'date';
 
@@ -11,6 +10,10 @@ export type CellKind = 'text' | 'decimal' | 'date';
 export interface Table {
   columns: { heading: string; kind: CellKind }[];
   rows: string[][];
+  /** Batches that follow `rows`. Each is asked for only when the file has been sent that far. */
+  moreRows?: AsyncIterable<string[][]> | Iterable<string[][]>;
+  /** What the table is. A workbook has these lines on top, and a CSV file at its end, so that it starts with its header. */
+  notes?: string[];
 }
 
 export type ExportColumn<Item> = readonly [heading: string, cellOf: (item: Item) => string | null, kind?: CellKind];
@@ -23,43 +26,48 @@ export const tableOf = <Item>(columns: readonly ExportColumn<Item>[], items: rea
 /** Text that a spreadsheet would run gets an apostrophe. So does such text that has some, so that reading is exact. */
 export const FORMULA_LIKE = /^'*[=+\-@＝＋－＠\t\r]/;
 
-function toCsv({ columns, rows }: Table) {
+async function* csvOf({ columns, rows, moreRows = [], notes }: Table) {
   const guarded = (text: string) => (FORMULA_LIKE.test(text) ? `'${text}` : text);
-  const records = [
-    columns.map(({ heading }) => guarded(heading)),
-    ...rows.map((row) => row.map((text, index) => (columns[index]?.kind === 'text' ? guarded(text) : text))),
-  ];
+  const recordOf = (row: string[]) =>
+    row.map((text, index) => (columns[index]?.kind === 'text' ? guarded(text) : text));
+  const lines = (records: string[][], bom = false) =>
+    stringify(records, { bom, record_delimiter: 'windows', quoted_match: /[\n\r;\t]/ });
+
   // Excel takes a file without a byte order mark for the system's own encoding.
-  return Buffer.from(stringify(records, { bom: true, record_delimiter: 'windows', quoted_match: /[\n\r;\t]/ }));
+  yield lines([columns.map(({ heading }) => guarded(heading)), ...rows.map(recordOf)], true);
+  for await (const batch of moreRows) yield lines(batch.map(recordOf));
+  if (notes) yield lines(['', ...notes].map((note) => columns.map((_, index) => (index === 0 ? guarded(note) : ''))));
 }
 
-const XLSX_CELLS: Record<CellKind, (text: string) => Cell> = {
-  text: (text) => ({ type: String, value: text, format: '@' }),
-  decimal: (text) => ({ type: Number, value: Number(text), format: text.replace(/^-?\d+/, '0').replace(/\d/g, '0') }),
-  date: (text) => ({ type: Date, value: new Date(text), format: 'yyyy-mm-dd' }),
-};
+const XLSX_VALUES = { text: String, decimal: Number, date: (text: string) => new Date(text) };
 
 /** A Chinese character is as wide as two letters. */
-const widthOf = (text = '') => text.replace(/[\u2E80-\uFFEF]/g, 'xx').length;
+const widthOf = (text: string) => text.replace(/[\u2E80-\uFFEF]/g, 'xx').length;
 
-async function toXlsx({ columns, rows }: Table) {
-  const widths = columns.map(({ heading }, index) =>
-    rows.reduce((widest, row) => Math.max(widest, widthOf(row[index])), widthOf(heading)),
-  );
-  const workbook = await writeXlsxFile(
-    [
-      columns.map(({ heading }): Cell => ({ type: String, value: heading, fontWeight: 'bold' })),
-      ...rows.map((row) => columns.map(({ kind }, index) => (row[index] ? XLSX_CELLS[kind](row[index]) : null))),
-    ],
-    { stickyRowsCount: 1, columns: widths.map((width) => ({ width: clamp(width + 2, 8, 50) })) },
-  ).toBuffer();
-  // Packed again without the time of writing, so that the same table is always the same file.
-  return Buffer.from(zipSync(unzipSync(workbook), { mtime: '2000-01-01T00:00', level: 3 }));
+async function* xlsxOf({ columns, rows, moreRows = [], notes }: Table) {
+  const { writeXlsxStream } = await import('hucre/xlsx');
+  const top = [...(notes ? [...notes.map((note) => [note]), []] : []), columns.map(({ heading }) => heading)];
+  const valuesOf = (row: string[]) =>
+    columns.map(({ kind }, index) => (row[index] ? XLSX_VALUES[kind](row[index]) : null));
+  async function* sheet() {
+    yield* [...top, ...rows.map(valuesOf)];
+    for await (const batch of moreRows) yield* batch.map(valuesOf);
+  }
+
+  const layout = columns.map(({ heading, kind }, index) => {
+    const most = (measure: (text: string) => number) =>
+      rows.reduce((found, row) => Math.max(found, measure(row[index] ?? '')), 0);
+    const decimals = kind === 'decimal' ? most((text) => text.split('.')[1]?.length ?? 0) : 0;
+    const formats = { text: '@', decimal: (0).toFixed(decimals), date: 'yyyy-mm-dd' };
+    return { width: clamp(Math.max(most(widthOf), widthOf(heading)) + 2, 12, 50), numFmt: formats[kind] };
+  });
+  const options = { name: 'Sheet1', columns: layout, freezePane: { rows: top.length }, repeatHeaders: false };
+  yield* writeXlsxStream(sheet(), options);
 }
 
-export const writeTable = async (table: Table, format: TableFormat): Promise<Buffer> =>
-  format === 'csv' ? toCsv(table) : toXlsx(table);
+export const writeTable = (table: Table, format: TableFormat) =>
+  Readable.from(format === 'csv' ? csvOf(table) : xlsxOf(table), { objectMode: false });
 
 /** The reply of a route that sends a table. */
 export const tableFile = async (table: Table, format: TableFormat) =>
-  new StreamableFile(await writeTable(table, format), { type: TABLE_MIME_TYPES[format], disposition: 'attachment' });
+  new StreamableFile(writeTable(table, format), { type: TABLE_MIME_TYPES[format], disposition: 'attachment' });

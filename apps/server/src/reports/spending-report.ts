@@ -1,0 +1,52 @@
+import type { LinesQuery, PageQuery, ReportQuery } from '@defray/core';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import type { Caller } from '../platform/http/caller';
+import { presentReport } from './present-report';
+import { ReportNames } from './report-names';
+import { ReportsService, type ReportSource } from './reports.service';
+import { selectionOf } from './selection';
+import { ShareLines } from './share-lines';
+import { ShareSums, type Sum } from './share-sums';
+
+const monthNumberOf = (date: string) => Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7)) - 1;
+
+const monthAt = (number: number) => `${Math.floor(number / 12)}-${String((number % 12) + 1).padStart(2, '0')}-01`;
+
+/** The reports that are sums of cost shares. */
+@Injectable()
+export class SpendingReport implements ReportSource, OnModuleInit {
+  constructor(
+    private readonly reports: ReportsService,
+    private readonly sums: ShareSums,
+    private readonly lines: ShareLines,
+    private readonly names: ReportNames,
+  ) {}
+
+  onModuleInit() {
+    for (const name of ['spending', 'vendors', 'over_standard'] as const) this.reports.register(name, this);
+  }
+
+  async summarize(caller: Caller, query: ReportQuery) {
+    const { compareFrom: from, compareTo: to } = query;
+    const selection = selectionOf(caller, query);
+    const [current, earlier] = await Promise.all([
+      this.sums.of(caller.companyId, selection, query),
+      from && to ? this.sums.of(caller.companyId, { ...selection, from, to }, query) : [],
+    ]);
+    // A month is compared with the one that has the same place in the earlier period.
+    const monthsOn = from && query.by === 'month' ? monthNumberOf(selection.from) - monthNumberOf(from) : 0;
+    const compared = earlier.map(({ id, name, amount }): Sum => ({
+      id: id && monthsOn ? monthAt(monthNumberOf(id) + monthsOn) : id,
+      name,
+      amount: 0,
+      against: amount,
+    }));
+    return presentReport(caller, query, [...current, ...compared], await this.names.of(caller));
+  }
+
+  list(caller: Caller, query: LinesQuery & PageQuery) {
+    const selection = selectionOf(caller, query);
+    const stages = selection.stages.filter((stage) => stage === (query.stage ?? stage));
+    return this.lines.list(caller, { ...selection, stages }, query);
+  }
+}
