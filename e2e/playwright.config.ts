@@ -18,6 +18,8 @@ export default defineConfig({
   use: {
     ...SIZES.phone,
     launchOptions: launchOptions(),
+    // Each would copy the whole app into its browser. The tests of starting offline allow it.
+    serviceWorkers: 'block',
     locale: 'en',
     timezoneId: 'Asia/Shanghai',
     actionTimeout: 20_000,

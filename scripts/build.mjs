@@ -12,7 +12,7 @@ const SHARED_SOURCES = [
   'package.json',
   'package-lock.json',
   'tsconfig.base.json',
-  'scripts/{build,bundle}.mjs',
+  'scripts/{build,bundle,service-worker}.mjs',
   'packages/core/src/**',
 ];
 const NOT_SOURCES = [
@@ -40,8 +40,10 @@ function buildPhones(folder) {
   exportApp(folder, ['--platform', 'ios', '--platform', 'android', ...bytecode]);
 }
 
-function buildWeb(folder) {
+async function buildWeb(folder) {
   exportApp(folder, ['--platform', 'web'], { DEFRAY_WEB_BASE: '/app' });
+  const { writeServiceWorker } = await import('./service-worker.mjs');
+  await writeServiceWorker(folder);
   for (const path of globSync(`${folder}/**/*.{js,css,ttf}`)) {
     const bytes = readFileSync(path);
     writeFileSync(`${path}.gz`, gzipSync(bytes, { level: 9 }));

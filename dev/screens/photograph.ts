@@ -50,6 +50,7 @@ export async function photograph(browser: Browser, sitting: Sitting): Promise<st
     locale: LOCALES[language],
     permissions: ['notifications'],
     colorScheme: themes[0],
+    serviceWorkers: 'block',
     storageState: person && (await signedInState(person)),
   });
   const findings = new Set<string>();

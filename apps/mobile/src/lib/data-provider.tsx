@@ -7,7 +7,7 @@ import { useServer } from './api/server-address';
 import { forgetShownFiles } from './files/file-store';
 import { queryClient, useAll, useRoute } from './query';
 import { persistOptions } from './query/persistence';
-import { useSession } from './session';
+import { useMe, useSession } from './session';
 import { stopQueues, wakeQueues } from './sync/queues';
 
 useSession.subscribe(({ user }, before) => {
@@ -20,6 +20,7 @@ useSession.subscribe(({ user }, before) => {
 
 /** Keeps the user's roles current, and at hand all that a form needs offline. */
 function CompanyUpkeep() {
+  const { id: userId } = useMe();
   useAll('listCompanies', {}, { refetchInterval: 60_000 });
   useAll('listMembers');
   useAll('listDepartments');
@@ -27,7 +28,14 @@ function CompanyUpkeep() {
   useAll('listExpenseTypes');
   useAll('listFlows');
   useAll('listProjects');
+  useAll('listLines');
+  useAll('listBankAccounts', { query: { userId } });
+  useAll('listTravelRequests', { query: { applicantId: userId } });
+  useAll('listAdvances', { query: { applicantId: userId } });
+  useRoute('getHome');
   useRoute('getPolicy');
+  useRoute('getHabits');
+  useRoute('getCurrentRates');
   return null;
 }
 

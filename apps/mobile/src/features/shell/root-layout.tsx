@@ -10,6 +10,7 @@ import { UiProvider } from '@/components/ui';
 import { LiveUpdates } from '@/features/notifications/live-updates';
 import { DataProvider } from '@/lib/data-provider';
 import { HomeCurrency } from '@/lib/format';
+import { prepareOfflineStart } from '@/lib/offline-start';
 import { useSession } from '@/lib/session';
 
 void preventAutoHideAsync();
@@ -21,17 +22,21 @@ export function RootLayout() {
   const ready = fontsLoaded || fontError !== null;
 
   useEffect(() => {
-    if (ready) hide();
+    if (!ready) return;
+    hide();
+    prepareOfflineStart();
   }, [ready]);
 
-  if (!ready) return null;
+  // The data loads while the fonts do.
   return (
     <DataProvider>
       <HomeCurrency value={homeCurrency}>
-        <UiProvider>
-          <Stack screenOptions={{ headerShown: false }} />
-          <LiveUpdates />
-        </UiProvider>
+        {ready && (
+          <UiProvider>
+            <Stack screenOptions={{ headerShown: false }} />
+            <LiveUpdates />
+          </UiProvider>
+        )}
       </HomeCurrency>
     </DataProvider>
   );
