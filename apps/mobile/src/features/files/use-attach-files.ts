@@ -5,8 +5,13 @@ import { useErrorText } from '@/lib/api';
 import { CameraDenied, keepFile, pickFiles, type FileSource } from '@/lib/files';
 import { useQueue } from '@/lib/sync';
 
-/** Picks files, keeps each on the device and queues it. One that fails does not stop the others. */
-export function useAttachFiles(attached: number, onAttach: (file: StoredFile) => void) {
+type Take = (file: StoredFile) => void;
+
+/**
+ * Picks files, keeps each on the device and queues it. One that fails does not stop the others. While nothing is
+ * attached, `onApart` takes all but the first of several photos that are picked together.
+ */
+export function useAttachFiles(attached: number, onAttach: Take, onApart?: Take) {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const queue = useQueue();
@@ -23,14 +28,17 @@ export function useAttachFiles(attached: number, onAttach: (file: StoredFile) =>
       return [];
     });
 
-    const room = MAX_RECEIPTS - attached;
+    const setApart = source === 'gallery' && attached === 0 ? onApart : undefined;
+    const room = setApart ? picked.length : MAX_RECEIPTS - attached;
+    let take = onAttach;
     if (picked.length > room) setFault(t('files.tooMany', { limit: MAX_RECEIPTS }));
     setBusy(true);
     for (const one of picked.slice(0, room)) {
       try {
         const file = await keepFile(one);
         queue.save('file', file.id, file);
-        onAttach(file);
+        take(file);
+        take = setApart ?? onAttach;
       } catch (error) {
         setFault(t('files.notAttached', { name: one.name, reason: errorText(error) }));
       }

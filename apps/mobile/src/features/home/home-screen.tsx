@@ -22,12 +22,14 @@ import { PolicyBanner } from '@/features/policy/policy-reader';
 import { UnreadChats } from '@/features/chat/unread-chats';
 import { SmsOffer } from '@/features/notifications/sms-offer';
 import { MissingRates } from '@/features/rates/missing-rates';
+import { RefusedWork } from '@/features/sync/refused-work';
 import { useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
 import { queryClient, useAll } from '@/lib/query';
 import { useCompany, useMe } from '@/lib/session';
 import { Counts } from './counts';
 import { OpenWork } from './open-work';
+import { QuickCapture } from './quick-capture';
 import { SetupChecklist } from './setup-checklist';
 import { useHome } from './use-home';
 
@@ -61,6 +63,8 @@ export function HomeScreen() {
       {!home && !error && <HomeSkeleton />}
       {home && <Incoming {...home.incoming} />}
       {home && <Counts home={home} />}
+      <QuickCapture />
+      <RefusedWork />
       <PolicyBanner />
       <MissingRates />
       <SmsOffer />

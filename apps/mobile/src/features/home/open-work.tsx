@@ -14,6 +14,7 @@ const MORE_LINES = 20;
 export function OpenWork({ home }: { home: Home | undefined }) {
   const { t } = useTranslation();
   const { lines, isLoading } = useUnfiledLines();
+  const accepted = lines.filter(({ refusal }) => !refusal);
   const documents = home?.inProgress ?? [];
 
   if (home && !home.setup && !isLoading && lines.length + documents.length === 0) {
@@ -28,7 +29,7 @@ export function OpenWork({ home }: { home: Home | undefined }) {
   }
   return (
     <>
-      {lines.length > 0 && <Unclaimed lines={lines} />}
+      {accepted.length > 0 && <Unclaimed lines={accepted} />}
       {documents.length > 0 && <InProgress documents={documents} />}
     </>
   );

@@ -3,7 +3,7 @@ import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testi
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
-import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { getPendingResultAsync, launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { Linking } from 'react-native';
 import { readUnsent } from '@/lib/files/file-store';
 import { usePreferences } from '@/lib/preferences';
@@ -14,6 +14,7 @@ import { answer, COMPANY, ME, signInAs } from '@/test/fake-server';
 import { Providers } from '@/test/render';
 import { ExpenseScreen } from './expense-screen';
 import { NewExpenseScreen } from './new-expense-screen';
+import { useRecoveredPhotos } from './use-recovered-photos';
 
 jest.mock('expo-image-picker');
 jest.mock('expo-document-picker');
@@ -112,6 +113,20 @@ test('a photo is made smaller and kept with its expense at once, offline and bef
   const [file, line] = queued();
   expect(line.state).toMatchObject({ amount: '0', receipts: [{ id: file.id, mimeType: 'image/jpeg' }] });
   expect(Buffer.from(await readUnsent(file.id)).toString()).toBe('small');
+});
+
+test('a photo that was taken as Android ended the app becomes an expense at the next start', async () => {
+  getPendingResultAsync.mockResolvedValueOnce({ assets: [{ uri: 'file:///IMG_2.jpg', width: 600, height: 800 }] });
+  const image = { release: jest.fn(), saveAsync: async () => ({ uri: fileWith('found.jpg', 'found').uri }) };
+  ImageManipulator.manipulate.mockReturnValue({ release: jest.fn(), renderAsync: async () => image });
+
+  const Start = () => useRecoveredPhotos();
+  renderRouter({ index: Start }, { wrapper: Providers });
+  await screen.findByText('The photo you were taking is saved as an expense');
+  await waitFor(() =>
+    expect([...server.lines.values()]).toMatchObject([{ amount: '0', receiptPaths: [expect.any(String)] }]),
+  );
+  expect([...server.files.values()].map((bytes) => Buffer.from(bytes).toString())).toEqual(['found']);
 });
 
 test('with the camera denied, Settings is offered and a file is still attached byte for byte', async () => {

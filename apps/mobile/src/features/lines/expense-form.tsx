@@ -31,7 +31,7 @@ export function ExpenseForm({ opensCamera = false, notice, onReset, onNext, ...s
   const expense = useExpenseForm(source);
   const { form, line } = expense;
   const types = useTypeChoice(expense, !source.saved);
-  const attaching = useAttachFiles(line.receipts.length, expense.attach);
+  const attaching = useAttachFiles(line.receipts.length, expense.attach, source.saved ? undefined : expense.setApart);
   const filling = useFilling(expense, source);
   const parent: Href = source.claimId ? `/claims/${source.claimId}` : '/';
 
@@ -127,6 +127,7 @@ export function ExpenseForm({ opensCamera = false, notice, onReset, onNext, ...s
           )
         }
       />
+      {expense.apartCount > 0 && <Banner icon="image">{t('lines.setApart', { count: expense.apartCount })}</Banner>}
       <SharedBill form={form} line={line} />
       <form.AppField name="ownerId">{() => <OwnerLine fixed={source.claimId !== null} />}</form.AppField>
     </Screen>

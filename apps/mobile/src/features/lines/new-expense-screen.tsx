@@ -7,6 +7,7 @@ import { newId } from '@/lib/ids';
 import { useCompany, useMe } from '@/lib/session';
 import { ExpenseForm } from './expense-form';
 import { BLANK_VALUES, type ExpenseValues } from './expense-values';
+import { useHabits } from './use-habits';
 import { useLastChoices } from './use-last-choices';
 
 export function NewExpenseScreen() {
@@ -19,6 +20,8 @@ export function NewExpenseScreen() {
   } = useLocalSearchParams<{ capture?: string; claimId?: string; ownerId?: string }>();
   const { typeOf } = useExpenseTypes();
   const { typeIds, currencies } = useLastChoices();
+  // A new device has no last choice yet. Habits that arrive later must not change the open form.
+  const [habits] = useState(useHabits());
   const [entry, setEntry] = useState<{ id: string; carried?: Partial<ExpenseValues> }>(() => ({ id: newId() }));
 
   const start = {
@@ -26,7 +29,7 @@ export function NewExpenseScreen() {
     ownerId,
     date: today(),
     currency: currencies[0] ?? homeCurrency,
-    typeId: typeIds.find((id) => !typeOf(id)?.archived) ?? null,
+    typeId: [...typeIds, ...habits.typeIds].find((id) => !typeOf(id)?.archived) ?? null,
     ...entry.carried,
   };
   return (

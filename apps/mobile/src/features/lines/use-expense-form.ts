@@ -10,6 +10,7 @@ import { useCompany } from '@/lib/session';
 import { unsavedForm } from '@/lib/unsaved-form';
 import type { DeviceLine } from './device-lines';
 import { expenseSchema, previewLine, refusalOfSaving, type Circumstances, type ExpenseValues } from './expense-values';
+import { lineOfReceipt } from './receipt-line';
 import { useLastChoices } from './use-last-choices';
 import { useLineActions } from './use-line-actions';
 
@@ -44,6 +45,7 @@ export function useExpenseForm({ id, start, slot, claimId, saved, checked }: Exp
   const editedFrom = useRef<{ version?: number } | null>(restored);
   const versionSeen = () => (editedFrom.current ??= { version: saved?.version || undefined }).version;
   const wasSaved = useRef(false);
+  const [apartCount, setApartCount] = useState(0);
 
   const form = useForm({
     schema: expenseSchema(types.typeOf),
@@ -90,14 +92,15 @@ export function useExpenseForm({ id, start, slot, claimId, saved, checked }: Exp
   }
 
   // The typing goes on while a photo is compressed, so what keeps it must be as of its arrival.
-  const latest = useRef({ keep, line: preview.line });
-  useEffect(() => void (latest.current = { keep, line: preview.line }));
+  const latest = useRef({ keep, saveLine, line: preview.line });
+  useEffect(() => void (latest.current = { keep, saveLine, line: preview.line }));
 
   return {
     ...preview,
     form,
     conversion,
     isKept,
+    apartCount,
     type: circumstances.type,
     wasRestored: restored !== null,
     forgetUnsaved: unsaved.forget,
@@ -115,6 +118,15 @@ export function useExpenseForm({ id, start, slot, claimId, saved, checked }: Exp
       const fallback = { amount: '0', quantity: null, taxAmount: null, cardAmount: null, homeAmount: null };
       form.setFieldValue('receipts', receipts);
       latest.current.keep(refusalOfLineAmounts(line) ? { ...line, ...fallback } : line);
+    },
+
+    /** Makes another expense of a receipt, for the same person and claim. */
+    setApart(file: StoredFile) {
+      latest.current.saveLine(
+        lineOfReceipt(file, { ...latest.current.line, createdById: actor.userId }, homeCurrency),
+        undefined,
+      );
+      setApartCount((count) => count + 1);
     },
 
     remove() {

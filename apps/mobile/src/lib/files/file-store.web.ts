@@ -1,4 +1,5 @@
 import type { StoredFile } from '@defray/core';
+import { noop } from 'es-toolkit';
 import { createStore, del, get, set } from 'idb-keyval';
 import { isImage } from './is-image';
 
@@ -12,6 +13,8 @@ export const dropPicked = (uri: string) => URL.revokeObjectURL(uri);
 export async function keepUnsent(id: string, uri: string): Promise<number> {
   const bytes = await readPicked(uri);
   await set(id, bytes, unsent);
+  // Otherwise a browser that runs short of space may clear it.
+  navigator.storage?.persist().catch(noop);
   return bytes.byteLength;
 }
 

@@ -5,6 +5,7 @@ export {
   keepFile,
   pickBytes,
   pickFiles,
+  recoverPhotos,
   takeBytes,
   type FileSource,
   type PickedFile,

@@ -1,12 +1,14 @@
 import { filePathOf, MAX_FILE_MB, type StoredFile } from '@defray/core';
-import { getDocumentAsync } from 'expo-document-picker';
+import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
   type ImagePickerAsset,
 } from 'expo-image-picker';
+import { Image } from 'react-native';
 import { ApiError } from '../api';
 import { newId } from '../ids';
 import { StorageError } from '../storage-error';
@@ -36,21 +38,40 @@ const photoOf = ({ uri, fileName, mimeType, width, height }: ImagePickerAsset): 
   photo: width > 0 ? { width, height } : undefined,
 });
 
+const sizeOf = (uri: string) =>
+  new Promise<PickedFile['photo']>((resolve) =>
+    Image.getSize(
+      uri,
+      (width, height) => resolve({ width, height }),
+      () => resolve(undefined),
+    ),
+  );
+
+/** A camera's picture is a photo however it is picked. */
+const fileOf = async ({ uri, name, mimeType }: DocumentPickerAsset): Promise<PickedFile> => ({
+  uri,
+  name,
+  mimeType: mimeType || 'application/octet-stream',
+  photo: /^image\/(jpeg|hei[cf])$/.test(mimeType ?? '') ? await sizeOf(uri) : undefined,
+});
+
 /** Resolves to nothing if the user backs out. */
 export async function pickFiles(source: FileSource): Promise<PickedFile[]> {
   if (source === 'file') {
     const { assets } = await getDocumentAsync({ multiple: true });
-    return (assets ?? []).map(({ uri, name, mimeType }) => ({
-      uri,
-      name,
-      mimeType: mimeType || 'application/octet-stream',
-    }));
+    return Promise.all((assets ?? []).map(fileOf));
   }
   if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) throw new CameraDenied();
   const { assets } = await (source === 'camera'
     ? launchCameraAsync({ mediaTypes: 'images' })
     : launchImageLibraryAsync({ mediaTypes: 'images', allowsMultipleSelection: true }));
   return (assets ?? []).map(photoOf);
+}
+
+/** Android may end the app while the camera is open. It hands the photo over once, after the next start. */
+export async function recoverPhotos(): Promise<PickedFile[]> {
+  const result = await getPendingResultAsync();
+  return result && 'assets' in result ? (result.assets ?? []).map(photoOf) : [];
 }
 
 /** One file, for a screen that sends it at once and keeps nothing. */

@@ -5,6 +5,7 @@ import { COMPANY, ME, refusal, requests, requestsTo, signInAs } from '@/test/fak
 import { keepFile } from '../files';
 import { readUnsent } from '../files/file-store';
 import { signOut } from '../session';
+import { storage } from '../storage';
 import { queueOf, stopQueues, wakeQueues } from './queues';
 
 const queue = () => queueOf({ userId: ME.id, companyId: COMPANY.id });
@@ -122,6 +123,17 @@ test('an edit of a line that changed meanwhile is kept, and forced only on the u
   queue().insist('a', 2);
   await wait(100);
   expect(amountsOf(server)).toEqual({ a: '30.00' });
+});
+
+test('a full device still sends, which makes room', async () => {
+  saveLine('a', { amount: '30.00' });
+  const write = jest.spyOn(storage, 'set').mockImplementation(() => {
+    throw new Error('No space left');
+  });
+  await wait(100);
+  write.mockRestore();
+  expect(amountsOf(server)).toEqual({ a: '30.00' });
+  expect(queued()).toEqual([]);
 });
 
 test('a deletion can be undone until it is sent', async () => {

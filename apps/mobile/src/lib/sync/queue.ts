@@ -1,4 +1,4 @@
-import { noop, pick, sortBy } from 'es-toolkit';
+import { attempt, noop, pick, sortBy } from 'es-toolkit';
 import { isPassing, refusalOf } from '../api/api-error';
 import { newId } from '../ids';
 import type { Change, QueuedRecord, RecordStore } from './record-store';
@@ -169,7 +169,8 @@ export class SyncQueue<States> {
     if (!record || (record.deleted && neverSent)) return this.store.erase(id);
 
     const change = record.unanswered ?? pick(record, ['state', 'deleted', 'version', 'idempotencyKey']);
-    this.store.write({ ...record, unanswered: change });
+    // A full device must still send, since that is what makes room.
+    attempt(() => this.store.write({ ...record, unanswered: change }));
     try {
       this.noteTaken(record, change, await this.kindOf(record).send(id, change));
     } catch (error) {
