@@ -1,1 +1,3 @@
-export { LegFlightsScreen as default } from '@/features/travel-requests/leg-flights-screen';
+import { laterScreen } from '@/features/shell/later-screen';
+
+export default laterScreen('LegFlightsScreen');

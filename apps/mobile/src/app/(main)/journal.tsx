@@ -1,1 +1,3 @@
-export { JournalScreen as default } from '@/features/journal/journal-screen';
+import { laterScreen } from '@/features/shell/later-screen';
+
+export default laterScreen('JournalScreen');

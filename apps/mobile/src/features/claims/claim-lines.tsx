@@ -1,5 +1,6 @@
+import { isEqual } from 'es-toolkit';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { memo, startTransition, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, IconTile, Panel, Row, SectionHeader, toast } from '@/components/ui';
 import type { DeviceLine } from '@/features/lines/device-lines';
@@ -10,11 +11,15 @@ import { AddLinesSheet } from './add-lines-sheet';
 import { StrayLines } from './stray-lines';
 import type { ClaimDraft } from './use-claim-draft';
 
+const ROWS_A_FRAME = 10;
+
 export function ClaimLines({ draft }: { draft: ClaimDraft }) {
   const { t } = useTranslation();
   const [isAdding, setAdding] = useState(false);
   const { id, fields, lines } = draft;
   const remarks = useTripRemarks(lines, draft.trip);
+  const presses = useLinePresses(draft);
+  const drawn = useGrowingCount(lines.length);
   const addable = useUnfiledLines().lines.filter(
     (line) => line.ownerId === fields.applicantId && !fields.lineIds.includes(line.id),
   );
@@ -34,8 +39,14 @@ export function ClaimLines({ draft }: { draft: ClaimDraft }) {
       />
       <StrayLines draft={draft} />
       <Panel>
-        {lines.map((line) => (
-          <ClaimLine key={line.id} line={line} remark={remarks.get(line.id)} draft={draft} />
+        {lines.slice(0, drawn).map((line) => (
+          <ClaimLine
+            key={line.id}
+            line={line}
+            remark={remarks.get(line.id)}
+            applicantId={fields.applicantId}
+            {...presses}
+          />
         ))}
         {lines.length === 0 && (
           <Row
@@ -54,26 +65,55 @@ export function ClaimLines({ draft }: { draft: ClaimDraft }) {
   );
 }
 
-function ClaimLine({ line, remark, draft }: { line: DeviceLine; remark?: LineRemark; draft: ClaimDraft }) {
+type ClaimLineProps = {
+  line: DeviceLine;
+  remark?: LineRemark;
+  applicantId: string;
+  onOpen: (line: DeviceLine) => void;
+  onTakeOff: (line: DeviceLine) => void;
+};
+
+// Each letter that is typed in the claim makes its expenses anew, and there may be hundreds.
+const ClaimLine = memo(function ClaimLine({ line, remark, applicantId, onOpen, onTakeOff }: ClaimLineProps) {
   const { t } = useTranslation();
-  const row = useLineRowProps(line, draft.fields.applicantId, remark);
-
-  function open() {
-    draft.ensureSaved();
-    router.push({ pathname: '/expenses/[id]', params: { id: line.id, claimId: draft.id } });
-  }
-
-  function takeOff() {
-    draft.removeLines([line]);
-    toast(t('claims.takenOff'), { undo: () => draft.addLines([line]) });
-  }
-
+  const row = useLineRowProps(line, applicantId, remark);
   const label = t('claims.takeOff', { name: row.title });
   return (
     <Row
       {...row}
-      onPress={open}
-      trailing={<IconButton icon="x" tone="muted" label={label} onPress={takeOff} className="-mr-1 -ml-3" />}
+      onPress={() => onOpen(line)}
+      trailing={
+        <IconButton icon="x" tone="muted" label={label} onPress={() => onTakeOff(line)} className="-mr-1 -ml-3" />
+      }
     />
   );
+}, isEqual);
+
+/** Stay the same from one render to the next. */
+function useLinePresses(draft: ClaimDraft) {
+  const { t } = useTranslation();
+  const latest = useRef(draft);
+  useEffect(() => void (latest.current = draft));
+  return useMemo(
+    () => ({
+      onOpen({ id }: DeviceLine) {
+        latest.current.ensureSaved();
+        router.push({ pathname: '/expenses/[id]', params: { id, claimId: latest.current.id } });
+      },
+      onTakeOff(line: DeviceLine) {
+        latest.current.removeLines([line]);
+        toast(t('claims.takenOff'), { undo: () => latest.current.addLines([line]) });
+      },
+    }),
+    [t],
+  );
+}
+
+/** How many rows to draw: a screenful at once, and the rest over the following frames. */
+function useGrowingCount(total: number) {
+  const [count, setCount] = useState(ROWS_A_FRAME);
+  useEffect(() => {
+    if (count < total) startTransition(() => setCount(count + ROWS_A_FRAME));
+  }, [count, total]);
+  return count;
 }

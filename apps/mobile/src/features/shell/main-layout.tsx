@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner, useWide } from '@/components/ui';
+import { useRecoveredPhotos } from '@/features/lines/use-recovered-photos';
 import { useOnline } from '@/lib/api';
 import { useSession } from '@/lib/session';
 import { Detour } from './detour';
+import { useLaterScreensAhead } from './later-screen';
 import { SideBar } from './side-bar';
 
 export function MainLayout() {
@@ -21,6 +23,8 @@ function Frame() {
   const wide = useWide();
   const online = useOnline();
   const insets = useSafeAreaInsets();
+  useRecoveredPhotos();
+  useLaterScreensAhead();
   return (
     <View className="flex-1 flex-row bg-page">
       {wide && <SideBar />}

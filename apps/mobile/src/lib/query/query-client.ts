@@ -1,6 +1,6 @@
 import type { Company } from '@defray/core';
 import { hashKey, QueryCache, QueryClient, type Query } from '@tanstack/react-query';
-import { isEqual, isPlainObject } from 'es-toolkit';
+import { debounce, isEqual, isPlainObject } from 'es-toolkit';
 import { switchCompany, useSession } from '../session';
 import { entityOf, queryKey, type ChangeName } from './routes';
 import { ALSO_STALE } from './staleness';
@@ -32,6 +32,16 @@ function keyOfReply(companyId: string | undefined, name: ChangeName, reply: unkn
   return entityOf(name) === 'lines' ? queryKey(companyId, 'getLine', request) : undefined;
 }
 
+// A device that comes back online may send hundreds of expenses in a row, and they share one refresh.
+const refreshAfterLast = debounce(
+  () =>
+    queryClient.refetchQueries(
+      { type: 'active', predicate: ({ state }) => state.isInvalidated },
+      { cancelRefetch: false },
+    ),
+  300,
+);
+
 /** Puts a change's reply into the cache, and starts to read again whatever the change has made stale. */
 export async function noteChange(companyId: string | undefined, name: ChangeName, reply?: unknown) {
   const entity = entityOf(name);
@@ -46,5 +56,10 @@ export async function noteChange(companyId: string | undefined, name: ChangeName
     switchCompany(reply as Company);
 
   const fresh = key && hashKey(key);
-  void queryClient.invalidateQueries({ predicate: (query) => isStale(query) && query.queryHash !== fresh });
+  const comesInRuns = name === 'saveLine';
+  void queryClient.invalidateQueries({
+    predicate: (query) => isStale(query) && query.queryHash !== fresh,
+    refetchType: comesInRuns ? 'none' : 'active',
+  });
+  if (comesInRuns) refreshAfterLast();
 }

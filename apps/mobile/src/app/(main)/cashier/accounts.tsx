@@ -1,1 +1,3 @@
-export { PayingAccountsScreen as default } from '@/features/payments/paying-accounts-screen';
+import { laterScreen } from '@/features/shell/later-screen';
+
+export default laterScreen('PayingAccountsScreen');

@@ -1,1 +1,3 @@
-export { HistoryScreen as default } from '@/features/cashier/history-screen';
+import { laterScreen } from '@/features/shell/later-screen';
+
+export default laterScreen('HistoryScreen');

@@ -1,1 +1,3 @@
-export { AdvanceImportScreen as default } from '@/features/advances/advance-import-screen';
+import { laterScreen } from '@/features/shell/later-screen';
+
+export default laterScreen('AdvanceImportScreen');

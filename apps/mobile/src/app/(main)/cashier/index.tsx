@@ -1,1 +1,3 @@
-export { CashierScreen as default } from '@/features/cashier/cashier-screen';
+import { laterScreen } from '@/features/shell/later-screen';
+
+export default laterScreen('CashierScreen');

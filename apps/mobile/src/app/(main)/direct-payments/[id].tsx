@@ -1,1 +1,3 @@
-export { DirectPaymentScreen as default } from '@/features/direct-payments/direct-payment-view';
+import { laterScreen } from '@/features/shell/later-screen';
+
+export default laterScreen('DirectPaymentScreen');

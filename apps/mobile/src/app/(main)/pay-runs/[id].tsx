@@ -1,1 +1,3 @@
-export { PayRunScreen as default } from '@/features/pay-runs/pay-run-screen';
+import { laterScreen } from '@/features/shell/later-screen';
+
+export default laterScreen('PayRunScreen');

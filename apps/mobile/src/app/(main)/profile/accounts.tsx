@@ -1,1 +1,3 @@
-export { BankAccountsScreen as default } from '@/features/bank-accounts/bank-accounts-screen';
+import { laterScreen } from '@/features/shell/later-screen';
+
+export default laterScreen('BankAccountsScreen');

@@ -1,1 +1,3 @@
-export { DelegationsScreen as default } from '@/features/delegations/delegations-screen';
+import { laterScreen } from '@/features/shell/later-screen';
+
+export default laterScreen('DelegationsScreen');

@@ -1,1 +1,3 @@
-export { PreferencesScreen as default } from '@/features/notifications/preferences-screen';
+import { laterScreen } from '@/features/shell/later-screen';
+
+export default laterScreen('PreferencesScreen');

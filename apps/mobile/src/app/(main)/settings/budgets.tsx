@@ -1,1 +1,3 @@
-export { BudgetsScreen as default } from '@/features/budgets/budgets-screen';
+import { laterScreen } from '@/features/shell/later-screen';
+
+export default laterScreen('BudgetsScreen');

@@ -1,1 +1,3 @@
-export { DeliveriesScreen as default } from '@/features/notifications/deliveries-screen';
+import { laterScreen } from '@/features/shell/later-screen';
+
+export default laterScreen('DeliveriesScreen');

@@ -1,1 +1,3 @@
-export { DepartmentsScreen as default } from '@/features/departments/departments-screen';
+import { laterScreen } from '@/features/shell/later-screen';
+
+export default laterScreen('DepartmentsScreen');

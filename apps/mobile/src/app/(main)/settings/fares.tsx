@@ -1,1 +1,3 @@
-export { FareSourcesScreen as default } from '@/features/fare-sources/fare-sources-screen';
+import { laterScreen } from '@/features/shell/later-screen';
+
+export default laterScreen('FareSourcesScreen');

@@ -1,1 +1,3 @@
-export { FilingScreen as default } from '@/features/delegations/filing-screen';
+import { laterScreen } from '@/features/shell/later-screen';
+
+export default laterScreen('FilingScreen');

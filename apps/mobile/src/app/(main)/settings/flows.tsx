@@ -1,1 +1,3 @@
-export { FlowsScreen as default } from '@/features/flows/flows-screen';
+import { laterScreen } from '@/features/shell/later-screen';
+
+export default laterScreen('FlowsScreen');

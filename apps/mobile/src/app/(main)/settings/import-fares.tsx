@@ -1,1 +1,3 @@
-export { FareImportScreen as default } from '@/features/fare-sources/fare-sheet-screen';
+import { laterScreen } from '@/features/shell/later-screen';
+
+export default laterScreen('FareImportScreen');

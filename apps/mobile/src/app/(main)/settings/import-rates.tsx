@@ -1,1 +1,3 @@
-export { RateImportScreen as default } from '@/features/rates/rates-screen';
+import { laterScreen } from '@/features/shell/later-screen';
+
+export default laterScreen('RateImportScreen');

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/features/settings/settings-screen';
+import { laterScreen } from '@/features/shell/later-screen';
+
+export default laterScreen('SettingsScreen');

@@ -1,1 +1,3 @@
-export { InvoiceDetailsScreen as default } from '@/features/companies/invoice-details-screen';
+import { laterScreen } from '@/features/shell/later-screen';
+
+export default laterScreen('InvoiceDetailsScreen');

@@ -1,1 +1,3 @@
-export { MembersScreen as default } from '@/features/members/members-screen';
+import { laterScreen } from '@/features/shell/later-screen';
+
+export default laterScreen('MembersScreen');

@@ -1,1 +1,3 @@
-export { PolicyEditorScreen as default } from '@/features/policy/policy-editor-screen';
+import { laterScreen } from '@/features/shell/later-screen';
+
+export default laterScreen('PolicyEditorScreen');

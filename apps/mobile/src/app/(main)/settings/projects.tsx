@@ -1,1 +1,3 @@
-export { ProjectsScreen as default } from '@/features/projects/projects-screen';
+import { laterScreen } from '@/features/shell/later-screen';
+
+export default laterScreen('ProjectsScreen');

@@ -1,1 +1,3 @@
-export { RatesScreen as default } from '@/features/rates/rates-screen';
+import { laterScreen } from '@/features/shell/later-screen';
+
+export default laterScreen('RatesScreen');

@@ -1,1 +1,3 @@
-export { StandardsScreen as default } from '@/features/standards/standards-screen';
+import { laterScreen } from '@/features/shell/later-screen';
+
+export default laterScreen('StandardsScreen');

@@ -1,1 +1,3 @@
-export { ChartImportScreen as default } from '@/features/chart/chart-imports';
+import { laterScreen } from '@/features/shell/later-screen';
+
+export default laterScreen('ChartImportScreen');

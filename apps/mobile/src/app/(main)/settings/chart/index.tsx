@@ -1,1 +1,3 @@
-export { ChartScreen as default } from '@/features/chart/chart-screen';
+import { laterScreen } from '@/features/shell/later-screen';
+
+export default laterScreen('ChartScreen');

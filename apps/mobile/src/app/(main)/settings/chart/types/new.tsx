@@ -1,1 +1,3 @@
-export { TypeScreen as default } from '@/features/chart/editor/type-screen';
+import { laterScreen } from '@/features/shell/later-screen';
+
+export default laterScreen('TypeScreen');

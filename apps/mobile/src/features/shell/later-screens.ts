@@ -1,0 +1,32 @@
+// Screens that filing and approving do not need. On the web they are one script, which loads after the first screen.
+// Expo would load whatever several such scripts share before that screen, so they stay together.
+export { AdvanceImportScreen } from '@/features/advances/advance-import-screen';
+export { BankAccountsScreen } from '@/features/bank-accounts/bank-accounts-screen';
+export { BudgetImportScreen, BudgetsScreen } from '@/features/budgets/budgets-screen';
+export { CashierScreen } from '@/features/cashier/cashier-screen';
+export { HistoryScreen } from '@/features/cashier/history-screen';
+export { ChartImportScreen } from '@/features/chart/chart-imports';
+export { ChartScreen } from '@/features/chart/chart-screen';
+export { TypeScreen } from '@/features/chart/editor/type-screen';
+export { InvoiceDetailsScreen } from '@/features/companies/invoice-details-screen';
+export { DelegationsScreen } from '@/features/delegations/delegations-screen';
+export { FilingScreen } from '@/features/delegations/filing-screen';
+export { DepartmentsScreen } from '@/features/departments/departments-screen';
+export { DirectPaymentScreen } from '@/features/direct-payments/direct-payment-view';
+export { FareImportScreen, FareSheetScreen } from '@/features/fare-sources/fare-sheet-screen';
+export { FareSourcesScreen } from '@/features/fare-sources/fare-sources-screen';
+export { FlowsScreen } from '@/features/flows/flows-screen';
+export { JournalScreen } from '@/features/journal/journal-screen';
+export { MembersScreen } from '@/features/members/members-screen';
+export { DeliveriesScreen } from '@/features/notifications/deliveries-screen';
+export { PreferencesScreen } from '@/features/notifications/preferences-screen';
+export { PayRunScreen } from '@/features/pay-runs/pay-run-screen';
+export { PayingAccountsScreen } from '@/features/payments/paying-accounts-screen';
+export { PolicyEditorScreen } from '@/features/policy/policy-editor-screen';
+export { ProjectsScreen } from '@/features/projects/projects-screen';
+export { RateImportScreen, RatesScreen } from '@/features/rates/rates-screen';
+export { ReportsScreen } from '@/features/reports/reports-screen';
+export { SettingsScreen } from '@/features/settings/settings-screen';
+export { StandInsScreen } from '@/features/stand-ins/stand-ins-screen';
+export { StandardsScreen } from '@/features/standards/standards-screen';
+export { LegFlightsScreen } from '@/features/travel-requests/leg-flights-screen';
