@@ -29,5 +29,4 @@ export const claims: Screens = {
     path: documentIn('to_pay', 'Beijing standards meeting'),
     prepare: ({ press, t }) => press(t('documents.actions.pay.label')),
   },
-  reports: { as: 'accountant', path: '/reports' },
 };

@@ -11,6 +11,7 @@ import { filingForOthers } from './filing-for-others';
 import { invoices } from './invoices';
 import { journal } from './journal';
 import { rates } from './rates';
+import { reports } from './reports';
 import { settings } from './settings';
 import { travelRequests } from './travel-requests';
 
@@ -27,6 +28,7 @@ export const SCREENS: Screens = {
   ...invoices,
   ...journal,
   ...rates,
+  ...reports,
   ...settings,
   ...travelRequests,
 };

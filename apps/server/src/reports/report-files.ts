@@ -67,7 +67,7 @@ export class ReportFiles {
     type Column = ExportColumn<(typeof rows)[number]>;
     const columns = compact<Column | false>([
       query.by === 'subject' && [text.words(HEADINGS.code), ({ row }) => row?.code ?? null],
-      [text.grouping, ({ name }) => name],
+      [text.termFor(query.by), ({ name }) => name],
       report.rows.some(({ depth }) => depth) && [
         text.words({ en: 'Level', zh: '层级' }),
         ({ row }) => (row ? String((row.depth ?? 0) + 1) : null),

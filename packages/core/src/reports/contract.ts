@@ -11,7 +11,7 @@ const stage = z.enum(['paid', 'approved', 'pending']);
 
 const period = { from: calendarDate.optional(), to: calendarDate.optional() };
 
-export const reportQuery = z.strictObject({
+const reportQuery = z.strictObject({
   ...period,
   report: z.enum(REPORT_NAMES).default('spending'),
   by: z.enum(GROUPINGS).optional().describe('By default the first grouping that the report has'),

@@ -39,7 +39,11 @@ export function settledQuery<Asked extends AskedReport>(asked: Asked): Asked & R
     ...REPORT_FILTERS.filter((filter) => !filters.includes(filter)).map((filter) => `${filter}Id` as const),
     ...(against ? (['compareFrom', 'compareTo'] as const) : []),
   ];
-  return { ...(omit(asked, unused) as Asked), by: asked.by ?? groupings[0], basis: extras ? asked.basis : 'payment' };
+  return {
+    ...(omit(asked, unused) as Asked),
+    by: asked.by ?? groupings[0],
+    ...(!extras && { basis: 'payment', personAs: 'chargeTo' }),
+  };
 }
 
 /** How one report reads in one language. */
@@ -68,7 +72,7 @@ export function reportText(query: ReportQuery, language: Language) {
     words,
     counts,
     nameOf,
-    grouping: termFor(query.by),
+    termFor,
     title: words(
       { en: '{{title}} by {{by}}', zh: '{{title}}（按{{by}}）' },
       { title: words(kind.title), by: termFor(query.by).toLowerCase() },

@@ -7,7 +7,7 @@ import { Badge, Banner, Money, Panel, SectionHeader, StackedBar, Text } from '@/
 import { today, useFormat } from '@/lib/format';
 
 const FIRST_BUDGETS = 3;
-const LEVEL_TONES = { ok: 'accent', warning: 'warning', over: 'danger' } as const;
+export const LEVEL_TONES = { ok: 'accent', warning: 'warning', over: 'danger' } as const;
 
 export const budgetsOf = (document: DocumentDetail) => ('budgets' in document ? document.budgets : []);
 

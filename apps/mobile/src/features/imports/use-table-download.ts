@@ -1,17 +1,19 @@
-import { TABLE_MIME_TYPES, type TableFormat } from '@defray/core';
+import { TABLE_MIME_TYPES } from '@defray/core';
 import { useMutation } from '@tanstack/react-query';
 import { toast } from '@/components/ui';
 import { useErrorText } from '@/lib/api';
 import { shareBytes } from '@/lib/files';
 
-type Download = { name: string; format: TableFormat; load: () => Promise<unknown> };
+const MIME_TYPES = { ...TABLE_MIME_TYPES, zip: 'application/zip' };
 
-/** Fetches a table and hands it to another app, or to the browser's downloads. */
+type Download = { name: string; format: keyof typeof MIME_TYPES; load: () => Promise<unknown> };
+
+/** Fetches a table or an archive and hands it to another app, or to the browser's downloads. */
 export function useTableDownload() {
   const errorText = useErrorText();
   return useMutation({
     mutationFn: async ({ name, format, load }: Download) =>
-      shareBytes((await load()) as ArrayBuffer, { name: `${name}.${format}`, mimeType: TABLE_MIME_TYPES[format] }),
+      shareBytes((await load()) as ArrayBuffer, { name: `${name}.${format}`, mimeType: MIME_TYPES[format] }),
     onError: (error) => toast(errorText(error), { tone: 'danger' }),
   });
 }

@@ -8,8 +8,18 @@ test.each([
   ['year', '2028-02-29', '2028-01-01 2028-12-31', '2027-01-01 2027-02-28'],
   ['lastYear', '2027-12-31', '2026-01-01 2026-12-31', '2025-01-01 2025-12-31'],
 ])('%s on %s is %s, compared with %s', (name, today, ...spans) => {
-  const { current, previous } = periodOf(name, today);
+  const { current, previous } = periodOf({ period: name, compare: 'previous' }, today);
   expect([current, previous].map(({ from, to }) => `${from} ${to}`)).toEqual(spans);
+});
+
+test.each([
+  ['previous', '2027-03-01 2027-04-30', '2027-01-01 2027-02-28'],
+  ['previous', '2027-03-05 2027-03-14', '2027-02-23 2027-03-04'],
+  ['year', '2029-02-01 2029-02-28', '2028-02-01 2028-02-29'],
+])('the %s comparison of %s is %s', (compare, span, expected) => {
+  const [from, to] = span.split(' ');
+  const { previous } = periodOf({ period: 'custom', compare, from, to }, '2030-01-01');
+  expect(`${previous.from} ${previous.to}`).toBe(expected);
 });
 
 test('a change is in whole percent, and there is none from nothing', () => {

@@ -1,5 +1,6 @@
-import { shiftDate } from '@defray/core';
+import { daysBetween, fields, shiftDate } from '@defray/core';
 import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { parseISO } from 'date-fns/parseISO';
 import { calendarDate } from '@/lib/format';
 
@@ -18,9 +19,17 @@ const PERIODS = {
   lastYear: { unit: 'year', ago: 1 },
 } as const;
 
-export const PERIOD_NAMES = Object.keys(PERIODS) as (keyof typeof PERIODS)[];
+export const PERIOD_NAMES = [...(Object.keys(PERIODS) as (keyof typeof PERIODS)[]), 'all', 'custom'] as const;
 
-const shiftMonths = (date: string, months: number) => calendarDate(addMonths(parseISO(date), months));
+export const COMPARISONS = ['previous', 'year', 'none'] as const;
+
+type PeriodChoice = { period: (typeof PERIOD_NAMES)[number]; compare: (typeof COMPARISONS)[number] } & Span;
+
+export const shiftMonths = (date: string, months: number) => calendarDate(addMonths(parseISO(date), months));
+
+export const monthsBetween = (from: string, to: string) => differenceInCalendarMonths(parseISO(to), parseISO(from));
+
+const endsMonth = (date: string) => shiftDate(date, 1).endsWith('-01');
 
 /** The month, quarter or year that lies `ago` of them before the one that holds `date`. */
 export function spanOf(unit: Unit, date: string, ago: number): Span {
@@ -30,17 +39,29 @@ export function spanOf(unit: Unit, date: string, ago: number): Span {
   return { from, to: shiftDate(shiftMonths(from, months), -1) };
 }
 
-/** A period and the one before it. One that is still running is compared with the same part of the last. */
-export function periodOf(name: keyof typeof PERIODS, today: string) {
-  const { unit, ago } = PERIODS[name];
+const monthsBefore = ({ from, to }: Span, months: number): Span => ({
+  from: shiftMonths(from, -months),
+  to: endsMonth(to) ? spanOf('month', to, months).to : shiftMonths(to, -months),
+});
+
+function spanBefore({ from, to }: Span): Span {
+  if (from.endsWith('-01') && endsMonth(to)) return monthsBefore({ from, to }, monthsBetween(from, to) + 1);
+  return { from: shiftDate(from, -daysBetween(from, to) - 1), to: shiftDate(from, -1) };
+}
+
+export type Period = { unit?: Unit; running?: boolean; current?: Span; previous?: Span };
+
+/** A period and the one that it is compared with. One that is still running is compared with the same part of that. */
+export function periodOf({ period, compare, from, to }: PeriodChoice, today: string): Period {
+  if (period === 'all') return {};
+  const { unit, ago } = period === 'custom' ? { unit: undefined, ago: 1 } : PERIODS[period];
+  const current = unit ? spanOf(unit, today, ago) : { from, to };
   const running = ago === 0;
-  const before = spanOf(unit, today, ago + 1);
-  return {
-    unit,
-    running,
-    current: spanOf(unit, today, ago),
-    previous: running ? { ...before, to: shiftMonths(today, -MONTHS_IN[unit]) } : before,
-  };
+  const past = running ? { ...current, to: today } : current;
+  const months = compare === 'year' ? MONTHS_IN.year : unit && MONTHS_IN[unit];
+  const previous = months ? monthsBefore(past, months) : spanBefore(past);
+  const isCompared = compare !== 'none' && fields.calendarDate.safeParse(previous.from).success;
+  return { unit, running, current, previous: isCompared ? previous : undefined };
 }
 
 /** In whole percent, for display only. There is none from nothing. */

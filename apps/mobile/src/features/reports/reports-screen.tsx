@@ -1,78 +1,45 @@
-import { dateIn } from '@defray/core';
-import { upperFirst } from 'es-toolkit';
-import { router, useLocalSearchParams } from 'expo-router';
+import { GROUPING_WORDS, REPORT_NAMES, REPORTS, type Report } from '@defray/core';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import {
-  Banner,
-  Chip,
-  ChipRow,
-  EmptyState,
-  ErrorState,
-  Money,
-  Note,
-  Screen,
-  Segmented,
-  Skeleton,
-  SkeletonRows,
-  Text,
-} from '@/components/ui';
+import { Pressable, View } from 'react-native';
+import { Banner, ErrorState, Money, PRESSABLE, Screen, Skeleton, SkeletonRows, Text } from '@/components/ui';
 import { useRefreshOnReturn } from '@/features/documents/use-refresh-on-return';
 import { useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
 import { useRoute } from '@/lib/query';
-import { useCompany } from '@/lib/session';
+import { ExportChip } from './export-chip';
+import { FilterChips } from './filter-chips';
 import { MonthTrend } from './month-trend';
-import { changeOf, PERIOD_NAMES, periodOf, type Span } from './periods';
-import { RankedBars } from './ranked-bars';
+import { openLines } from './open-lines';
+import { ReportBody, RowOptions } from './report-body';
+import { TabStrip } from './tab-strip';
+import { type ReportView, useReportView } from './use-report-view';
+import { useReportWords } from './use-report-words';
 
-const GROUPINGS = ['type', 'department', 'project', 'person'] as const;
-
+/** Shows any row of core's `REPORTS`. */
 export function ReportsScreen() {
   const { t } = useTranslation();
-  const format = useFormat();
   const errorText = useErrorText();
-  const params = useLocalSearchParams();
-  const today = dateIn(useCompany().timeZone, new Date());
-  const by = GROUPINGS.find((grouping) => grouping === params.by) ?? 'type';
-  const chosen = PERIOD_NAMES.find((name) => name === params.period) ?? 'quarter';
-  const { unit, running, current, previous } = periodOf(chosen, today);
-  const { data: report, error, refetch } = useRoute('getSpendingReport', { query: { by, ...current } });
-  const { data: earlier } = useRoute('getSpendingReport', { query: { by, ...previous } });
-  useRefreshOnReturn('getSpendingReport');
-
-  function nameOf({ from }: Span) {
-    const year = from.slice(0, 4);
-    if (unit === 'quarter') return t('reports.quarter', { year, quarter: Math.ceil(Number(from.slice(5, 7)) / 3) });
-    return unit === 'year' ? t('reports.year', { year }) : format.month(from);
-  }
-  const period = nameOf(current);
-  const before = running ? t('reports.samePart', { period: nameOf(previous) }) : nameOf(previous);
-
-  const change = report && changeOf(report.total, earlier?.total);
-  const earlierAmounts = new Map(earlier?.rows.map(({ id, amount }) => [id, amount]));
-  const bars = report?.rows.map(({ id, name, amount }) => ({
-    key: id ?? '',
-    label: name ?? t(`reports.without.${by}`),
-    amount,
-    before: earlierAmounts.get(id),
-  }));
+  const view = useReportView();
+  const { query, kind, text, choose } = view;
+  const { data: report, error, refetch } = useRoute('getReport', { query });
+  useRefreshOnReturn('getReport');
 
   return (
     <Screen
       title={t('reports.title')}
+      width="full"
       onRefresh={refetch}
+      actions={report && <ExportChip view={view} report={report} />}
       toolbar={
-        <ChipRow>
-          {PERIOD_NAMES.map((name) => (
-            <Chip
-              key={name}
-              label={t(`reports.periods.${name}`)}
-              selected={name === chosen}
-              onPress={() => router.setParams({ period: name })}
-            />
-          ))}
-        </ChipRow>
+        <>
+          <TabStrip
+            label={t('reports.report')}
+            options={REPORT_NAMES.map((value) => ({ value, label: text.words(REPORTS[value].title) }))}
+            value={query.report}
+            onChange={(name) => choose({ report: name, by: undefined })}
+          />
+          <FilterChips view={view} />
+        </>
       }
     >
       {error && report && (
@@ -80,42 +47,44 @@ export function ReportsScreen() {
           {errorText(error)}
         </Banner>
       )}
-      <View className="min-h-20 justify-center px-0.5">
-        <View className="flex-row flex-wrap items-end justify-between gap-x-3 gap-y-1">
-          <View>
-            <Text variant="secondary">{t('reports.paidIn', { period })}</Text>
-            {report && <Money amount={report.total} variant="display" />}
-            {!report && !error && <Skeleton className="my-1 h-8 w-44" />}
-          </View>
-          <MonthTrend from={current.from} to={running ? today : current.to} />
-        </View>
-        {change !== undefined && (
-          <Text variant="secondary">
-            {change === 0
-              ? t('reports.same', { period: before })
-              : t(change > 0 ? 'reports.more' : 'reports.less', {
-                  percent: Math.abs(change).toLocaleString('en'),
-                  period: before,
-                })}
-          </Text>
-        )}
-      </View>
-      <Segmented
+      {(report || !error) && <Headline view={view} report={report} />}
+      <TabStrip
         label={t('reports.groupBy')}
-        options={GROUPINGS.map((value) => ({ value, label: t(`reports.by.${value}`) }))}
-        value={by}
-        onChange={(next) => router.setParams({ by: next })}
+        options={kind.groupings.map((value) => ({ value, label: text.words(GROUPING_WORDS[value]) }))}
+        value={query.by}
+        onChange={(by) => choose({ by })}
       />
-      {!bars && (error ? <ErrorState message={errorText(error)} onRetry={refetch} /> : <SkeletonRows />)}
-      {bars?.length === 0 && (
-        <EmptyState icon="chart-column" title={t('reports.empty', { period })} message={t('reports.hint')} />
-      )}
-      {bars && bars.length > 0 && (
-        <>
-          <RankedBars key={by} bars={bars} legend={{ current: period, previous: upperFirst(before) }} />
-          {by === 'person' && <Note>{t('reports.byPerson')}</Note>}
-        </>
-      )}
+      <RowOptions view={view} />
+      {report && <ReportBody key={JSON.stringify(query)} view={view} report={report} />}
+      {!report && (error ? <ErrorState message={errorText(error)} onRetry={refetch} /> : <SkeletonRows />)}
     </Screen>
+  );
+}
+
+function Headline({ view, report }: { view: ReportView; report: Report | undefined }) {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const { comparisonOf } = useReportWords(view);
+  const comparison = report && comparisonOf(report);
+  return (
+    <View className="min-h-21 px-0.5">
+      <Text variant="secondary">{view.text.counts}</Text>
+      <View className="min-h-12 flex-row flex-wrap items-end justify-between gap-x-3">
+        {report ? (
+          <Pressable
+            role="button"
+            aria-label={t('reports.openTotal', { amount: money(report.total) })}
+            onPress={() => openLines(view)}
+            className={`min-h-11 justify-center ${PRESSABLE}`}
+          >
+            <Money amount={report.total} variant="display" />
+          </Pressable>
+        ) : (
+          <Skeleton className="my-1.5 h-8 w-44" />
+        )}
+        {view.kind.groupings.includes('month') && <MonthTrend view={view} />}
+      </View>
+      {comparison ? <Text variant="secondary">{comparison}</Text> : null}
+    </View>
   );
 }

@@ -14,7 +14,7 @@ const uriOf = (file: StoredFile) =>
       (await readUnsent(file.id)) ?? ((await client.downloadFile({ params: { id: file.id } })) as ArrayBuffer),
   );
 
-const uriOfPage = ({ id }: StoredFile, page: number) =>
+export const uriOfPage = ({ id }: StoredFile, page: number) =>
   uriToShow(
     { id: `${id}-${page}`, name: 'page.jpg', mimeType: 'image/jpeg' },
     async () => (await client.downloadFilePage({ params: { id }, query: { page } })) as ArrayBuffer,

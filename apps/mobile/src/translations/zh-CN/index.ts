@@ -45,3 +45,4 @@ export { default as standIns } from './stand-ins.json';
 export { default as sync } from './sync.json';
 export { default as trips } from './trips.json';
 export { default as vendors } from './vendors.json';
+export { default as voucher } from './voucher.json';

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Banner, ErrorState, goBack, Money, Screen, Skeleton, SkeletonRows } from '@/components/ui';
 import { useInboxQuery } from '@/features/inbox/use-inbox-query';
 import { AwaitedReply, ChatButton } from '@/features/chat/chat-marks';
+import { VoucherButton } from '@/features/paperless/voucher-button';
 import { refusalOf, useErrorText } from '@/lib/api';
 import { usePages, useRoute } from '@/lib/query';
 import { ActionBar } from '../actions/action-bar';
@@ -66,7 +67,12 @@ export function DocumentView({ id, back, ...exits }: DocumentViewProps) {
       subtitle={data.number ?? kind}
       back={back}
       width="full"
-      actions={<ChatButton document={data} />}
+      actions={
+        <>
+          <VoucherButton document={data} />
+          <ChatButton document={data} />
+        </>
+      }
       onRefresh={refetch}
       footer={
         data.actions.some((action) => action in ACTION_TABLE) && (

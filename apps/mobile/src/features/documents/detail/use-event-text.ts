@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/lib/format';
 import { useNames } from '../use-names';
 
-/** An event as a sentence: who did what for whom. */
-export function useEventText() {
+/** An event as a sentence: who did what for whom. `byName` never calls the reader "you". */
+export function useEventText({ byName = false } = {}) {
   const { t } = useTranslation();
   const { money, date } = useFormat();
-  const { leading, within } = useNames();
+  const names = useNames();
+  const { leading, within } = byName ? { leading: names.nameOf, within: names.nameOf } : names;
 
   function deedOf({ type, actorId, forId, amount, last4 }: TimelineEntry) {
     const actor = leading(actorId);

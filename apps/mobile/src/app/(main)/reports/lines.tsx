@@ -1,0 +1,1 @@
+export { ReportLinesScreen as default } from '@/features/reports/report-lines-screen';

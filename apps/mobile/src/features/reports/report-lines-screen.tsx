@@ -1,0 +1,113 @@
+import { NO_ROW, STAGE_WORDS, type ReportLine } from '@defray/core';
+import { compact, omit, pickBy } from 'es-toolkit';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  Badge,
+  EmptyState,
+  IconTile,
+  List,
+  Money,
+  Note,
+  Row,
+  type RowPosition,
+  Screen,
+  Skeleton,
+  Text,
+} from '@/components/ui';
+import { usePagedList } from '@/features/cashier/use-paged-list';
+import { useExpenseTypes } from '@/features/chart/use-expense-types';
+import { useFormat } from '@/lib/format';
+import { usePages, useRoute } from '@/lib/query';
+import { ExportChip } from './export-chip';
+import { useFilterOptions } from './use-filter-options';
+import { type ReportView, useReportView } from './use-report-view';
+import { useReportWords } from './use-report-words';
+
+/** What one figure of a report is made of. */
+export function ReportLinesScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const view = useReportView();
+  const { query, text, kind, chosen } = view;
+  const { row: rowId, stage } = chosen;
+  const { nameOf } = useReportWords(view);
+  const { filterName } = useFilterOptions();
+  const { data: report, isLoading } = useRoute('getReport', { query });
+  const list = usePagedList(usePages('listReportLines', { query: { ...query, row: rowId, stage } }));
+
+  const row = report?.rows.find(({ id }) => (id ?? NO_ROW) === rowId);
+  const figures = rowId === undefined ? report && { ...report, amount: report.total } : row;
+  const amount = stage ? figures?.budget?.[stage] : figures?.amount;
+  const filters = kind.filters.map((filter) => filterName(filter, query[`${filter}Id`]));
+
+  function sectionOf({ paidOn, date, stage: own, source }: ReportLine) {
+    if (paidOn) return t('reports.lines.paidOn', { date: format.shortDate(paidOn) });
+    return source === 'line' || view.isBudgets ? text.words(STAGE_WORDS[own]) : format.month(date);
+  }
+
+  return (
+    <Screen
+      title={row ? nameOf(row) : text.words(kind.title)}
+      subtitle={compact([view.periodName, stage && text.words(STAGE_WORDS[stage]), ...filters]).join(' · ')}
+      back={{ pathname: '/reports', params: pickBy(omit(chosen, ['row', 'stage']), Boolean) }}
+      actions={<ExportChip view={view} />}
+      scroll={false}
+    >
+      <List
+        {...list}
+        sectionOf={sectionOf}
+        renderItem={(line, position) => <LineRow view={view} line={line} position={position} filterName={filterName} />}
+        header={
+          <View className="px-0.5">
+            {amount ? <Money amount={amount} variant="display" /> : isLoading && <Skeleton className="my-1 h-8 w-44" />}
+            <Text variant="secondary">{text.counts}</Text>
+          </View>
+        }
+        footer={list.items?.some(({ recordId }) => !recordId) && <Note>{t('reports.lines.closed')}</Note>}
+        empty={<EmptyState icon="list" tone="muted" title={t('reports.lines.empty')} />}
+      />
+    </Screen>
+  );
+}
+
+type LineRowProps = Pick<ReturnType<typeof useFilterOptions>, 'filterName'> & {
+  view: ReportView;
+  line: ReportLine;
+  position: RowPosition;
+};
+
+function LineRow({ view: { kind, text, isBudgets }, line, position, filterName }: LineRowProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const type = useExpenseTypes().typeOf(line.typeId);
+  const { recordId, source, against } = line;
+  const lines = [
+    [line.number ?? (source === 'vendor' && t('reports.lines.vendor')), format.shortDate(line.date)],
+    [
+      filterName('person', line.chargeToId),
+      filterName('project', line.projectId) || filterName('department', line.departmentId),
+    ],
+  ];
+  const held = kind.against &&
+    against && { label: text.words(kind.against), amount: format.money(against, undefined, { trim: true }) };
+  const remark = held ? t('reports.against', held) : isBudgets && source === 'trip' && t('reports.lines.trip');
+
+  return (
+    <Row
+      position={position}
+      leading={<IconTile name={type?.icon ?? 'plane'} tone={type?.colour ?? 'info'} />}
+      title={line.title || (type?.name ?? t('documents.kinds.travel_request'))}
+      subtitle={lines.map((parts) => compact(parts).join(' · ')).join('\n')}
+      value={<Money amount={line.amount} />}
+      badge={line.reversal ? <Badge label={t('reports.lines.reversal')} /> : remark}
+      chevron={Boolean(recordId)}
+      onPress={
+        recordId
+          ? () => router.push(`/${source === 'vendor' ? 'direct-payments' : 'documents'}/${recordId}`)
+          : undefined
+      }
+    />
+  );
+}
