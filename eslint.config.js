@@ -8,14 +8,24 @@ import tseslint from 'typescript-eslint';
 const SERVER_FEATURES = [
   ['platform', 'backup'],
   ['accounts'],
-  ['companies', 'members', 'departments', 'projects', 'delegations', 'bank-accounts', 'readers', 'files'],
+  [
+    'companies',
+    'members',
+    'invitations',
+    'departments',
+    'projects',
+    'delegations',
+    'bank-accounts',
+    'readers',
+    'files',
+  ],
   ['chart', 'standards', 'policy', 'rates', 'flows'],
   ['documents', 'ledger', 'shares', 'flights'],
   ['lines', 'chat', 'budgets'],
   ['travel-requests', 'advances', 'claims'],
   ['payments', 'direct-payments'],
   ['workflow', 'stand-ins', 'pay-runs', 'cashier'],
-  ['review', 'journal', 'administration', 'home', 'reports', 'notifications', 'verify'],
+  ['review', 'journal', 'administration', 'profile', 'audit', 'home', 'reports', 'notifications', 'verify'],
   ['cli'],
 ].flat();
 

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { AccountsModule } from './accounts/accounts.module';
 import { AdministrationModule } from './administration/administration.module';
+import { AuditModule } from './audit/audit.module';
 import { AdvancesModule } from './advances/advances.module';
 import { DailyBackups } from './backup/automatic-backups';
 import { BankAccountsModule } from './bank-accounts/bank-accounts.module';
@@ -26,6 +27,7 @@ import { NotificationsModule } from './notifications/notifications.module';
 import { PayRunsModule } from './pay-runs/pay-runs.module';
 import { PaymentsModule } from './payments/payments.module';
 import { PolicyModule } from './policy/policy.module';
+import { ProfileModule } from './profile/profile.module';
 import { ProjectsModule } from './projects/projects.module';
 import { RatesModule } from './rates/rates.module';
 import { ReportsModule } from './reports/reports.module';
@@ -71,6 +73,8 @@ import { WorkflowModule } from './workflow/workflow.module';
     StandInsModule,
     JournalModule,
     AdministrationModule,
+    ProfileModule,
+    AuditModule,
     HomeModule,
     ReportsModule,
     NotificationsModule,

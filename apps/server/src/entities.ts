@@ -12,6 +12,7 @@ import { FileEntity } from './files/file.entity';
 import { FarePolicyEntity, SheetFareEntity, SourceSwitchEntity } from './flights/flights.entity';
 import { ApprovalFlowEntity } from './flows/approval-flow.entity';
 import { ExpenseLineEntity } from './lines/expense-line.entity';
+import { InvitationEntity } from './invitations/invitation.entity';
 import { MemberEntity } from './members/member.entity';
 import { PayRunEntity } from './pay-runs/pay-run.entity';
 import { PayingAccountEntity } from './payments/paying-account.entity';
@@ -37,6 +38,7 @@ export const ENTITIES = [
   StandInEntity,
   ExpenseLineEntity,
   MemberEntity,
+  InvitationEntity,
   PayingAccountEntity,
   PayRunEntity,
   DirectPaymentEntity,

@@ -1,5 +1,7 @@
 import { accountRoutes } from './accounts/contract';
+import { administrationRoutes } from './administration/contract';
 import { advanceRoutes } from './advances/contract';
+import { auditRoutes } from './audit/contract';
 import { bankAccountRoutes } from './bank-accounts/contract';
 import { budgetRoutes } from './budgets/contract';
 import { cashierRoutes } from './cashier/contract';
@@ -17,6 +19,7 @@ import { flowRoutes } from './flows/contract';
 import { homeRoutes } from './home/contract';
 import { serviceRoutes } from './http/contract';
 import { importRoutes } from './imports/contract';
+import { invitationRoutes } from './invitations/contract';
 import { journalRoutes } from './journal/contract';
 import { lineRoutes } from './lines/contract';
 import { memberRoutes } from './members/contract';
@@ -37,7 +40,9 @@ import { workflowRoutes } from './workflow/contract';
 /** The route table. Validation, access checks, OpenAPI and every client come from it. */
 export const api = {
   ...accountRoutes,
+  ...administrationRoutes,
   ...advanceRoutes,
+  ...auditRoutes,
   ...bankAccountRoutes,
   ...cashierRoutes,
   ...budgetRoutes,
@@ -55,6 +60,7 @@ export const api = {
   ...homeRoutes,
   ...serviceRoutes,
   ...importRoutes,
+  ...invitationRoutes,
   ...journalRoutes,
   ...lineRoutes,
   ...memberRoutes,

@@ -7,6 +7,8 @@ export class SessionEntity {
   @Column('uuid') userId!: string;
   @Column('uuid') nonce!: string;
   @Column('uuid', { nullable: true }) previousNonce!: string | null;
+  /** Its User-Agent. */
+  @Column('text') device!: string;
   @Column('timestamptz') rotatedAt!: Date;
   @Column('timestamptz') createdAt!: Date;
 }

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import type { Session, User } from '@defray/core';
+import type { Device, Session, User } from '@defray/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { LessThan } from 'typeorm';
+import { LessThan, Not } from 'typeorm';
 import { Clock, MINUTE_MS, DAY_MS } from '../platform/clock';
 import { Database } from '../platform/database/database';
 import { Jobs } from '../platform/jobs/jobs';
 import { refuse } from '../platform/refused';
+import { describeDevice } from './device-name';
 import { SessionEntity } from './session.entity';
 import { REFRESH_LIFE_MS, Tokens } from './tokens';
 import { UserEntity } from './user.entity';
@@ -28,13 +29,14 @@ export class SessionsService implements OnModuleInit {
     );
   }
 
-  async start(user: User): Promise<Session> {
+  async start(user: User, userAgent = ''): Promise<Session> {
     const now = this.clock.now();
     const session = {
       id: randomUUID(),
       userId: user.id,
       nonce: randomUUID(),
       previousNonce: null,
+      device: userAgent.slice(0, 300),
       rotatedAt: now,
       createdAt: now,
     };
@@ -48,8 +50,25 @@ export class SessionsService implements OnModuleInit {
     return this.present(session, await this.db.manager.findOneByOrFail(UserEntity, { id: session.userId }));
   }
 
-  async end(id: string): Promise<void> {
-    await this.db.manager.delete(SessionEntity, { id });
+  /** This device first, then the others by their last use. */
+  async devicesOf(userId: string, currentId: string): Promise<Device[]> {
+    const sessions = await this.db.manager.find(SessionEntity, { where: { userId }, order: { rotatedAt: 'DESC' } });
+    const devices = sessions.map(async ({ id, device, createdAt, rotatedAt }) => ({
+      ...(await describeDevice(device)),
+      id,
+      current: id === currentId,
+      signedInAt: createdAt.toISOString(),
+      seenAt: rotatedAt.toISOString(),
+    }));
+    return (await Promise.all(devices)).sort((a, b) => Number(b.current) - Number(a.current));
+  }
+
+  async end(id: string, userId?: string): Promise<void> {
+    await this.db.manager.delete(SessionEntity, userId ? { id, userId } : { id });
+  }
+
+  async endAllOf(userId: string, exceptId?: string): Promise<void> {
+    await this.db.manager.delete(SessionEntity, exceptId ? { userId, id: Not(exceptId) } : { userId });
   }
 
   /**

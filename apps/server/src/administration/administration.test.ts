@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { foundCompany, on, signUp, staffedCompany } from '../../test';
+import { draftClaim, foundCompany, on, signUp, staffedCompany } from '../../test';
 import { startServer } from '../../test/server';
-import { Events } from '../platform/events/events';
 
 const server = await startServer();
 const { company, admin, leader, employee, hire } = await staffedCompany(server.url);
@@ -46,6 +45,37 @@ describe('companies', () => {
     await expect(guess()).rejects.toMatchObject({ status: 429 });
   });
 
+  test('the home currency changes only while no amount would change its meaning', async () => {
+    const { admin: founder } = await foundCompany(await signUp(server.url, 'Founder'));
+    const change = (homeCurrency: string) => founder.updateCompany({ body: { homeCurrency } });
+    await founder.createProject({ body: { name: 'Atlas', budget: '500.50' } });
+    await expect(change('JPY')).rejects.toMatchObject({ code: 'currency_has_amounts' });
+    expect((await change('usd')).homeCurrency).toBe('USD');
+    const draft = await draftClaim(founder, { payMethod: 'cash' });
+    await expect(change('EUR')).rejects.toMatchObject({ code: 'currency_has_drafts' });
+    await founder.submitDocument(on(draft));
+    await expect(change('EUR')).rejects.toMatchObject({ code: 'currency_fixed' });
+    expect(await founder.getOverview()).toMatchObject({
+      members: 1,
+      budgets: 1,
+      claimSteps: 3,
+      currencyFixed: true,
+      server: { loopbackOnly: true },
+    });
+  });
+
+  test('the audit log calls a record what it was called at the time', async () => {
+    const project = await admin.createProject({ body: { name: 'Old name' } });
+    await admin.updateProject(on(project, { budget: 10 }));
+    await admin.updateProject(on(project, { name: 'New name' }));
+    const first = await admin.listAuditEntries({ query: { limit: 1 } });
+    const second = await admin.listAuditEntries({ query: { limit: 1, cursor: String(first.nextCursor) } });
+    expect([...first.items, ...second.items]).toMatchObject([
+      { known: { name: 'New name' }, before: { name: 'Old name' } },
+      { known: { name: 'Old name' }, before: { budget: null }, after: { budget: '10' } },
+    ]);
+  });
+
   test('only a member of several companies has to name one', async () => {
     const person = await hire('Two jobs');
     person.companyId = undefined;
@@ -62,7 +92,8 @@ describe('members', () => {
     await expect(createSubject()).rejects.toMatchObject({ status: 403 });
     await admin.updateMember({ params: { userId: person.id }, body: { roles: ['accountant'] } });
     expect((await createSubject()).code).toBe('0410');
-    expect((await server.app.get(Events).historyOf(company.id, 'member', person.id)).at(-1)).toMatchObject({
+    expect((await person.listAuditEntries({ query: { topic: 'people' } })).items[0]).toMatchObject({
+      subjectId: person.id,
       actorId: admin.id,
       before: { roles: ['employee'] },
       after: { roles: ['employee', 'accountant'] },
@@ -77,6 +108,20 @@ describe('members', () => {
       [first, second].map((person) => person.updateMember({ params: { userId: person.id }, body: { roles: [] } })),
     );
     expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([{ reason: { code: 'last_admin' } }]);
+  });
+
+  test('several members change alike, all or none, and keep what was not named', async () => {
+    const team = [await hire('Head', { roles: ['leader'] }), await hire('Clerk', { roles: ['cashier'] })];
+    const userIds = team.map(({ id }) => id);
+    const body = { userIds, leaderUserId: userIds[0] };
+    await expect(admin.updateMembers({ body: { ...body, gradeId: randomUUID() } })).rejects.toMatchObject({
+      code: 'grade_unknown',
+    });
+    await admin.updateMembers({ body: { ...body, addRoles: ['accountant'], removeRoles: ['cashier'] } });
+    expect((await admin.listMembers()).items.filter(({ userId }) => userIds.includes(userId))).toMatchObject([
+      { roles: ['employee', 'accountant'], leaderUserId: userIds[0] },
+      { roles: ['employee', 'leader', 'accountant'], leaderUserId: null },
+    ]);
   });
 
   test('nobody becomes their own leader’s leader', async () => {

@@ -82,6 +82,11 @@ export class BankAccountsService {
     return id;
   }
 
+  /** For an account that is deleted. A submitted document has its own copy. */
+  async forgetAllOf(userId: string): Promise<void> {
+    await this.db.manager.delete(BankAccountEntity, { userId });
+  }
+
   /** Adds details that were typed on a document to the caller's accounts, so that nobody types them twice. */
   async remember(caller: Caller, account: SealedAccount): Promise<void> {
     // Two claims that bring the same new account take turns.

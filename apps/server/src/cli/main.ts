@@ -30,6 +30,12 @@ program
   .action(async () => (await import('./verify')).printVerification(readSettings(process.env)));
 
 program
+  .command('reset-password')
+  .argument('<email>')
+  .description('give an account a new random password, and sign its devices out')
+  .action(async (email: string) => (await import('./reset-password')).resetPassword(readSettings(process.env), email));
+
+program
   .command('read')
   .argument('<file...>')
   .description('print what Defray reads in each file, as one JSON line')

@@ -1,7 +1,10 @@
+import { randomBytes } from 'node:crypto';
 import { Readable } from 'node:stream';
 import type { INestApplicationContext } from '@nestjs/common';
+import { AccountsService } from '../accounts/accounts.service';
 import { Database } from '../platform/database/database';
 import { SETTINGS } from '../platform/settings';
+import { StartupError } from '../platform/startup-error';
 import { verify } from '../verify/verify';
 
 const asJson = (value: unknown) => Readable.from(JSON.stringify(value));
@@ -10,6 +13,14 @@ const asJson = (value: unknown) => Readable.from(JSON.stringify(value));
 const OPERATIONS = {
   verify: async (app) => asJson(await verify(app)),
   backup: async (app) => (await import('../backup/write-backup')).streamBackup(app.get(Database), app.get(SETTINGS)),
+  async resetPassword(app, email) {
+    const accounts = app.get(AccountsService);
+    const user = await accounts.withEmail(email.trim().toLowerCase());
+    if (!user || user.deleted) throw new StartupError(`No account has the email ${email}.`);
+    const password = randomBytes(12).toString('base64url');
+    await accounts.setPassword(user.id, password);
+    return Readable.from(password);
+  },
 } satisfies Record<string, Operation>;
 
 type Operation = (app: INestApplicationContext, argument: string) => Promise<Readable>;

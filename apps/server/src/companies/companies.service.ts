@@ -10,7 +10,8 @@ import type { Call } from '../platform/http/call';
 import type { Caller } from '../platform/http/caller';
 import { refuse } from '../platform/refused';
 import { CompanyEntity } from './company.entity';
-import { newInviteCode, readInviteCode } from './invite-code';
+import { checkNewCurrency } from './home-currency';
+import { newInviteCode } from './invite-code';
 import { Revisions } from './revisions';
 
 function present(company: CompanyEntity & { roles: Role[] }): Company {
@@ -53,11 +54,6 @@ export class CompaniesService {
     return (await this.listFor(userId, id))[0] ?? refuse('not_found');
   }
 
-  async withInviteCode(typed: string): Promise<CompanyEntity> {
-    const company = await this.db.manager.findOneBy(CompanyEntity, { inviteCode: readInviteCode(typed) });
-    return company ?? refuse('invite_code_unknown', { field: 'inviteCode' });
-  }
-
   async create(userId: string, settings: Pick<Company, 'name' | 'homeCurrency' | 'timeZone'>): Promise<CompanyEntity> {
     const company = {
       ...settings,
@@ -82,6 +78,8 @@ export class CompaniesService {
     const { company } = caller;
     if (isEmptyObject(changes)) return company.id;
     await this.revisions.renew(company);
+    if (changes.homeCurrency && changes.homeCurrency !== company.homeCurrency)
+      await checkNewCurrency(this.db, company, changes.homeCurrency);
     await this.db.manager.update(CompanyEntity, { id: company.id }, changes);
     await this.events.recordChange(caller, 'company', company.id, company, changes);
     return company.id;

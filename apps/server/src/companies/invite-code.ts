@@ -2,12 +2,13 @@ import { randomInt } from 'node:crypto';
 
 // Without 0, 1, I, L and O, which are misread when a code is passed on by voice or on paper.
 const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
-const LENGTH = 10;
 
-export const newInviteCode = () => Array.from({ length: LENGTH }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
+export const newInviteCode = (length = 10) =>
+  Array.from({ length }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
 
+/** Takes a pasted link too. */
 export const readInviteCode = (typed: string) =>
-  typed
+  (/[?&]code=(\w+)/.exec(typed)?.[1] ?? typed)
     .normalize('NFKC')
     .toUpperCase()
     .replace(/[^A-Z\d]/g, '');

@@ -36,6 +36,15 @@ export class Revisions {
     Object.assign(company, current, { revision: null });
   }
 
+  /** Before changing what a user's companies show of them, those that they have left included. */
+  async renewAllOf(userId: string): Promise<CallerCompany[]> {
+    const companies = await this.db.rows<CallerCompany>(
+      sql`SELECT * FROM companies WHERE id IN (SELECT company_id FROM members WHERE user_id = ${userId}) ORDER BY id`,
+    );
+    for (const company of companies) await this.renew(company);
+    return companies;
+  }
+
   /** Before relying on the settings: brings `company` up to date, and keeps them as they are until commit. */
   async hold(company: CallerCompany): Promise<void> {
     if (company.revision === null) return;

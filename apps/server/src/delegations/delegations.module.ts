@@ -7,5 +7,6 @@ import { DelegationsService } from './delegations.service';
   imports: [MembersModule],
   controllers: [DelegationsController],
   providers: [DelegationsService],
+  exports: [DelegationsService],
 })
 export class DelegationsModule {}

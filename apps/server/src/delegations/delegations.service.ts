@@ -55,6 +55,16 @@ export class DelegationsService {
     return delegation.id;
   }
 
+  /** Those that the caller gave, and those that they were given. */
+  async endAllOf(caller: Caller): Promise<void> {
+    const { companyId, userId } = caller;
+    const own = await this.db.manager.findBy(DelegationEntity, [
+      { companyId, ownerId: userId },
+      { companyId, delegateId: userId },
+    ]);
+    for (const { id, endsOn } of own) if ((endsOn ?? caller.today) >= caller.today) await this.end(caller, id);
+  }
+
   async end(caller: Caller, id: string): Promise<string> {
     await this.directories.renew(caller);
     const before = await this.view(caller, id);

@@ -10,6 +10,7 @@ import type { Caller } from '../platform/http/caller';
 import { refuse } from '../platform/refused';
 import { FileReadings, READING_LEASE_MS } from './file-readings';
 import { FileEntity } from './file.entity';
+import { ReleasedFiles } from './released-files';
 import { storedFileOf } from './stored-file';
 
 /** Whether the caller may read some record that holds the file. */
@@ -24,6 +25,7 @@ export class FilesService {
     private readonly clock: Clock,
     private readonly blobs: BlobStore,
     private readonly readings: FileReadings,
+    private readonly released: ReleasedFiles,
   ) {}
 
   /** A feature whose records hold files says here who may read them. */
@@ -36,6 +38,7 @@ export class FilesService {
     if (bytes.length === 0) refuse('file_empty');
     const hash = Buffer.from(await subtle.digest('SHA-256', bytes)).toString('hex');
     const mimeType = (await fileTypeFromBuffer(bytes))?.mime ?? 'application/octet-stream';
+    await this.released.keep(hash);
     await this.blobs.put(hash, bytes);
 
     const file = {

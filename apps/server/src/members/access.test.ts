@@ -48,6 +48,7 @@ const RECORDS: Record<string, string> = {
   'expense-types': staff.typeNamed('Taxi').id,
   files: receipt.id,
   grades: (await admin.createGrade({ body: { name: 'Senior' } })).id,
+  invitations: (await admin.invite({ body: { emails: ['new@example.com'] } })).items[0].id,
   journal: (await admin.createJournalBatch()).id,
   lines: claim.lines[0].id,
   members: employee.id,
@@ -103,8 +104,9 @@ test.each(guarded)('%s needs a token', async (_, route) => {
 });
 
 test.each(guarded)('%s lets in exactly the roles that it names', async (_, route) => {
+  const people = route === api.leaveCompany ? await staffedCompany(server.url) : staff;
   for (const role of ROLES) {
-    const status = await statusOf(staff[role], route);
+    const status = await statusOf(people[role], route);
     const isLetIn = typeof route.access === 'string' || route.access.includes(role);
     expect(status, role).toBeOneOf(isLetIn ? [200, 400, 404, 409, 422] : [403]);
   }

@@ -15,7 +15,8 @@ export class Directories {
     async (companyId) =>
       new Directory(
         await this.db.rows(sql`
-      SELECT user_id, display_name, pinyin, email, roles, department_id, leader_user_id, grade_id, status,
+      SELECT user_id, display_name, pinyin, CASE WHEN deleted THEN '' ELSE email END AS email, email_verified, roles,
+        department_id, leader_user_id, grade_id, status, removed,
         (SELECT stand_in_id FROM stand_ins s WHERE (s.company_id, s.user_id) = (members.company_id, members.user_id) AND in_force)
       FROM members JOIN users ON users.id = members.user_id
       WHERE company_id = ${companyId} ORDER BY coalesce(nullif(pinyin, ''), lower(display_name)), user_id`),

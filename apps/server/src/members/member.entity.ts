@@ -10,4 +10,5 @@ export class MemberEntity {
   @Column('uuid', { nullable: true }) leaderUserId!: string | null;
   @Column('uuid', { nullable: true }) gradeId!: string | null;
   @Column('text') status!: Member['status'];
+  @Column('boolean', { default: false }) removed!: boolean;
 }

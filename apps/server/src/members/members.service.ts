@@ -1,9 +1,10 @@
-import { chainFrom, ROLES, type Directory, type Member, type Role } from '@defray/core';
+import { chainFrom, withEmployee, type Directory, type Member, type Role } from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import { pick } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import { Revisions } from '../companies/revisions';
 import { Database } from '../platform/database/database';
+import { rowsOf } from '../platform/database/rows-of';
 import { Events } from '../platform/events/events';
 import type { Caller, CallerCompany } from '../platform/http/caller';
 import { enforce, refuse } from '../platform/refused';
@@ -25,19 +26,18 @@ export class MembersService {
     return directory.members.get(userId) ?? refuse('not_found');
   }
 
-  /** Joining twice changes nothing. */
+  /** Joining twice changes nothing. Someone who had left starts afresh. */
   async add(company: CallerCompany, userId: string, roles: Role[]): Promise<void> {
     await this.revisions.renew(company);
     const key = { companyId: company.id, userId };
     const existing = await this.db.manager.findOneBy(MemberEntity, key);
-    if (existing?.status === 'left') refuse('removed_from_company');
-    if (existing) return;
-    await this.db.manager.insert(MemberEntity, {
-      ...key,
-      roles,
-      departmentId: company.defaultDepartmentId,
-      status: 'active',
-    });
+    if (existing?.removed) refuse('removed_from_company');
+    if (existing?.status === 'active') return;
+    await this.db.manager.upsert(
+      MemberEntity,
+      { ...key, roles, departmentId: company.defaultDepartmentId, leaderUserId: null, gradeId: null, status: 'active' },
+      ['companyId', 'userId'],
+    );
     await this.events.append(key, { subject: 'member', subjectId: userId, type: 'joined', after: { roles } });
   }
 
@@ -55,25 +55,38 @@ export class MembersService {
     await this.events.recordChange(caller, 'grade', gradeId, holdersIn(directory), holdersIn(caller.directory));
   }
 
-  async update(caller: Caller, userId: string, changes: MemberChanges): Promise<void> {
-    await this.directories.renew(caller);
-    const before = pick(this.view(caller, userId), ['roles', 'departmentId', 'leaderUserId', 'status']);
-    const after = { ...before, ...changes };
-    // Everyone files expenses, whatever else they do.
-    after.roles = ROLES.filter((role) => role === 'employee' || after.roles.includes(role));
+  /** The caller has renewed the directory. `authorId` is whom the audit log names. */
+  async update(caller: Caller, changes: ReadonlyMap<string, MemberChanges>, authorId = caller.userId): Promise<void> {
+    if (changes.size === 0) return;
+    const { companyId } = caller;
+    const revisions = [...changes].map(([userId, change]) => this.revisionOf(caller, userId, change));
+    const rows = revisions.map(({ after }) => ({ ...after, userId: after.id }));
+    await this.db.rows(sql`
+      UPDATE members SET (roles, department_id, leader_user_id, grade_id, status, removed)
+        = (new.roles, new.department_id, new.leader_user_id, new.grade_id, new.status, new.removed)
+      FROM ${rowsOf('members', rows)} new WHERE members.company_id = ${companyId} AND members.user_id = new.user_id`);
+    await this.directories.reload(caller);
+
+    const leaderOf = (id: string) => caller.directory.members.get(id)?.leaderUserId;
+    if ([...changes.keys()].some((id) => chainFrom(leaderOf(id), leaderOf).includes(id)))
+      refuse('leader_cycle', { field: 'leaderUserId' });
+    if (caller.directory.holdersOf('admin').length === 0) refuse('last_admin', { field: 'roles' });
+    await this.events.recordChanges({ companyId, userId: authorId }, 'member', revisions);
+  }
+
+  private revisionOf(caller: Caller, id: string, changes: MemberChanges) {
+    const member = this.view(caller, id);
+    const before = { id, ...pick(member, ['roles', 'departmentId', 'leaderUserId', 'gradeId', 'status', 'removed']) };
+    const after = { ...before, ...changes, roles: withEmployee(changes.roles ?? before.roles) };
+    if (after.status === 'active') after.removed = false;
 
     const { directory } = caller;
-    if (after.departmentId !== before.departmentId)
+    const returns = before.status === 'left' && after.status === 'active';
+    if (returns && !member.email) refuse('account_deleted', { params: { name: member.displayName } });
+    if (returns || after.departmentId !== before.departmentId)
       enforce(directory.refusalOfDepartment(after.departmentId, 'departmentId'));
-    if (after.leaderUserId && after.leaderUserId !== before.leaderUserId) {
+    if (after.leaderUserId && after.leaderUserId !== before.leaderUserId)
       enforce(directory.refusalOfMember(after.leaderUserId, 'leaderUserId'));
-      const leaders = chainFrom(after.leaderUserId, (id) => directory.members.get(id)?.leaderUserId);
-      if (leaders.includes(userId)) refuse('leader_cycle', { field: 'leaderUserId' });
-    }
-
-    await this.db.manager.update(MemberEntity, { companyId: caller.companyId, userId }, after);
-    await this.directories.reload(caller);
-    if (caller.directory.holdersOf('admin').length === 0) refuse('last_admin', { field: 'roles' });
-    await this.events.recordChange(caller, 'member', userId, before, after);
+    return { before, after };
   }
 }

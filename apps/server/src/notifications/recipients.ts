@@ -102,8 +102,10 @@ export const RECIPIENTS: Partial<Record<EventSubject, Rule>> = {
     ];
   },
 
-  member: async ({ type, actorId }, findMembers) => {
-    if (type !== 'joined') return [];
-    return (await findMembers('admin')).map((userId) => ({ userId, kind: 'member_joined', personId: actorId }));
+  member: async ({ type, actorId, subjectId, after }, findMembers) => {
+    const hasLeft = actorId === subjectId && 'status' in after && after.status === 'left';
+    if (type !== 'joined' && !hasLeft) return [];
+    const kind = hasLeft ? 'member_left' : 'member_joined';
+    return (await findMembers('admin')).map((userId) => ({ userId, kind, personId: actorId }));
   },
 };

@@ -17,12 +17,12 @@ export interface CodePurpose {
   lifeMs: number;
   /** Digits are for typing, a token is for a link. */
   form: 'digits' | 'token';
+  /** How many digits. */
+  length?: number;
 }
 
-const randomCode = ({ form }: CodePurpose) =>
-  form === 'token'
-    ? randomBytes(24).toString('base64url')
-    : String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+const randomCode = ({ form, length = CODE_LENGTH }: CodePurpose) =>
+  form === 'token' ? randomBytes(24).toString('base64url') : String(randomInt(10 ** length)).padStart(length, '0');
 
 /** Random codes that expire, allow few tries and work once. A holder has one for each purpose: the newest. */
 @Injectable()

@@ -44,6 +44,7 @@ const schema = z.object({
     .url({ protocol: /^https?$/, error: 'expected an address such as https://defray.example.com' })
     .transform((address) => new URL(address).origin)
     .optional(),
+  DEFRAY_SIGN_UP: z.enum(['open', 'invited'], 'expected open or invited').default('open'),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp:// or smtps:// address' }).optional(),
   DEFRAY_MAIL_FROM: z.string().includes('@', 'expected an email address').optional(),
   DEFRAY_SMS_URL: webAddress.optional(),

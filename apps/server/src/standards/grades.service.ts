@@ -52,13 +52,18 @@ export class GradesService {
     }
     if (memberIds) {
       await this.members.giveGrade(caller, key.id, memberIds);
-      const graded = (await this.types.list(caller)).filter(({ gradeLimits }) => Object.keys(gradeLimits).length > 0);
-      await this.chart.tellFollowers(
-        caller,
-        graded.map(({ id }) => id),
-      );
+      await this.reappraise(caller);
     }
     return key.id;
+  }
+
+  /** After members' grades have changed, so that their open expenses are held to their new standards. */
+  async reappraise(caller: Caller): Promise<void> {
+    const graded = (await this.types.list(caller)).filter(({ gradeLimits }) => Object.keys(gradeLimits).length > 0);
+    await this.chart.tellFollowers(
+      caller,
+      graded.map(({ id }) => id),
+    );
   }
 
   async remove(caller: Caller, id: string): Promise<string> {

@@ -8,5 +8,6 @@ import { GradesService } from './grades.service';
   imports: [MembersModule, ChartModule],
   controllers: [GradesController],
   providers: [GradesService],
+  exports: [GradesService],
 })
 export class StandardsModule {}

@@ -59,9 +59,9 @@ export const companyRoutes = defineRoutes({
   joinCompany: {
     method: 'POST',
     path: '/companies/join',
-    summary: 'Join a company as an employee',
+    summary: 'Join a company: as an employee by its code, or as a personal invitation says',
     access: 'user',
-    body: z.object({ inviteCode: text(40).min(1) }),
+    body: z.object({ inviteCode: text(400).min(1) }),
     reply: company,
   },
   updateCompany: {
@@ -69,7 +69,7 @@ export const companyRoutes = defineRoutes({
     path: '/companies/current',
     summary: 'Change the company’s settings',
     access: ADMINS,
-    body: z.strictObject({ name, timeZone, ...identity, ...switches }).partial(),
+    body: z.strictObject({ name, homeCurrency: currency, timeZone, ...identity, ...switches }).partial(),
     reply: company,
   },
   replaceInviteCode: {

@@ -9,13 +9,15 @@ const member = z.object({
   userId: id,
   displayName: z.string(),
   pinyin: z.string().describe('A Chinese name’s reading, for search: "zhang wei zhangwei zw". Empty for other names'),
-  email: z.string(),
+  email: z.string().describe('Empty once the account is deleted'),
+  emailVerified: z.boolean().optional(),
   roles,
   departmentId: id,
   leaderUserId: id.nullable(),
   standInId: id.nullish().describe('Who approves for them today, while they are away'),
   gradeId: id.nullable(),
   status: z.enum(['active', 'left']),
+  removed: z.boolean().optional().describe('By an admin, so that no invite code lets them back in'),
 });
 export type Member = z.infer<typeof member>;
 
@@ -33,13 +35,33 @@ export const memberRoutes = defineRoutes({
   updateMember: {
     method: 'PATCH',
     path: '/members/:userId',
-    summary: 'Set a member’s roles, department or leader, or let them back in',
+    summary: 'Set a member’s roles, department, leader or grade, or let them back in',
     access: ADMINS,
     params,
     body: z
-      .object({ roles: roles.max(20), departmentId: id, leaderUserId: id.nullable(), status: z.literal('active') })
+      .object({
+        roles: roles.max(20),
+        departmentId: id,
+        leaderUserId: id.nullable(),
+        gradeId: id.nullable(),
+        status: z.literal('active'),
+      })
       .partial(),
     reply: member,
+  },
+  updateMembers: {
+    method: 'PATCH',
+    path: '/members',
+    summary: 'Change several members alike, all of them or none',
+    access: ADMINS,
+    body: z.object({
+      userIds: z.array(id).min(1).max(5000),
+      addRoles: roles.max(20).default([]),
+      removeRoles: roles.max(20).default([]),
+      departmentId: id.optional(),
+      leaderUserId: id.nullish(),
+      gradeId: id.nullish(),
+    }),
   },
   removeMember: {
     method: 'DELETE',

@@ -13,6 +13,7 @@ export class Directory {
   readonly members: ReadonlyMap<string, Member>;
   readonly departments: ReadonlyMap<string, Unit>;
   private readonly delegations: readonly Grant[];
+  private byEmail?: ReadonlyMap<string, Member>;
   private readonly holders: Record<Role, string[]> = {
     employee: [],
     leader: [],
@@ -30,6 +31,11 @@ export class Directory {
 
   isActive(userId: string | null | undefined): boolean {
     return this.members.get(userId ?? '')?.status === 'active';
+  }
+
+  withEmail(email: string): Member | undefined {
+    this.byEmail ??= new Map([...this.members.values()].map((member) => [member.email, member]));
+    return email ? this.byEmail.get(email) : undefined;
   }
 
   rolesOf(userId: string): readonly Role[] {

@@ -6,5 +6,9 @@ export const BOOKKEEPERS = ['accountant', 'admin'] as const;
 export const CASHIERS = ['cashier', 'admin'] as const;
 export const FINANCE = ['cashier', ...BOOKKEEPERS] as const;
 
+/** Everyone files expenses, whatever else they do. */
+export const withEmployee = (roles: readonly Role[]) =>
+  ROLES.filter((role) => role === 'employee' || roles.includes(role));
+
 export const hasAnyRole = (held: readonly Role[], wanted: readonly Role[]) =>
   wanted.some((role) => held.includes(role));

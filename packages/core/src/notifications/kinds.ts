@@ -134,6 +134,12 @@ export const NOTICE_KINDS = {
     zh: '{{actor}}发布了第 {{version}} 版报销制度',
     path: '/policy',
   },
+  member_left: {
+    topic: 'company',
+    en: '{{actor}} left the company',
+    zh: '{{actor}}退出了公司',
+    path: '/settings/members',
+  },
   member_joined: {
     topic: 'company',
     en: '{{actor}} joined the company',

@@ -11,7 +11,7 @@ import { MemberField } from './member-picker';
 import { useDirectory } from './use-directory';
 import { GRANTED_ROLES } from './use-role-names';
 
-const schema = api.updateMember.body.omit({ status: true }).required();
+const schema = api.updateMember.body.omit({ status: true, gradeId: true }).required();
 
 export function MemberSheet({ member, onClose }: { member: Member; onClose: () => void }) {
   const { userId, displayName: name, roles, departmentId, leaderUserId } = member;

@@ -1,6 +1,7 @@
 export type EventSubject =
   | 'company'
   | 'member'
+  | 'invitation'
   | 'thread'
   | 'reminder'
   | 'department'

@@ -5,4 +5,5 @@ export abstract class BlobStore {
   abstract put(hash: string, bytes: Buffer): Promise<void>;
   abstract has(hash: string): Promise<boolean>;
   abstract read(hash: string): Promise<Readable>;
+  abstract remove(hash: string): Promise<void>;
 }

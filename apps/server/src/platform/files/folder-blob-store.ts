@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { mkdir, open } from 'node:fs/promises';
+import { mkdir, open, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import writeFileAtomic from 'write-file-atomic';
 import type { BlobStore } from './blob-store';
@@ -19,6 +19,10 @@ export class FolderBlobStore implements BlobStore {
 
   async read(hash: string) {
     return (await open(this.pathOf(hash))).createReadStream();
+  }
+
+  remove(hash: string) {
+    return rm(this.pathOf(hash), { force: true });
   }
 
   private pathOf(hash: string) {

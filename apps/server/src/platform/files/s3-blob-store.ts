@@ -30,6 +30,10 @@ export class S3BlobStore implements BlobStore {
     return Readable.from(Buffer.from(await (await this.ask(hash, { method: 'GET' })).arrayBuffer()));
   }
 
+  async remove(hash: string) {
+    await this.ask(hash, { method: 'DELETE' });
+  }
+
   private async ask(hash: string, request: RequestInit) {
     const response = await this.client.fetch(`${this.bucketUrl}/${hash}`, {
       ...request,

@@ -1,0 +1,126 @@
+import { appendFile, mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { extname, join } from 'node:path';
+import type { Readable } from 'node:stream';
+import { minorDigits } from '@defray/core';
+import { Injectable } from '@nestjs/common';
+import sql, { raw, type Sql } from 'sql-template-tag';
+import type { ZipFile } from 'yazl';
+import type { FileEntity } from '../files/file.entity';
+import { Database } from '../platform/database/database';
+import { Events } from '../platform/events/events';
+import { BlobStore } from '../platform/files/blob-store';
+import type { Caller } from '../platform/http/caller';
+import { tablesOf } from './company-tables';
+
+const ROWS_AT_ONCE = 500;
+/** What belongs to one person, or is only on its way somewhere. */
+const LEFT_OUT = ['confidential_copies', 'notifications', 'deliveries', 'outbox'];
+/** Dropped at any depth. All that is encrypted has "sealed" in its name. */
+const SECRET_FIELD = /sealed|fingerprint|secret|password|token|invite_code/i;
+const ANY_ID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
+
+/** What a colleague has never submitted is theirs alone, here as anywhere else. */
+function conditionsFor({ companyId, userId }: Caller): Record<string, Sql> {
+  const isShared = (column: string) => sql`NOT EXISTS (
+    SELECT FROM documents d WHERE d.company_id = ${companyId} AND d.id = t.${raw(column)}
+      AND d.round = 0 AND d.status = 'draft' AND ${userId} NOT IN (d.filed_by_id, d.applicant_id))`;
+  return {
+    documents: isShared('id'),
+    travel_requests: isShared('id'),
+    messages: isShared('document_id'),
+    expense_lines: sql`(${userId} IN (owner_id, created_by_id) OR claim_id IS NOT NULL AND ${isShared('claim_id')})`,
+    events: sql`subject NOT IN ('thread', 'reminder')`,
+  };
+}
+
+const readMe = ({ company, today }: Caller) => `${company.name}, exported from Defray on ${today}
+
+tables/  One file for each kind of record, with one JSON object on each line. Rows refer to each other by id.
+         people.jsonl has the names behind the user ids.
+files/   Receipts, invoices and pictures, each named by the id that the records use for it.
+
+An amount that is a whole number is in its currency's smallest unit. ${company.homeCurrency} has ${minorDigits(company.homeCurrency)} decimal places.
+
+Left out: bank numbers but for their last four digits, passwords, keys, invite codes, confidential messages,
+notifications, and the drafts and expenses that other members have not submitted.
+`;
+
+@Injectable()
+export class CompanyExport {
+  constructor(
+    private readonly db: Database,
+    private readonly events: Events,
+    private readonly blobs: BlobStore,
+  ) {}
+
+  /** The tables wait in a folder of their own, so that a slow download holds neither the database nor memory. */
+  async stream(caller: Caller): Promise<Readable> {
+    await this.db.transaction(() =>
+      this.events.append(caller, { subject: 'company', subjectId: caller.companyId, type: 'exported' }),
+    );
+    const zip = new (await import('yazl')).ZipFile();
+    const output = zip.outputStream as Readable;
+    const fail = (error: Error) => output.destroy(error);
+    zip.on('error', fail).addBuffer(Buffer.from(readMe(caller)), 'README.txt');
+
+    const folder = await mkdtemp(join(tmpdir(), 'defray-export-'));
+    const filled = this.fill(caller, zip, folder).then(() => zip.end(), fail);
+    output.once('close', () => void filled.then(() => rm(folder, { recursive: true, force: true })));
+    return output;
+  }
+
+  private async fill(caller: Caller, zip: ZipFile, folder: string) {
+    const { companyId } = caller;
+    const conditions = conditionsFor(caller);
+    const people = sql`(
+      SELECT id, display_name, CASE WHEN NOT deleted THEN email END AS email
+      FROM users JOIN members ON user_id = id WHERE company_id = ${companyId}) t`;
+
+    const files = await this.db.transaction(async () => {
+      await this.db.rows(sql`SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY`);
+      const stored = await this.db.rows<Pick<FileEntity, 'id' | 'name' | 'hash'>>(
+        sql`SELECT id, name, hash FROM files WHERE company_id = ${companyId}`,
+      );
+      // A file is exported if a record that is exported names it.
+      const unnamed = new Set(stored.map(({ id }) => id));
+      const add = async (name: string, rows: Sql) => {
+        const path = join(folder, name);
+        let isEmpty = true;
+        for await (const lines of this.linesOf(rows)) {
+          for (const [id] of lines.matchAll(ANY_ID)) unnamed.delete(id);
+          await appendFile(path, lines);
+          isEmpty = false;
+        }
+        if (!isEmpty) zip.addFile(path, `tables/${name}.jsonl`);
+      };
+
+      await add('people', people);
+      for (const { name, rows } of await tablesOf(this.db, companyId))
+        if (name !== 'files' && !LEFT_OUT.includes(name))
+          await add(name, sql`${rows} AND ${conditions[name] ?? sql`true`}`);
+      const named = stored.filter(({ id }) => !unnamed.has(id));
+      await add('files', sql`files t WHERE company_id = ${companyId} AND id = ANY(${named.map(({ id }) => id)})`);
+      return named;
+    });
+
+    for (const { id, name, hash } of files)
+      zip.addReadStreamLazy(`files/${id}${extname(name).replace(/[^.\w]/g, '')}`, { compress: false }, (give) => {
+        this.blobs.read(hash).then(
+          (bytes) => give(null, bytes),
+          (error: Error) => zip.emit('error', error),
+        );
+      });
+  }
+
+  private async *linesOf(rows: Sql) {
+    const withoutSecrets = (field: string, value: unknown) => (SECRET_FIELD.test(field) ? undefined : value);
+    await this.db.rows(sql`DECLARE records NO SCROLL CURSOR FOR SELECT to_json(t) AS record FROM ${rows}`);
+    for (;;) {
+      const part = await this.db.rows<{ record: object }>(raw(`FETCH ${ROWS_AT_ONCE} records`));
+      if (part.length === 0) break;
+      yield part.map(({ record }) => `${JSON.stringify(record, withoutSecrets)}\n`).join('');
+    }
+    await this.db.rows(sql`CLOSE records`);
+  }
+}
