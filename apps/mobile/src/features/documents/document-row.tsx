@@ -28,7 +28,7 @@ export function DocumentRow({ document, purpose = 'follow', ...row }: DocumentRo
   const format = useFormat();
   const { myId, nameOf, takers } = useNames();
   const { width, fontScale } = useWindowDimensions();
-  const { kind, number, status, flags, filedById, applicantId, waitingOn, waitingRole, updatedAt } = document;
+  const { kind, status, flags, filedById, applicantId, waitingOn, waitingRole, updatedAt } = document;
 
   const applicant = filedById === myId ? t('documents.row.for', { name: nameOf(applicantId) }) : nameOf(applicantId);
   const whose = applicantId !== myId && applicant;
