@@ -25,7 +25,7 @@ const SERVER_FEATURES = [
   ['travel-requests', 'advances', 'claims'],
   ['payments', 'direct-payments'],
   ['workflow', 'stand-ins', 'pay-runs', 'cashier'],
-  ['review', 'journal', 'administration', 'profile', 'audit', 'home', 'reports', 'notifications', 'verify'],
+  ['review', 'journal', 'administration', 'profile', 'audit', 'home', 'reports', 'crm', 'notifications', 'verify'],
   ['cli'],
 ].flat();
 

@@ -11,6 +11,7 @@ import { ChartModule } from './chart/chart.module';
 import { ChatModule } from './chat/chat.module';
 import { ClaimsModule } from './claims/claims.module';
 import { CompaniesModule } from './companies/companies.module';
+import { CrmModule } from './crm/crm.module';
 import { DelegationsModule } from './delegations/delegations.module';
 import { DepartmentsModule } from './departments/departments.module';
 import { DirectPaymentsModule } from './direct-payments/direct-payments.module';
@@ -77,6 +78,7 @@ import { WorkflowModule } from './workflow/workflow.module';
     AuditModule,
     HomeModule,
     ReportsModule,
+    CrmModule,
     NotificationsModule,
   ],
 })

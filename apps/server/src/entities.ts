@@ -4,6 +4,7 @@ import { BankAccountEntity } from './bank-accounts/bank-account.entity';
 import { ExpenseTypeEntity } from './chart/expense-type.entity';
 import { SubjectEntity } from './chart/subject.entity';
 import { CompanyEntity } from './companies/company.entity';
+import { CrmLinkEntity } from './crm/crm-link.entity';
 import { DelegationEntity } from './delegations/delegation.entity';
 import { DepartmentEntity } from './departments/department.entity';
 import { DirectPaymentEntity } from './direct-payments/direct-payment.entity';
@@ -30,6 +31,7 @@ export const ENTITIES = [
   ExpenseTypeEntity,
   SubjectEntity,
   CompanyEntity,
+  CrmLinkEntity,
   DelegationEntity,
   DepartmentEntity,
   DocumentEntity,

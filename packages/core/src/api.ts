@@ -9,6 +9,7 @@ import { chartRoutes } from './chart/contract';
 import { chatRoutes } from './chat/contract';
 import { claimRoutes } from './claims/contract';
 import { companyRoutes } from './companies/contract';
+import { crmRoutes } from './crm/contract';
 import { delegationRoutes } from './delegations/contract';
 import { departmentRoutes } from './departments/contract';
 import { directPaymentRoutes } from './direct-payments/contract';
@@ -50,6 +51,7 @@ export const api = {
   ...chatRoutes,
   ...claimRoutes,
   ...companyRoutes,
+  ...crmRoutes,
   ...delegationRoutes,
   ...departmentRoutes,
   ...directPaymentRoutes,

@@ -24,6 +24,7 @@ export * from './chat/thread';
 export * from './claims/claim-rules';
 export * from './claims/contract';
 export * from './companies/contract';
+export * from './crm/contract';
 export * from './delegations/contract';
 export * from './departments/contract';
 export * from './direct-payments/contract';

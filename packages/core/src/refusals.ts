@@ -244,6 +244,17 @@ export const REFUSALS = {
   nothing_outstanding: [422, 'Nothing is outstanding'],
   advance_exists: [409, '{{number}} has the same holder, date and reason, with another amount'],
 
+  crm_address_invalid: [422, 'Enter an address such as https://crm.example.com, with no password in it'],
+  crm_address_not_allowed: [422, 'Whoever runs this server must first add {{origin}} to DEFRAY_CRM_ORIGINS'],
+  crm_key_invalid: [422, 'Enter the key exactly as the CRM shows it'],
+  crm_linked: [409, 'Deals come from the linked CRM. Disconnect it to import a file'],
+  deal_not_won: [422, 'Not won, so it earns nothing'],
+  deal_incomplete: [422, 'Won, but it has no amount or no close date'],
+  deal_replaced: [422, 'Not in this file. Deals are kept from one file to the next only if both have IDs'],
+  deal_id_rounded: [422, 'A spreadsheet has rounded the ID “{{value}}”. Import the file as the CRM exported it'],
+  deal_currency_unclear: [422, 'Several currencies are written “{{value}}”. Add a Currency column'],
+  deals_grouped: [422, 'This report is grouped, with subtotals. Export it as “Details Only”'],
+
   in_pay_run: [409, 'This is in an open pay run. Finish or cancel that run first'],
   not_in_pay_run: [422, 'A document that was left out is not in this run'],
   pay_run_closed: [409, 'This run has already been paid or cancelled'],

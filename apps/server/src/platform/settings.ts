@@ -40,6 +40,11 @@ const schema = z.object({
   DEFRAY_FARE_CACHE_SECONDS: z.coerce.number().int().min(0).max(3600).default(300),
   DEFRAY_RATE_FEED: webAddress.optional(),
   DEFRAY_RATE_MODULE: z.string().optional(),
+  DEFRAY_CRM_ORIGINS: z
+    .string()
+    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(webAddress.transform((address) => new URL(address).origin)))
+    .default([]),
   DEFRAY_PUBLIC_URL: z
     .url({ protocol: /^https?$/, error: 'expected an address such as https://defray.example.com' })
     .transform((address) => new URL(address).origin)

@@ -87,6 +87,8 @@ export class RateFeed implements OnApplicationBootstrap, OnModuleDestroy {
       WHERE EXISTS (
         SELECT FROM expense_lines
         WHERE company_id = c.id AND subject_id IS NULL AND date >= ${since} AND currency <> c.home_currency
+      ) OR EXISTS (
+        SELECT FROM deals WHERE company_id = c.id AND closed_on >= ${since} AND currency <> c.home_currency
       ) ORDER BY c.id`);
     for (const { userId, ...company } of companies) {
       await this.revisions.hold(company);

@@ -228,6 +228,17 @@ export default {
   nothing_outstanding: '没有未还金额',
   advance_exists: '{{number}} 的借款人、日期和事由相同，但金额不同',
 
+  crm_address_invalid: '请输入形如 https://crm.example.com 的地址，且不要包含密码',
+  crm_address_not_allowed: '请先让服务器运维人员将 {{origin}} 加入 DEFRAY_CRM_ORIGINS',
+  crm_key_invalid: '请按 CRM 中显示的内容输入密钥',
+  crm_linked: '商机来自已连接的 CRM。如需导入文件，请先断开连接',
+  deal_not_won: '未赢单，不计入收入',
+  deal_incomplete: '已赢单，但缺少金额或成交日期',
+  deal_replaced: '不在本文件中。只有前后两份文件都带商机编号，之前的商机才会保留',
+  deal_id_rounded: '编号“{{value}}”已被表格软件舍入，请导入 CRM 导出的原始文件',
+  deal_currency_unclear: '多种货币都写作“{{value}}”，请添加“币种”列',
+  deals_grouped: '该报表带有分组小计，请以“仅详细信息”方式导出',
+
   in_pay_run: '单据已在未完成的付款批次中，请先完成或取消该批次',
   not_in_pay_run: '被排除的单据不在本批次中',
   pay_run_closed: '该批次已付款或已取消',

@@ -19,6 +19,7 @@ export type EventSubject =
   | 'budget'
   | 'policy'
   | 'rate'
+  | 'crm'
   | 'fare_policy'
   | 'fare_source'
   | 'fare_sheet'
