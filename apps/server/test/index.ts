@@ -2,6 +2,7 @@
 export * from './advances';
 export * from './claims';
 export * from './company';
+export * from './crm';
 export * from './invoices';
 export * from './pdf';
 export * from './person';

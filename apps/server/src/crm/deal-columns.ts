@@ -36,7 +36,7 @@ export const currencyMarked = (mark: string, home: string) =>
   currencyNamed(mark) ?? (mark === currencySymbol(home, home).trim() ? home : SURE_MARKS[mark]);
 
 export const isWonStage = (stage: string) =>
-  /(?<![a-z]|not )(closed)?won(?![a-z'’])|gewonnen|(?<![未不待将])(赢单|赢得|成交|签约$)/i.test(stage.normalize('NFKC'));
+  /(?<![a-z]|not )(closed)?won(?![a-z'’])|gewonnen|(?<![未不待将])(赢单|赢得|成交$|签约$)/i.test(stage.normalize('NFKC'));
 
 const name = cell.text(300);
 

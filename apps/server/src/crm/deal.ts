@@ -20,7 +20,7 @@ const MAX_ID_LENGTH = 100;
 /** An account or an owner, known by the steadiest thing that its CRM gives. */
 export function partyOf({ id, name, email }: Partial<Record<keyof Party, string | null>>): Party | null {
   const key = id || email?.toLowerCase() || name;
-  return key ? { id: key.slice(0, MAX_ID_LENGTH).toWellFormed().trim(), name: name || email || key, email } : null;
+  return key ? { id: [...key].slice(0, MAX_ID_LENGTH).join('').trim(), name: name || email || key, email } : null;
 }
 
 /** A deal at any stage, as a CRM or a file tells it. */

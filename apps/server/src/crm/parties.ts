@@ -41,6 +41,13 @@ export class Parties {
       WHERE ${own} ORDER BY deals DESC, name, id`);
   }
 
+  async accountNames(companyId: string): Promise<Map<string, string>> {
+    const accounts = await this.db.rows<Party>(
+      sql`SELECT id, name FROM crm_accounts WHERE company_id = ${companyId} AND source = ${countedSource(companyId)}`,
+    );
+    return new Map(accounts.map(({ id, name }) => [id, name]));
+  }
+
   /** An owner is matched only when first seen, so that nobody comes by another's deals by changing their own name. */
   async note({ companyId, directory }: Omit<Caller, 'userId'>, source: DealSource, deals: readonly ReadDeal[]) {
     const findMember = memberFinder(directory);

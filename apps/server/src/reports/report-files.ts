@@ -21,7 +21,7 @@ export const HEADINGS = {
 type Query = LinesQuery & { language: Language };
 
 function lineColumns({ report }: Query, { words }: ReportText, labelOf: Labeller) {
-  const { amount, against, filters } = REPORTS[report];
+  const { amount, against, filters } = REPORTS[report === 'sales' ? 'spending' : report];
   const areExpenses = filters.includes('type') || report === 'budgets';
   const named = (by: 'type' | 'subject' | 'department' | 'project'): ExportColumn<ReportLine> => [
     words(GROUPING_WORDS[by]),
@@ -52,6 +52,17 @@ function lineColumns({ report }: Query, { words }: ReportText, labelOf: Labeller
   ]);
 }
 
+const dealColumns = ({ words }: ReportText, labelOf: Labeller): ExportColumn<ReportLine>[] => [
+  [words({ en: 'Close date', zh: '成交日期' }), ({ date }) => date, 'date'],
+  [words({ en: 'Deal', zh: '商机名称' }), ({ title }) => title],
+  [words(REPORTS.sales.amount), ({ amount, deal }) => (deal?.hasRate ? amount : null), 'decimal'],
+  [words({ en: 'Original amount', zh: '原币金额' }), ({ deal }) => deal?.amount ?? null, 'decimal'],
+  [words({ en: 'Currency', zh: '币种' }), ({ deal }) => deal?.currency ?? null],
+  [words(GROUPING_WORDS.customer), ({ deal }) => deal?.account ?? null],
+  [words(GROUPING_WORDS.project), ({ projectId }) => labelOf(projectId).name],
+  [words({ en: 'Owner', zh: '负责人' }), ({ chargeToId, deal }) => labelOf(chargeToId).name ?? deal?.owner ?? null],
+];
+
 /** Any report as a table to download. */
 @Injectable()
 export class ReportFiles {
@@ -79,7 +90,7 @@ export class ReportFiles {
         'decimal',
       ]),
     ]);
-    return { ...tableOf(columns, rows), notes };
+    return { ...tableOf(columns, rows), notes: compact([...notes, text.warningOf(report, caller.company.homeCurrency)]) };
   }
 
   /** The first lines are read at once, so that a refusal is still an answer. The others follow as the file is sent. */
@@ -87,7 +98,8 @@ export class ReportFiles {
     const pageAt = (cursor?: string) => this.reports.list(caller, { ...query, limit: BATCH_LINES, cursor });
     const first = await pageAt();
     const { text, notes, labelOf } = await this.describe(caller, query);
-    const columns = lineColumns(query, text, labelOf);
+    const areDeals = query.report === 'sales' && query.side !== 'spending';
+    const columns = areDeals ? dealColumns(text, labelOf) : lineColumns(query, text, labelOf);
     async function* moreRows() {
       for (let page = first; page.nextCursor;) {
         page = await pageAt(page.nextCursor);

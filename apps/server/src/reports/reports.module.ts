@@ -27,6 +27,6 @@ import { TravelReport } from './travel-report';
     ReportFiles,
     Archive,
   ],
-  exports: [ReportsService],
+  exports: [ReportsService, ReportNames, ShareLines, ShareSums],
 })
 export class ReportsModule {}

@@ -80,8 +80,11 @@ export function selectionOf(caller: Caller, query: LinesQuery): Selection {
   };
 }
 
-const hasValue = ([column, values]: [string, Match[string]]) =>
-  values.includes(null) ? sql`${raw(column)} IS NULL` : sql`${raw(column)} = ANY(${values})`;
+function hasValue([column, values]: [string, Match[string]]) {
+  const [isNull, isListed] = [sql`${raw(column)} IS NULL`, sql`${raw(column)} = ANY(${values})`];
+  if (!values.includes(null)) return isListed;
+  return values.length === 1 ? isNull : sql`${isNull} OR ${isListed}`;
+}
 
 export const meetsAll = (matches: readonly Match[]): Sql =>
   join([sql`true`, ...matches.map((match) => sql`(${join(Object.entries(match).map(hasValue), ' OR ')})`)], ' AND ');

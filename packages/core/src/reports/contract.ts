@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import { budgetUse } from '../budgets/contract';
+import { unconvertedDeals } from '../crm/contract';
 import { bytes, calendarDate, decimal, id, page, pageQuery, text } from '../http/fields';
 import { defineRoutes } from '../http/route';
 import { TABLE_FORMATS, tableLanguage } from '../imports/contract';
 import { BOOKKEEPERS } from '../members/roles';
 import { REPORT_NAMES } from './kinds';
-import { EXTRAS, GROUPINGS, PERSON_ROLES } from './terms';
+import { EXTRAS, GROUPINGS, PERSON_ROLES, SIDES } from './terms';
 
 const stage = z.enum(['paid', 'approved', 'pending']);
 
@@ -46,18 +47,19 @@ const reportRow = z.object({
 });
 export type ReportRow = z.infer<typeof reportRow>;
 
-const report = z.object({ rows: z.array(reportRow), total: decimal, against, budget: budgetUse.optional() });
+const report = z.object({ rows: z.array(reportRow), total: decimal, against, budget: budgetUse.optional(), unconverted: unconvertedDeals.optional() });
 export type Report = z.infer<typeof report>;
 
 const figureChoice = z.object({
   row: text(200).optional().describe('The id of one row of the report, or "-" for the row without one'),
   stage: stage.optional(),
+  side: z.enum(SIDES).optional().describe('Of the sales report. By default its earning'),
 });
 export type LinesQuery = ReportQuery & z.output<typeof figureChoice>;
 
 const reportLine = z.object({
   id: z.string(),
-  source: z.enum(['line', 'vendor', 'trip']),
+  source: z.enum(['line', 'vendor', 'trip', 'deal']),
   recordId: id.nullable().describe('The document or vendor payment. Null if the caller may not open it'),
   number: z.string().nullable(),
   title: z.string().describe('The merchant, vendor or purpose. Empty for a document that the caller may not open'),
@@ -75,6 +77,10 @@ const reportLine = z.object({
   payeeId: id.nullable(),
   amount: decimal.describe('Its part of the figure'),
   against,
+  deal: z
+    .object({ account: z.string().nullable(), owner: z.string().nullable(), amount: decimal, currency: z.string(), hasRate: z.boolean() })
+    .optional()
+    .describe('As its CRM has it'),
 });
 export type ReportLine = z.infer<typeof reportLine>;
 

@@ -1,7 +1,7 @@
 import type { Wording } from '../language';
 import { toDecimal, toMinor } from '../money/money';
 import type { ReportLine, ReportRow } from './contract';
-import { EXTRAS, REPORT_FILTERS, STAGE_WORDS, type Extra, type Grouping, type ReportFilter } from './terms';
+import { EXTRAS, REPORT_FILTERS, SIDE_WORDS, STAGE_WORDS, type Extra, type Grouping, type ReportFilter } from './terms';
 
 export type Figures = Pick<ReportRow, 'amount' | 'against' | 'budget'>;
 
@@ -12,7 +12,7 @@ export interface Figure {
   /** A decimal, or undefined where there is none to give. */
   of: (row: Figures, whole: { total: string; currency: string }) => string | undefined;
   /** The lines that it opens, where they are not simply those of its row. */
-  opens?: 'earlier' | ReportLine['stage'];
+  opens?: 'earlier' | 'spending' | ReportLine['stage'];
 }
 
 export interface ReportKind {
@@ -31,6 +31,9 @@ export interface ReportKind {
 
 export const percentOf = (part: number, whole: string | undefined) =>
   Number(whole) > 0 ? (Math.round((part / Number(whole)) * 1000) / 10).toFixed(1) : undefined;
+
+/** Spending as a percentage of earning. */
+export const costShareOf = ({ amount, against }: Figures) => percentOf(Number(against), amount);
 
 const SHARE: Figure = {
   heading: { en: 'Share', zh: '占比' },
@@ -92,6 +95,15 @@ const KINDS = {
     filters: ['type', 'department', 'project'],
     amount: AMOUNT,
     figures: [SHARE],
+  },
+  sales: {
+    title: { en: 'Sales', zh: '销售收支' },
+    extras: EXTRAS,
+    groupings: ['person', 'project', 'customer', 'month'],
+    filters: ['department', 'project', 'person'],
+    amount: SIDE_WORDS.earning,
+    against: SIDE_WORDS.spending,
+    figures: [{ heading: { en: 'Cost share', zh: '费用率' }, unit: 'percent', of: costShareOf, opens: 'spending' }],
   },
   trips: {
     ...TRAVEL,

@@ -1,5 +1,6 @@
 import { omit } from 'es-toolkit';
 import { say, type Language, type Wording } from '../language';
+import { formatMoney } from '../money/format-money';
 import type { AskedReport, Report, ReportQuery, ReportRow } from './contract';
 import { percentOf, REPORTS, type Figure, type Figures } from './kinds';
 import { GROUPING_WORDS, PERSON_WORDS, REPORT_FILTERS, type Extra, type Grouping, type ReportFilter } from './terms';
@@ -18,6 +19,13 @@ const DATED = {
     en: '{{counted}}, by payment date (unpaid ones by expense date)',
     zh: '{{counted}}，按付款日期（未付款的按费用日期）',
   },
+};
+
+const EARNED = { en: 'Won deals, beside {{spent}}', zh: '已赢单的商机，对比{{spent}}' };
+
+const UNCONVERTED = {
+  en: 'Not counted, for lack of an exchange rate: deals worth {{amounts}}',
+  zh: '因缺少汇率而未计入的商机：{{amounts}}',
 };
 
 const COMPARISON: Figure[] = [
@@ -56,11 +64,14 @@ export function reportText(query: ReportQuery, language: Language) {
   const extras = extrasOf(query);
   const isMixed = query.basis === 'payment' && extras.some((extra) => extra !== 'vendor');
   const counted = ['paid' as const, ...extras].map((part) => words(COUNTED[part])).join(' + ');
-  const counts = words(kind.counts ?? DATED[isMixed ? 'mixed' : query.basis], { counted });
+  const spent = words(kind.counts ?? DATED[isMixed ? 'mixed' : query.basis], { counted });
+  const isSales = query.report === 'sales';
+  const counts = isSales ? words(EARNED, { spent: spent.toLowerCase() }) : spent;
+  const opens = isSales ? 'spending' : undefined;
 
   const figures: Figure[] = [
     { heading: kind.amount, unit: 'money', of: ({ amount }) => amount },
-    ...(kind.against ? [{ heading: kind.against, unit: 'money', of: ({ against }: Figures) => against } as const] : []),
+    ...(kind.against ? [{ heading: kind.against, unit: 'money', of: ({ against }: Figures) => against, opens } as const] : []),
     ...kind.figures,
     ...(query.compareFrom ? COMPARISON : []),
   ];
@@ -86,6 +97,12 @@ export function reportText(query: ReportQuery, language: Language) {
         name: row ? nameOf(row) : words({ en: 'Total', zh: '合计' }),
         cells: figures.map(({ of }) => of(row ?? { ...report, amount: report.total }, { ...report, currency })),
       })),
+
+    /** What the figures leave out. */
+    warningOf({ unconverted = [] }: Report, homeCurrency: string) {
+      const amounts = unconverted.map(({ amount, currency }) => formatMoney(amount, currency, { homeCurrency }));
+      return amounts.length > 0 ? words(UNCONVERTED, { amounts: amounts.join(' + ') }) : undefined;
+    },
 
     /** All that a reader needs to get the same figures again. */
     notesOf: (currency: string, filterName: (filter: ReportFilter, id: string) => string) => [

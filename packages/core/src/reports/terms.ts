@@ -10,6 +10,7 @@ export const GROUPING_WORDS = {
   subject: { en: 'Subject', zh: '科目' },
   month: { en: 'Month', zh: '月份' },
   vendor: { en: 'Vendor', zh: '供应商' },
+  customer: { en: 'Customer', zh: '客户' },
 } satisfies Record<string, Wording>;
 export type Grouping = keyof typeof GROUPING_WORDS;
 export const GROUPINGS = Object.keys(GROUPING_WORDS) as Grouping[];
@@ -34,6 +35,12 @@ export const STAGE_WORDS = {
   approved: { en: 'Approved', zh: '已批准' },
   pending: { en: 'Pending', zh: '审批中' },
 } satisfies Record<string, Wording>;
+
+export const SIDE_WORDS = {
+  earning: { en: 'Earning', zh: '收入' },
+  spending: { en: 'Spending', zh: '费用' },
+} satisfies Record<string, Wording>;
+export const SIDES = ['earning', 'spending'] as const;
 
 /** Names the row without an id, in a request for its lines. */
 export const NO_ROW = '-';
