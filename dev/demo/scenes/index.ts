@@ -6,6 +6,7 @@ import { chat } from './chat';
 import { claims } from './claims';
 import { company } from './company';
 import { control } from './control';
+import { crm } from './crm';
 import { fares } from './fares';
 import { filingForOthers } from './filing-for-others';
 import { history } from './history';
@@ -23,6 +24,7 @@ export const SCENES: Record<string, Scene> = {
   claims,
   company,
   control,
+  crm,
   fares,
   filingForOthers,
   history,

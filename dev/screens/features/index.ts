@@ -6,6 +6,7 @@ import { chart } from './chart';
 import { chat } from './chat';
 import { claims } from './claims';
 import { control } from './control';
+import { crm } from './crm';
 import { fareSources } from './fare-sources';
 import { filingForOthers } from './filing-for-others';
 import { invoices } from './invoices';
@@ -23,6 +24,7 @@ export const SCREENS: Screens = {
   ...chat,
   ...claims,
   ...control,
+  ...crm,
   ...fareSources,
   ...filingForOthers,
   ...invoices,

@@ -94,7 +94,7 @@ export * from './rates/pick-rate';
 export * from './rates/price';
 export * from './refusals';
 export * from './reports/contract';
-export { REPORT_NAMES, REPORTS, type Figure, type ReportName } from './reports/kinds';
+export { costShareOf, REPORT_NAMES, REPORTS, type Figure, type ReportName } from './reports/kinds';
 export * from './reports/report-text';
 export * from './reports/terms';
 export * from './review/contract';

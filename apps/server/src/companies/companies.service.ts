@@ -35,6 +35,9 @@ function present(company: CompanyEntity & { roles: Role[] }): Company {
 
 @Injectable()
 export class CompaniesService {
+  /** They run in the transaction that gives a company another home currency. */
+  readonly currencyFollowers: ((company: Caller['company']) => Promise<void>)[] = [];
+
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
@@ -78,8 +81,10 @@ export class CompaniesService {
     const { company } = caller;
     if (isEmptyObject(changes)) return company.id;
     await this.revisions.renew(company);
-    if (changes.homeCurrency && changes.homeCurrency !== company.homeCurrency)
+    if (changes.homeCurrency && changes.homeCurrency !== company.homeCurrency) {
       await checkNewCurrency(this.db, company, changes.homeCurrency);
+      for (const follow of this.currencyFollowers) await follow({ ...company, homeCurrency: changes.homeCurrency });
+    }
     await this.db.manager.update(CompanyEntity, { id: company.id }, changes);
     await this.events.recordChange(caller, 'company', company.id, company, changes);
     return company.id;

@@ -73,7 +73,8 @@ describe('a deals file', () => {
 
   test('follows deals by their id, and without ids replaces the earlier ones', async () => {
     const admin = await newAdmin();
-    const deals = (...rows: string[]) => file('Id,Name,StageName,Amount,CloseDate', ...rows.map((row) => `${row},2026-03-04`));
+    const deals = (...rows: string[]) =>
+      file('Id,Name,StageName,Amount,CloseDate', ...rows.map((row) => `${row},2026-03-04`));
     await admin.applyImport(deals('0065g00000AbCdE,A,Closed Won,100', '2,B,Closed Won,20', '3,C,Closed Won,3'));
     await admin.applyImport(deals('0065g00000AbCdEAAZ,A,Closed Won,500', '2,B,Closed Lost,20'));
     expect(await earned(admin)).toBe('503.00');
@@ -89,23 +90,47 @@ describe('a deals file', () => {
   test('names what it cannot be sure of', async () => {
     const admin = await newAdmin();
     const heading = 'ID,Deal,Stage,Amount,Close date';
-    const rows = ['1,A,Won,$5,2026-03-04', '5.72577E+18,B,Won,5,2026-03-04', '3,C,Won,,2026-03-04', '3,C,Won,5,2026-03-04'];
+    const rows = [
+      '1,A,Won,$5,2026-03-04',
+      '5.72577E+18,B,Won,5,2026-03-04',
+      '3,C,Won,,2026-03-04',
+      '3,C,Won,5,2026-03-04',
+    ];
     const preview = await admin.previewImport(file(heading, ...rows, ',D,Won,5,2026-03-04'));
     expect(preview.rows.map(({ problems }) => problems[0].code)).toEqual([
-      'deal_currency_unclear', 'deal_id_rounded', 'listed_twice', 'cell_required', 'deal_incomplete',
+      'deal_currency_unclear',
+      'deal_id_rounded',
+      'listed_twice',
+      'cell_required',
+      'deal_incomplete',
     ]);
-    await expect(admin.previewImport(file(heading, rows[0], 'Subtotal,,,5,', rows[2]))).rejects.toMatchObject({ code: 'deals_grouped' });
+    await expect(admin.previewImport(file(heading, rows[0], 'Subtotal,,,5,', rows[2]))).rejects.toMatchObject({
+      code: 'deals_grouped',
+    });
   });
 
   test('knows a won stage', () => {
     const won = ['Closed Won', 'closedwon', '7 - Closed-Won', 'WON', '赢单', '已成交', '已签约'];
-    const others = ['Closed Lost', 'Not won', 'Won’t buy', 'Wonderful lead', '未成交', '待签约', '签约中', '成交失败', ''];
+    const others = [
+      'Closed Lost',
+      'Not won',
+      'Won’t buy',
+      'Wonderful lead',
+      '未成交',
+      '待签约',
+      '签约中',
+      '成交失败',
+      '',
+    ];
     expect([...won, ...others].filter(isWonStage)).toEqual(won);
   });
 });
 
 describe('a link', () => {
-  test.each([[200, true], [70, false]])('reads EspoCRM in pages of %i, and follows its changes', async (pageLimit, counts) => {
+  test.each([
+    [200, true],
+    [70, false],
+  ])('reads EspoCRM in pages of %i, and follows its changes', async (pageLimit, counts) => {
     const admin = await newAdmin();
     Object.assign(crm, { pageLimit, counts, opportunities: range(420).map((index) => opportunity(`a${index}`)) });
     const saved = await admin.saveCrmLink({ body: { ...espocrm, url: `${crm.url}/#Opportunity` } });
@@ -140,15 +165,32 @@ describe('a link', () => {
 
   test('reads a feed, and follows its pages on the same host alone', async () => {
     const admin = await newAdmin();
-    const deal = { status: 'won', amount: '10.00', currency: 'cny', closedOn: '2026-03-04', owner: { email: admin.email } };
+    const deal = {
+      status: 'won',
+      amount: '10.00',
+      currency: 'cny',
+      closedOn: '2026-03-04',
+      owner: { email: admin.email },
+    };
     let next = '?page=2';
     crm.answer = async ({ search }, { headers }) => {
       if (headers.authorization !== `Bearer ${crm.key}`) return [401];
-      return [200, search ? { deals: [{ ...deal, id: 2 }, { id: 3, status: 'open' }] } : { deals: [{ ...deal, id: 1 }], next }];
+      return [
+        200,
+        search
+          ? {
+              deals: [
+                { ...deal, id: 2 },
+                { id: 3, status: 'open' },
+              ],
+            }
+          : { deals: [{ ...deal, id: 1 }], next },
+      ];
     };
     await admin.saveCrmLink({ body: { ...espocrm, kind: 'feed' } });
     expect(await rowsOf(admin, 'person')).toEqual([['Lin Wu', '20.00', '0.00']]);
-    for (next of [unlisted.url, crm.url]) expect((await admin.syncCrm()).link.result).toMatchObject({ cause: 'malformed' });
+    for (next of [unlisted.url, crm.url])
+      expect((await admin.syncCrm()).link.result).toMatchObject({ cause: 'malformed' });
     expect(unlisted.requests).toEqual([]);
   });
 
@@ -160,10 +202,15 @@ describe('a link', () => {
       expect(await refusalAt(crm.url.replace('//', '//ada:secret@'))).toBe('crm_address_invalid');
     }
     const saved = await admin.saveCrmLink({ body: espocrm });
-    const stored = [await server.db.rows(sql`SELECT * FROM crm_links`), await server.db.rows(sql`SELECT * FROM events`)];
+    const stored = [
+      await server.db.rows(sql`SELECT * FROM crm_links`),
+      await server.db.rows(sql`SELECT * FROM events`),
+    ];
     expect(JSON.stringify([saved, stored])).not.toContain(crm.key);
     expect(await admin.testCrmLink({ body: { kind: 'espocrm', url: crm.url } })).toMatchObject({ won: 0 });
-    await expect(admin.testCrmLink({ body: { kind: 'espocrm', url: crm.origin } })).rejects.toMatchObject({ field: 'key' });
+    await expect(admin.testCrmLink({ body: { kind: 'espocrm', url: crm.origin } })).rejects.toMatchObject({
+      field: 'key',
+    });
 
     await server.db.rows(sql`UPDATE crm_links SET url = ${unlisted.url} WHERE company_id = ${admin.companyId}`);
     expect((await admin.syncCrm()).link.result).toMatchObject({ cause: 'not_allowed' });
@@ -182,7 +229,9 @@ describe('a link', () => {
     crm.answer = async ({ search }) => (search.includes('=lost') ? admin.removeCrmLink() : undefined);
     await expect(admin.syncCrm()).rejects.toMatchObject({ status: 404 });
     expect(await earned(admin)).toBe('5.00');
-    expect(await server.db.rows(sql`SELECT source FROM deals WHERE company_id = ${admin.companyId}`)).toEqual([{ source: 'file' }]);
+    expect(await server.db.rows(sql`SELECT source FROM deals WHERE company_id = ${admin.companyId}`)).toEqual([
+      { source: 'file' },
+    ]);
   });
 });
 
@@ -191,21 +240,31 @@ describe('the sales report', () => {
     const admin = await newAdmin();
     await admin.saveRate({ body: { from: 'USD', rate: '7.20', date: '2026-03-01' } });
     await admin.saveRate({ body: { from: 'USD', rate: '9', date: '2026-03-05' } });
-    await admin.applyImport(file('Deal,Stage,Amount,Currency,Date', '=1+1,Won,100,USD,2026-03-04', 'B,Won,5000,JPY,2026-03-03'));
+    await admin.applyImport(
+      file('Deal,Stage,Amount,Currency,Date', '=1+1,Won,100,USD,2026-03-04', 'B,Won,5000,JPY,2026-03-03'),
+    );
     const unconverted = [{ currency: 'JPY', amount: '5000', deals: 1, since: '2026-03-03' }];
     expect(await sales(admin)).toMatchObject({ total: '720.00', unconverted });
-    const exported = async (content) => String(await admin.exportReport({ query: { report: 'sales', format: 'csv', content } }));
+    const exported = async (content) =>
+      String(await admin.exportReport({ query: { report: 'sales', format: 'csv', content } }));
     expect(await exported('rows')).toMatch(/Not counted.*5,000/);
     expect(await exported('lines')).toMatch(/'=1\+1"?,720\.00,100\.00,USD.*B,,5000,JPY/s);
 
     await admin.saveRate({ body: { from: 'JPY', rate: '0.05', date: '2026-03-03' } });
     expect(await sales(admin)).toMatchObject({ total: '970.00', unconverted: [] });
+    await admin.updateCompany({ body: { homeCurrency: 'USD' } });
+    expect(await earned(admin)).toBe('134.72');
   });
 
   test('agrees with the spending report in every grouping, and shows each their own', async () => {
     const { admin, employee, leader, accountant, cashier } = await staffedCompany(server.url);
     const project = (name: string, crmAccountId?: string) => admin.createProject({ body: { name, crmAccountId } });
-    const projects = [await project('Quay', 'H'), await project('Crane', 'H'), await project('Line 4', 'M'), await project('Fair')];
+    const projects = [
+      await project('Quay', 'H'),
+      await project('Crane', 'H'),
+      await project('Line 4', 'M'),
+      await project('Fair'),
+    ];
     for (const [index, target] of [...projects, undefined].entries()) {
       const allocations = target && [{ targetType: 'project', targetId: target.id, ratio: '100' }];
       const claim = await submitClaim(employee, { allocations }, { amount: String(2 ** index) });
@@ -214,12 +273,22 @@ describe('the sales report', () => {
     await admin.applyImport(
       file(
         'Deal,Account,Account ID,Owner,Amount,Stage,Date',
-        ...['quay,Harbour,H,Lin Wu,4000', 'Spares,Harbour,H,Jun Park,2000', 'Signals,Metro,M,A. Silva,1000'].map((row) => `${row},Won,2026-03-04`),
+        ...['quay,Harbour,H,Lin Wu,4000', 'Spares,Harbour,H,Jun Park,2000', 'Signals,Metro,M,A. Silva,1000'].map(
+          (row) => `${row},Won,2026-03-04`,
+        ),
       ),
     );
 
-    expect(await rowsOf(admin, 'customer')).toEqual([['Harbour', '6000.00', '3.00'], ['Metro', '1000.00', '4.00'], [null, '0.00', '24.00']]);
-    expect((await rowsOf(admin, 'project')).slice(0, 3)).toEqual([['Quay', '4000.00', '1.00'], [null, '2000.00', '16.00'], ['Line 4', '1000.00', '4.00']]);
+    expect(await rowsOf(admin, 'customer')).toEqual([
+      ['Harbour', '6000.00', '3.00'],
+      ['Metro', '1000.00', '4.00'],
+      [null, '0.00', '24.00'],
+    ]);
+    expect((await rowsOf(admin, 'project')).slice(0, 3)).toEqual([
+      ['Quay', '4000.00', '1.00'],
+      [null, '2000.00', '16.00'],
+      ['Line 4', '1000.00', '4.00'],
+    ]);
     const spending = await admin.getSpendingReport();
     for (const by of ['person', 'project', 'customer', 'month']) {
       const report = await sales(admin, { by });
@@ -244,7 +313,10 @@ test('a link syncs by itself when it is due', async () => {
   const admin = await newAdmin();
   await admin.saveCrmLink({ body: { ...espocrm, everyHours: 6 } });
   crm.opportunities = [opportunity('a')];
-  for (const [hours, deals] of [[5, 0], [1, 1]]) {
+  for (const [hours, deals] of [
+    [5, 0],
+    [1, 1],
+  ]) {
     server.clock.advance(hours * HOUR_MS);
     await server.app.get(CrmSync).runDue();
     expect(await server.db.rows(sql`SELECT id FROM deals WHERE company_id = ${admin.companyId}`)).toHaveLength(deals);

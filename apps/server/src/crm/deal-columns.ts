@@ -1,4 +1,4 @@
-import { currencySymbol } from '@defray/core';
+import { CURRENCIES, currencySymbol } from '@defray/core';
 import { compact, dropRightWhile } from 'es-toolkit';
 import { refuse } from '../platform/refused';
 import { cell, type CellType, type Columns } from '../platform/tables';
@@ -29,20 +29,31 @@ const markedAmount: CellType<string> = {
   },
 };
 
-const SURE_MARKS: Record<string, string> = { '€': 'EUR', '£': 'GBP', US$: 'USD', HK$: 'HKD', 元: 'CNY' };
-
 /** Undefined for a symbol such as $, unless it is that of the home currency. */
 export const currencyMarked = (mark: string, home: string) =>
-  currencyNamed(mark) ?? (mark === currencySymbol(home, home).trim() ? home : SURE_MARKS[mark]);
+  currencyNamed(mark.replace('元', 'CNY')) ??
+  CURRENCIES.find(({ code }) => [home, ''].some((at) => currencySymbol(code, at) === mark))?.code;
 
 export const isWonStage = (stage: string) =>
-  /(?<![a-z]|not )(closed)?won(?![a-z'’])|gewonnen|(?<![未不待将])(赢单|赢得|成交$|签约$)/i.test(stage.normalize('NFKC'));
+  /(?<![a-z]|not )(closed)?won(?![a-z'’])|gewonnen|(?<![未不待将])(赢单|赢得|成交$|签约$)/i.test(
+    stage.normalize('NFKC'),
+  );
 
 const name = cell.text(300);
 
 export const DEAL_COLUMNS = {
   id: {
-    names: ['Deal ID', '商机编号', 'Opportunity ID', 'Record ID', 'Potential ID', 'ID', '业务机会 ID', '记录 ID', '商机 ID'],
+    names: [
+      'Deal ID',
+      '商机编号',
+      'Opportunity ID',
+      'Record ID',
+      'Potential ID',
+      'ID',
+      '业务机会 ID',
+      '记录 ID',
+      '商机 ID',
+    ],
     cell: recordId,
   },
   name: {
@@ -67,25 +78,61 @@ export const DEAL_COLUMNS = {
     cell: { ...currencyCell, read: (raw, given) => currencyCell.read({ text: raw.text.replace(/ - .*/, '') }, given) },
   },
   closedOn: {
-    names: ['Close date', '成交日期', 'Closing date', 'Closed on', 'Date', '结束日期', '结单日期', '关闭日期', '预计成交日期'],
+    names: [
+      'Close date',
+      '成交日期',
+      'Closing date',
+      'Closed on',
+      'Date',
+      '结束日期',
+      '结单日期',
+      '关闭日期',
+      '预计成交日期',
+    ],
     cell: cell.date,
     required: 'heading',
   },
   account: {
     names: [
-      'Account', '客户名称', 'Account name', 'Associated company (primary)', 'Associated company', 'Company name', 'Company', 'Customer name', 'Customer', '客户名', '客户',
+      'Account',
+      '客户名称',
+      'Account name',
+      'Associated company (primary)',
+      'Associated company',
+      'Company name',
+      'Company',
+      'Customer name',
+      'Customer',
+      '客户名',
+      '客户',
     ],
     cell: cell.text(2000),
   },
   accountId: {
     names: [
-      'Account ID', '客户编号', 'Account name ID', 'Associated company IDs (primary)', 'Associated company IDs', 'Company name ID', 'Customer name ID', '客户 ID',
+      'Account ID',
+      '客户编号',
+      'Account name ID',
+      'Associated company IDs (primary)',
+      'Associated company IDs',
+      'Company name ID',
+      'Customer name ID',
+      '客户 ID',
     ],
     // HubSpot lists all of a deal's companies in one cell. Such a deal goes by its account's name.
     cell: { ...recordId, read: (raw, given) => (raw.text.includes(';') ? '' : recordId.read(raw, given)) },
   },
   owner: {
-    names: ['Owner', '负责人', 'Opportunity owner', 'Deal owner', 'Potential owner', '业务机会所有人', '商机所有者', '所有者'],
+    names: [
+      'Owner',
+      '负责人',
+      'Opportunity owner',
+      'Deal owner',
+      'Potential owner',
+      '业务机会所有人',
+      '商机所有者',
+      '所有者',
+    ],
     cell: name,
   },
   ownerId: { names: ['Owner ID', '负责人编号', 'Deal owner ID', 'Potential owner ID'], cell: recordId },

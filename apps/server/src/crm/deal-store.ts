@@ -2,6 +2,7 @@ import { priceAt, toDecimal, type Minor, type UnconvertedDeals } from '@defray/c
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { chunk, memoize } from 'es-toolkit';
 import sql, { type Sql } from 'sql-template-tag';
+import { CompaniesService } from '../companies/companies.service';
 import { Database } from '../platform/database/database';
 import { rowsOf } from '../platform/database/rows-of';
 import type { CallerCompany } from '../platform/http/caller';
@@ -17,16 +18,15 @@ const BATCH_DEALS = 5000;
 export class DealStore implements OnModuleInit {
   constructor(
     private readonly db: Database,
+    private readonly companies: CompaniesService,
     private readonly rates: RatesService,
   ) {}
 
   onModuleInit() {
-    this.rates.addFollower(async ({ company }, since) => {
-      const foreign = await this.db.rows<Stored>(sql`
-        SELECT * FROM deals WHERE company_id = ${company.id} AND closed_on >= ${since}
-          AND (currency <> ${company.homeCurrency} OR home_amount IS DISTINCT FROM amount)`);
-      await this.priceAndStore(company, foreign);
-    });
+    this.rates.addFollower(({ company }, since) =>
+      this.reprice(company, sql`closed_on >= ${since} AND currency <> ${company.homeCurrency}`),
+    );
+    this.companies.currencyFollowers.push((company) => this.reprice(company, sql`true`));
   }
 
   async all(companyId: string, source: DealSource): Promise<Map<string, Deal>> {
@@ -53,6 +53,13 @@ export class DealStore implements OnModuleInit {
       SELECT currency, sum(amount)::bigint AS amount, count(*) AS deals, min(closed_on) AS since
       FROM ${deals} AND home_amount IS NULL GROUP BY 1 ORDER BY 1`);
     return sums.map((sum) => ({ ...sum, amount: toDecimal(sum.amount, sum.currency) }));
+  }
+
+  private async reprice(company: CallerCompany, concerned: Sql) {
+    const deals = await this.db.rows<Stored>(
+      sql`SELECT * FROM deals WHERE company_id = ${company.id} AND ${concerned}`,
+    );
+    await this.priceAndStore(company, deals);
   }
 
   private async priceAndStore({ id: companyId, homeCurrency }: CallerCompany, deals: Stored[]) {

@@ -76,7 +76,7 @@ export class Earnings {
 
   sums(caller: Caller, query: ReportQuery): Promise<Sum[]> {
     return this.db.rows(sql`
-      SELECT ${raw(columnFor(query.by, query))} AS id, sum(home_amount)::bigint AS amount
+      SELECT ${raw(query.by === 'month' ? 'closed_on' : columnFor(query.by, query))} AS id, sum(home_amount)::bigint AS amount
       FROM ${dealsIn(caller, query)} AND home_amount IS NOT NULL GROUP BY 1`);
   }
 

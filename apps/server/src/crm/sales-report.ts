@@ -44,7 +44,9 @@ export class SalesReport implements ReportSource, OnModuleInit {
     if (by !== 'customer' || row === undefined) return this.shareLines.list(caller, selectionOf(caller, query), query);
 
     const accountId = row === NO_ROW ? null : row;
-    const projectIds = [...(await this.accountsByProject(caller))].flatMap(([id, of]) => (of === accountId ? [id] : []));
+    const projectIds = [...(await this.accountsByProject(caller))].flatMap(([id, of]) =>
+      of === accountId ? [id] : [],
+    );
     const whole = selectionOf(caller, { ...query, row: undefined });
     return this.shareLines.list(caller, { ...whole, matches: [...whole.matches, { project_id: projectIds }] }, query);
   }
@@ -53,7 +55,11 @@ export class SalesReport implements ReportSource, OnModuleInit {
     const accounts = query.by === 'customer' ? await this.accountsByProject(caller) : undefined;
     const by = accounts ? 'project' : query.by;
     const sums = await this.shareSums.of(caller.companyId, selectionOf(caller, query), { ...query, by });
-    return sums.map(({ id, amount }) => ({ id: accounts ? (accounts.get(id) ?? null) : id, amount: 0, against: amount }));
+    return sums.map(({ id, amount }) => ({
+      id: accounts ? (accounts.get(id) ?? null) : id,
+      amount: 0,
+      against: amount,
+    }));
   }
 
   private async accountsByProject(caller: Caller) {

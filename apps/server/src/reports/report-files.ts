@@ -1,7 +1,7 @@
 import { GROUPING_WORDS, NO_ROW, PERSON_ROLES, PERSON_WORDS, REPORTS, reportText, STAGE_WORDS } from '@defray/core';
 import type { Language, LinesQuery, ReportLine, ReportText } from '@defray/core';
 import { Injectable } from '@nestjs/common';
-import { compact } from 'es-toolkit';
+import { compact, omit } from 'es-toolkit';
 import type { Caller } from '../platform/http/caller';
 import { tableOf, type ExportColumn, type Table } from '../platform/tables';
 import { ReportNames, type Labeller } from './report-names';
@@ -90,7 +90,10 @@ export class ReportFiles {
         'decimal',
       ]),
     ]);
-    return { ...tableOf(columns, rows), notes: compact([...notes, text.warningOf(report, caller.company.homeCurrency)]) };
+    return {
+      ...tableOf(columns, rows),
+      notes: compact([...notes, text.warningOf(report, caller.company.homeCurrency)]),
+    };
   }
 
   /** The first lines are read at once, so that a refusal is still an answer. The others follow as the file is sent. */
@@ -113,8 +116,9 @@ export class ReportFiles {
     const { by, row, stage, language } = query;
     const labelOf = await this.names.of(caller);
     const text = reportText(query, language);
+    const { rows = [] } = row && by === 'customer' ? await this.reports.summarize(caller, omit(query, ['row'])) : {};
     const figure = [
-      row && text.nameOf(labelOf(row === NO_ROW ? null : row, by)),
+      row && text.nameOf(rows.find(({ id }) => id === row) ?? labelOf(row === NO_ROW ? null : row, by)),
       stage && text.words(STAGE_WORDS[stage]),
     ];
     const notes = [

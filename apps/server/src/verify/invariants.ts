@@ -35,6 +35,10 @@ export const INVARIANTS: Record<string, Sql> = {
     WHERE coalesce(f.approved, false) <> (d.status = 'approved')
       OR f.approved AND (f.estimate <> d.amount OR f.spent <> ${SPENT_ON_TRIP})`,
 
+  'A deal in the home currency earns its own amount': sql`
+    SELECT d.id FROM deals d JOIN companies c ON c.id = d.company_id AND c.home_currency = d.currency
+    WHERE d.home_amount IS DISTINCT FROM d.amount`,
+
   'Monthly totals equal their shares': sql`
     SELECT concat_ws(' ', ${TOTALS_KEY}) AS id FROM (
       ${monthlyTotalsOf(sql`(SELECT *, -1 AS sign FROM cost_shares)`)}

@@ -6,7 +6,16 @@ import { defineRoutes } from '../http/route';
 export const MAX_IMPORT_ROWS = 20_000;
 export const MAX_UNZIPPED_MB = 50;
 
-const IMPORT_KINDS = ['staff', 'advances', 'fares', 'rates', 'subjects', 'expense-types', 'budget-used', 'deals'] as const;
+const IMPORT_KINDS = [
+  'staff',
+  'advances',
+  'fares',
+  'rates',
+  'subjects',
+  'expense-types',
+  'budget-used',
+  'deals',
+] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
 
 export const TABLE_FORMATS = ['xlsx', 'csv'] as const;

@@ -47,7 +47,13 @@ const reportRow = z.object({
 });
 export type ReportRow = z.infer<typeof reportRow>;
 
-const report = z.object({ rows: z.array(reportRow), total: decimal, against, budget: budgetUse.optional(), unconverted: unconvertedDeals.optional() });
+const report = z.object({
+  rows: z.array(reportRow),
+  total: decimal,
+  against,
+  budget: budgetUse.optional(),
+  unconverted: unconvertedDeals.optional(),
+});
 export type Report = z.infer<typeof report>;
 
 const figureChoice = z.object({
@@ -78,7 +84,13 @@ const reportLine = z.object({
   amount: decimal.describe('Its part of the figure'),
   against,
   deal: z
-    .object({ account: z.string().nullable(), owner: z.string().nullable(), amount: decimal, currency: z.string(), hasRate: z.boolean() })
+    .object({
+      account: z.string().nullable(),
+      owner: z.string().nullable(),
+      amount: decimal,
+      currency: z.string(),
+      hasRate: z.boolean(),
+    })
     .optional()
     .describe('As its CRM has it'),
 });

@@ -71,7 +71,9 @@ export function reportText(query: ReportQuery, language: Language) {
 
   const figures: Figure[] = [
     { heading: kind.amount, unit: 'money', of: ({ amount }) => amount },
-    ...(kind.against ? [{ heading: kind.against, unit: 'money', of: ({ against }: Figures) => against, opens } as const] : []),
+    ...(kind.against
+      ? [{ heading: kind.against, unit: 'money', of: ({ against }: Figures) => against, opens } as const]
+      : []),
     ...kind.figures,
     ...(query.compareFrom ? COMPARISON : []),
   ];
@@ -99,8 +101,8 @@ export function reportText(query: ReportQuery, language: Language) {
       })),
 
     /** What the figures leave out. */
-    warningOf({ unconverted = [] }: Report, homeCurrency: string) {
-      const amounts = unconverted.map(({ amount, currency }) => formatMoney(amount, currency, { homeCurrency }));
+    warningOf({ unconverted = [] }: Report, home: string) {
+      const amounts = unconverted.map(({ amount, currency }) => formatMoney(amount, currency, { home, trim: false }));
       return amounts.length > 0 ? words(UNCONVERTED, { amounts: amounts.join(' + ') }) : undefined;
     },
 

@@ -1,13 +1,17 @@
 import { api, type Project } from '@defray/core';
+import { compact, uniq } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { FormSheet, useSheetForm } from '@/components/form/form-sheet';
 import { Panel } from '@/components/ui';
+import { useAccounts } from '@/features/crm/use-accounts';
 import { useBudget } from '@/features/departments/use-budget';
 import { useChange } from '@/lib/query';
 
 export function ProjectSheet({ project, onClose }: { project?: Project; onClose: () => void }) {
   const { t } = useTranslation();
   const budget = useBudget();
+  const { data: accounts = [], nameOf } = useAccounts();
+  const optionOf = (id: string) => ({ value: id, label: nameOf(id) });
   const create = useChange('createProject');
   const update = useChange('updateProject');
   const sheet = useSheetForm({
@@ -43,12 +47,14 @@ export function ProjectSheet({ project, onClose }: { project?: Project; onClose:
       </form.AppField>
       <form.AppField name="crmAccountId">
         {(field) => (
-          <field.Text
+          <field.Picker
             label={t('projects.crm')}
             placeholder={t('common.optional')}
             hint={t('projects.crmHint')}
-            autoCapitalize="none"
-            autoCorrect={false}
+            searchLabel={t('projects.crmSearch')}
+            options={uniq(compact([field.state.value, ...accounts.map(({ id }) => id)])).map(optionOf)}
+            typedOption={optionOf}
+            action={{ label: t('projects.crmNone'), onPress: () => field.handleChange('') }}
           />
         )}
       </form.AppField>

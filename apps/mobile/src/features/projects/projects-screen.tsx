@@ -3,6 +3,7 @@ import { partition } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, IconTile, List, Row, Screen, SearchField } from '@/components/ui';
+import { useAccounts } from '@/features/crm/use-accounts';
 import { RoleGate } from '@/features/settings/role-gate';
 import { useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
@@ -15,9 +16,11 @@ export function ProjectsScreen() {
   const format = useFormat();
   const errorText = useErrorText();
   const { data: projects, error, refetch } = useAll('listProjects');
+  const { nameOf } = useAccounts();
   const [query, setQuery] = useState('');
   const [open, setOpen] = useState<{ project?: Project }>();
-  const found = projects && search(projects, query, ({ name, crmAccountId }) => `${name} ${crmAccountId ?? ''}`);
+  const found =
+    projects && search(projects, query, ({ name, crmAccountId }) => `${name} ${nameOf(crmAccountId ?? '')}`);
   const add = { label: t('projects.add'), onPress: () => setOpen({}) };
   const any = Boolean(projects?.length);
 
@@ -39,7 +42,7 @@ export function ProjectsScreen() {
               position={position}
               leading={<IconTile name="folder-kanban" tone={project.active ? 'info' : 'muted'} />}
               title={project.name}
-              subtitle={project.crmAccountId && t('projects.crmOf', { id: project.crmAccountId })}
+              subtitle={project.crmAccountId && nameOf(project.crmAccountId)}
               value={project.budget && format.money(project.budget, undefined, { trim: true })}
               badge={!project.budget && t('departments.noBudget')}
               chevron

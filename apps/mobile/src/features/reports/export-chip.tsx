@@ -39,7 +39,7 @@ export function ExportChip({ view, report }: { view: ReportView; report?: Report
 
   const tables = (content: 'rows' | 'lines') =>
     TABLE_FORMATS.map((format) => {
-      const query = { ...view.query, ...pick(view.chosen, ['row', 'stage']), content, format, language };
+      const query = { ...view.query, ...pick(view.chosen, ['row', 'stage', 'side']), content, format, language };
       const name = content === 'rows' ? fileNameOf(view) : t('reports.export.linesOf', { name: fileNameOf(view) });
       const start = () => download.mutate({ name, format, load: () => client.exportReport({ query }) }, ending);
       return content === 'rows'

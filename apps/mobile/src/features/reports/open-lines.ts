@@ -16,7 +16,7 @@ export function openLines(view: ReportView, row?: ReportRow, opens?: Figure['ope
   const params: Partial<Choices> = {
     ...view.chosen,
     row: row && (row.id ?? NO_ROW),
-    ...(opens === 'earlier' ? earlierFigure(view, row) : { stage: opens }),
+    ...(opens === 'earlier' ? earlierFigure(view, row) : opens === 'spending' ? { side: opens } : { stage: opens }),
   };
   router.push({ pathname: '/reports/lines', params: pickBy(params, (value) => value !== undefined) });
 }

@@ -18,7 +18,7 @@ export type ReportBodyProps = { view: ReportView; report: Report; shown: number 
 /** A bar for each row, over a thin one for what it is held against. */
 export function ReportBars({ view, report, shown }: ReportBodyProps) {
   const { t } = useTranslation();
-  const { nameOf, legendOf } = useReportWords(view);
+  const { nameOf, legendOf, costOf } = useReportWords(view);
   const shapesOf = shapesFor(view, report.rows);
 
   return (
@@ -37,6 +37,11 @@ export function ReportBars({ view, report, shown }: ReportBodyProps) {
             </View>
             <Shapes {...shapesOf(row)} width="100%" />
             {row.budget && <BudgetLine use={row.budget} />}
+            {view.query.report === 'sales' && (
+              <Text variant="secondary" tabular>
+                {costOf(row)}
+              </Text>
+            )}
           </Pressable>
         ))}
         <View className="flex-row flex-wrap items-center gap-x-4 gap-y-1 px-3.5 py-2">
@@ -83,9 +88,10 @@ function Bar({ ink, x = 0, width, ...shape }: Shape) {
   return <Rect {...shape} x={`${x}%`} width={`${width}%`} rx={Math.min(3, shape.height / 2)} fill={useColor(ink)} />;
 }
 
-function Amounts({ view: { kind, text }, row: { amount, against } }: { view: ReportView; row: ReportRow }) {
+function Amounts({ view: { kind, text, query }, row: { amount, against } }: { view: ReportView; row: ReportRow }) {
   const { t } = useTranslation();
   const { money } = useFormat();
+  if (query.report === 'sales') return <Money amount={amount} />;
   return (
     <>
       {kind.against ? (

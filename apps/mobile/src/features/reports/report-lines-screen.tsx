@@ -1,4 +1,4 @@
-import { NO_ROW, STAGE_WORDS, type ReportLine } from '@defray/core';
+import { NO_ROW, SIDE_WORDS, SIDES, STAGE_WORDS, type ReportLine } from '@defray/core';
 import { compact, omit, pickBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -13,11 +13,13 @@ import {
   Row,
   type RowPosition,
   Screen,
+  Segmented,
   Skeleton,
   Text,
 } from '@/components/ui';
 import { usePagedList } from '@/features/cashier/use-paged-list';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
+import { DealRow } from '@/features/crm/deal-row';
 import { useFormat } from '@/lib/format';
 import { usePages, useRoute } from '@/lib/query';
 import { ExportChip } from './export-chip';
@@ -31,15 +33,15 @@ export function ReportLinesScreen() {
   const format = useFormat();
   const view = useReportView();
   const { query, text, kind, chosen } = view;
-  const { row: rowId, stage } = chosen;
+  const { row: rowId, stage, side } = chosen;
   const { nameOf } = useReportWords(view);
   const { filterName } = useFilterOptions();
   const { data: report, isLoading } = useRoute('getReport', { query });
-  const list = usePagedList(usePages('listReportLines', { query: { ...query, row: rowId, stage } }));
+  const list = usePagedList(usePages('listReportLines', { query: { ...query, row: rowId, stage, side } }));
 
   const row = report?.rows.find(({ id }) => (id ?? NO_ROW) === rowId);
   const figures = rowId === undefined ? report && { ...report, amount: report.total } : row;
-  const amount = stage ? figures?.budget?.[stage] : figures?.amount;
+  const amount = stage ? figures?.budget?.[stage] : figures?.[side === 'spending' ? 'against' : 'amount'];
   const filters = kind.filters.map((filter) => filterName(filter, query[`${filter}Id`]));
 
   function sectionOf({ paidOn, date, stage: own, source }: ReportLine) {
@@ -51,21 +53,39 @@ export function ReportLinesScreen() {
     <Screen
       title={row ? nameOf(row) : text.words(kind.title)}
       subtitle={compact([view.periodName, stage && text.words(STAGE_WORDS[stage]), ...filters]).join(' · ')}
-      back={{ pathname: '/reports', params: pickBy(omit(chosen, ['row', 'stage']), Boolean) }}
+      back={{ pathname: '/reports', params: pickBy(omit(chosen, ['row', 'stage', 'side']), Boolean) }}
       actions={<ExportChip view={view} />}
+      toolbar={
+        query.report === 'sales' && (
+          <Segmented
+            label={text.words(kind.title)}
+            options={SIDES.map((value) => ({ value, label: text.words(SIDE_WORDS[value]) }))}
+            value={side ?? 'earning'}
+            onChange={(value) => view.choose({ side: value })}
+          />
+        )
+      }
       scroll={false}
     >
       <List
         {...list}
         sectionOf={sectionOf}
-        renderItem={(line, position) => <LineRow view={view} line={line} position={position} filterName={filterName} />}
+        renderItem={(line, position) =>
+          line.deal ? (
+            <DealRow line={line} deal={line.deal} position={position} />
+          ) : (
+            <LineRow view={view} line={line} position={position} filterName={filterName} />
+          )
+        }
         header={
           <View className="px-0.5">
             {amount ? <Money amount={amount} variant="display" /> : isLoading && <Skeleton className="my-1 h-8 w-44" />}
             <Text variant="secondary">{text.counts}</Text>
           </View>
         }
-        footer={list.items?.some(({ recordId }) => !recordId) && <Note>{t('reports.lines.closed')}</Note>}
+        footer={
+          list.items?.some(({ recordId, deal }) => !recordId && !deal) && <Note>{t('reports.lines.closed')}</Note>
+        }
         empty={<EmptyState icon="list" tone="muted" title={t('reports.lines.empty')} />}
       />
     </Screen>

@@ -2,6 +2,7 @@ import { GROUPING_WORDS, REPORT_NAMES, REPORTS, type Report } from '@defray/core
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Banner, ErrorState, Money, PRESSABLE, Screen, Skeleton, SkeletonRows, Text } from '@/components/ui';
+import { SalesNotices } from '@/features/crm/sales-notices';
 import { useRefreshOnReturn } from '@/features/documents/use-refresh-on-return';
 import { useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
@@ -48,6 +49,7 @@ export function ReportsScreen() {
         </Banner>
       )}
       {(report || !error) && <Headline view={view} report={report} />}
+      {report && query.report === 'sales' && <SalesNotices {...report} />}
       <TabStrip
         label={t('reports.groupBy')}
         options={kind.groupings.map((value) => ({ value, label: text.words(GROUPING_WORDS[value]) }))}

@@ -64,6 +64,6 @@ export function useReportPrintout(view: ReportView) {
     figure: { label: view.periodName, amount: money(report.total) },
     body: markup`
       <p class="muted">${[...text.notesOf(currency, filterName), t('reports.export.made', { date: view.today })].join(' · ')}</p>
-      <p>${comparisonOf(report)}</p>${chartOf(report)}${tableOf(report)}`,
+      <p>${comparisonOf(report)}</p><p>${text.warningOf(report, currency)}</p>${chartOf(report)}${tableOf(report)}`,
   });
 }

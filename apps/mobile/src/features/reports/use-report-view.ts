@@ -1,5 +1,5 @@
 import { dateIn, EXTRAS, fields, PERSON_ROLES, REPORT_NAMES, REPORTS, reportText, settledQuery } from '@defray/core';
-import type { Language } from '@defray/core';
+import { SIDES, type Language } from '@defray/core';
 import { pick } from 'es-toolkit';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -30,6 +30,7 @@ const address = z.object({
   projectId: optional(fields.id),
   personId: optional(fields.id),
   row: optional(z.string()),
+  side: optional(z.enum(SIDES)),
   stage: optional(z.enum(['paid', 'approved', 'pending'])),
 });
 export type Choices = z.output<typeof address>;

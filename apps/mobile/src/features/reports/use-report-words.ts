@@ -1,4 +1,4 @@
-import { STAGE_WORDS, toDecimal, toMinor, type Figure, type Report, type ReportRow } from '@defray/core';
+import { costShareOf, STAGE_WORDS, toDecimal, toMinor, type Figure, type Report, type ReportRow } from '@defray/core';
 import { compact, upperFirst } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/lib/format';
@@ -24,8 +24,15 @@ export function useReportWords(view: ReportView) {
     return change === 0 ? t('reports.same', words) : t(change > 0 ? 'reports.more' : 'reports.less', words);
   }
 
+  function costOf(figures: Pick<ReportRow, 'amount' | 'against'>) {
+    const percent = costShareOf(figures);
+    const spent = kind.against && { label: text.words(kind.against), amount: format.money(figures.against ?? 0) };
+    return compact([spent && t('reports.against', spent), percent && t('crm.costShare', { percent })]).join(' · ');
+  }
+
   function comparisonOf(report: Report) {
     if (!kind.against) return changeText(report);
+    if (query.report === 'sales') return costOf({ ...report, amount: report.total });
     if (!report.against) return '';
     const excess = toMinor(report.total, currency) - toMinor(report.against, currency);
     const amount = format.money(toDecimal(Math.abs(excess), currency));
@@ -59,6 +66,7 @@ export function useReportWords(view: ReportView) {
 
   return {
     comparisonOf,
+    costOf,
     legendOf,
     nameOf: (row: ReportRow) =>
       query.by === 'month' && row.id ? format.month(row.id) : compact([row.code, text.nameOf(row)]).join(' '),

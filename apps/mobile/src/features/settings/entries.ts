@@ -93,6 +93,7 @@ export const SETTINGS: Required<MenuEntry>[] = [
     hint: 'rates.summary',
     roles: BOOKKEEPERS,
   },
+  { href: '/settings/crm', icon: 'briefcase', tone: 'accent', title: 'crm.title', hint: 'crm.summary', roles: ADMINS },
   { href: '/settings/flows', icon: 'route', tone: 'info', title: 'flows.title', hint: 'flows.summary', roles: ADMINS },
   { ...STAND_INS, roles: ADMINS },
   {

@@ -9,6 +9,8 @@ export { ChartImportScreen } from '@/features/chart/chart-imports';
 export { ChartScreen } from '@/features/chart/chart-screen';
 export { TypeScreen } from '@/features/chart/editor/type-screen';
 export { InvoiceDetailsScreen } from '@/features/companies/invoice-details-screen';
+export { CrmScreen, DealImportScreen } from '@/features/crm/crm-screen';
+export { MatchingScreen } from '@/features/crm/matching-screen';
 export { DelegationsScreen } from '@/features/delegations/delegations-screen';
 export { FilingScreen } from '@/features/delegations/filing-screen';
 export { DepartmentsScreen } from '@/features/departments/departments-screen';

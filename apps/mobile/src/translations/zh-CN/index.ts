@@ -10,6 +10,7 @@ export { default as claims } from './claims.json';
 export { default as common } from './common.json';
 export { default as companies } from './companies.json';
 export { default as compare } from './compare.json';
+export { default as crm } from './crm.json';
 export { default as delegations } from './delegations.json';
 export { default as departments } from './departments.json';
 export { default as documents } from './documents.json';

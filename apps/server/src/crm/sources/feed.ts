@@ -13,7 +13,10 @@ const party = z
 const deal = z.object({
   id,
   name: label.nullish(),
-  status: z.string().toLowerCase().pipe(z.enum(['won', 'open', 'lost'])),
+  status: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(['won', 'open', 'lost'])),
   amount: figure.nullable().default(null),
   currency: fields.currency.nullable().default(null),
   closedOn: fields.calendarDate.nullable().default(null),
@@ -27,7 +30,7 @@ const listing = z.object({ deals: z.array(deal), next: z.string().nullish() });
 export const feed: CrmSource = async function* ({ url, key }, signal) {
   const headers = { Accept: 'application/json', ...(key && { Authorization: `Bearer ${key}` }) };
   const asked = new Set<string>();
-  for (let address = new URL(url); ; ) {
+  for (let address = new URL(url); ;) {
     asked.add(address.href);
     const { deals, next } = await fetchJson(address, { headers, signal }, listing);
     yield deals.map(({ status, name, ...rest }) => ({ ...rest, name: name ?? '', won: status === 'won' }));
