@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { Readable } from 'node:stream';
 import { gunzipSync } from 'node:zlib';
 import sql from 'sql-template-tag';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
@@ -49,6 +50,14 @@ test('a restore brings back every value, goes on counting, and is all or nothing
   expect(await there.getDocument(on(claim))).toMatchObject({ payeeAccount: number, lines: [{ merchant }] });
   expect(String(await there.downloadFile(on(file)))).toBe('Taxi 100.00');
   expect((await there.payDocument(on(claim))).timeline.at(-1)).toMatchObject({ type: 'paid' });
+});
+
+test('a backup is not written through a link that someone left in its way', async () => {
+  const folder = mkdtempSync(join(tmpdir(), 'defray-'));
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  symlinkSync(join(folder, 'copy'), join(folder, 'backup.partial'));
+  await saveBackup(Readable.from('secret'), join(folder, 'backup'));
+  expect(readdirSync(folder)).toEqual(['backup']);
 });
 
 test('the embedded database keeps its newest daily backups, and PostgreSQL is left to its operator', async () => {

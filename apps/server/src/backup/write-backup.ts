@@ -1,5 +1,6 @@
 import { createWriteStream } from 'node:fs';
 import { rename, rm } from 'node:fs/promises';
+import { dirname } from 'node:path';
 import { pipeline, type Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { pipeline as pipeAll } from 'node:stream/promises';
@@ -15,6 +16,7 @@ import { schemaOf } from '../platform/database/migrate';
 import { openBlobStore } from '../platform/files/open-blob-store';
 import { loadSecret } from '../platform/keys';
 import type { Settings } from '../platform/settings';
+import { syncFolder } from '../platform/sync-folder';
 import { FORMAT, type Manifest } from './format';
 
 /** A confidential message must not outlive its reading. The other two a database makes for itself. */
@@ -76,8 +78,11 @@ export function streamBackup(db: Database, settings: Settings): Readable {
 export async function saveBackup(backup: Readable, path: string): Promise<void> {
   const unfinished = `${path}.partial`;
   try {
-    await pipeAll(backup, createWriteStream(unfinished, { mode: 0o600, flush: true }));
+    // A file that is already there would keep its owner and its permissions.
+    await rm(unfinished, { force: true });
+    await pipeAll(backup, createWriteStream(unfinished, { flags: 'wx', mode: 0o600, flush: true }));
     await rename(unfinished, path);
+    await syncFolder(dirname(path));
   } finally {
     await rm(unfinished, { force: true });
   }

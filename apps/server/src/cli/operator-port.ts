@@ -10,7 +10,7 @@ import { pipeline } from 'node:stream/promises';
 import { Logger, type INestApplicationContext } from '@nestjs/common';
 import writeFileAtomic from 'write-file-atomic';
 import { createApp } from '../create-app';
-import { FolderInUse } from '../platform/data-folder';
+import { FolderInUse, OPERATOR_FILE } from '../platform/data-folder';
 import { Upkeep } from '../platform/database/upkeep';
 import { carries } from '../platform/http/bearer';
 import type { Settings } from '../platform/settings';
@@ -20,7 +20,7 @@ import { perform, type Order } from './operations';
 /** A command that stops reading must not keep the embedded database's one connection. */
 const STALL_MS = 30_000;
 
-const pathOf = ({ DEFRAY_DATA_DIR }: Settings) => join(DEFRAY_DATA_DIR, 'operator.json');
+const pathOf = ({ DEFRAY_DATA_DIR }: Settings) => join(DEFRAY_DATA_DIR, OPERATOR_FILE);
 
 /**
  * One process at a time can open the embedded database, so a running server performs the operator's commands. It takes

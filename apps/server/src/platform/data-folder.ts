@@ -1,6 +1,9 @@
-import { closeSync, mkdirSync, openSync } from 'node:fs';
+import { closeSync, mkdirSync, openSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { StartupError } from './startup-error';
+
+/** Where the server that holds the lock takes the operator's commands. */
+export const OPERATOR_FILE = 'operator.json';
 
 export class FolderInUse extends StartupError {}
 
@@ -17,7 +20,11 @@ export async function lockDataFolder(folder: string): Promise<() => void> {
   const { tryLock } = await import('fs-native-extensions');
   const descriptor = openSync(join(folder, 'lock'), 'a+');
   const release = () => closeSync(descriptor);
-  if (tryLock(descriptor)) return release;
+  if (tryLock(descriptor)) {
+    // Any program may have taken an earlier server's port since.
+    rmSync(join(folder, OPERATOR_FILE), { force: true });
+    return release;
+  }
   release();
   throw new FolderInUse(`The data folder ${folder} is in use by another Defray. Stop it, or set DEFRAY_DATA_DIR.`);
 }

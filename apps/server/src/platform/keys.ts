@@ -1,8 +1,9 @@
 import { createCipheriv, createDecipheriv, createHmac, hkdfSync, randomBytes } from 'node:crypto';
 import { existsSync, readFileSync, renameSync } from 'node:fs';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import writeFileAtomic from 'write-file-atomic';
 import type { Settings } from './settings';
+import { syncFolderNow } from './sync-folder';
 
 const CIPHER = 'aes-256-gcm';
 const NONCE_BYTES = 12;
@@ -10,13 +11,16 @@ const TAG_BYTES = 16;
 
 export const SECRET_FILE = 'secret.key';
 
-const OWNER_ONLY = { mode: 0o600 };
+function saveSecret(path: string, secret: string) {
+  writeFileAtomic.sync(path, secret, { mode: 0o600 });
+  syncFolderNow(dirname(path));
+}
 
 /** Makes one at the first start. */
 export function loadSecret({ DEFRAY_SECRET, DEFRAY_DATA_DIR }: Settings): string {
   if (DEFRAY_SECRET) return DEFRAY_SECRET;
   const path = join(DEFRAY_DATA_DIR, SECRET_FILE);
-  if (!existsSync(path)) writeFileAtomic.sync(path, randomBytes(32).toString('base64url'), OWNER_ONLY);
+  if (!existsSync(path)) saveSecret(path, randomBytes(32).toString('base64url'));
   return readFileSync(path, 'utf8').trim();
 }
 
@@ -25,7 +29,7 @@ export function adoptSecret(settings: Settings, secret: string): void {
   if (settings.DEFRAY_SECRET) return;
   const path = join(settings.DEFRAY_DATA_DIR, SECRET_FILE);
   if (existsSync(path) && loadSecret(settings) !== secret) renameSync(path, `${path}.${Date.now()}`);
-  writeFileAtomic.sync(path, secret, OWNER_ONLY);
+  saveSecret(path, secret);
 }
 
 /** Every key of an installation, each derived for one purpose from its one secret. */

@@ -7,6 +7,7 @@ import type { DataSource, EntityManager } from 'typeorm';
 interface OpenTransaction {
   manager: EntityManager;
   afterCommit: (() => void)[];
+  hasFailed?: boolean;
 }
 
 const propertyOf = memoize((column: string) => column.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase()));
@@ -27,13 +28,24 @@ export class Database implements OnApplicationShutdown {
   ) {}
 
   get manager(): EntityManager {
-    return this.open.getStore()?.manager ?? this.source.manager;
+    const transaction = this.open.getStore();
+    // Work that ran beside whatever failed would be sent after the ROLLBACK, and be committed on its own.
+    if (transaction?.hasFailed) throw new Error('This transaction has been rolled back');
+    return transaction?.manager ?? this.source.manager;
   }
 
   async transaction<Result>(work: () => Promise<Result>): Promise<Result> {
     if (this.open.getStore()) return work();
     const afterCommit: (() => void)[] = [];
-    const result = await this.source.transaction((manager) => this.open.run({ manager, afterCommit }, work));
+    const result = await this.source.transaction(async (manager) => {
+      const transaction: OpenTransaction = { manager, afterCommit };
+      try {
+        return await this.open.run(transaction, work);
+      } catch (error) {
+        transaction.hasFailed = true;
+        throw error;
+      }
+    });
     for (const callback of afterCommit) callback();
     return result;
   }

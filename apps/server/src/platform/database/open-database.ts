@@ -8,6 +8,7 @@ import { Database } from './database';
 import { startEmbedded } from './embedded';
 import { migrate, type Upgrade } from './migrate';
 import { MIGRATIONS } from './migrations';
+import { OutageReportingPool } from './outages';
 import { PreparingClient } from './preparing-client';
 import { columnOf } from './rows-of';
 
@@ -30,7 +31,11 @@ class SnakeCaseColumns extends DefaultNamingStrategy {
 async function connectionTo({ DATABASE_URL, DEFRAY_DATA_DIR }: Settings, inMemory: boolean) {
   if (DATABASE_URL && !inMemory)
     return {
-      options: { url: DATABASE_URL, connectTimeoutMS: 10_000, extra: { idleTimeoutMillis: IDLE_MS, keepAlive: true } },
+      options: {
+        url: DATABASE_URL,
+        connectTimeoutMS: 10_000,
+        extra: { idleTimeoutMillis: IDLE_MS, keepAlive: true, keepAliveInitialDelayMillis: 30_000 },
+      },
       stop: undefined,
     };
 
@@ -61,6 +66,7 @@ export async function openDatabase(
   const { options, stop } = await connectionTo(settings, inMemory);
   const source = new DataSource({
     type: 'postgres',
+    driver: { Pool: OutageReportingPool },
     entities,
     migrations: MIGRATIONS.slice(0, schema),
     namingStrategy: new SnakeCaseColumns(),

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import pg from 'pg';
 
 /** Each connection keeps a plan for each name, so their number is bounded. Any further statement is planned every time. */
@@ -19,8 +20,25 @@ function nameOf(text: string, values: unknown[]) {
 
 /** Prepares what TypeORM sends. For the short statements of a request, planning costs more than running. */
 export class PreparingClient extends pg.Client {
-  override query = ((text: unknown, values: unknown, ...rest: unknown[]) => {
-    const statement = typeof text === 'string' && Array.isArray(values) ? { text, name: nameOf(text, values) } : text;
-    return Reflect.apply(pg.Client.prototype.query, this, [statement, values, ...rest]);
+  private previous: Promise<unknown> = Promise.resolve();
+
+  constructor(config?: pg.ClientConfig) {
+    super(config);
+    // Between the pool's listener and TypeORM's there is a moment with none, when an error would end the process.
+    this.on('error', noop);
+  }
+
+  /** Reads that run side by side share their transaction's connection, and `pg` wants one statement at a time. */
+  override query = ((text: string, values: unknown[] = []) => {
+    const result = this.previous.then(() => this.run(text, values));
+    this.previous = result.then(noop, noop);
+    return result;
   }) as pg.Client['query'];
+
+  private async run(text: string, values: unknown[]) {
+    const result = await super.query({ text, values, name: nameOf(text, values) });
+    // After a failed statement PostgreSQL answers COMMIT with a rollback, and with no error.
+    if (text === 'COMMIT' && result.command !== text) throw new Error('A transaction went on after a failed statement');
+    return result;
+  }
 }

@@ -1,6 +1,6 @@
-import { Injectable, type OnApplicationBootstrap, type OnModuleDestroy } from '@nestjs/common';
+import { Injectable, Logger, type OnApplicationBootstrap, type OnModuleDestroy } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import { Clock, MINUTE_MS } from '../clock';
+import { Clock, HOUR_MS, MINUTE_MS } from '../clock';
 import { Database } from '../database/database';
 import { BackgroundLoop } from './background-loop';
 
@@ -37,7 +37,15 @@ export class Jobs implements OnApplicationBootstrap, OnModuleDestroy {
         INSERT INTO jobs (name, next_run_at) VALUES (${name}, ${this.clock.after(everyMs)})
         ON CONFLICT (name) DO UPDATE SET next_run_at = excluded.next_run_at WHERE jobs.next_run_at <= ${this.clock.now()}
         RETURNING name`);
-      if (claimed.length > 0) await work();
+      if (claimed.length > 0) await work().catch((error: Error) => this.retrySoon(name, error));
     }
+  }
+
+  /** A daily backup that met a full disk should not wait another day. */
+  private retrySoon(name: string, error: Error) {
+    Logger.error(`${name}: ${error.message}`, error.stack, 'Jobs');
+    return this.db.rows(
+      sql`UPDATE jobs SET next_run_at = least(next_run_at, ${this.clock.after(HOUR_MS)}) WHERE name = ${name}`,
+    );
   }
 }
