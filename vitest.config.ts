@@ -4,20 +4,23 @@ import { build } from 'rolldown';
 import { defineConfig, type Plugin } from 'vitest/config';
 import { bundleOptions } from './scripts/bundle.mjs';
 
-/** The process that reads files is plain Node, which runs no TypeScript, so tests start it from a bundle too. */
-const bundledReader: Plugin = {
-  name: 'bundled-reader',
+const WORKERS = resolve('.cache/test-workers');
+const TASK_WORKER = /\.\/((reading|parsing)-worker\.mjs)/;
+let bundling: Promise<unknown> | undefined;
+
+/** The processes that read files are plain Node, which runs no TypeScript, so tests start them from a bundle too. */
+const bundledWorkers: Plugin = {
+  name: 'bundled-workers',
   enforce: 'pre',
-  async transform(code, id) {
-    if (!id.endsWith('/reader-process.ts')) return undefined;
-    const dir = resolve('.cache/test-workers');
-    await build(bundleOptions({}, dir));
-    return { code: code.replace('./reading-worker.mjs', `${pathToFileURL(dir)}/reading-worker.mjs`), map: null };
+  async transform(code) {
+    if (!TASK_WORKER.test(code)) return undefined;
+    await (bundling ??= build(bundleOptions({}, WORKERS)));
+    return { code: code.replace(TASK_WORKER, `${pathToFileURL(WORKERS)}/$1`), map: null };
   },
 };
 
 export default defineConfig({
-  plugins: [bundledReader],
+  plugins: [bundledWorkers],
   oxc: { decorator: { legacy: true, emitDecoratorMetadata: true } },
   test: {
     include: ['{packages/core,apps/server,dev}/**/*.test.ts'],

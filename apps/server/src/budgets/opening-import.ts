@@ -8,6 +8,7 @@ import { Database } from '../platform/database/database';
 import { rowsOf } from '../platform/database/rows-of';
 import { Events } from '../platform/events/events';
 import type { Caller } from '../platform/http/caller';
+import { mapInSlices } from '../platform/slices';
 import { cell, compareRow, Imports } from '../platform/tables';
 import type { Columns, ImportPlan, PlannedRow, TableRow } from '../platform/tables';
 import { folded } from '../platform/tables/spellings';
@@ -112,7 +113,7 @@ export class OpeningImport implements OnModuleInit {
     }
 
     const changed: Opening[] = [];
-    const planned = rows.map(({ row, values }): PlannedRow => {
+    const planned = await mapInSlices(rows, ({ row, values }): PlannedRow => {
       const opening = read({ row, values });
       const shown = { row, label: values.department ?? values.project ?? '' };
       if ('code' in opening) return { ...shown, status: 'error', refusal: opening };

@@ -14,6 +14,7 @@ import { Directories } from '../members/directories';
 import { Counters } from '../platform/database/counters';
 import { Database } from '../platform/database/database';
 import type { Caller } from '../platform/http/caller';
+import { mapInSlices } from '../platform/slices';
 import { cell, Imports, nameIn, type Columns, type ImportDefinition, type ImportPlan } from '../platform/tables';
 import type { PlannedRow, TableRow, Values } from '../platform/tables';
 import { Moves } from '../workflow/moves';
@@ -107,7 +108,7 @@ export class AdvanceImport implements ImportDefinition<typeof COLUMNS>, OnModule
     const unmatched = groupBy(paid, keyOf);
 
     const openings: Opening[] = [];
-    const rows = given.map(({ row, values }): PlannedRow => {
+    const rows = await mapInSlices(given, ({ row, values }): PlannedRow => {
       const namesakes = byName[`:${folded(values.member)}`] ?? [];
       const refusal = refusalOfRow(caller, values, namesakes.length);
       const member = namesakes[0]?.member;

@@ -6,6 +6,7 @@ import { Database } from '../platform/database/database';
 import { Events } from '../platform/events/events';
 import type { Caller } from '../platform/http/caller';
 import { refuse } from '../platform/refused';
+import { mapInSlices } from '../platform/slices';
 import { compareRow, Imports, type ImportPlan, type PlannedRow, type TableRow } from '../platform/tables';
 import { CrmLinkEntity } from './crm-link.entity';
 import { earningOf, type Deal, type ReadDeal } from './deal';
@@ -64,7 +65,7 @@ export class DealImport implements OnModuleInit {
     const changed: Deal[] = [];
     const removedIds: string[] = [];
 
-    const planned = rows.map(({ row, values }): PlannedRow => {
+    const planned = await mapInSlices(rows, ({ row, values }): PlannedRow => {
       const shown = { row, label: values.name ?? values.id ?? '' };
       const error = (refusal: Refusal): PlannedRow => ({ ...shown, status: 'error', refusal });
       if (hasIds && !values.id) return error({ code: 'cell_required', field: 'id' });

@@ -26,6 +26,8 @@ const endpoints = createServer((request, response) => {
   const reply = replies[name];
   asked.push({ name, key: request.headers['x-key'], ...Object.fromEntries(searchParams) });
   if (typeof reply === 'number') response.writeHead(reply, { location: '/B' }).end();
+  else if (reply?.fault)
+    response.writeHead('soapaction' in request.headers ? 500 : 400, { 'content-type': 'text/xml' }).end(reply.fault);
   else if (reply) response.end(typeof reply === 'string' ? reply : JSON.stringify(reply));
 }).listen(0, '127.0.0.1');
 await once(endpoints, 'listening');
@@ -110,6 +112,12 @@ test.each([
   replies.C = reply;
   expect((await search()).items[0].offers).toHaveLength(3);
   expect(await healthOf('C')).toMatchObject({ status, detail });
+});
+
+test('a SOAP fault, which comes with the status 500, is shown in the airline’s own words', async () => {
+  replies.Airline = { fault: inSoap('<s:Fault><faultstring>Unknown agency</faultstring></s:Fault>') };
+  await search();
+  expect(await healthOf('Airline')).toMatchObject({ status: 'failed', detail: 'Unknown agency' });
 });
 
 test('a bad record, or one for another day or city, costs only itself', async () => {

@@ -4,10 +4,14 @@ import { MAX_XML_MB, Unreadable } from './xml';
 export class SourceRefusal extends Error {}
 
 /** The reply of a server that the settings name. */
-export async function download(url: URL | string, init: RequestInit): Promise<Buffer> {
+export async function download(
+  url: URL | string,
+  init: RequestInit,
+  isAlsoWanted?: (response: Response) => boolean,
+): Promise<Buffer> {
   // A redirect would lead to a host that the settings do not name.
   const response = await fetch(url, { ...init, redirect: 'manual' });
-  if (!response.ok) {
+  if (!response.ok && !isAlsoWanted?.(response)) {
     await response.body?.cancel();
     throw new SourceRefusal(`HTTP ${response.status}`);
   }

@@ -75,8 +75,8 @@ export const looksLikeXml = (bytes: Buffer) => /^\s*</.test(bytes.toString('utf8
 
 const DECLARED_ENCODING = /^<\?xml[^>]+encoding=["'](gbk|gb2312|gb18030|iso-8859-15?|windows-125\d)["']/i;
 
-/** The root element of a document. A DOCTYPE is refused, so no entity is ever defined, let alone fetched. */
-export function readXml(bytes: Uint8Array): XmlElement {
+/** A DOCTYPE is refused, so no entity is ever defined, let alone fetched. */
+export function parseXml(bytes: Uint8Array): Node {
   if (bytes.length > MAX_XML_MB * 2 ** 20)
     throw new Unreadable(`The XML is larger than ${MAX_XML_MB} MB`, { reason: 'too_large' });
   const encoding = DECLARED_ENCODING.exec(String.fromCharCode(...bytes.subarray(0, 100)))?.[1];
@@ -85,12 +85,18 @@ export function readXml(bytes: Uint8Array): XmlElement {
     throw new Unreadable('This is a web page, or XML with a DOCTYPE, which is not read', { reason: 'doctype' });
   try {
     SyntaxValidator.validate(text);
-    const [root] = new XmlElement('', parser.parse(text)).children;
-    if (root) return root;
+    return parser.parse(text);
   } catch (cause) {
     const { message } = cause as Error;
     const reason = /nested tags/i.test(message) ? 'too_large' : 'damaged';
     throw new Unreadable(`This is not readable XML: ${message.slice(0, 200)}`, { cause, reason });
   }
+}
+
+export function rootOf(document: Node): XmlElement {
+  const [root] = new XmlElement('', document).children;
+  if (root) return root;
   throw new Unreadable('The XML is empty');
 }
+
+export const readXml = (bytes: Uint8Array) => rootOf(parseXml(bytes));

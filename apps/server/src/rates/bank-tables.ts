@@ -3,6 +3,7 @@ import { attempt, groupBy, orderBy } from 'es-toolkit';
 import { unzipSync } from 'fflate';
 import { MEGABYTE } from '../platform/http/bodies';
 import { refuse } from '../platform/refused';
+import { mapInSlices } from '../platform/slices';
 import { readSheet, type RawCell, type Recognise, type Sheet } from '../platform/tables/read-sheet';
 import { dateMeanings } from '../platform/tables/spellings';
 import { currencyNamed, PBOC_INVERTED } from './currency-names';
@@ -33,7 +34,7 @@ function quotationOf({ headings, rows }: Sheet): (heading: string, currency: str
   return refuse('rates_direction_unknown');
 }
 
-function daysOfTable(sheet: Sheet): Day[] {
+function daysOfTable(sheet: Sheet): Promise<Day[]> {
   const quotation = quotationOf(sheet);
   const columns = sheet.headings.map((heading) => {
     const currency = currencyNamed(heading);
@@ -43,7 +44,7 @@ function daysOfTable(sheet: Sheet): Day[] {
     0,
     sheet.headings.findIndex((heading) => /date|日期/i.test(heading)),
   );
-  return sheet.rows.map(({ row, cells }) => {
+  return mapInSlices(sheet.rows, ({ row, cells }) => {
     if (cells.slice(columns.length).some(({ text }) => text)) refuse('import_has_errors', { params: { row } });
     return {
       row,
@@ -56,9 +57,9 @@ function daysOfTable(sheet: Sheet): Day[] {
   });
 }
 
-function daysOfXml(bytes: Buffer): Day[] {
-  const rates = attempt(() => readEcbXml(bytes))[1] ?? refuse('rates_not_ecb');
-  return Object.entries(groupBy(rates, ({ date }) => date)).map(([text, ofDay], index) => ({
+async function daysOfXml(bytes: Buffer): Promise<Day[]> {
+  const rates = await readEcbXml(bytes).catch(() => refuse('rates_not_ecb'));
+  return mapInSlices(Object.entries(groupBy(rates, ({ date }) => date)), ([text, ofDay], index) => ({
     row: index + 1,
     date: { text },
     rates: ofDay.map(({ from, to, rate }) => [...cellsOf(from, to, '1'), { text: rate, isNumber: true }]),
@@ -93,10 +94,10 @@ function unzipped(bytes: Buffer): Buffer {
 
 /** Turns the ECB's and the PBOC's files into the sheet that a company would write, and lets any other sheet through. */
 export async function readRateSheet(bytes: Buffer, recognise: Recognise): Promise<Sheet> {
-  if (/^\s*</.test(bytes.toString('utf8', 0, 100))) return sheetOf(daysOfXml(bytes));
+  if (/^\s*</.test(bytes.toString('utf8', 0, 100))) return sheetOf(await daysOfXml(bytes));
   const currenciesIn = (texts: string[]) => texts.filter(currencyNamed).length;
   // A row of an ordinary sheet names two currencies at most, and must not pass for its headings.
   const sheet = await readSheet(unzipped(bytes), (texts) => recognise(texts) + Math.max(0, currenciesIn(texts) - 2));
   const hasColumnPerCurrency = currenciesIn(sheet.headings) > 1 && recognise(sheet.headings) < 2;
-  return hasColumnPerCurrency ? sheetOf(daysOfTable(sheet), sheet.separator) : sheet;
+  return hasColumnPerCurrency ? sheetOf(await daysOfTable(sheet), sheet.separator) : sheet;
 }

@@ -5,6 +5,7 @@ import { uniq } from 'es-toolkit';
 import { Revisions } from '../companies/revisions';
 import { Events } from '../platform/events/events';
 import type { Caller } from '../platform/http/caller';
+import { mapInSlices } from '../platform/slices';
 import { cell, compareRow, Imports } from '../platform/tables';
 import type { Columns, ImportDefinition, ImportPlan, PlannedRow, TableRow, Values } from '../platform/tables';
 import { readRateSheet } from './bank-tables';
@@ -83,7 +84,7 @@ export class RateImport implements ImportDefinition<RateColumns> {
     const seen = new Map<string, { row: number; rate: string }>();
     const changed: Rate[] = [];
 
-    const rows = given.map(({ row, values }): PlannedRow => {
+    const rows = await mapInSlices(given, ({ row, values }): PlannedRow => {
       const [{ from, date }, to, per] = [values, values.to ?? caller.company.homeCurrency, Big(values.per ?? 1)];
       const rate = { from, to, date, rate: per.gt(0) ? roundRate(Big(values.rate).div(per)) : '0' };
       const words = { row, label: `1 ${from} = ${rate.rate} ${to}`, detail: date };

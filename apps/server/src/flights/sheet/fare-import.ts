@@ -14,6 +14,7 @@ import { Injectable } from '@nestjs/common';
 import { attempt, isEqual, uniq } from 'es-toolkit';
 import { Revisions } from '../../companies/revisions';
 import type { Caller } from '../../platform/http/caller';
+import { mapInSlices } from '../../platform/slices';
 import { enforce, refuse, Refused } from '../../platform/refused';
 import {
   compareRow,
@@ -172,7 +173,7 @@ export class FareImport implements ImportDefinition<FareColumns> {
     const stored = new Map((await this.sheet.all(caller)).map((fare) => [keyOf(fare), fare]));
     const kept = new Map<string, { row: number; fare: NewFare }>();
 
-    const rows = given.map(({ row, values }): PlannedRow => {
+    const rows = await mapInSlices(given, ({ row, values }): PlannedRow => {
       const [error, fare] = attempt(() => readFare(values, places, caller));
       if (error instanceof Refused) return { row, status: 'error', ...wordsOf(values), refusal: error.refusal };
       if (!fare) throw error;

@@ -1,7 +1,8 @@
 import { attempt } from 'es-toolkit';
 import { download, SourceRefusal } from '../../platform/download';
 import type { HttpEndpoint, NdcEndpoint } from '../../platform/fare-endpoints';
-import { readXml, Unreadable } from '../../platform/xml';
+import { readXmlAside } from '../../platform/processes/parsing';
+import { Unreadable } from '../../platform/xml';
 import { airShoppingRequest } from '../ndc/request';
 import { readAirShopping, recordsOf } from '../ndc/response';
 import type { FareSource, SearchFares } from './fare-source';
@@ -31,9 +32,13 @@ const searchNdc =
   (endpoint: NdcEndpoint): SearchFares =>
   async (request, signal) => {
     const type = `${endpoint.soap ? 'text' : 'application'}/xml; charset=utf-8`;
-    const headers = headersOf({ 'content-type': type }, endpoint.headers);
+    // SOAP 1.1 requires this header, though it may be empty, and sends its faults with the status 500.
+    const headers = headersOf({ 'content-type': type, ...(endpoint.soap && { soapaction: '""' }) }, endpoint.headers);
     const body = airShoppingRequest(endpoint, request);
-    const reply = readAirShopping(readXml(await download(endpoint.url, { method: 'POST', headers, body, signal })));
+    const isFault = (response: Response) =>
+      endpoint.soap && response.status === 500 && /^text\/xml/.test(response.headers.get('content-type') ?? '');
+    const bytes = await download(endpoint.url, { method: 'POST', headers, body, signal }, isFault);
+    const reply = readAirShopping(await readXmlAside(bytes));
     if (!reply) throw new Unreadable('The reply is not an AirShoppingRS');
     if (reply.offers.length === 0 && reply.errors.length > 0) throw new SourceRefusal(reply.errors.join('; '));
     return recordsOf(reply);

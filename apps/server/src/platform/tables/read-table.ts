@@ -1,5 +1,6 @@
 import type { ImportReading, Refusal } from '@defray/core';
 import { Refused } from '../refused';
+import { mapInSlices } from '../slices';
 import type { Conventions } from './cells';
 import type { Column, Columns, TableRow, Values } from './definition';
 import { matchColumns, type Match } from './match-columns';
@@ -19,15 +20,15 @@ export interface ReadTable<C extends Columns = Columns> {
   unreadable: { row: number; label: string; refusals: Refusal[]; status?: 'skipped' }[];
 }
 
-function conventionsOf({ rows, separator }: Sheet, placed: Placed[], chosen: Choices): Conventions {
+async function conventionsOf({ rows, separator }: Sheet, placed: Placed[], chosen: Choices): Promise<Conventions> {
   const typed = (kind: CellKind) =>
     placed
       .filter(({ cell }) => cell.kind === kind)
       .flatMap(({ position }) => rows.flatMap(({ cells }) => cells[position] ?? []))
       .flatMap(({ text, isNumber }) => (isNumber ? [] : text));
   return {
-    dateOrder: chosen.dateOrder ?? conventionOf([...new Set(typed('date'))].map(dateMeanings)),
-    decimalMark: chosen.decimalMark ?? conventionOf([...new Set(typed('decimal'))].map(numberMeanings)),
+    dateOrder: chosen.dateOrder ?? conventionOf(await mapInSlices(new Set(typed('date')), dateMeanings)),
+    decimalMark: chosen.decimalMark ?? conventionOf(await mapInSlices(new Set(typed('decimal')), numberMeanings)),
     isCommaSeparated: separator === ',',
   };
 }
@@ -74,9 +75,9 @@ export async function readTable<C extends Columns>(
     const position = match[key];
     return position == null ? [] : { ...column, key, position };
   });
-  const conventions = conventionsOf(sheet, placed, chosen);
-  for (const { row, cells } of sheet.rows) {
-    const { values, refusals } = readRow(cells, placed, conventions);
+  const conventions = await conventionsOf(sheet, placed, chosen);
+  const readRows = await mapInSlices(sheet.rows, (row) => ({ ...row, ...readRow(row.cells, placed, conventions) }));
+  for (const { row, cells, values, refusals } of readRows) {
     // A separator inside an unquoted value has pushed the cells after it out of their columns.
     if (sheet.separator && cells.slice(sheet.headings.length).some(({ text }) => text))
       refusals.unshift({ code: 'import_extra_cells' });

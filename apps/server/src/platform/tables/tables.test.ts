@@ -107,6 +107,8 @@ test.each([
   ['import_old_excel', Buffer.from('d0cf11e0a1b11ae1'.padEnd(1024, '0'), 'hex')],
   ['import_unreadable', zipSync({ 'photo.jpg': new Uint8Array(9) })],
   ['import_too_many_rows', `Code\n${'A\n'.repeat(MAX_IMPORT_ROWS + 1)}`],
+  ['import_too_many_cells', `Code\n${'A,'.repeat(501)}`],
+  ['import_too_many_cells', ','.repeat(2 ** 20)],
   ['import_too_large', zipSync({ 'sheet.xml': new Uint8Array(MAX_UNZIPPED_MB * 2 ** 20 + 1) }, { level: 1 })],
 ])('refuses a file with %s', async (code, file) => {
   expect(await refusalOf(file)).toMatchObject({ code });

@@ -3,6 +3,7 @@ import { TABLE_MIME_TYPES, type TableFormat } from '@defray/core';
 import { StreamableFile } from '@nestjs/common';
 import { stringify } from 'csv-stringify/sync';
 import { clamp } from 'es-toolkit';
+import { FORMULA_LIKE } from './formulas';
 
 export type CellKind = 'text' | 'decimal' | 'date';
 
@@ -22,9 +23,6 @@ export const tableOf = <Item>(columns: readonly ExportColumn<Item>[], items: rea
   columns: columns.map(([heading, , kind = 'text']) => ({ heading, kind })),
   rows: items.map((item) => columns.map(([, cellOf]) => cellOf(item) ?? '')),
 });
-
-/** Text that a spreadsheet would run gets an apostrophe. So does such text that has some, so that reading is exact. */
-export const FORMULA_LIKE = /^'*[=+\-@＝＋－＠\t\r]/;
 
 async function* csvOf({ columns, rows, moreRows = [], notes }: Table) {
   const guarded = (text: string) => (FORMULA_LIKE.test(text) ? `'${text}` : text);

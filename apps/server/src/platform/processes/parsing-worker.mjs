@@ -1,0 +1,3 @@
+import { serveTasks } from './serve-tasks';
+
+serveTasks(import.meta.url, () => import('./parsing-tasks'));
