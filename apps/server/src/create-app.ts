@@ -1,13 +1,14 @@
 import 'reflect-metadata';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import { Tokens } from './accounts/tokens';
 import { AppModule } from './app.module';
 import { keepBackup } from './backup/automatic-backups';
 import { ENTITIES } from './entities';
 import { Clock } from './platform/clock';
 import { createDataFolder } from './platform/data-folder';
 import { openDatabase } from './platform/database/open-database';
-import { readBodiesAsBytes } from './platform/http/bodies';
+import { readBodiesAsBytes, screenBodies } from './platform/http/bodies';
 import { logOptions, nestLoggerOver, sendRequestIds } from './platform/http/logging';
 import { sendSecurityHeaders, serveWebApp } from './platform/http/web-app';
 import { PlatformModule } from './platform/platform.module';
@@ -35,7 +36,7 @@ export async function createApp(
   const server = adapter.getInstance();
   readBodiesAsBytes(server);
   sendRequestIds(server);
-  await sendSecurityHeaders(server);
+  await sendSecurityHeaders(server, settings.DEFRAY_PUBLIC_URL);
   if (webRoot) await serveWebApp(server, webRoot);
 
   createDataFolder(settings.DEFRAY_DATA_DIR);
@@ -53,6 +54,8 @@ export async function createApp(
     bodyParser: false,
     abortOnError: false,
   });
+  const tokens = app.get(Tokens);
+  screenBodies(server, (authorization) => tokens.readBearer(authorization) !== undefined);
   if (settings.DEFRAY_CORS_ORIGIN) app.enableCors({ origin: settings.DEFRAY_CORS_ORIGIN, methods: '*', maxAge: 3600 });
   return app;
 }

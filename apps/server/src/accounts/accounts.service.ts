@@ -8,12 +8,15 @@ import { Database } from '../platform/database/database';
 import { Attempts } from '../platform/http/attempts';
 import type { Call } from '../platform/http/call';
 import { onViolation, refuse } from '../platform/refused';
+import { refuseIfCommon } from './common-passwords';
 import { pinyinOf } from './pinyin';
 import { SessionsService } from './sessions.service';
 import { UserEntity } from './user.entity';
 
 // Keyboards differ in how they encode the same accented or full-width character.
 const normalised = (password: string) => password.normalize('NFKC');
+
+const hashOfNew = (password: string) => refuseIfCommon(password).then(() => hash(normalised(password)));
 
 export type ShownChanges = Partial<Pick<UserEntity, 'displayName' | 'pinyin' | 'emailVerified'>>;
 
@@ -34,7 +37,7 @@ export class AccountsService {
       id: randomUUID(),
       ...account,
       pinyin: await pinyinOf(account.displayName),
-      passwordHash: await hash(normalised(password)),
+      passwordHash: await hashOfNew(password),
       createdAt: this.clock.now(),
     };
     await this.db.manager
@@ -68,7 +71,7 @@ export class AccountsService {
 
   /** Signs out whoever knew the old one. */
   async setPassword(id: string, password: string, keptSessionId?: string): Promise<void> {
-    const passwordHash = await hash(normalised(password));
+    const passwordHash = await hashOfNew(password);
     await this.db.transaction(async () => {
       await this.db.manager.update(UserEntity, { id }, { passwordHash });
       await this.sessions.endAllOf(id, keptSessionId);

@@ -30,6 +30,14 @@ test('a wrong password and an unknown email get the same answer', async () => {
   }
 });
 
+test('a password that everyone would try is refused, in any letter case', async () => {
+  const refusal = { code: 'password_common', field: 'password' };
+  await expect(signUp(server.url, 'Lin Wu', { password: 'PassWord' })).rejects.toMatchObject(refusal);
+  const person = await signUp(server.url, 'Lin Wu');
+  const body = { currentPassword: person.password, password: '12345678' };
+  await expect(person.changePassword({ body })).rejects.toMatchObject(refusal);
+});
+
 test('guessing one account is stopped, while colleagues at the same address keep signing in', async () => {
   const [target, colleague] = [await signUp(server.url, 'Target'), await signUp(server.url, 'Colleague')];
   const guesses = Array.from({ length: 12 }, () =>
@@ -61,6 +69,16 @@ test('a refresh whose reply was lost can be repeated days later', async () => {
   await refresh(session);
   server.clock.advance(3 * DAY_MS);
   expect((await refresh(await refresh(session))).user).toEqual(session.user);
+});
+
+test('a session ends after 180 days, however much it is used', async () => {
+  let { session } = await signUp(server.url, 'Lin Wu');
+  for (const days of [59, 59, 59]) {
+    server.clock.advance(days * DAY_MS);
+    session = await refresh(session);
+  }
+  server.clock.advance(4 * DAY_MS);
+  await expect(refresh(session)).rejects.toMatchObject(SIGNED_OUT);
 });
 
 test('using a token whose successor was used ends the session', async () => {

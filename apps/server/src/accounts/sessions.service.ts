@@ -13,6 +13,8 @@ import { UserEntity } from './user.entity';
 
 /** Refreshes this close together come from tabs of one browser, and all get the same new token. */
 const TOGETHER_MS = MINUTE_MS;
+/** However much it is used, so that a stolen token does not last for ever. */
+const SESSION_LIFE_MS = 180 * DAY_MS;
 
 @Injectable()
 export class SessionsService implements OnModuleInit {
@@ -80,7 +82,8 @@ export class SessionsService implements OnModuleInit {
       where: { id },
       lock: { mode: 'pessimistic_write' },
     });
-    if (!session || (nonce !== session.nonce && nonce !== session.previousNonce)) {
+    const isKnown = nonce === session?.nonce || nonce === session?.previousNonce;
+    if (!isKnown || session.createdAt < this.clock.after(-SESSION_LIFE_MS)) {
       await this.end(id);
       return undefined;
     }

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { api } from '@defray/core';
 import { describe, expect, test, vi } from 'vitest';
 import { recordExpense, staffedCompany } from '../../test';
@@ -8,7 +10,7 @@ import { Events } from './events/events';
 import { Outbox } from './events/outbox';
 import { Jobs } from './jobs/jobs';
 
-const server = await startServer();
+const server = await startServer({ DEFRAY_PUBLIC_URL: 'https://defray.example.com' });
 const { admin, employee, company } = await staffedCompany(server.url);
 
 describe('HTTP', () => {
@@ -30,6 +32,27 @@ describe('HTTP', () => {
     expect(response.status).toBe(status);
     expect(response.headers.get('content-type')).toContain('application/problem+json');
     expect(await response.json()).toMatchObject({ status, code, detail: expect.any(String) });
+  });
+
+  test('an upload without a good token is refused before its body is read', async () => {
+    const headers = { Authorization: 'Bearer forged', 'Content-Type': 'image/jpeg', 'Content-Length': 20 * 2 ** 20 };
+    const unfinished = request(`${server.url}/files/${randomUUID()}`, { method: 'PUT', headers });
+    unfinished.flushHeaders();
+    expect(await once(unfinished, 'response')).toMatchObject([{ statusCode: 401 }]);
+    unfinished.destroy();
+  });
+
+  test.each([
+    ['text/plain', 401],
+    ['application/json', 200],
+  ])('a browser that signs in with %s gets %i', async (type, status) => {
+    const body = JSON.stringify({ email: employee.email, password: employee.password });
+    const headers = { Origin: server.url, 'Content-Type': type };
+    expect(await fetch(`${server.url}/auth/sign-in`, { method: 'POST', headers, body })).toMatchObject({ status });
+  });
+
+  test('a server whose public address is HTTPS has browsers insist on it', async () => {
+    expect((await fetch(`${server.url}/health`)).headers.get('strict-transport-security')).toBe('max-age=31536000');
   });
 
   test('text stays text', async () => {

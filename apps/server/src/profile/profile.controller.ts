@@ -1,5 +1,6 @@
 import { Controller, Headers } from '@nestjs/common';
 import { AccountsService } from '../accounts/accounts.service';
+import { refuseIfCommon } from '../accounts/common-passwords';
 import { MailedCodes } from '../accounts/mailed-codes';
 import { SessionsService } from '../accounts/sessions.service';
 import { Input, Serves, type Call, type Reply } from '../platform/http/call';
@@ -33,6 +34,8 @@ export class ProfileController {
     @Input() { body: { email, code, password } }: Call<'resetPassword'>,
     @Headers('user-agent') device?: string,
   ): Reply<'resetPassword'> {
+    // First, so that choosing another password takes no new code.
+    await refuseIfCommon(password);
     await this.codes.redeem('reset', email, code);
     const user = (await this.accounts.withEmail(email)) ?? refuse('code_expired', { field: 'code' });
     await this.accounts.setPassword(user.id, password);

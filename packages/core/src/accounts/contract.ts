@@ -5,7 +5,7 @@ import { LANGUAGE_CODES } from '../language';
 
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAIL_CODE_LENGTH = 8;
-export const MAIL_CODE_MINUTES = 30;
+export const MAIL_CODE_MINUTES = 10;
 
 export const emailAddress = z.string().trim().toLowerCase().max(254).pipe(z.email());
 const password = z.string().min(1).max(256);

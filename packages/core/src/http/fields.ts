@@ -18,7 +18,7 @@ export const calendarDate = z.iso
   .date()
   .refine((date) => date >= '1970' && date < '2200', 'Expected a year from 1970 to 2199');
 
-export const timestamp = z.iso.datetime();
+export const timestamp = z.iso.datetime().refine((time) => time >= '0001', 'Expected a year from 1');
 
 export const currency = z.string().trim().toUpperCase().refine(isCurrency, 'Expected an ISO 4217 currency code');
 

@@ -1,4 +1,4 @@
-import type { FailedDelivery } from '@defray/core';
+import { fields, type FailedDelivery } from '@defray/core';
 import { Controller } from '@nestjs/common';
 import sql, { empty } from 'sql-template-tag';
 import { z } from 'zod';
@@ -11,7 +11,7 @@ import { Deliveries } from './deliveries';
 
 type Failed = Omit<FailedDelivery, 'createdAt' | 'nextTryAt'> & { createdAt: Date; nextTryAt: Date | null };
 
-const CURSOR = z.tuple([z.iso.datetime(), z.guid()]);
+const CURSOR = z.tuple([fields.timestamp, fields.id]);
 
 const failedIn = ({ companyId }: Caller) => sql`last_error IS NOT NULL AND (company_id = ${companyId}
   OR (company_id IS NULL AND user_id IN (SELECT user_id FROM members WHERE company_id = ${companyId} AND status = 'active')))`;

@@ -4,14 +4,14 @@ import serveStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
 /** A browser keeps its tokens where scripts can read them, so only our own scripts may run or be spoken to. */
-export async function sendSecurityHeaders(server: FastifyInstance): Promise<void> {
+export async function sendSecurityHeaders(server: FastifyInstance, publicUrl = ''): Promise<void> {
   server.addHook('onRequest', (_request, reply, done) => {
     reply.header('Cache-Control', 'no-store');
     done();
   });
   await server.register(helmet, {
-    // Whether to insist on HTTPS is for the proxy that provides it to say.
-    strictTransportSecurity: false,
+    // The other hosts under this one's name are not Defray's to speak for.
+    strictTransportSecurity: publicUrl.startsWith('https:') && { includeSubDomains: false },
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {

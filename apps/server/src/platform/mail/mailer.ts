@@ -1,7 +1,8 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { once } from 'es-toolkit';
-import { Deliveries, SEND_LIMIT_MS, Undeliverable, type Parcel } from '../deliveries/deliveries';
+import { Deliveries, Undeliverable, type Parcel } from '../deliveries/deliveries';
 import { SETTINGS, type Settings } from '../settings';
+import { smtpOptions } from './smtp-options';
 import { renderLetter, type Letter } from './template';
 
 export interface Mail extends Parcel, Omit<Letter, 'link'> {
@@ -19,13 +20,7 @@ export class Mailer {
   // Loaded by the first mail, so that a server without any starts no slower.
   private readonly transport = once(async () => {
     const { createTransport } = await import('nodemailer');
-    const limit = SEND_LIMIT_MS / 2;
-    return createTransport({
-      url: this.settings.SMTP_URL,
-      connectionTimeout: limit,
-      greetingTimeout: limit,
-      socketTimeout: limit,
-    });
+    return createTransport(smtpOptions(this.settings.SMTP_URL ?? ''));
   });
 
   constructor(
