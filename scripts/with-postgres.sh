@@ -1,5 +1,6 @@
 #!/usr/bin/env bash
 # Runs a command with DATABASE_URL naming a new PostgreSQL cluster, which goes when the command ends.
+# PG_CTL names a program that stops and starts that cluster.
 set -euo pipefail
 
 bin=$(pg_config --bindir 2>/dev/null) || bin=$(printf '%s\n' /usr/lib/postgresql/*/bin | sort -V | tail -n 1)
@@ -13,10 +14,15 @@ if ((EUID == 0)); then
   chown -R postgres "$folder"
   owner=(runuser -u postgres --)
 fi
-postgres() { (cd "$folder" && "${owner[@]}" "$bin/$1" --pgdata cluster "${@:2}" >/dev/null); }
+cat >"$folder/ctl" <<END
+#!/bin/sh
+cd "$folder" && ${owner[*]} "$bin/pg_ctl" --pgdata cluster --log log --options "-h 127.0.0.1 -p $port -k $folder" "\$@" >/dev/null
+END
+chmod +x "$folder/ctl"
 
-trap 'postgres pg_ctl --mode immediate stop || true; rm -rf "$folder"' EXIT
-postgres initdb --username defray --pwfile password --auth scram-sha-256 --encoding UTF8 --locale C.UTF-8 --no-sync
-postgres pg_ctl --log log --options "-h 127.0.0.1 -p $port -k $folder" start || { cat "$folder/log" >&2; exit 1; }
+trap '"$folder/ctl" --mode immediate stop || true; rm -rf "$folder"' EXIT
+(cd "$folder" && "${owner[@]}" "$bin/initdb" --pgdata cluster --username defray --pwfile password --auth scram-sha-256 \
+  --encoding UTF8 --locale C.UTF-8 --no-sync >/dev/null)
+"$folder/ctl" start || { cat "$folder/log" >&2; exit 1; }
 
-DATABASE_URL="postgres://defray:$(cat "$folder/password")@127.0.0.1:$port/postgres" "$@"
+PG_CTL="$folder/ctl" DATABASE_URL="postgres://defray:$(cat "$folder/password")@127.0.0.1:$port/postgres" "$@"

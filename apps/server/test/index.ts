@@ -8,3 +8,4 @@ export * from './pdf';
 export * from './person';
 export * from './trips';
 export * from './stream';
+export * from './scratch-database';

@@ -1,0 +1,56 @@
+import { execFileSync } from 'node:child_process';
+import { approveAll, on, recordExpense, staffedCompany } from '@defray/server/testing';
+import { median, range } from 'es-toolkit';
+import type { Soak } from '../soak';
+import { withCappedServer } from './capped-server';
+
+const MESSAGES_PER_LINE = 10;
+
+async function timed(work: () => Promise<unknown>, times = 1) {
+  const durations = [];
+  while (durations.length < times) {
+    const started = performance.now();
+    await work();
+    durations.push(performance.now() - started);
+  }
+  return Math.round(median(durations));
+}
+
+/** The same work on a claim and its thread at one size and at ten times that size. */
+export const growth: Soak = {
+  unit: 'lines',
+  count: 500,
+  run: ({ count }) =>
+    withCappedServer(async ({ url, pid }) => {
+      const { employee, leader, accountant, cashier } = await staffedCompany(url);
+      const typeId = (await employee.listExpenseTypes()).items[0]?.id;
+
+      async function measure(lines: number): Promise<Record<string, number>> {
+        const lineIds: string[] = [];
+        for (const line of range(lines))
+          lineIds.push((await recordExpense(employee, { typeId, merchant: `Shop ${line} of ${lines}` })).id);
+        const claim = await employee.saveClaim();
+        const post = () => employee.postMessage(on(claim, { text: 'Is this the hotel?' }));
+        const onTheClaim = {
+          'save, ms': await timed(() => employee.saveClaim({ body: { id: claim.id, lineIds } })),
+          'submit, ms': await timed(() => employee.submitDocument(on(claim))),
+          'open, ms': await timed(() => leader.getDocument(on(claim)), 9),
+          'approve twice, ms': await timed(async () =>
+            approveAll(await leader.getDocument(on(claim)), [leader, accountant]),
+          ),
+          'pay, ms': await timed(() => cashier.payDocument(on(claim))),
+        };
+        await timed(post, lines * MESSAGES_PER_LINE);
+        return {
+          ...onTheClaim,
+          'post a message, ms': await timed(post, 9),
+          'open the thread, ms': await timed(() => leader.listMessages(on(claim)), 9),
+          'server’s memory, MB': Math.round(Number(execFileSync('ps', ['-o', 'rss=', '-p', String(pid)])) / 1024),
+        };
+      }
+
+      await measure(1);
+      const [small, large] = [await measure(Math.ceil(count / 10)), await measure(count)];
+      return Object.fromEntries(Object.keys(small).map((name) => [name, `${small[name]} → ${large[name]}`]));
+    }),
+};
