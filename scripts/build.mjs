@@ -5,7 +5,7 @@ import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { globSync } from 'tinyglobby';
-import { bundleOptions, SERVER_ENTRIES } from './bundle.mjs';
+import { productOptions } from './bundle.mjs';
 import { expoCommand } from './expo.mjs';
 
 const SHARED_SOURCES = [
@@ -26,7 +26,7 @@ const NOT_SOURCES = [
 
 async function buildServer(folder) {
   const { build } = await import('rolldown');
-  await build(bundleOptions(SERVER_ENTRIES, folder));
+  await build(productOptions(folder));
 }
 
 const exportApp = (folder, words, settings) =>

@@ -24,3 +24,24 @@ export const bundleOptions = (entries, dir) => ({
     !isAbsolute(id),
   output: { dir, cleanDir: true, entryFileNames: '[name].mjs', chunkFileNames: '[name]-[hash].mjs' },
 });
+
+/** These load native code, WebAssembly or data from beside their own files. */
+const STAY_INSTALLED =
+  /^(@electric-sql|@embedpdf|@gutenye|@node-rs|fs-native-extensions|onnxruntime-web|sharp|zxing-wasm)(\/|$)/;
+
+/** What Nest and TypeORM would load for features that Defray does not use. */
+const UNUSED_PEERS =
+  /^(@nestjs\/(microservices|websockets|platform-express)|@fastify\/(multipart|view)|class-(validator|transformer)|expo-sqlite)(\/|$)/;
+
+/**
+ * The product has its libraries inlined too, since finding and opening their thousands of files doubles its time to start.
+ * @type {(dir: string) => import('rolldown').BuildOptions}
+ */
+export function productOptions(dir) {
+  const { output, ...options } = bundleOptions(SERVER_ENTRIES, dir);
+  return {
+    ...options,
+    external: [STAY_INSTALLED, UNUSED_PEERS],
+    output: { ...output, charset: 'ascii', comments: { legal: true, annotation: false, jsdoc: false } },
+  };
+}
