@@ -36,7 +36,7 @@ export async function createApp(
   const server = adapter.getInstance();
   readBodiesAsBytes(server);
   sendRequestIds(server);
-  await sendSecurityHeaders(server, settings.DEFRAY_PUBLIC_URL);
+  sendSecurityHeaders(server, settings.DEFRAY_PUBLIC_URL);
   if (webRoot) await serveWebApp(server, webRoot);
 
   createDataFolder(settings.DEFRAY_DATA_DIR);

@@ -77,9 +77,9 @@ export class ClaimsService implements KindHandler {
     const fallback = fallbackOf(caller, claim, trip);
     const split = { ...claim, lines };
     return {
+      typedTitle: claim.typedTitle,
       ...base,
       kind: 'claim',
-      typedTitle: claim.typedTitle,
       travelRequestId: claim.travelRequestId,
       trip,
       totalHome: base.amount,

@@ -3,15 +3,16 @@ import { Injectable } from '@nestjs/common';
 import sql, { empty, join, raw } from 'sql-template-tag';
 import { z } from 'zod';
 import { Database } from '../platform/database/database';
+import { columnOf } from '../platform/database/rows-of';
 import type { Call } from '../platform/http/call';
 import type { Caller } from '../platform/http/caller';
 import { pageOf, readCursor } from '../platform/http/paging';
 import type { BoxQuery } from './boxes';
-import type { DocumentEntity } from './document.entity';
 import { PayeeAccounts } from './payee-accounts';
-import { presentRow } from './present-row';
+import { LISTED, presentRow, type ListedDocument } from './present-row';
 
 const CURSOR = z.tuple([fields.timestamp, fields.id]);
+const COLUMNS = raw(LISTED.map((property) => `d.${columnOf(property)}`).join());
 
 /** With the flags that `presentRow` works out. */
 const HAS_CONCERN = sql`(d.flags && ${concernsAmong(FLAG_NAMES)} OR d.payee_id <> d.applicant_id
@@ -49,8 +50,8 @@ export class DocumentLists {
       search && matching(caller, search),
       last && sql`(${box.sortAt}, d.id) ${beyond} (${last[0]}, ${last[1]})`,
     ];
-    const rows = await this.db.rows<DocumentEntity & { sortAt: Date }>(sql`
-      SELECT d.*, ${box.sortAt} AS sort_at FROM documents d ${box.join ?? empty}
+    const rows = await this.db.rows<ListedDocument & { sortAt: Date }>(sql`
+      SELECT ${COLUMNS}, ${box.sortAt} AS sort_at FROM documents d ${box.join ?? empty}
       WHERE ${join(conditions.filter(Boolean), ' AND ')}
       ORDER BY ${box.sortAt} ${direction}, d.id ${direction} LIMIT ${limit + 1}`);
 

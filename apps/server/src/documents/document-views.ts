@@ -38,10 +38,10 @@ export class DocumentViews {
     ]);
     const document = { ...stored, ...settled };
     return {
+      payment,
       ...presentRow(caller, document, marks.get(document.id)),
       setByHand: { chargeTo: document.chargeToByHand, payee: document.payeeByHand },
       payeeAccount: this.payeeAccounts.numberFor(caller, document),
-      payment,
       payRunId: document.payRunId,
       policyVersion: document.policyVersion,
       steps: stepsOfRound(document),

@@ -76,10 +76,10 @@ export class DraftsService {
   blank({ companyId, userId }: Caller, kind: DocumentKind, id: string): DocumentEntity {
     const now = this.clock.now();
     return {
-      ...resolvePeople(userId, {}),
       companyId,
       id,
       kind,
+      ...resolvePeople(userId, {}),
       number: null,
       status: 'draft',
       title: '',

@@ -3,9 +3,19 @@ import { shownPartOf } from '../bank-accounts/bank-accounts.service';
 import type { Caller } from '../platform/http/caller';
 import type { DocumentEntity } from './document.entity';
 
+/** What it takes to show a document in a list, and to know who may see it there. */
+export const LISTED = [
+  ...(['id', 'kind', 'number', 'status', 'title', 'amount', 'flags', 'startsOn', 'endsOn', 'finished'] as const),
+  ...(['filedById', 'applicantId', 'chargeToId', 'payeeId', 'travellerIds', 'payMethod', 'account'] as const),
+  ...(['round', 'steps', 'waitingOn', 'waitingRole', 'everApproved', 'thread', 'version'] as const),
+  ...(['createdAt', 'updatedAt', 'submittedAt', 'submittedById'] as const),
+];
+
+export type ListedDocument = Pick<DocumentEntity, (typeof LISTED)[number]>;
+
 export function presentRow(
   { company, userId }: Caller,
-  document: DocumentEntity,
+  document: ListedDocument,
   marks: readonly Flag[] = [],
 ): DocumentRow {
   const {
@@ -43,7 +53,7 @@ export function presentRow(
     end: document.endsOn,
     finished: document.finished && status === 'approved',
     payMethod: document.payMethod ?? 'transfer',
-    payeeBank: account && { ...shownPartOf(account), accountId: account.accountId, typedById: account.typedById },
+    payeeBank: account && { accountId: account.accountId, typedById: account.typedById, ...shownPartOf(account) },
     flags: [
       ...(payeeId === applicantId ? [] : ['payee_differs' as const]),
       ...document.flags,

@@ -94,9 +94,9 @@ export class LinesService {
     if (before) checkVersion(input.version, before.version);
 
     const line: ExpenseLineEntity = {
+      companyId,
+      id,
       ...(before ?? {
-        companyId,
-        id,
         subjectId: null,
         taxDeductible: false,
         overBy: null,
@@ -149,7 +149,7 @@ export class LinesService {
     } = input;
     const type = (await this.charts.of(caller.company)).types.get(plain.typeId ?? '');
     if (plain.typeId && !type) refuse('type_unknown', { field: 'typeId' });
-    const typed = followType({ ...plain, amount: amount ?? '0', currency }, type, caller.company.homeCurrency);
+    const typed = followType({ amount: amount ?? '0', currency, ...plain }, type, caller.company.homeCurrency);
     if (amount === undefined && typed.quantity === null) refuse('amount_required', { field: 'amount' });
     enforce(refusalOfLineAmounts(typed));
     for (const userId of typed.customValues.flatMap(({ kind, value }) => (kind === 'members' ? value : [])))
@@ -158,10 +158,10 @@ export class LinesService {
       enforce(caller.directory.refusalOfMember(userId, 'sharedWithIds', { mayHaveLeft: true }));
     enforce(refusalOfEntries(plain.allocations, caller.company.homeCurrency));
     return {
+      date,
       ...plain,
       ...inMinorUnits(typed),
-      cardAmount: readCardAmount(caller, { ...plain, ...typed }, before?.cardAmount),
-      date,
+      cardAmount: readCardAmount(caller, { cardAmount: plain.cardAmount, ...typed }, before?.cardAmount),
       ownerId: ownerAfter(caller, before, ownerId),
       invoiceNo: invoiceNo || null,
       invoiceKey: invoiceKeyOf(invoiceNo),

@@ -47,10 +47,10 @@ export class Submissions {
     const round = document.round + 1;
     const flow = await this.flows.of(caller, kind);
     const submission = {
+      approverIds,
       ...document,
       ...content,
       round,
-      approverIds,
       costDepartmentIds: charges.map(({ departmentId }) => departmentId),
       submittedById: caller.userId,
       accountTypedById: account?.typedById ?? null,

@@ -1,21 +1,14 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import type { OnApplicationShutdown } from '@nestjs/common';
-import { memoize } from 'es-toolkit';
 import type { Sql } from 'sql-template-tag';
-import type { DataSource, EntityManager } from 'typeorm';
+import { QueryFailedError, QueryRunnerAlreadyReleasedError, type DataSource, type EntityManager } from 'typeorm';
+import type { PreparingClient } from './preparing-client';
+import { toRows } from './to-rows';
 
 interface OpenTransaction {
   manager: EntityManager;
   afterCommit: (() => void)[];
   hasFailed?: boolean;
-}
-
-const propertyOf = memoize((column: string) => column.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase()));
-
-function toRow<Row>(record: Record<string, unknown>): Row {
-  const row: Record<string, unknown> = {};
-  for (const column in record) row[propertyOf(column)] = record[column];
-  return row as Row;
 }
 
 /** The one way to the database. Whatever runs inside `transaction` joins it without being handed anything. */
@@ -60,9 +53,12 @@ export class Database implements OnApplicationShutdown {
   async rows<Row>({ text, values }: Sql): Promise<Row[]> {
     const joined = this.manager.queryRunner;
     const runner = joined ?? this.source.createQueryRunner();
+    if (runner.isReleased) throw new QueryRunnerAlreadyReleasedError();
+    const client: PreparingClient = await runner.connect();
     try {
-      const { records } = await runner.query(text, values, true);
-      return records.map(toRow<Row>);
+      return toRows(await client.run(text, values, 'array'));
+    } catch (error) {
+      throw new QueryFailedError(text, values, error as Error);
     } finally {
       if (!joined) await runner.release();
     }

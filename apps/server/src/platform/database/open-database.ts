@@ -17,6 +17,7 @@ const IDLE_MS = 240_000;
 
 // A calendar date must never pass through a Date, which would shift it by the server's time zone.
 pg.types.setTypeParser(pg.types.builtins.DATE, (text) => text);
+pg.types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text));
 pg.types.setTypeParser(pg.types.builtins.INT8, (text) => {
   if (!Number.isSafeInteger(Number(text))) throw new RangeError(`${text} is too large to stay exact`);
   return Number(text);

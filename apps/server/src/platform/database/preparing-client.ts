@@ -28,17 +28,25 @@ export class PreparingClient extends pg.Client {
     this.on('error', noop);
   }
 
-  /** Reads that run side by side share their transaction's connection, and `pg` wants one statement at a time. */
-  override query = ((text: string, values: unknown[] = []) => {
-    const result = this.previous.then(() => this.run(text, values));
-    this.previous = result.then(noop, noop);
-    return result;
-  }) as pg.Client['query'];
-
-  private async run(text: string, values: unknown[]) {
-    const result = await super.query({ text, values, name: nameOf(text, values) });
+  override query = (async (text: string, values: unknown[] = []) => {
+    const result = await this.run(text, values);
     // After a failed statement PostgreSQL answers COMMIT with a rollback, and with no error.
     if (text === 'COMMIT' && result.command !== text) throw new Error('A transaction went on after a failed statement');
     return result;
+  }) as pg.Client['query'];
+
+  /** Reads that run side by side share their transaction's connection, and `pg` wants one statement at a time. */
+  run(text: string, values: unknown[], rowMode?: 'array'): Promise<pg.QueryResult> {
+    const statement = { text, values, rowMode, name: nameOf(text, values) };
+    const result = this.previous.then(() => this.send(statement));
+    this.previous = result.then(noop, noop);
+    return result;
+  }
+
+  /** With a callback, since the promise that `pg` would make keeps each result in memory until a full collection. */
+  private send(statement: pg.QueryConfig) {
+    return new Promise<pg.QueryResult>((resolve, reject) =>
+      super.query(statement, (error, result) => (error ? reject(error) : resolve(result))),
+    );
   }
 }

@@ -1,15 +1,11 @@
 import { sep } from 'node:path';
-import helmet from '@fastify/helmet';
 import serveStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
 /** A browser keeps its tokens where scripts can read them, so only our own scripts may run or be spoken to. */
-export async function sendSecurityHeaders(server: FastifyInstance, publicUrl = ''): Promise<void> {
-  server.addHook('onRequest', (_request, reply, done) => {
-    reply.header('Cache-Control', 'no-store');
-    done();
-  });
-  await server.register(helmet, {
+export function sendSecurityHeaders(server: FastifyInstance, publicUrl = ''): void {
+  const setHeaders = helmet({
     // The other hosts under this one's name are not Defray's to speak for.
     strictTransportSecurity: publicUrl.startsWith('https:') && { includeSubDomains: false },
     contentSecurityPolicy: {
@@ -25,6 +21,10 @@ export async function sendSecurityHeaders(server: FastifyInstance, publicUrl = '
         frameAncestors: ["'none'"],
       },
     },
+  });
+  server.addHook('onRequest', (request, reply, done) => {
+    reply.header('Cache-Control', 'no-store');
+    setHeaders(request.raw, reply.raw, () => done());
   });
 }
 
