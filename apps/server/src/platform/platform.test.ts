@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { request } from 'node:http';
-import { api } from '@defray/core';
+import { api, MAX_FILE_MB } from '@defray/core';
 import { describe, expect, test, vi } from 'vitest';
 import { recordExpense, staffedCompany } from '../../test';
 import { startServer } from '../../test/server';
@@ -34,11 +34,14 @@ describe('HTTP', () => {
     expect(await response.json()).toMatchObject({ status, code, detail: expect.any(String) });
   });
 
-  test('an upload without a good token is refused before its body is read', async () => {
-    const headers = { Authorization: 'Bearer forged', 'Content-Type': 'image/jpeg', 'Content-Length': 20 * 2 ** 20 };
+  test.each([
+    ['without a good token', 'forged', MAX_FILE_MB * 2 ** 20, 401],
+    ['past the limit', employee.session.accessToken, MAX_FILE_MB * 2 ** 20 + 1, 413],
+  ])('an upload %s is refused before its body is read', async (_, token, size, statusCode) => {
+    const headers = { Authorization: `Bearer ${token}`, 'Content-Type': 'image/jpeg', 'Content-Length': size };
     const unfinished = request(`${server.url}/files/${randomUUID()}`, { method: 'PUT', headers });
     unfinished.flushHeaders();
-    expect(await once(unfinished, 'response')).toMatchObject([{ statusCode: 401 }]);
+    expect(await once(unfinished, 'response')).toMatchObject([{ statusCode }]);
     unfinished.destroy();
   });
 
@@ -53,6 +56,15 @@ describe('HTTP', () => {
 
   test('a server whose public address is HTTPS has browsers insist on it', async () => {
     expect((await fetch(`${server.url}/health`)).headers.get('strict-transport-security')).toBe('max-age=31536000');
+  });
+
+  test('every list that a request can hold has a limit', async () => {
+    const unbounded = (schema, path: string): string[] =>
+      Object.entries(typeof schema === 'object' && schema ? schema : {}).flatMap(([key, inner]) =>
+        key === 'type' && inner === 'array' && !schema.maxItems ? path : key === 'responses' ? [] : unbounded(inner, `${path} ${key}`),
+      );
+    expect(unbounded({ list: { type: 'array' } }, 'a')).toEqual(['a list']);
+    expect(unbounded((await employee.getOpenApi()).paths, '')).toEqual([]);
   });
 
   test('text stays text', async () => {

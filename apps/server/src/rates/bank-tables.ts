@@ -1,7 +1,6 @@
-import { MAX_IMPORT_ROWS, MAX_UNZIPPED_MB } from '@defray/core';
-import { attempt, groupBy, orderBy } from 'es-toolkit';
-import { unzipSync } from 'fflate';
-import { MEGABYTE } from '../platform/http/bodies';
+import { MAX_IMPORT_ROWS } from '@defray/core';
+import { groupBy, orderBy } from 'es-toolkit';
+import { tableParser } from '../platform/processes/parsing';
 import { refuse } from '../platform/refused';
 import { mapInSlices } from '../platform/slices';
 import { readSheet, type RawCell, type Recognise, type Sheet } from '../platform/tables/read-sheet';
@@ -81,14 +80,9 @@ function sheetOf(days: Day[], separator?: string): Sheet {
 }
 
 /** The ECB hands its CSV files out zipped. */
-function unzipped(bytes: Buffer): Buffer {
-  const [, files] = attempt(() =>
-    unzipSync(bytes, {
-      filter: ({ name, originalSize }) =>
-        /^eurofxref(-hist)?\.csv$/.test(name) && originalSize <= MAX_UNZIPPED_MB * MEGABYTE,
-    }),
-  );
-  const [csv] = Object.values(files ?? {});
+async function unzipped(bytes: Buffer): Promise<Buffer> {
+  if (bytes.toString('latin1', 0, 2) !== 'PK') return bytes;
+  const csv = await tableParser.run('zipEntry', () => [bytes, /^eurofxref(-hist)?\.csv$/]).catch(() => undefined);
   return csv ? Buffer.from(csv) : bytes;
 }
 
@@ -97,7 +91,7 @@ export async function readRateSheet(bytes: Buffer, recognise: Recognise): Promis
   if (/^\s*</.test(bytes.toString('utf8', 0, 100))) return sheetOf(await daysOfXml(bytes));
   const currenciesIn = (texts: string[]) => texts.filter(currencyNamed).length;
   // A row of an ordinary sheet names two currencies at most, and must not pass for its headings.
-  const sheet = await readSheet(unzipped(bytes), (texts) => recognise(texts) + Math.max(0, currenciesIn(texts) - 2));
+  const sheet = await readSheet(await unzipped(bytes), (texts) => recognise(texts) + Math.max(0, currenciesIn(texts) - 2));
   const hasColumnPerCurrency = currenciesIn(sheet.headings) > 1 && recognise(sheet.headings) < 2;
   return hasColumnPerCurrency ? sheetOf(await daysOfTable(sheet), sheet.separator) : sheet;
 }

@@ -1,5 +1,5 @@
 import { api, fields, type Route } from '@defray/core';
-import { sortBy } from 'es-toolkit';
+import { memoize, sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import { approvedClaim, paidAdvance } from '../advances';
 import { draftClaim, on, recordExpense, submitClaim } from '../claims';
@@ -38,9 +38,11 @@ async function furnish(staff: Staff, values: Values) {
   values.learn('', { from: codes, to: codes, currency: ['USD', 'JPY', 'KWD'], flightNo: 'CA1501' });
 }
 
+const described = memoize((schema: z.ZodType) => z.toJSONSchema(schema, { io: 'input' }));
+
 function requestFor(route: Route, values: Values, dice: Dice) {
   const make = (schema?: z.ZodType, name?: string) =>
-    schema && values.make(z.toJSONSchema(schema, { io: 'input' }), name);
+    schema && values.make(described(schema), name);
   const path = route.path.replace(/([\w-]+)\/:(\w+)/g, (_, collection: string, name: string) => {
     const schema = route.params?.shape[name];
     const fitting = schema === fields.id ? values.id(name === 'id' ? collection : name) : make(schema, name);

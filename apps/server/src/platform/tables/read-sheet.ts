@@ -1,7 +1,5 @@
-import { MAX_IMPORT_ROWS, MAX_UNZIPPED_MB, type Refusal } from '@defray/core';
+import { MAX_IMPORT_ROWS, type Refusal } from '@defray/core';
 import { maxBy } from 'es-toolkit';
-import { unzipSync } from 'fflate';
-import { MEGABYTE } from '../http/bodies';
 import { tableParser } from '../processes/parsing';
 import { enforce, refuse, Refused } from '../refused';
 import { mapInSlices } from '../slices';
@@ -57,14 +55,6 @@ async function readCsv(bytes: Buffer, recognise: Recognise) {
 }
 
 async function readWorkbook(bytes: Buffer, recognise: Recognise) {
-  let unzipped = 0;
-  unzipSync(bytes, {
-    filter({ originalSize }) {
-      unzipped += originalSize;
-      return false;
-    },
-  });
-  if (unzipped > MAX_UNZIPPED_MB * MEGABYTE) refuse('import_too_large', { params: { limitMb: MAX_UNZIPPED_MB } });
   return findHeadings(await tableParser.run('workbook', () => [bytes]), recognise);
 }
 

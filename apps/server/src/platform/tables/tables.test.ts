@@ -114,6 +114,14 @@ test.each([
   expect(await refusalOf(file)).toMatchObject({ code });
 });
 
+test('a small workbook whose cells all show one long text is refused, and the next file is read', async () => {
+  const row = Array.from({ length: 100 }, () => 'x'.repeat(5000));
+  const file = await writeXlsxFile(Array.from({ length: 110 }, () => row)).toBuffer();
+  expect(file.length).toBeLessThan(100_000);
+  expect(await refusalOf(file)).toMatchObject({ code: 'import_too_large' });
+  expect((await read('Code\nA')).rows).toHaveLength(1);
+});
+
 test('a formula is exported as text, and numbers and dates as what they are', async () => {
   const columns = [
     ['Name', () => '=1+1'],

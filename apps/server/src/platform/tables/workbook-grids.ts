@@ -1,6 +1,13 @@
+import { MAX_UNZIPPED_MB } from '@defray/core';
 import Big from 'big.js';
+import { sumBy } from 'es-toolkit';
+import { unzipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { boundedGrid, tidied, type Grid, type GridCell } from './grid';
+
+const MAX_BYTES = MAX_UNZIPPED_MB * 2 ** 20;
+const BYTES_PER_CELL = 8;
+const TOO_LARGE: Grid[] = [{ rows: [], refusal: { code: 'import_too_large', params: { limitMb: MAX_UNZIPPED_MB } } }];
 
 function cellOf(value: unknown): GridCell {
   // Excel shows 15 digits. What it stores beyond them is the noise of binary fractions.
@@ -12,7 +19,27 @@ function cellOf(value: unknown): GridCell {
   return time === '00:00' ? date : `${date} ${time}`;
 }
 
+function unzippedSize(bytes: Buffer) {
+  let size = 0;
+  unzipSync(bytes, {
+    filter({ originalSize }) {
+      size += originalSize;
+      return false;
+    },
+  });
+  return size;
+}
+
+export function entryOf(zip: Buffer, name: RegExp): Uint8Array | undefined {
+  if (unzippedSize(zip) > MAX_BYTES) return undefined;
+  return Object.values(unzipSync(zip, { filter: (entry) => name.test(entry.name) }))[0];
+}
+
 export async function gridsOf(bytes: Buffer): Promise<Grid[]> {
+  if (unzippedSize(bytes) > MAX_BYTES) return TOO_LARGE;
   const sheets = await readXlsxFile(new Uint8Array(bytes).buffer);
-  return sheets.map(({ data }) => boundedGrid(data.map((values) => values.map(cellOf))));
+  const grids = sheets.map(({ data }) => boundedGrid(data.map((values) => values.map(cellOf))));
+  // A workbook stores a text once, however many cells show it, and stores no empty cell.
+  const sizeOf = (cells: GridCell[]) => sumBy(cells, ({ length }) => BYTES_PER_CELL + length);
+  return sumBy(grids, ({ rows }) => sumBy(rows, sizeOf)) > MAX_BYTES ? TOO_LARGE : grids;
 }
