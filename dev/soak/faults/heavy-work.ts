@@ -54,7 +54,6 @@ export const heavyWork: Soak = {
         }
         await Promise.all([watch(), job().finally(() => (isDone = true))]);
         figures[name] = `${Math.round(performance.now() - started)} ms, others wait ${Math.round(longest)} ms`;
-        if (process.env.FLT) console.log(name, figures[name]);
       }
 
       await bystander.getHome();

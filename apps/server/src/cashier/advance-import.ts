@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { BOOKKEEPERS, documentNumber, refusalOfAmount, resolvePeople, toDecimal, toMinor } from '@defray/core';
 import { personPosting, type Refusal, type TableLanguage } from '@defray/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { groupBy } from 'es-toolkit';
+import { chunk, groupBy } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import { Balances, paidAtOf, type PaidAdvance } from '../advances/balances';
 import { Charts } from '../chart/charts';
@@ -37,6 +37,9 @@ const COLUMNS = {
   },
   settleBy: { names: ['Settle by', '应还日期', 'due date', 'due', '还款日期', '到期日'], cell: cell.date },
 } as const satisfies Columns;
+
+/** Other requests are served between batches. */
+const OPENED_AT_ONCE = 500;
 
 type AdvanceValues = Values<typeof COLUMNS>;
 type Opening = Pick<PaidAdvance, 'applicantId' | 'amount' | 'paidAt' | 'title' | 'settleBy'>;
@@ -136,7 +139,10 @@ export class AdvanceImport implements ImportDefinition<typeof COLUMNS>, OnModule
       openings.push(opening);
       return { ...words, status: 'new' };
     });
-    return { rows, apply: () => this.open(caller, openings) };
+    const apply = async () => {
+      for (const batch of chunk(openings, OPENED_AT_ONCE)) await this.open(caller, batch);
+    };
+    return { rows, apply };
   }
 
   /** The company's books already hold these, so each entry only names the holder within the advances subject. */

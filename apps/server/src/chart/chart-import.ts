@@ -38,7 +38,10 @@ export class ChartImport implements OnModuleInit {
       plan: async (caller, read) => {
         const rows = withWholeCodes(read);
         const draft = await this.draft(caller, rows);
-        return { rows: planSubjects(draft, rows), apply: () => this.store.writeSubjects(caller, draft.revisions()) };
+        return {
+          rows: await planSubjects(draft, rows),
+          apply: () => this.store.writeSubjects(caller, draft.revisions()),
+        };
       },
     });
 
@@ -55,7 +58,7 @@ export class ChartImport implements OnModuleInit {
       plan: async (caller, read) => {
         const rows = withWholeCodes(read);
         const draft = await this.draft(caller, rows);
-        const planned = planTypes(caller, draft, rows);
+        const planned = await planTypes(caller, draft, rows);
         return {
           rows: planned.rows,
           apply: async () => {

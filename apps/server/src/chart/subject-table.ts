@@ -1,5 +1,6 @@
 import { chainFrom, type Refusal, type Subject, type TableLanguage } from '@defray/core';
 import { compact } from 'es-toolkit';
+import { mapInSlices } from '../platform/slices';
 import { cell, compareRow, type Columns, type PlannedRow, type TableRow, type Values } from '../platform/tables';
 import type { Chart } from './charts';
 import type { DraftChart } from './draft-chart';
@@ -84,14 +85,14 @@ function parentFinder(draft: DraftChart, entries: Entry[]) {
 }
 
 /** A subject that is posted to takes no sub-subjects, so those meant for it go to the nearest one above that does. */
-function placeAll(draft: DraftChart, entries: Entry[]) {
+async function placeAll(draft: DraftChart, entries: Entry[]) {
   const { subjects } = draft.chart;
   const findParent = parentFinder(draft, entries);
   const wished = new Map<string, string | null>();
 
-  for (const entry of entries) {
+  await mapInSlices(entries, (entry) => {
     const { subject, values } = entry;
-    if (values.parent === undefined && draft.stored.subjects.has(subject.id)) continue;
+    if (values.parent === undefined && draft.stored.subjects.has(subject.id)) return;
     const isTop = values.parent === null || values.parent === '0' || values.parent === values.code;
     const parent = values.parent ? findParent(subject, values.parent) : draft.parentsByCode(subject.code)[0];
     if (!isTop && values.parent && !parent)
@@ -100,13 +101,14 @@ function placeAll(draft: DraftChart, entries: Entry[]) {
         refusal: { code: 'subject_parent_unclear', field: 'parent', params: { parent: values.parent } },
       };
     const parentId = isTop || !parent ? null : parent.id;
-    if (parentId === subject.parentId) continue;
+    if (parentId === subject.parentId) return;
     wished.set(subject.id, parentId);
     // All leave their places first, or a file that turns a branch upside down would look like a loop.
     draft.move(subject, undefined);
-  }
+  });
 
-  for (const entry of entries.filter(({ subject }) => wished.has(subject.id))) {
+  await mapInSlices(entries, (entry) => {
+    if (!wished.has(entry.subject.id)) return;
     const above = (id: string) => (wished.has(id) ? wished.get(id) : subjects.get(id)?.parentId);
     const chain = compact(chainFrom(above(entry.subject.id), above).map((id) => subjects.get(id)));
     const parent = chain.find((candidate) => draft.takesChildren(candidate));
@@ -114,7 +116,7 @@ function placeAll(draft: DraftChart, entries: Entry[]) {
     if (refusal) entry.fault = { status: 'conflict', refusal: { ...refusal, field: 'parent' } };
     if (chain[0] && chain[0] !== parent)
       entry.remark = { code: 'subject_placed_beside', params: { code: chain[0].code } };
-  }
+  });
 }
 
 /** In another chart the same code can mean something else, and what posts to it would go on doing so. */
@@ -131,11 +133,11 @@ export function withWholeCodes<Coded extends { values: { code?: string | null } 
   return rows.map((row) => ({ ...row, values: { ...row.values, code: row.values.code?.replace(/\.0$/, '') } }));
 }
 
-export function planSubjects(draft: DraftChart, rows: Row[]): PlannedRow[] {
+export async function planSubjects(draft: DraftChart, rows: Row[]): Promise<PlannedRow[]> {
   const entries = new Map<string, Entry>();
   const setAside: PlannedRow[] = [];
 
-  for (const { row, values } of rows) {
+  await mapInSlices(rows, ({ row, values }) => {
     const { code, name, exportUnderParent } = values;
     const earlier = entries.get(draft.withCode(code ?? '')?.id ?? '');
     if (!code) setAside.push({ row, label: name, status: 'skipped', refusal: { code: 'subject_code_missing' } });
@@ -153,11 +155,11 @@ export function planSubjects(draft: DraftChart, rows: Row[]): PlannedRow[] {
       });
       entries.set(subject.id, { row, values, subject });
     }
-  }
-  placeAll(draft, [...entries.values()]);
+  });
+  await placeAll(draft, [...entries.values()]);
 
   const { stored, chart } = draft;
-  const planned = [...entries.values()].map(({ row, subject, fault, remark }): PlannedRow => {
+  const planned = await mapInSlices(entries.values(), ({ row, subject, fault, remark }): PlannedRow => {
     const before = stored.subjects.get(subject.id);
     const after = chart.subjects.get(subject.id) ?? subject;
     return {

@@ -4,6 +4,7 @@ import { attempt, mapValues, pick, zipObject } from 'es-toolkit';
 import type { Revision } from '../platform/events/events';
 import type { Caller } from '../platform/http/caller';
 import { Refused } from '../platform/refused';
+import { mapInSlices } from '../platform/slices';
 import { cell, compareRow, type Columns, type Names, type PlannedRow, type TableRow } from '../platform/tables';
 import { readType } from './chart-store';
 import type { Chart } from './charts';
@@ -116,13 +117,13 @@ function refusalOfSettings(caller: Caller, type: ExpenseType): Refusal | undefin
 }
 
 /** A row finds its type by name. All rows count at once, so a file may swap subjects. */
-export function planTypes(caller: Caller, draft: DraftChart, rows: Row[]) {
+export async function planTypes(caller: Caller, draft: DraftChart, rows: Row[]) {
   const { stored, chart } = draft;
   const inUse = [...stored.types.values()].filter(({ archived }) => !archived);
   const byName = new Map(inUse.map((type) => [type.name.toLowerCase(), presentType(caller, type)]));
   let order = stored.types.size;
 
-  const entries = rows.map(({ row, values }) => {
+  const entries = await mapInSlices(rows, ({ row, values }) => {
     const before = byName.get(values.name.toLowerCase()) ?? null;
     const start = before ?? { ...TYPE_DEFAULTS, id: randomUUID(), name: values.name, order: order++ };
     return { row, before, after: { ...start, ...settingsOf(values), subjectId: subjectIdFor(draft, values, before) } };
@@ -146,7 +147,7 @@ export function planTypes(caller: Caller, draft: DraftChart, rows: Row[]) {
   }
 
   const revisions: Revision<ExpenseType>[] = [];
-  const planned = entries.map((entry): PlannedRow => {
+  const planned = await mapInSlices(entries, (entry): PlannedRow => {
     const { row, before, after } = entry;
     const values = typeValues(chart, after);
     const shown = { row, label: after.name, detail: `${values.code ?? ''} ${values.subjectName ?? ''}`.trim() };

@@ -61,7 +61,11 @@ describe('HTTP', () => {
   test('every list that a request can hold has a limit', async () => {
     const unbounded = (schema, path: string): string[] =>
       Object.entries(typeof schema === 'object' && schema ? schema : {}).flatMap(([key, inner]) =>
-        key === 'type' && inner === 'array' && !schema.maxItems ? path : key === 'responses' ? [] : unbounded(inner, `${path} ${key}`),
+        key === 'type' && inner === 'array' && !schema.maxItems
+          ? path
+          : key === 'responses'
+            ? []
+            : unbounded(inner, `${path} ${key}`),
       );
     expect(unbounded({ list: { type: 'array' } }, 'a')).toEqual(['a list']);
     expect(unbounded((await employee.getOpenApi()).paths, '')).toEqual([]);

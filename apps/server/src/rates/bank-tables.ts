@@ -91,7 +91,10 @@ export async function readRateSheet(bytes: Buffer, recognise: Recognise): Promis
   if (/^\s*</.test(bytes.toString('utf8', 0, 100))) return sheetOf(await daysOfXml(bytes));
   const currenciesIn = (texts: string[]) => texts.filter(currencyNamed).length;
   // A row of an ordinary sheet names two currencies at most, and must not pass for its headings.
-  const sheet = await readSheet(await unzipped(bytes), (texts) => recognise(texts) + Math.max(0, currenciesIn(texts) - 2));
+  const sheet = await readSheet(
+    await unzipped(bytes),
+    (texts) => recognise(texts) + Math.max(0, currenciesIn(texts) - 2),
+  );
   const hasColumnPerCurrency = currenciesIn(sheet.headings) > 1 && recognise(sheet.headings) < 2;
   return hasColumnPerCurrency ? sheetOf(await daysOfTable(sheet), sheet.separator) : sheet;
 }

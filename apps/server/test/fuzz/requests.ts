@@ -41,8 +41,7 @@ async function furnish(staff: Staff, values: Values) {
 const described = memoize((schema: z.ZodType) => z.toJSONSchema(schema, { io: 'input' }));
 
 function requestFor(route: Route, values: Values, dice: Dice) {
-  const make = (schema?: z.ZodType, name?: string) =>
-    schema && values.make(described(schema), name);
+  const make = (schema?: z.ZodType, name?: string) => schema && values.make(described(schema), name);
   const path = route.path.replace(/([\w-]+)\/:(\w+)/g, (_, collection: string, name: string) => {
     const schema = route.params?.shape[name];
     const fitting = schema === fields.id ? values.id(name === 'id' ? collection : name) : make(schema, name);

@@ -2,7 +2,7 @@ import { parseXml, rootOf, type XmlElement } from '../xml';
 import type { TASKS } from './parsing-tasks';
 import { TaskProcess } from './task-process';
 
-const LIMITS = { seconds: 30, memoryMb: 1000, idleSeconds: 120 };
+const LIMITS = { seconds: 60, memoryMb: 1000, idleSeconds: 120 };
 /** Up to here, parsing holds up other requests for no longer than a query does. */
 const SMALL_XML_BYTES = 50_000;
 

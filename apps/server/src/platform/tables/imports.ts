@@ -3,11 +3,12 @@ import { Injectable } from '@nestjs/common';
 import type { Caller } from '../http/caller';
 import type { Change } from '../http/changes';
 import { refuse } from '../refused';
+import { mapInSlices } from '../slices';
 import { nameIn } from './cells';
 import type { Columns, ImportDefinition } from './definition';
 import { previewOf } from './preview';
 import { readTable } from './read-table';
-import { tableOf, type Table } from './write-table';
+import type { Table } from './write-table';
 
 /** The one table importer. A feature registers its definition when its module starts. */
 @Injectable()
@@ -34,7 +35,7 @@ export class Imports {
     await change(async () => {
       await definition.lock(caller);
       const plan = await definition.plan(caller, table.rows);
-      const { rows, fingerprint } = previewOf(definition.columns, table, plan.rows, reading.language);
+      const { rows, fingerprint } = await previewOf(definition.columns, table, plan.rows, reading.language);
       const fault = rows.find(({ status }) => status === 'error' || status === 'conflict');
       if (fault) refuse('import_has_errors', { params: { row: fault.row ?? fault.label } });
       if (reading.fingerprint && reading.fingerprint !== fingerprint) refuse('import_outdated');
@@ -45,14 +46,13 @@ export class Imports {
 
   async table(caller: Caller, { kind, language }: TableDownload, content: 'examples' | 'current'): Promise<Table> {
     const definition = this.definitionFor(caller, kind);
-    return tableOf<Record<string, unknown>>(
-      Object.entries(definition.columns).map(([key, { names, cell }]) => [
-        nameIn(language, names),
-        (values) => (values[key] == null ? null : cell.write(values[key], language)),
-        cell.kind,
-      ]),
-      await definition[content](caller, language),
-    );
+    const columns = Object.entries(definition.columns);
+    return {
+      columns: columns.map(([, { names, cell }]) => ({ heading: nameIn(language, names), kind: cell.kind })),
+      rows: await mapInSlices(await definition[content](caller, language), (values: Record<string, unknown>) =>
+        columns.map(([key, { cell }]) => (values[key] == null ? '' : cell.write(values[key], language))),
+      ),
+    };
   }
 
   private definitionFor({ directory, userId }: Caller, kind: ImportKind) {

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { describeRefusal, ROW_STATUSES } from '@defray/core';
 import type { ImportPreview, PreviewRow, Refusal, RowStatus, TableLanguage } from '@defray/core';
+import { mapInSlices } from '../slices';
 import { nameIn } from './cells';
 import type { Columns, PlannedRow } from './definition';
 import type { ReadTable } from './read-table';
@@ -9,19 +10,19 @@ const LISTED_PER_STATUS = 200;
 
 const problemOf = (refusal: Refusal) => ({ ...refusal, detail: describeRefusal(refusal) });
 
-export function previewOf(
+export async function previewOf(
   columns: Columns,
   { headings, match, unreadable }: ReadTable,
   planned: PlannedRow[],
   language: TableLanguage,
-): ImportPreview {
+): Promise<ImportPreview> {
   const written = (column: string, value: unknown) =>
     value == null ? '' : (columns[column]?.cell.write(value, language) ?? String(value));
   const rows = [
-    ...unreadable.map(({ refusals, ...row }): PreviewRow => {
+    ...(await mapInSlices(unreadable, ({ refusals, ...row }): PreviewRow => {
       return { status: 'error', ...row, detail: '', changes: [], problems: refusals.map(problemOf) };
-    }),
-    ...planned.map(({ row, status, label, detail = '', changes = [], refusal }) => ({
+    })),
+    ...(await mapInSlices(planned, ({ row, status, label, detail = '', changes = [], refusal }) => ({
       row,
       status,
       label,
@@ -32,9 +33,11 @@ export function previewOf(
         after: written(column, after),
       })),
       problems: refusal ? [problemOf(refusal)] : [],
-    })),
+    }))),
   ].sort((one, other) => (one.row ?? 0) - (other.row ?? 0));
   const groups = ROW_STATUSES.map((status) => [status, rows.filter((row) => row.status === status)] as const);
+  const hash = createHash('sha256');
+  await mapInSlices(rows, (row) => hash.update(JSON.stringify(row)));
 
   return {
     headings,
@@ -46,6 +49,6 @@ export function previewOf(
     })),
     counts: Object.fromEntries(groups.map(([status, group]) => [status, group.length])) as Record<RowStatus, number>,
     rows: groups.flatMap(([, group]) => group.slice(0, LISTED_PER_STATUS)),
-    fingerprint: createHash('sha256').update(JSON.stringify(rows)).digest('base64url'),
+    fingerprint: hash.digest('base64url'),
   };
 }

@@ -1,8 +1,10 @@
 import { Readable } from 'node:stream';
+import { setImmediate as otherWork } from 'node:timers/promises';
 import { TABLE_MIME_TYPES, type TableFormat } from '@defray/core';
 import { StreamableFile } from '@nestjs/common';
 import { stringify } from 'csv-stringify/sync';
-import { clamp } from 'es-toolkit';
+import { chunk, clamp } from 'es-toolkit';
+import { mapInSlices } from '../slices';
 import { FORMULA_LIKE } from './formulas';
 
 export type CellKind = 'text' | 'decimal' | 'date';
@@ -24,7 +26,15 @@ export const tableOf = <Item>(columns: readonly ExportColumn<Item>[], items: rea
   rows: items.map((item) => columns.map(([, cellOf]) => cellOf(item) ?? '')),
 });
 
-async function* csvOf({ columns, rows, moreRows = [], notes }: Table) {
+const ROWS_AT_ONCE = 200;
+
+async function* slicesOf({ rows, moreRows = [] }: Table) {
+  for (const batches of [[rows], moreRows])
+    for await (const batch of batches) for (const slice of chunk(batch, ROWS_AT_ONCE)) yield otherWork(slice);
+}
+
+async function* csvOf(table: Table) {
+  const { columns, notes } = table;
   const guarded = (text: string) => (FORMULA_LIKE.test(text) ? `'${text}` : text);
   const recordOf = (row: string[]) =>
     row.map((text, index) => (columns[index]?.kind === 'text' ? guarded(text) : text));
@@ -32,8 +42,8 @@ async function* csvOf({ columns, rows, moreRows = [], notes }: Table) {
     stringify(records, { bom, record_delimiter: 'windows', quoted_match: /[\n\r;\t]/ });
 
   // Excel takes a file without a byte order mark for the system's own encoding.
-  yield lines([columns.map(({ heading }) => guarded(heading)), ...rows.map(recordOf)], true);
-  for await (const batch of moreRows) yield lines(batch.map(recordOf));
+  yield lines([columns.map(({ heading }) => guarded(heading))], true);
+  for await (const batch of slicesOf(table)) yield lines(batch.map(recordOf));
   if (notes) yield lines(['', ...notes].map((note) => columns.map((_, index) => (index === 0 ? guarded(note) : ''))));
 }
 
@@ -42,17 +52,18 @@ const XLSX_VALUES = { text: String, decimal: Number, date: (text: string) => new
 /** A Chinese character is as wide as two letters. */
 const widthOf = (text: string) => text.replace(/[\u2E80-\uFFEF]/g, 'xx').length;
 
-async function* xlsxOf({ columns, rows, moreRows = [], notes }: Table) {
+async function* xlsxOf(table: Table) {
+  const { columns, rows, notes } = table;
   const { writeXlsxStream } = await import('hucre/xlsx');
   const top = [...(notes ? [...notes.map((note) => [note]), []] : []), columns.map(({ heading }) => heading)];
   const valuesOf = (row: string[]) =>
     columns.map(({ kind }, index) => (row[index] ? XLSX_VALUES[kind](row[index]) : null));
   async function* sheet() {
-    yield* [...top, ...rows.map(valuesOf)];
-    for await (const batch of moreRows) yield* batch.map(valuesOf);
+    yield* top;
+    for await (const batch of slicesOf(table)) yield* batch.map(valuesOf);
   }
 
-  const layout = columns.map(({ heading, kind }, index) => {
+  const layout = await mapInSlices(columns, ({ heading, kind }, index) => {
     const most = (measure: (text: string) => number) =>
       rows.reduce((found, row) => Math.max(found, measure(row[index] ?? '')), 0);
     const decimals = kind === 'decimal' ? most((text) => text.split('.')[1]?.length ?? 0) : 0;
