@@ -12,7 +12,8 @@ const BLOCK_SHARES = 5000;
 /** About two million shares. Beyond it the companies that reported longest ago are dropped. */
 const MOST_BYTES = 80 * 2 ** 20;
 
-const KEY_LISTS = raw(KEY_COLUMNS.map((column) => `json_agg(${column})`).join());
+const rowsByValue = (column: string) => `(
+  SELECT json_agg(pair) FROM (SELECT json_build_array(${column}, array_agg(place)) AS pair FROM shares GROUP BY ${column}) pairs)`;
 
 /** A day on which the journal has entries. It has no blocks until its shares have been read. */
 type Day = { date: string; blocks?: Block[] };
@@ -119,11 +120,14 @@ export class PaidShares implements OnModuleInit, OnModuleDestroy {
 
   private async batchAfter(afterId: number, companyId: string, date: string) {
     const [batch] = await this.db.rows<ShareBatch & { lastId: number }>(sql`
-      SELECT json_build_array(${KEY_LISTS}) AS keys, json_agg(amount) AS amounts,
-        json_agg(coalesce(over_by, 0)) AS excesses, max(id) AS last_id
-      FROM (
-        SELECT * FROM cost_shares WHERE company_id = ${companyId} AND stage = 'paid' AND paid_on = ${date}
-          AND id > ${afterId} ORDER BY id LIMIT ${BLOCK_SHARES}) shares
+      WITH shares AS (
+        SELECT *, row_number() OVER (ORDER BY id) - 1 AS place FROM (
+          SELECT * FROM cost_shares WHERE company_id = ${companyId} AND stage = 'paid' AND paid_on = ${date}
+            AND id > ${afterId} ORDER BY id LIMIT ${BLOCK_SHARES}) batch)
+      SELECT json_build_array(${raw(KEY_COLUMNS.map(rowsByValue).join())}) AS keys,
+        json_agg(amount ORDER BY place) AS amounts, json_agg(coalesce(over_by, 0) ORDER BY place) AS excesses,
+        min(expense_date) AS since, max(expense_date) AS until, max(id) AS last_id
+      FROM shares
       HAVING count(*) > 0`);
     return batch;
   }

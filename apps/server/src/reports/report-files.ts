@@ -7,7 +7,8 @@ import { tableOf, type ExportColumn, type Table } from '../platform/tables';
 import { ReportNames, type Labeller } from './report-names';
 import { ReportsService } from './reports.service';
 
-const BATCH_LINES = 1000;
+/** Few enough to be collected while they are young. Larger batches swell the heap. */
+const BATCH_LINES = 250;
 
 export const HEADINGS = {
   paidOn: { en: 'Paid on', zh: '付款日期' },
@@ -100,7 +101,8 @@ export class ReportFiles {
   async lines(caller: Caller, { compareFrom, compareTo, ...query }: Query): Promise<Table> {
     const pageAt = (cursor?: string) => this.reports.list(caller, { ...query, limit: BATCH_LINES, cursor });
     const first = await pageAt();
-    const { text, notes, labelOf } = await this.describe(caller, query);
+    const vendor = query.by === 'vendor' ? first.items[0]?.title : undefined;
+    const { text, notes, labelOf } = await this.describe(caller, { ...query, row: query.row && (vendor ?? query.row) });
     const areDeals = query.report === 'sales' && query.side !== 'spending';
     const columns = areDeals ? dealColumns(text, labelOf) : lineColumns(query, text, labelOf);
     async function* moreRows() {

@@ -1,10 +1,12 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { parse } from 'csv-parse/sync';
+import { range, sumBy } from 'es-toolkit';
 import { unzipSync } from 'fflate';
 import { readSheet } from 'read-excel-file/node';
 import { describe, expect, test } from 'vitest';
 import { approveAll, approvedTrip, on, recordExpense, staffedCompany, submitClaim } from '../../test';
 import { startServer } from '../../test/server';
+import { PaidShares } from './paid-shares';
 
 const server = await startServer();
 
@@ -168,6 +170,24 @@ test('an employee, a leader and a head get only what they may see, in every form
   expect((await employee.getReport({ query })).rows).toEqual([]);
   expect((await employee.listReportLines({ query: { ...query, row: sales.id } })).items).toEqual([]);
 });
+
+test('a day with thousands of shares is summed and exported whole', async () => {
+  const { admin, accountant, paidClaim, report, typeNamed } = await office();
+  const allocations = [];
+  for (const number of range(50)) {
+    const { id } = await admin.createProject({ body: { name: `P${number}` } });
+    allocations.push({ targetType: 'project', targetId: id, ratio: 2 });
+  }
+  const lines = range(1, 102).map((amount) => ({ amount, typeId: typeNamed('Taxi').id }));
+  await paidClaim(lines, { allocations });
+
+  const fromDatabase = await report({ by: 'person' });
+  await server.app.get(PaidShares).catchUp();
+  expect([fromDatabase.total, await report({ by: 'person' })]).toEqual(['5151.00', fromDatabase]);
+  const file = await accountant.exportReport({ query: { content: 'lines', format: 'csv' } });
+  const amounts = parse(Buffer.from(file), { columns: true }).flatMap(({ Amount }) => Amount || []);
+  expect([amounts.length, sumBy(amounts, (amount) => Math.round(amount * 100))]).toEqual([5050, 515_100]);
+}, 120_000);
 
 describe('files', async () => {
   const { accountant, cashier, employee, paidClaim, payVendor, sheet } = await office();

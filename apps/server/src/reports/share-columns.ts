@@ -1,35 +1,30 @@
 import type { Minor } from '@defray/core';
-import { sumBy } from 'es-toolkit';
-import type { Selection } from './selection';
+import { invariant, sumBy } from 'es-toolkit';
+import type { Match, Selection } from './selection';
 
 export const KEY_COLUMNS = [
   ...['source', 'paid_on', 'expense_date', 'type_id', 'subject_id', 'department_id', 'project_id'],
   ...['applicant_id', 'charge_to_id', 'payee_id'],
 ];
 
+const NO_CODES = new Uint16Array();
+
 type Key = string | null;
 
-/** Some shares, column by column. `keys` is in the order of `KEY_COLUMNS`. */
-export type ShareBatch = { keys: Key[][]; amounts: Minor[]; excesses: Minor[] };
+/** Some shares, column by column. For each of `KEY_COLUMNS`, `keys` has its values with the rows that hold them. */
+export type ShareBatch = { keys: [key: Key, rows: number[]][][]; amounts: Minor[]; excesses: Minor[] } & Spent;
 
-export type Block = { keys: (Uint16Array | Uint32Array)[] } & Record<Selection['measure'], Float64Array>;
+/** The earliest and the latest expense date among some shares. */
+type Spent = { since: string; until: string };
+
+export type Block = { keys: (Uint16Array | Uint32Array)[] } & Record<Selection['measure'], Float64Array> & Spent;
 
 export const bytesOf = ({ keys, amount, over_by }: Block) =>
   sumBy([...keys, amount, over_by], ({ byteLength }) => byteLength);
 
-/** For each of some columns, which codes are wanted. A share passes if any one column has a wanted code. */
-type Test = { place: number; wanted: Uint8Array }[];
-
-/** Counts in `passed` how many of the tests in a row each share has passed. */
-function run(tests: readonly Test[], { keys }: Block, passed: Uint8Array) {
-  passed.fill(0);
-  for (const [earlier, test] of tests.entries()) {
-    for (const { place, wanted } of test) {
-      const codes = keys[place] ?? [];
-      for (let row = 0; row < codes.length; row++)
-        if (passed[row] === earlier && wanted[codes[row] ?? 0]) passed[row] = earlier + 1;
-    }
-  }
+/** Gives each share the bit that `bits` has for its code. It has no branch, which makes it several times quicker. */
+function mark(marks: Uint8Array, codes: Block['keys'][number], bits: Uint8Array) {
+  for (let row = 0; row < codes.length; row++) marks[row] = (marks[row] ?? 0) | (bits[codes[row] ?? 0] ?? 0);
 }
 
 /** Packs one company's shares into arrays of numbers, in which each id and date has a small code, and sums them. */
@@ -38,33 +33,47 @@ export class ShareColumns {
   private readonly keys: Key[] = [];
   private longest = 0;
 
-  pack({ keys, amounts, excesses }: ShareBatch): Block {
-    const coded = keys.map((column) => column.map((key) => this.codeOf(key)));
-    const Codes = this.keys.length > 2 ** 16 ? Uint32Array : Uint16Array;
+  pack({ keys, amounts, excesses, since, until }: ShareBatch): Block {
     this.longest = Math.max(this.longest, amounts.length);
     return {
-      keys: coded.map((column) => new Codes(column)),
+      keys: keys.map((column) => {
+        const codes = new (this.keys.length + column.length > 2 ** 16 ? Uint32Array : Uint16Array)(amounts.length);
+        for (const [key, rows] of column) {
+          const code = this.codeOf(key);
+          for (const row of rows) codes[row] = code;
+        }
+        return codes;
+      }),
+      since,
+      until,
       amount: new Float64Array(amounts),
       over_by: new Float64Array(excesses),
     };
   }
 
-  /** Sums by one column. `add` takes the blocks that are packed by now, and says how many of their shares count. */
+  /** Sums by one column. `add` takes a block of the selection's payment days that is packed by now, and counts its hits. */
   summing({ measure, sources, day, from, to, matches }: Selection, column: string) {
-    const inPeriod = this.keys.filter((key) => key !== null && key >= from && key <= to);
-    const tests = [...matches, { source: sources }, { [day]: inPeriod }].map((match) =>
-      Object.entries(match).map(([name, keys]) => ({ place: KEY_COLUMNS.indexOf(name), wanted: this.maskOf(keys) })),
+    const conditions: Match[] = [...matches, { source: sources }];
+    if (day !== 'paid_on') conditions.push({ [day]: this.keys.filter((key) => key && key >= from && key <= to) });
+    // Each condition has a bit, and a share that gets them all counts.
+    const allBits = 2 ** conditions.length - 1;
+    const tests = conditions.flatMap((match, bit) =>
+      Object.entries(match)
+        .filter(([, keys]) => keys.some((key) => this.codes.has(key)))
+        .map(([name, keys]) => ({ place: KEY_COLUMNS.indexOf(name), bits: this.bitsOf(keys, bit) })),
     );
-    const passed = new Uint8Array(this.longest);
+    const marks = new Uint8Array(this.longest);
     const sums = new Float64Array(this.keys.length);
 
     function add(block: Block) {
-      run(tests, block, passed);
-      const [codes = [], amounts] = [block.keys[KEY_COLUMNS.indexOf(column)], block[measure]];
+      if (day !== 'paid_on' && (block.until < from || block.since > to)) return 0;
+      const [codes = NO_CODES, amounts] = [block.keys[KEY_COLUMNS.indexOf(column)], block[measure]];
+      marks.fill(0, 0, codes.length);
+      for (const { place, bits } of tests) mark(marks, block.keys[place] ?? NO_CODES, bits);
       let count = 0;
       for (let row = 0; row < codes.length; row++) {
-        const amount = amounts[row];
-        if (passed[row] !== tests.length || !amount) continue;
+        const amount = marks[row] === allBits ? amounts[row] : 0;
+        if (!amount) continue;
         const code = codes[row] ?? 0;
         sums[code] = (sums[code] ?? 0) + amount;
         count++;
@@ -82,9 +91,10 @@ export class ShareColumns {
     return this.keys.push(key) - 1;
   }
 
-  private maskOf(keys: readonly Key[]) {
-    const mask = new Uint8Array(this.keys.length);
-    for (const code of keys.map((key) => this.codes.get(key))) if (code !== undefined) mask[code] = 1;
-    return mask;
+  private bitsOf(keys: readonly Key[], bit: number) {
+    invariant(bit < 8, 'A selection has more conditions than a mark has bits');
+    const bits = new Uint8Array(this.keys.length);
+    for (const code of keys.map((key) => this.codes.get(key))) if (code !== undefined) bits[code] = 1 << bit;
+    return bits;
   }
 }

@@ -74,8 +74,8 @@ const KINDS = {
   budgets: {
     title: { en: 'Budgets', zh: '预算执行' },
     counts: {
-      en: 'Submitted claims, vendor payments and open trips, by expense date. A project counts over its life',
-      zh: '已提交的报销单、对公付款和未结束的出差，按费用日期。项目按整个周期计',
+      en: 'Claims, vendor payments and open trips, by expense date',
+      zh: '已提交的报销单、对公付款和未结束的出差，按费用日期',
     },
     groupings: ['department', 'project'],
     filters: [],

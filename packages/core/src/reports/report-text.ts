@@ -45,6 +45,7 @@ export function settledQuery<Asked extends AskedReport>(asked: Asked): Asked & R
   const { groupings, filters, against, extras } = REPORTS[asked.report];
   const unused = [
     ...REPORT_FILTERS.filter((filter) => !filters.includes(filter)).map((filter) => `${filter}Id` as const),
+    ...(asked.report === 'budgets' && asked.by === 'project' ? (['from', 'to'] as const) : []),
     ...(against ? (['compareFrom', 'compareTo'] as const) : []),
   ];
   return {

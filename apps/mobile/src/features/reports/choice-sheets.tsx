@@ -23,7 +23,8 @@ export function PeriodSheet({ view, ...frame }: ChoiceSheetProps) {
 
   function choosePeriod(name: typeof chosen.period) {
     if (name === 'custom') return choose({ period: name, from: today, to: today, ...period.current });
-    choose({ period: name, from: undefined, to: undefined });
+    // Only a department's budget has a year.
+    choose({ period: name, from: undefined, to: undefined, ...(view.isBudgets && { by: 'department' }) });
     frame.onClose();
   }
 

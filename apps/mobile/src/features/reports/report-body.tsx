@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Chip, EmptyState, PickerSheet, Text, TextLink } from '@/components/ui';
+import { Button, Checkbox, Chip, EmptyState, PickerSheet, Text, TextLink } from '@/components/ui';
 import { useCompany } from '@/lib/session';
 import { isFiltered, NO_FILTERS } from './filter-chips';
 import { ReportBars } from './report-bars';
@@ -69,12 +69,12 @@ export function RowOptions({ view: { chosen, query, text, kind, isBudgets, choos
   return (
     <View className="-my-2 flex-row flex-wrap items-center gap-x-1.5">
       {hasTree && (
-        <Chip
-          icon={rollsUp ? 'check' : undefined}
-          selected={rollsUp}
-          label={t('reports.rollUp')}
-          onPress={() => choose({ rollUp: rollsUp ? 'false' : 'true' })}
-        />
+        <View className="-ml-3 min-h-11 shrink flex-row items-center">
+          <Checkbox label={t('reports.rollUp')} checked={rollsUp} onChange={(on) => choose({ rollUp: `${on}` })} />
+          <Text aria-hidden variant="secondary" weight="semibold" className="pointer-events-none -ml-1.5 shrink">
+            {t('reports.rollUp')}
+          </Text>
+        </View>
       )}
       {hasPerson && <Chip dropdown label={text.termFor('person')} onPress={() => setChoosing(true)} />}
       {!hasTree && !hasPerson && (
