@@ -61,7 +61,7 @@ test('a claim prints as a voucher with its people, capital amount and receipt', 
 
   const page = await open(employee, `/documents/${claim.id}`);
   await press(page, 'Print or save as PDF');
-  for (const text of [/CL-\d+-0001/, '人民币壹仟零伍元叁角', '<b>x</b>', 'Lin Wu submitted', 'Jun Park approved'])
+  for (const text of [/CL-\d+-0001/, '人民币壹仟零伍元叁角整', '<b>x</b>', 'Lin Wu submitted', 'Jun Park approved'])
     await expect(printed(page)).toContainText(text, { timeout: 20_000 });
   await expect(printed(page).locator('b')).toHaveCount(0);
   await expect(printed(page).locator('img')).toHaveJSProperty('naturalWidth', 60);

@@ -33,7 +33,7 @@ export function useVoucher() {
       [t('voucher.department'), departmentOf(applicantId)?.name],
       [t('documents.line.chargeTo'), nameOf(chargeToId)],
       [t('voucher.filer'), nameOf(filedById)],
-      [t('voucher.inCapitals'), homeCurrency === 'CNY' && nzh.toMoney(amount), 'wide'],
+      [t('voucher.inCapitals'), homeCurrency === 'CNY' && nzh.toMoney(amount, { forceZheng: true }), 'wide'],
       [t('documents.line.payee'), isPayable(kind) && nameOf(payeeId)],
       [t('documents.line.account'), isPayable(kind) && howPaid(document, t)],
     ];

@@ -1,52 +1,29 @@
-import type { Advance, Claim, DocumentDetail, TravelRequest } from '@defray/core';
+import type { DocumentDetail } from '@defray/core';
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '@/components/ui';
-import { useDirectory } from '@/features/members/use-directory';
-import { useFormat } from '@/lib/format';
-import { usePrint } from '@/lib/print';
-import type { Fact } from './parts';
-import { useClaimParts } from './use-claim-parts';
-import { useTripParts } from './use-trip-parts';
-import { useVoucher, type VoucherParts } from './use-voucher';
+import { IconButton, toast } from '@/components/ui';
+import { useErrorText } from '@/lib/api';
+import { queryClient, scriptQuery } from '@/lib/query';
 
-/** Each kind has a component of its own, so that a claim does not load what only a trip needs. */
+const VOUCHER = scriptQuery('voucher', () => import('./print-voucher'));
+
 export function VoucherButton({ document }: { document: DocumentDetail }) {
-  if (document.kind === 'claim') return <OfClaim claim={document} />;
-  return document.kind === 'advance' ? <OfAdvance advance={document} /> : <OfTrip trip={document} />;
-}
-
-function OfClaim({ claim }: { claim: Claim }) {
-  const partsOf = useClaimParts();
-  return <PrintButton document={claim} parts={() => partsOf(claim)} />;
-}
-
-function OfTrip({ trip }: { trip: TravelRequest }) {
-  const partsOf = useTripParts();
-  return <PrintButton document={trip} parts={async () => partsOf(trip)} />;
-}
-
-function OfAdvance({ advance }: { advance: Advance }) {
   const { t } = useTranslation();
-  const { money } = useFormat();
-  const facts: Fact[] = [
-    [t('documents.line.trip'), advance.trip?.number],
-    [t('advances.settleBy'), advance.settleBy],
-    [t('advances.outstanding'), advance.paidAt && money(advance.outstanding)],
-  ];
-  return <PrintButton document={advance} parts={async () => ({ facts })} />;
-}
-
-function PrintButton({ document, parts }: { document: DocumentDetail; parts: () => Promise<VoucherParts> }) {
-  const { t } = useTranslation();
-  const { isReady } = useDirectory();
-  const print = usePrint();
-  const voucherOf = useVoucher();
+  const errorText = useErrorText();
+  const {
+    data: script,
+    isPending,
+    isSuccess,
+    mutate,
+    reset,
+  } = useMutation({
+    mutationFn: () => queryClient.fetchQuery(VOUCHER),
+    onError: (error) => toast(errorText(error), { tone: 'danger' }),
+  });
   return (
-    <IconButton
-      icon="printer"
-      label={t('voucher.print')}
-      disabled={print.isPending || !isReady}
-      onPress={() => print.mutate(async () => voucherOf(document, await parts()))}
-    />
+    <>
+      <IconButton icon="printer" label={t('voucher.print')} disabled={isPending || isSuccess} onPress={mutate} />
+      {script && <script.PrintVoucher document={document} onDone={reset} />}
+    </>
   );
 }

@@ -27,6 +27,7 @@ export { PayingAccountsScreen } from '@/features/payments/paying-accounts-screen
 export { PolicyEditorScreen } from '@/features/policy/policy-editor-screen';
 export { ProjectsScreen } from '@/features/projects/projects-screen';
 export { RateImportScreen, RatesScreen } from '@/features/rates/rates-screen';
+export { ReportLinesScreen } from '@/features/reports/report-lines-screen';
 export { ReportsScreen } from '@/features/reports/reports-screen';
 export { SettingsScreen } from '@/features/settings/settings-screen';
 export { StandInsScreen } from '@/features/stand-ins/stand-ins-screen';

@@ -10,4 +10,4 @@ export {
   type FileSource,
   type PickedFile,
 } from './pick-files';
-export { shareBytes, shareFile, uriOfPage, useFileUri } from './use-file-uri';
+export { shareBytes, shareFile, uriOfFile, uriOfPage, useFileUri } from './use-file-uri';

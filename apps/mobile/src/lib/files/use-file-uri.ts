@@ -7,7 +7,7 @@ import { readUnsent, uriToShow } from './file-store';
 import { isImage } from './is-image';
 import { shareUri } from './share';
 
-const uriOf = (file: StoredFile) =>
+export const uriOfFile = (file: StoredFile) =>
   uriToShow(
     file,
     async () =>
@@ -24,13 +24,13 @@ export const uriOfPage = ({ id }: StoredFile, page: number) =>
 export function useFileUri(file: StoredFile, page?: number) {
   return useQuery({
     queryKey: [useCompany().id, 'file-uri', file.id, page],
-    queryFn: () => (page ? uriOfPage(file, page) : uriOf(file)),
+    queryFn: () => (page ? uriOfPage(file, page) : uriOfFile(file)),
     enabled: page !== undefined || isImage(file),
     meta: { fleeting: true },
   });
 }
 
-export const shareFile = async (file: StoredFile) => shareUri(await uriOf(file), file);
+export const shareFile = async (file: StoredFile) => shareUri(await uriOfFile(file), file);
 
 /** For an export or a template. */
 export async function shareBytes(bytes: ArrayBuffer, file: Pick<StoredFile, 'name' | 'mimeType'>) {

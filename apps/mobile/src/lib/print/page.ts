@@ -31,6 +31,8 @@ const STYLE = new Html(`
   figure { margin: 0; padding: 6pt; border: 0.5pt solid #dfe0dd; border-radius: 4pt }
   figure dl { grid-template-columns: 1fr 1fr; margin-top: 4pt }
   img { display: block; max-width: 100%; max-height: 105mm; margin: 4pt auto 0 }
+  .wide img { max-height: 235mm }
+  .dense th, .dense td { padding: 4pt 3pt; font-size: 7.5pt }
 `);
 
 export type PrintedPage = {
@@ -51,13 +53,15 @@ export const pageOf = ({ language, name, company, title, figure, body }: Printed
       <div class="number"><p class="muted">${figure.label}</p><p class="large">${figure.amount}</p></div>
     </header>${body}</body></html>`.markup;
 
+const ROOMY_COLUMNS = 6;
+
 export type PrintedColumn = { heading: string; look?: 'number' | 'short' | 'narrow' };
 
 /** Its headings repeat on every page. */
 export function printedTable(columns: readonly PrintedColumn[], rows: readonly Content[][], total?: Content[]) {
   const cellsOf = (row: Content[]) =>
     row.map((cell, index) => markup`<td class="${columns[index]?.look}">${cell}</td>`);
-  return markup`<table>
+  return markup`<table class="${columns.length > ROOMY_COLUMNS && 'dense'}">
     <thead><tr>${columns.map(({ heading, look }) => markup`<th class="${look}">${heading}</th>`)}</tr></thead>
     <tbody>${rows.map((row) => markup`<tr>${cellsOf(row)}</tr>`)}${total && markup`<tr class="total">${cellsOf(total)}</tr>`}</tbody>
   </table>`;

@@ -25,7 +25,7 @@ jest.mock('expo-file-system', () => {
 });
 
 test('a phone prints a page with its pictures inside and its texts as text, and shares the PDF by name', async () => {
-  const body = markup`<p title="${'" onload="x'}">${['<b>x</b>', 0, null]}</p><img src="${await printableUri('cache/page.jpg')}">`;
+  const body = markup`<p title="${'" onload="x'}">${['<b>x</b>', 0, null]}</p><img src="${await printableUri('cache/page.jpg', 'image/jpeg')}">`;
   const figure = { label: 'Paid', amount: '¥1.00' };
   await print({ language: 'zh-CN', name: '费用 1/2', company: 'R&D', title: '费用', figure, body });
 
@@ -33,6 +33,10 @@ test('a phone prints a page with its pictures inside and its texts as text, and 
   expect(html).toContain('<p title="&quot; onload=&quot;x">&lt;b&gt;x&lt;/b&gt;0</p>');
   expect(html).toContain('<img src="data:image/jpeg;base64,SlBFRw==">');
   const [uri, { mimeType }] = shareAsync.mock.calls[0];
-  expect([uri.split('/').at(-1), mimeType, String(mockFiles.get(uri))]).toEqual(['费用 1_2.pdf', 'application/pdf', '%PDF']);
+  expect([uri.split('/').at(-1), mimeType, String(mockFiles.get(uri))]).toEqual([
+    '费用 1_2.pdf',
+    'application/pdf',
+    '%PDF',
+  ]);
   expect(mockFiles.has('cache/Print/made.pdf')).toBe(false);
 });

@@ -14,5 +14,6 @@ export async function print(page: PrintedPage) {
   await shareBytes(bytes, { name: `${page.name}.pdf`, mimeType: 'application/pdf' });
 }
 
-/** A JPEG on the device as a page can show it. iOS prints no picture from a file. */
-export const printableUri = async (uri: string) => `data:image/jpeg;base64,${await new File(uri).base64()}`;
+/** A picture on the device as a page can show it. iOS prints no picture from a file. */
+export const printableUri = async (uri: string, mimeType: string) =>
+  `data:${mimeType};base64,${await new File(uri).base64()}`;

@@ -1,1 +1,3 @@
-export { ReportLinesScreen as default } from '@/features/reports/report-lines-screen';
+import { laterScreen } from '@/features/shell/later-screen';
+
+export default laterScreen('ReportLinesScreen');
