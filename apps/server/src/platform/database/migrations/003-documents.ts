@@ -83,12 +83,14 @@ CREATE INDEX ON documents (company_id, applicant_id, created_at, id);
 CREATE INDEX ON documents (company_id, filed_by_id, created_at, id) WHERE filed_by_id <> applicant_id;
 CREATE INDEX ON documents (company_id, charge_to_id, created_at, id) WHERE round > 0;
 CREATE INDEX ON documents (company_id, payee_id, created_at, id) WHERE round > 0;
-CREATE INDEX ON documents (company_id, updated_at, id) WHERE round > 0;
 CREATE INDEX ON documents (company_id, submitted_at, id) WHERE waiting_on <> '{}';
 CREATE INDEX ON documents USING gin (traveller_ids) WHERE traveller_ids <> '{}';
 CREATE INDEX ON documents (company_id, ends_on) WHERE kind = 'travel_request' AND NOT finished;
 CREATE INDEX ON documents (company_id, applicant_id) WHERE outstanding > 0;
 CREATE INDEX ON documents USING gin ((thread -> 'unread')) WHERE thread IS NOT NULL;
+CREATE INDEX ON documents (company_id, payee_id) INCLUDE (id, amount) WHERE kind = 'advance';
+CREATE INDEX documents_search ON documents (company_id, updated_at, id)
+  INCLUDE (kind, status, ever_approved, title, number, filed_by_id, applicant_id, charge_to_id, payee_id) WHERE round > 0;
 
 CREATE TABLE expense_lines (
   company_id uuid NOT NULL,
@@ -138,6 +140,7 @@ CREATE INDEX ON expense_lines (company_id, date) WHERE subject_id IS NULL;
 CREATE UNIQUE INDEX expense_lines_invoice ON expense_lines (company_id, invoice_key) WHERE invoice_key IS NOT NULL;
 CREATE INDEX ON expense_lines USING gin (receipts jsonb_path_ops) WHERE receipts <> '[]';
 CREATE INDEX ON expense_lines (company_id, date, amount) WHERE merchant <> '';
+CREATE INDEX ON expense_lines (company_id, date, home_amount) INCLUDE (type_id) WHERE subject_id IS NOT NULL;
 
 -- Whether another expense has the same merchant, date and amount, or the same file.
 CREATE FUNCTION possible_duplicate(line expense_lines) RETURNS boolean LANGUAGE plpgsql STABLE AS $$

@@ -12,6 +12,7 @@ CREATE TABLE journal_batches (
   content jsonb NOT NULL,
   created_by_id uuid NOT NULL,
   created_at timestamptz NOT NULL,
+  complete_through integer NOT NULL DEFAULT 0,
   PRIMARY KEY (company_id, id),
   UNIQUE (company_id, number),
   FOREIGN KEY (company_id, created_by_id) REFERENCES members
