@@ -10,6 +10,7 @@ import {
   INVOICE,
   on,
   pdfOf,
+  signIn,
   signUp,
   staffedCompany,
   submitClaim,
@@ -38,6 +39,20 @@ test('a port or a data folder in use gets a one-line cause', async () => {
   await expectCause({ DEFRAY_DATA_DIR }, `The data folder ${DEFRAY_DATA_DIR} is in use`);
 
   expect((await fetch(`${url}/health`)).ok).toBe(true);
+  await stop();
+});
+
+test('defray reset-password gives a new password while the server runs, and names an unknown address', async () => {
+  const DEFRAY_DATA_DIR = scratchFolder();
+  const { url, stop } = await launch({ DEFRAY_DATA_DIR });
+  const person = await signUp(url, 'Lin Wu');
+  const { stdout } = await defray(['reset-password', person.email.toUpperCase()], { DEFRAY_DATA_DIR });
+  await expect(person.getAccount()).rejects.toMatchObject({ status: 401 });
+  expect((await signIn(url, { email: person.email, password: stdout.trim() })).id).toBe(person.id);
+  expect(await defray(['reset-password', 'nobody@example.com'], { DEFRAY_DATA_DIR })).toMatchObject({
+    status: 1,
+    stderr: 'No account has the email nobody@example.com.\n',
+  });
   await stop();
 });
 

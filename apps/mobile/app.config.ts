@@ -1,7 +1,22 @@
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
-const IDENTIFIER = 'app.defray.mobile';
+// A store lists each identifier once, so whoever publishes the app names their own.
+const IDENTIFIER = process.env.DEFRAY_APP_ID ?? 'app.defray.mobile';
+const BUILD_NUMBER = process.env.DEFRAY_APP_BUILD ?? '1';
+
+const PERMISSION_TEXTS = {
+  en: {
+    NSCameraUsageDescription: 'Defray uses the camera to photograph your receipts.',
+    NSPhotoLibraryUsageDescription: 'Defray opens your photos so that you can attach a receipt.',
+    NSLocalNetworkUsageDescription: 'Defray connects to your company’s server on this network.',
+  },
+  zh: {
+    NSCameraUsageDescription: 'Defray 需要使用相机拍摄票据。',
+    NSPhotoLibraryUsageDescription: 'Defray 需要打开相册，以便你添加票据。',
+    NSLocalNetworkUsageDescription: 'Defray 需要连接此网络中的公司服务器。',
+  },
+};
 
 const config: ExpoConfig = {
   name: 'Defray',
@@ -11,11 +26,23 @@ const config: ExpoConfig = {
   scheme: 'defray',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: IDENTIFIER, supportsTablet: true },
+  locales: { en: { ios: PERMISSION_TEXTS.en }, 'zh-Hans': { ios: PERMISSION_TEXTS.zh } },
+  ios: {
+    bundleIdentifier: IDENTIFIER,
+    buildNumber: BUILD_NUMBER,
+    supportsTablet: true,
+    infoPlist: PERMISSION_TEXTS.en,
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: IDENTIFIER,
-    // expo-screen-capture asks for this to notice screenshots. Blocking them does not need it.
-    blockedPermissions: ['android.permission.READ_MEDIA_IMAGES'],
+    versionCode: Number(BUILD_NUMBER),
+    // The company's records on the device stay out of the user's cloud backup.
+    allowBackup: false,
+    // Libraries ask for these. The system's pickers need no access to storage, and neither does blocking screenshots.
+    blockedPermissions: ['READ_MEDIA_IMAGES', 'READ_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
+      (name) => `android.permission.${name}`,
+    ),
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -30,14 +57,7 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     '@react-native-community/datetimepicker',
     ['expo-localization', { supportedLocales: { ios: ['en', 'zh-Hans'], android: ['en', 'zh-CN'] } }],
-    [
-      'expo-image-picker',
-      {
-        cameraPermission: 'Defray uses the camera to photograph your receipts.',
-        photosPermission: 'Defray opens your photos so that you can attach a receipt.',
-        microphonePermission: false,
-      },
-    ],
+    ['expo-image-picker', { microphonePermission: false }],
     [
       'expo-splash-screen',
       {

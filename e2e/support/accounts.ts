@@ -38,7 +38,7 @@ export async function createCompany(page: Page, name: string, currency: string) 
 
 export async function copyInviteCode(page: Page) {
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
-  await visit(page, '/settings/members');
+  await visit(page, '/settings/invite');
   await press(page, 'Copy code');
   await page.getByText('Invite code copied').waitFor();
   return page.evaluate(() => navigator.clipboard.readText());

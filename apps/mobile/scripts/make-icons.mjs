@@ -26,3 +26,8 @@ const pictures = {
 };
 
 for (const [name, picture] of Object.entries(pictures)) await picture.toFile(path.join(root, `assets/${name}.png`));
+
+// For the web app on a home screen.
+await draw(tile(0) + letter, 512).toFile(path.join(root, 'public/icon-square.png'));
+for (const pixels of [192, 512])
+  await draw(tile(corner) + letter, pixels).toFile(path.join(root, `public/icon-${pixels}.png`));

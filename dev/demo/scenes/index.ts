@@ -12,6 +12,7 @@ import { filingForOthers } from './filing-for-others';
 import { history } from './history';
 import { invoices } from './invoices';
 import { journal } from './journal';
+import { members } from './members';
 import { notifications } from './notifications';
 import { rates } from './rates';
 import { travelRequests } from './travel-requests';
@@ -30,6 +31,7 @@ export const SCENES: Record<string, Scene> = {
   history,
   invoices,
   journal,
+  members,
   notifications,
   rates,
   travelRequests,

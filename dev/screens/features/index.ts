@@ -11,6 +11,7 @@ import { fareSources } from './fare-sources';
 import { filingForOthers } from './filing-for-others';
 import { invoices } from './invoices';
 import { journal } from './journal';
+import { members } from './members';
 import { rates } from './rates';
 import { reports } from './reports';
 import { settings } from './settings';
@@ -29,6 +30,7 @@ export const SCREENS: Screens = {
   ...filingForOthers,
   ...invoices,
   ...journal,
+  ...members,
   ...rates,
   ...reports,
   ...settings,

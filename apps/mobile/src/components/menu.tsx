@@ -15,8 +15,15 @@ export type MenuEntry = {
   roles?: readonly Role[];
 };
 
+type MenuProps = {
+  entries: readonly MenuEntry[];
+  /** Said in place of an entry's hint, by its address. */
+  states?: Record<string, string>;
+  onLeave?: () => void;
+};
+
 /** A panel of links: those of `entries` that the user's roles allow. */
-export function Menu({ entries, onLeave }: { entries: readonly MenuEntry[]; onLeave?: () => void }) {
+export function Menu({ entries, states, onLeave }: MenuProps) {
   const { t } = useTranslation();
   const company = useCompany();
   const allowed = entries.filter(({ roles }) => !roles || hasAnyRole(company.roles, roles));
@@ -34,7 +41,7 @@ export function Menu({ entries, onLeave }: { entries: readonly MenuEntry[]; onLe
           key={href}
           leading={<IconTile name={icon} tone={tone} />}
           title={t(title)}
-          subtitle={t(hint)}
+          subtitle={states?.[href] || t(hint)}
           chevron
           onPress={() => open(href)}
         />

@@ -1,23 +1,25 @@
+import { createReadStream } from 'node:fs';
 import { appendFile, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { extname, join } from 'node:path';
-import type { Readable } from 'node:stream';
+import { PassThrough, Readable } from 'node:stream';
 import { minorDigits } from '@defray/core';
 import { Injectable } from '@nestjs/common';
+import { noop } from 'es-toolkit';
 import sql, { raw, type Sql } from 'sql-template-tag';
-import type { ZipFile } from 'yazl';
 import type { FileEntity } from '../files/file.entity';
 import { Database } from '../platform/database/database';
 import { Events } from '../platform/events/events';
 import { BlobStore } from '../platform/files/blob-store';
 import type { Caller } from '../platform/http/caller';
+import { zipOf, type ZipEntry } from '../platform/zip';
 import { tablesOf } from './company-tables';
 
 const ROWS_AT_ONCE = 500;
 /** What belongs to one person, or is only on its way somewhere. */
 const LEFT_OUT = ['confidential_copies', 'notifications', 'deliveries', 'outbox'];
-/** Dropped at any depth. All that is encrypted has "sealed" in its name. */
-const SECRET_FIELD = /sealed|fingerprint|secret|password|token|invite_code/i;
+/** Dropped at any depth. All that is encrypted has "sealed" in its name, and a feed's address may hold its key. */
+const SECRET_FIELD = /sealed|fingerprint|secret|password|token|invite_code|^url$/i;
 const ANY_ID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 
 /** What a colleague has never submitted is theirs alone, here as anywhere else. */
@@ -54,35 +56,46 @@ export class CompanyExport {
     private readonly blobs: BlobStore,
   ) {}
 
-  /** The tables wait in a folder of their own, so that a slow download holds neither the database nor memory. */
   async stream(caller: Caller): Promise<Readable> {
     await this.db.transaction(() =>
       this.events.append(caller, { subject: 'company', subjectId: caller.companyId, type: 'exported' }),
     );
-    const zip = new (await import('yazl')).ZipFile();
-    const output = zip.outputStream as Readable;
-    const fail = (error: Error) => output.destroy(error);
-    zip.on('error', fail).addBuffer(Buffer.from(readMe(caller)), 'README.txt');
-
-    const folder = await mkdtemp(join(tmpdir(), 'defray-export-'));
-    const filled = this.fill(caller, zip, folder).then(() => zip.end(), fail);
-    output.once('close', () => void filled.then(() => rm(folder, { recursive: true, force: true })));
-    return output;
+    return zipOf(this.entries(caller));
   }
 
-  private async fill(caller: Caller, zip: ZipFile, folder: string) {
+  /** The tables wait in a folder of their own, so that a slow download holds neither the database nor memory. */
+  private async *entries(caller: Caller): AsyncGenerator<ZipEntry> {
+    yield { name: 'README.txt', content: Readable.from(Buffer.from(readMe(caller))) };
+    const folder = await mkdtemp(join(tmpdir(), 'defray-export-'));
+    const tables = new PassThrough({ objectMode: true });
+    const files = this.writeTables(caller, folder, (name) => tables.write(name));
+    const written = files.catch(noop).then(() => tables.end());
+    try {
+      for await (const name of tables)
+        yield { name: `tables/${name}.jsonl`, content: createReadStream(join(folder, name)) };
+      for (const { id, name, hash } of await files) {
+        const extension = extname(name).replace(/[^.\w]/g, '');
+        yield { name: `files/${id}${extension}`, content: await this.blobs.read(hash), compress: false };
+      }
+    } finally {
+      await written;
+      await rm(folder, { recursive: true, force: true });
+    }
+  }
+
+  /** Gives the files that the tables name. */
+  private writeTables(caller: Caller, folder: string, onWritten: (table: string) => void) {
     const { companyId } = caller;
     const conditions = conditionsFor(caller);
     const people = sql`(
       SELECT id, display_name, CASE WHEN NOT deleted THEN email END AS email
       FROM users JOIN members ON user_id = id WHERE company_id = ${companyId}) t`;
 
-    const files = await this.db.transaction(async () => {
+    return this.db.transaction(async () => {
       await this.db.rows(sql`SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY`);
       const stored = await this.db.rows<Pick<FileEntity, 'id' | 'name' | 'hash'>>(
         sql`SELECT id, name, hash FROM files WHERE company_id = ${companyId}`,
       );
-      // A file is exported if a record that is exported names it.
       const unnamed = new Set(stored.map(({ id }) => id));
       const add = async (name: string, rows: Sql) => {
         const path = join(folder, name);
@@ -92,7 +105,7 @@ export class CompanyExport {
           await appendFile(path, lines);
           isEmpty = false;
         }
-        if (!isEmpty) zip.addFile(path, `tables/${name}.jsonl`);
+        if (!isEmpty) onWritten(name);
       };
 
       await add('people', people);
@@ -103,14 +116,6 @@ export class CompanyExport {
       await add('files', sql`files t WHERE company_id = ${companyId} AND id = ANY(${named.map(({ id }) => id)})`);
       return named;
     });
-
-    for (const { id, name, hash } of files)
-      zip.addReadStreamLazy(`files/${id}${extname(name).replace(/[^.\w]/g, '')}`, { compress: false }, (give) => {
-        this.blobs.read(hash).then(
-          (bytes) => give(null, bytes),
-          (error: Error) => zip.emit('error', error),
-        );
-      });
   }
 
   private async *linesOf(rows: Sql) {

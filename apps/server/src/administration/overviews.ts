@@ -37,6 +37,8 @@ export class Overviews {
       ${count('stand_ins', sql`in_force`)} AS stand_ins,
       ${count('paying_accounts', sql`NOT archived`)} AS paying_accounts,
       ${count('sheet_fares')} AS sheet_fares,
+      ${count('deals')} AS deals,
+      ${read(`json_build_object('kind', kind, 'failed', coalesce(result ? 'cause', false))`, 'crm_links')} AS crm,
       ${read('max(version)', 'policies')} AS policy_version,
       greatest(${read('max(date)', 'rates')}, (SELECT max(date) FROM feed_rates)) AS latest_rate_date,
       ${read('coalesce(sum(outstanding), 0)::bigint', 'documents', sql`outstanding > 0`)} AS outstanding,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { CRM_KINDS } from '../crm/contract';
 import { bytes, calendarDate, decimal, id, name } from '../http/fields';
 import { defineRoutes } from '../http/route';
 import { ADMINS, BOOKKEEPERS } from '../members/roles';
@@ -31,6 +32,8 @@ const overview = z.object({
   standIns: count,
   payingAccounts: count,
   sheetFares: count,
+  deals: count,
+  crm: z.object({ kind: z.enum(CRM_KINDS), failed: z.boolean() }).nullable(),
   policyVersion: count.nullable(),
   latestRateDate: calendarDate.nullable(),
   closedThrough: calendarDate.nullable(),

@@ -11,7 +11,7 @@ export const AUDIT_SUBJECTS = {
   chart: ['expense_type', 'subject', 'grade'],
   budgets: ['department', 'project', 'budget'],
   rates: ['rate', 'fare_policy', 'fare_source', 'fare_sheet'],
-  company: ['company', 'policy'],
+  company: ['company', 'policy', 'crm'],
 } as const;
 
 export type AuditTopic = keyof typeof AUDIT_SUBJECTS;

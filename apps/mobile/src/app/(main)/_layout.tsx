@@ -1,1 +1,2 @@
+export { CrashScreen as ErrorBoundary } from '@/features/shell/crash-screen';
 export { MainLayout as default } from '@/features/shell/main-layout';

@@ -3,16 +3,21 @@ import { Stack } from 'expo-router';
 import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { Text } from '@/components/ui';
 import { CompaniesScreen } from '@/features/companies/companies-screen';
+import { JoinScreen } from '@/features/invitations/join-screen';
 import { MainLayout } from '@/features/shell/main-layout';
 import { setServerAddress } from '@/lib/api';
 import { useSession } from '@/lib/session';
-import { answer, COMPANY, ME, refusal, requestsTo } from '@/test/fake-server';
+import { answer, COMPANY, ME, refusal, requests, requestsTo, signInAs } from '@/test/fake-server';
 import { Providers } from '@/test/render';
-import { SignInScreen } from './sign-in-screen';
+import { ResetPasswordScreen } from './reset-password-screen';
+import { SignInScreen, SignUpScreen } from './sign-in-screen';
 
 const ROUTES = {
   _layout: () => <Stack />,
   'sign-in': SignInScreen,
+  'sign-up': SignUpScreen,
+  'forgot-password': ResetPasswordScreen,
+  join: JoinScreen,
   companies: CompaniesScreen,
   '(main)/_layout': MainLayout,
   '(main)/index': () => <Text>At home</Text>,
@@ -73,4 +78,57 @@ test('wrong credentials are said, and what was typed stays', async () => {
   await signInAt('expenses.example.com');
   expect(await screen.findByText('The email or the password is wrong')).toBeOnTheScreen();
   expect(screen.getByLabelText('Server address')).toHaveDisplayValue('expenses.example.com');
+});
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+test('an invite link names its server, which is used only once the user has signed out and agreed', async () => {
+  const signUp = jest.fn(() => SESSION);
+  answer('signUp', signUp);
+  answer('previewInvitation', { companyName: COMPANY.name, email: ME.email, name: ME.displayName });
+  answer('joinCompany', COMPANY);
+  setServerAddress('https://old.example.com');
+  await signInAs();
+  renderRouter(ROUTES, { initialUrl: '/join?code=ABC234&server=https%3A%2F%2Fnew.example.com', wrapper: Providers });
+  await screen.findByText('new.example.com');
+  expect(requests).toEqual([]);
+
+  for (const name of ['Sign out of the present server', 'Use this server', 'Create account']) await press(name);
+  await type('Password', randomUUID());
+  await press('Create account');
+  await press('Join');
+  await screen.findByText('At home');
+  expect(signUp.mock.lastCall).toMatchObject([
+    { body: { email: ME.email, displayName: ME.displayName, inviteCode: 'ABC234' } },
+    { baseURL: 'https://new.example.com' },
+  ]);
+});
+
+async function askForCode() {
+  renderRouter(ROUTES, { initialUrl: '/forgot-password', wrapper: Providers });
+  await type('Server address', 'expenses.example.com');
+  await type('Email', ME.email);
+  await press('Send code');
+}
+
+test('a mailed code sets a new password and signs in', async () => {
+  answer('sendResetCode', undefined);
+  answer('resetPassword', ({ body }) =>
+    body.code === '2' ? SESSION : Promise.reject(refusal('code_wrong', { field: 'code' })),
+  );
+  await askForCode();
+  await type('Code', '1');
+  await type('New password', randomUUID());
+  await press('Set password and sign in');
+  await screen.findByText('This code is not right');
+  await type('Code', '2');
+  await press('Set password and sign in');
+  expect(await screen.findByText(COMPANY.name)).toBeOnTheScreen();
+});
+
+test('a server that sends no mail says whom to ask', async () => {
+  answer('sendResetCode', () => Promise.reject(refusal('mail_not_set_up')));
+  await askForCode();
+  expect(await screen.findByText('Ask whoever runs this server')).toBeOnTheScreen();
 });

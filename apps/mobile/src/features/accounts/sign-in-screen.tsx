@@ -1,19 +1,18 @@
-import { MIN_PASSWORD_LENGTH } from '@defray/core';
+import { joinPathOf } from '@defray/core';
 import { Redirect, router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { revealField } from '@/components/form';
-import { IconButton, Screen, Text, TextLink, useWide } from '@/components/ui';
+import { Screen, Text, TextLink, useWide } from '@/components/ui';
 import { useNextAddress } from '@/features/shell/detour';
 import { ASKS_FOR_SERVER } from '@/lib/api';
 import { useSession } from '@/lib/session';
+import { EmailField, InviteCodeField, PasswordField, ServerField } from './account-fields';
 import { LanguageChip } from './language-chip';
 import { type AccountMode, useAccountForm } from './use-account-form';
 import { Welcome, WelcomeFrame } from './welcome';
 
 const OTHER_FORM = { signIn: '/sign-up', signUp: '/sign-in' };
-const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
 
 export const SignInScreen = () => <AccountScreen mode="signIn" />;
 
@@ -24,10 +23,13 @@ function AccountScreen({ mode }: { mode: AccountMode }) {
   const wide = useWide();
   const params = useNextAddress();
   const signedIn = useSession(({ user }) => user !== null);
-  const form = useAccountForm(mode);
-  const [passwordShown, setPasswordShown] = useState(false);
+  const linkedCode = /^\/join\?code=(\w+)/.exec(params.next ?? '')?.[1];
+  const { form, asksForCode } = useAccountForm(mode, linkedCode);
 
-  if (signedIn) return <Redirect href={{ pathname: '/companies', params }} />;
+  if (signedIn) {
+    const code = linkedCode ?? form.getFieldValue('inviteCode').trim();
+    return <Redirect href={code ? joinPathOf(code) : { pathname: '/companies', params }} />;
+  }
 
   const isNew = mode === 'signUp';
   const leadsTo = (name: string) =>
@@ -51,17 +53,11 @@ function AccountScreen({ mode }: { mode: AccountMode }) {
         </form.AppForm>
         {ASKS_FOR_SERVER && (
           <form.AppField name="server">
-            {(field) => (
-              <field.Text
-                label={t('accounts.server')}
-                hint={t('accounts.serverHint')}
-                placeholder="expenses.example.com"
-                inputMode="url"
-                {...VERBATIM}
-                {...leadsTo(isNew ? 'displayName' : 'email')}
-              />
-            )}
+            {() => <ServerField {...leadsTo(isNew ? 'displayName' : 'email')} />}
           </form.AppField>
+        )}
+        {asksForCode && (
+          <form.AppField name="inviteCode">{() => <InviteCodeField {...leadsTo('displayName')} />}</form.AppField>
         )}
         {isNew && (
           <form.AppField name="displayName">
@@ -70,39 +66,17 @@ function AccountScreen({ mode }: { mode: AccountMode }) {
             )}
           </form.AppField>
         )}
-        <form.AppField name="email">
-          {(field) => (
-            <field.Text
-              label={t('accounts.email')}
-              inputMode="email"
-              autoComplete="email"
-              {...VERBATIM}
-              {...leadsTo('password')}
-            />
-          )}
-        </form.AppField>
+        <form.AppField name="email">{() => <EmailField {...leadsTo('password')} />}</form.AppField>
         <form.AppField name="password">
-          {(field) => (
-            <field.Text
-              label={t('accounts.password')}
-              hint={isNew ? t('accounts.passwordHint', { count: MIN_PASSWORD_LENGTH }) : undefined}
-              secureTextEntry={!passwordShown}
-              autoComplete={isNew ? 'new-password' : 'current-password'}
-              enterKeyHint="go"
-              onSubmitEditing={() => form.handleSubmit()}
-              trailing={
-                <IconButton
-                  icon={passwordShown ? 'eye-off' : 'eye'}
-                  tone="muted"
-                  label={t(passwordShown ? 'accounts.hide' : 'accounts.show')}
-                  onPress={() => setPasswordShown(!passwordShown)}
-                  className="-mr-2"
-                />
-              }
-              {...VERBATIM}
-            />
-          )}
+          {() => <PasswordField isNew={isNew} enterKeyHint="go" onSubmitEditing={() => form.handleSubmit()} />}
         </form.AppField>
+        {!isNew && (
+          <TextLink
+            label={t('accounts.reset.forgot')}
+            onPress={() => router.push({ pathname: '/forgot-password', params })}
+            className="-my-2 self-end"
+          />
+        )}
         {wide && submit}
         <View className="flex-row flex-wrap items-center justify-center gap-x-1.5">
           <Text variant="secondary">{t(`accounts.${mode}.otherQuestion`)}</Text>

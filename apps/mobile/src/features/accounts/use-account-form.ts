@@ -2,39 +2,69 @@ import { api } from '@defray/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useForm, useRefusalReason } from '@/components/form';
-import { ApiError, ASKS_FOR_SERVER, readServerAddress, serverAddress, setServerAddress } from '@/lib/api';
+import { type FormRefusalReason, useForm, useRefusalReason } from '@/components/form';
+import { ApiError, ASKS_FOR_SERVER, readServerAddress, refusalOf, serverAddress, setServerAddress } from '@/lib/api';
+import { usePreferences } from '@/lib/preferences';
+import { useRoute } from '@/lib/query';
 import { signIn, signUp } from '@/lib/session';
 
-const server = z.string().trim().min(1).transform(readServerAddress).pipe(z.string('accounts.serverInvalid'));
+export const server = z.string().trim().min(1).transform(readServerAddress).pipe(z.string('accounts.serverInvalid'));
 
 const SCHEMAS = {
-  signIn: api.signIn.body.extend({ server, displayName: z.string() }),
-  signUp: api.signUp.body.extend({ server }),
+  signIn: api.signIn.body.extend({ server, displayName: z.string(), inviteCode: z.string() }),
+  signUp: api.signUp.body.omit({ language: true }).required().extend({ server }),
 };
 
 export type AccountMode = keyof typeof SCHEMAS;
 
-/** Someone who began on the wrong form finds these on the other. Never the password. */
-const typed: { server?: string; email?: string } = {};
+/** Someone who began on one form finds these on the next. Never the password. */
+const typed: { server?: string; email?: string; displayName?: string } = {};
 
-export function useAccountForm(mode: AccountMode) {
+export const prefillAccountForm = (values: typeof typed) => void Object.assign(typed, values);
+
+export const typedSoFar = () => ({ server: serverAddress(), displayName: '', email: '', ...typed });
+
+/** A phone may not know its server yet, and learns these from its refusals. */
+export const useSignInOptions = () => useRoute('getSignInOptions', {}, { enabled: !ASKS_FOR_SERVER }).data;
+
+/** Makes a call to the server that was typed. Silence is blamed on the address. */
+export function useTypedServer() {
   const { t } = useTranslation();
   const reasonOf = useRefusalReason();
-  const [defaultValues] = useState({ server: serverAddress(), displayName: '', email: '', password: '', ...typed });
-  return useForm({
+  const [refusals, setRefusals] = useState<(string | undefined)[]>([]);
+
+  async function callAt(address: string, call: () => Promise<unknown>, refuse: (reason: FormRefusalReason) => void) {
+    if (ASKS_FOR_SERVER) setServerAddress(address);
+    try {
+      await call();
+    } catch (error) {
+      setRefusals((earlier) => [...earlier, refusalOf(error)?.code]);
+      const unanswered = ASKS_FOR_SERVER && error instanceof ApiError && error.kind !== 'refusal';
+      refuse(unanswered ? { field: 'server', message: t('accounts.serverSilent') } : reasonOf(error));
+    }
+  }
+
+  return { callAt, refusals };
+}
+
+/** `linkedCode` is that of the invitation which led here. */
+export function useAccountForm(mode: AccountMode, linkedCode?: string) {
+  const { callAt, refusals } = useTypedServer();
+  const { language } = usePreferences();
+  const isInvitedOnly = useSignInOptions()?.invitedOnly || refusals.includes('invitation_required');
+  const [defaultValues] = useState({ ...typedSoFar(), password: '', inviteCode: '' });
+  const form = useForm({
     schema: SCHEMAS[mode],
     defaultValues,
-    onChange: ({ server, email }) => Object.assign(typed, { server, email }),
-    async onSubmit({ server, displayName, ...credentials }, refuse) {
-      if (ASKS_FOR_SERVER) setServerAddress(server);
-      try {
-        await (mode === 'signUp' ? signUp({ ...credentials, displayName }) : signIn(credentials));
-        Object.assign(typed, { server, email: '' });
-      } catch (error) {
-        const unanswered = ASKS_FOR_SERVER && error instanceof ApiError && error.kind !== 'refusal';
-        refuse(unanswered ? { field: 'server', message: t('accounts.serverSilent') } : reasonOf(error));
-      }
+    onChange: ({ server, email, displayName }) => prefillAccountForm({ server, email, displayName }),
+    onSubmit({ server, displayName, inviteCode, ...credentials }, refuse) {
+      const account = { ...credentials, displayName, language, inviteCode: linkedCode ?? inviteCode };
+      const enter = async () => {
+        await (mode === 'signUp' ? signUp(account) : signIn(credentials));
+        prefillAccountForm({ server, email: '', displayName: '' });
+      };
+      return callAt(server, enter, refuse);
     },
   });
+  return { form, asksForCode: mode === 'signUp' && isInvitedOnly && !linkedCode };
 }

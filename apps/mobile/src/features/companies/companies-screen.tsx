@@ -53,6 +53,16 @@ export function CompaniesScreen() {
             onPress={() => setSheet('create')}
           />
         </Panel>
+        {!current && (
+          <Panel>
+            <Row
+              leading={<IconTile name="user" tone="violet" />}
+              title={t('profile.account.title')}
+              chevron
+              onPress={() => router.push('/account')}
+            />
+          </Panel>
+        )}
         {sheet === 'join' && <JoinCompanySheet onClose={closeSheet} onJoined={enter} />}
         {sheet === 'create' && <CreateCompanySheet onClose={closeSheet} onCreated={enter} />}
       </Screen>

@@ -1,6 +1,7 @@
 import { api, type Company } from '@defray/core';
 import { useTranslation } from 'react-i18next';
 import { FormSheet, useSheetForm } from '@/components/form/form-sheet';
+import { InviteCodeField } from '@/features/accounts/account-fields';
 import { useChange } from '@/lib/query';
 
 export function JoinCompanySheet({ onJoined, onClose }: { onJoined: (company: Company) => void; onClose: () => void }) {
@@ -16,17 +17,7 @@ export function JoinCompanySheet({ onJoined, onClose }: { onJoined: (company: Co
   return (
     <FormSheet {...sheet} title={t('companies.join.title')} submit={{ label: t('companies.join.action') }}>
       <form.AppField name="inviteCode">
-        {(field) => (
-          <field.Text
-            label={t('companies.inviteCode')}
-            hint={t('companies.join.where')}
-            autoFocus
-            autoCapitalize="characters"
-            autoCorrect={false}
-            autoComplete="off"
-            onSubmitEditing={() => form.handleSubmit()}
-          />
-        )}
+        {() => <InviteCodeField autoFocus onSubmitEditing={() => form.handleSubmit()} />}
       </form.AppField>
     </FormSheet>
   );

@@ -10,17 +10,26 @@ import { StepSheet } from './step-sheet';
 
 const ICONS = { leader: 'user-check', cost_owners: 'building', role: 'users' } as const;
 
-export function FlowSteps({ steps, onChange }: { steps: FlowStep[]; onChange: (steps: FlowStep[]) => void }) {
+export function useStepText() {
   const { t } = useTranslation();
   const format = useFormat();
+  const { nameOf } = useDirectory();
+  return {
+    title(step: FlowStep) {
+      if (step.by === 'role') return upperFirst(t(`documents.anyOf.${step.role}`));
+      return step.by === 'member' ? nameOf(step.userId) : t(`flows.by.${step.by}.label`);
+    },
+    threshold: ({ above }: FlowStep) =>
+      above && t('flows.above', { amount: format.money(above, undefined, { trim: true }) }),
+  };
+}
+
+export function FlowSteps({ steps, onChange }: { steps: FlowStep[]; onChange: (steps: FlowStep[]) => void }) {
+  const { t } = useTranslation();
+  const { title: titleOf, threshold } = useStepText();
   const { memberOf, nameOf } = useDirectory();
   const [openAt, setOpenAt] = useState<number>();
   const arrange = (arranged: FlowStep[]) => onChange(arranged.map((step, index) => ({ ...step, order: index + 1 })));
-
-  function titleOf(step: FlowStep) {
-    if (step.by === 'role') return upperFirst(t(`documents.anyOf.${step.role}`));
-    return step.by === 'member' ? nameOf(step.userId) : t(`flows.by.${step.by}.label`);
-  }
 
   return (
     <>
@@ -39,7 +48,7 @@ export function FlowSteps({ steps, onChange }: { steps: FlowStep[]; onChange: (s
             title={titleOf(step)}
             subtitle={compact([
               t('flows.step', { order: step.order }),
-              step.above && t('flows.above', { amount: format.money(step.above, undefined, { trim: true }) }),
+              threshold(step),
               step.by === 'member' && memberOf(step.userId)?.status === 'left' && t('members.left'),
             ]).join(' · ')}
             onPress={() => setOpenAt(index)}

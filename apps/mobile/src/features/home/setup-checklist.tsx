@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon, Panel, Row, SectionHeader } from '@/components/ui';
 
 const STEPS = [
-  { step: 'invited', href: '/settings/members' },
+  { step: 'invited', href: '/settings/invite' },
   { step: 'rolesAssigned', href: '/settings/members' },
   { step: 'bankAccount', href: '/profile/accounts' },
   { step: 'firstClaim', href: '/claims/new?lines=all' },

@@ -1,20 +1,34 @@
 import { ADMINS, type Member } from '@defray/core';
-import { compact } from 'es-toolkit';
+import { compact, difference, union, xor } from 'es-toolkit';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, EmptyState, List, Row, type RowProps, Screen, SearchField } from '@/components/ui';
+import {
+  Avatar,
+  Badge,
+  Button,
+  CheckboxRow,
+  Chip,
+  EmptyState,
+  List,
+  Row,
+  Screen,
+  SearchField,
+  Segmented,
+} from '@/components/ui';
+import { InvitationList } from '@/features/invitations/invitation-list';
 import { RoleGate } from '@/features/settings/role-gate';
 import { useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
+import { useAll } from '@/lib/query';
 import { search } from '@/lib/search';
-import { InvitePanel } from './invite-panel';
 import { MemberSheet } from './member-sheet';
+import { SeveralSheet } from './several-sheet';
 import { useDirectory } from './use-directory';
 import { useRoleNames } from './use-role-names';
 import { useSortedMembers } from './use-sorted-members';
 
-/** An admin often keeps this open while colleagues join. */
-const REFRESH_MS = 10_000;
+const isActive = ({ status }: Member) => status === 'active';
 
 export function MembersScreen() {
   const { t } = useTranslation();
@@ -28,58 +42,149 @@ export function MembersScreen() {
 function Members() {
   const { t } = useTranslation();
   const errorText = useErrorText();
+  const rowOf = useMemberRow();
   const { departmentOf, memberOf } = useDirectory();
-  const { members, error, refetch } = useSortedMembers({ refetchInterval: REFRESH_MS });
+  const roleNames = useRoleNames();
+  const { members, error, refetch } = useSortedMembers({});
+  const invited = useAll('listInvitations').data?.length ?? 0;
+  const tab = useLocalSearchParams().tab === 'invited' ? 'invited' : 'members';
   const [query, setQuery] = useState('');
   const [openId, setOpenId] = useState<string>();
+  const [selection, setSelection] = useState<string[]>();
 
   const open = memberOf(openId);
-  const textOf = ({ userId, displayName, pinyin, email }: Member) =>
-    [displayName, pinyin, email, departmentOf(userId)?.name].join(' ');
+  const textOf = ({ userId, displayName, pinyin, email, roles }: Member) =>
+    [displayName, pinyin, email, departmentOf(userId)?.name, ...roleNames(roles)].join(' ');
+  const found = members && search(selection ? members.filter(isActive) : members, query, textOf);
+  const count = members?.filter(isActive).length;
+  const tabs = [
+    { value: 'members', label: t('members.joined'), count },
+    { value: 'invited', label: t('members.invited'), count: invited },
+  ];
 
   return (
     <Screen
       title={t('members.title')}
-      subtitle={members && t('members.count', { count: members.filter(({ status }) => status === 'active').length })}
+      subtitle={count !== undefined && t('members.count', { count })}
       back="/settings"
       scroll={false}
-      toolbar={<SearchField label={t('members.search')} value={query} onChangeText={setQuery} />}
+      actions={
+        tab === 'members' && (
+          <Chip
+            label={t(selection ? 'common.cancel' : 'members.several.select')}
+            onPress={() => setSelection(selection ? undefined : [])}
+          />
+        )
+      }
+      toolbar={
+        <>
+          <SearchField label={t('members.search')} value={query} onChangeText={setQuery} />
+          {!selection && (invited > 0 || tab === 'invited') && (
+            <Segmented
+              label={t('members.title')}
+              options={tabs}
+              value={tab}
+              onChange={(to) => router.setParams({ tab: to })}
+            />
+          )}
+        </>
+      }
+      footer={
+        selection ? (
+          <SelectionBar
+            selection={selection}
+            shown={found?.map(({ userId }) => userId) ?? []}
+            onChange={setSelection}
+          />
+        ) : (
+          <Button
+            icon="user-plus"
+            label={t('invitations.title')}
+            onPress={() => router.push('/settings/invite')}
+            className="flex-1"
+          />
+        )
+      }
     >
-      <List
-        items={members && search(members, query, textOf)}
-        keyOf={(member) => member.userId}
-        sectionOf={(member) => (member.status === 'left' ? t('members.former') : undefined)}
-        renderItem={(member, position) => (
-          <MemberRow member={member} position={position} onPress={() => setOpenId(member.userId)} />
-        )}
-        header={query === '' && <InvitePanel />}
-        empty={<EmptyState icon="search" tone="muted" title={t('common.noMatch', { query })} />}
-        error={error ? errorText(error) : undefined}
-        onRefresh={refetch}
-      />
+      {tab === 'invited' ? (
+        <InvitationList query={query} />
+      ) : (
+        <List
+          items={found}
+          keyOf={(member) => member.userId}
+          sectionOf={(member) => (isActive(member) ? undefined : t('members.former'))}
+          renderItem={(member, position) =>
+            selection ? (
+              <CheckboxRow
+                {...rowOf(member)}
+                position={position}
+                checked={selection.includes(member.userId)}
+                onChange={() => setSelection(xor(selection, [member.userId]))}
+              />
+            ) : (
+              <Row
+                {...rowOf(member)}
+                position={position}
+                chevron
+                onPress={() => setOpenId(member.userId)}
+                disabled={!member.email}
+              />
+            )
+          }
+          empty={<EmptyState icon="search" tone="muted" title={t('common.noMatch', { query })} />}
+          error={error ? errorText(error) : undefined}
+          onRefresh={refetch}
+        />
+      )}
       {open && <MemberSheet member={open} onClose={() => setOpenId(undefined)} />}
     </Screen>
   );
 }
 
-function MemberRow({ member, ...row }: { member: Member } & Pick<RowProps, 'position' | 'onPress'>) {
+type SelectionBarProps = { selection: string[]; shown: string[]; onChange: (selection?: string[]) => void };
+
+function SelectionBar({ selection, shown, onChange }: SelectionBarProps) {
+  const { t } = useTranslation();
+  const [isChanging, setChanging] = useState(false);
+  const hasAll = difference(shown, selection).length === 0;
+  const count = selection.length;
+  return (
+    <>
+      <Button
+        variant="secondary"
+        label={t(hasAll ? 'common.clear' : 'members.several.all')}
+        onPress={() => onChange(hasAll ? [] : union(selection, shown))}
+      />
+      <Button
+        label={count > 0 ? t('members.several.change', { count }) : t('members.several.none')}
+        disabled={count === 0}
+        onPress={() => setChanging(true)}
+        className="flex-1"
+      />
+      {isChanging && (
+        <SeveralSheet userIds={selection} onChanged={() => onChange()} onClose={() => setChanging(false)} />
+      )}
+    </>
+  );
+}
+
+function useMemberRow() {
   const { t } = useTranslation();
   const format = useFormat();
   const roleNames = useRoleNames();
-  const { departmentOf, nameOf } = useDirectory();
-  const leader = nameOf(member.leaderUserId);
-  const facts = [
-    format.list(roleNames(member.roles)),
-    departmentOf(member.userId)?.name,
-    leader && t('members.reportsTo', { name: leader }),
-  ];
-  return (
-    <Row
-      leading={<Avatar id={member.userId} name={member.displayName} />}
-      title={member.displayName}
-      subtitle={member.status === 'left' ? member.email : compact(facts).join(' · ')}
-      chevron
-      {...row}
-    />
-  );
+  const { directory, departmentOf, nameOf } = useDirectory();
+  return (member: Member) => {
+    const { userId, displayName, leaderUserId, email } = member;
+    const facts = [
+      format.list(roleNames(member.roles)),
+      departmentOf(userId)?.name,
+      directory.isActive(leaderUserId) && t('members.reportsTo', { name: nameOf(leaderUserId) }),
+    ];
+    return {
+      leading: <Avatar id={userId} name={displayName} />,
+      title: displayName,
+      subtitle: isActive(member) ? compact(facts).join(' · ') : email || t('members.accountDeleted'),
+      badge: member.removed && <Badge label={t('members.wasRemoved')} />,
+    };
+  };
 }

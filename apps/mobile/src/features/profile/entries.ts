@@ -10,9 +10,28 @@ export const CASHIER_DESK: MenuEntry = {
   hint: 'profile.cashierHint',
 };
 
-export const PROFILE_ENTRIES: MenuEntry[] = [
+/** What the user's roles give them to do. */
+export const DUTIES: MenuEntry[] = [
+  {
+    href: '/settings',
+    icon: 'settings',
+    tone: 'info',
+    title: 'settings.title',
+    hint: 'settings.hint',
+    roles: SETTINGS_ROLES,
+  },
   JOURNAL,
   ADVANCES,
+];
+
+export const OWN_ENTRIES: MenuEntry[] = [
+  {
+    href: '/profile/account',
+    icon: 'user',
+    tone: 'violet',
+    title: 'profile.account.title',
+    hint: 'profile.account.hint',
+  },
   {
     href: '/profile/accounts',
     icon: 'landmark',
@@ -28,6 +47,9 @@ export const PROFILE_ENTRIES: MenuEntry[] = [
     hint: 'delegations.summary',
   },
   STAND_INS,
+];
+
+export const COMPANY_ENTRIES: MenuEntry[] = [
   {
     href: '/policy',
     icon: 'book-open',
@@ -42,13 +64,6 @@ export const PROFILE_ENTRIES: MenuEntry[] = [
     title: 'notifications.preferences.title',
     hint: 'notifications.preferences.summary',
   },
-  {
-    href: '/settings',
-    icon: 'settings',
-    tone: 'info',
-    title: 'settings.title',
-    hint: 'settings.hint',
-    roles: SETTINGS_ROLES,
-  },
   { href: '/companies', icon: 'building', tone: 'violet', title: 'companies.switch', hint: 'companies.switchHint' },
+  { href: '/profile/leave', icon: 'log-out', tone: 'danger', title: 'profile.leave.title', hint: 'profile.leave.hint' },
 ];

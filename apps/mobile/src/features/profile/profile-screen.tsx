@@ -7,7 +7,7 @@ import { useRoleNames } from '@/features/members/use-role-names';
 import { setLanguage, setTheme, THEMES, usePreferences } from '@/lib/preferences';
 import { signOut, useCompany, useMe } from '@/lib/session';
 import { LANGUAGES } from '@/translations';
-import { CASHIER_DESK, PROFILE_ENTRIES } from './entries';
+import { CASHIER_DESK, COMPANY_ENTRIES, DUTIES, OWN_ENTRIES } from './entries';
 
 export function ProfileScreen() {
   const { t } = useTranslation();
@@ -18,11 +18,14 @@ export function ProfileScreen() {
   return (
     <Screen title={t('profile.title')} back={wide ? undefined : '/'}>
       <Identity />
-      <Menu entries={pays ? [CASHIER_DESK, ...PROFILE_ENTRIES] : PROFILE_ENTRIES} />
+      <Menu entries={pays ? [CASHIER_DESK, ...DUTIES] : DUTIES} />
+      <Menu entries={OWN_ENTRIES} />
       <SectionHeader title={t('profile.language')} />
       <Segmented label={t('profile.language')} options={LANGUAGES} value={language} onChange={setLanguage} />
       <SectionHeader title={t('profile.theme')} />
       <Segmented label={t('profile.theme')} options={themes} value={theme} onChange={setTheme} />
+      <SectionHeader title={t('settings.groups.company')} />
+      <Menu entries={COMPANY_ENTRIES} />
       <Button variant="danger" icon="log-out" label={t('accounts.signOut')} onPress={signOut} className="mt-4" />
     </Screen>
   );

@@ -1,8 +1,8 @@
 import { Redirect, useGlobalSearchParams, useLocalSearchParams, usePathname, useSegments } from 'expo-router';
 import { useState } from 'react';
 
-/** Home is the default anyway, and whoever signs in after a sign-out did not ask for Profile. */
-const NOT_WORTH_RETURNING_TO = ['/', '/profile'];
+/** Home is the default anyway. The others are where someone signed out, or left the company. */
+const NOT_WORTH_RETURNING_TO = ['/', '/profile', '/profile/account', '/profile/leave', '/settings/company'];
 
 /** A path in this app, so that a link cannot send someone to another site once they have signed in. */
 const OWN_PATH = /^\/\w/;

@@ -1,6 +1,8 @@
 // Screens that filing and approving do not need. On the web they are one script, which loads after the first screen.
 // Expo would load whatever several such scripts share before that screen, so they stay together.
+export { ResetPasswordScreen } from '@/features/accounts/reset-password-screen';
 export { AdvanceImportScreen } from '@/features/advances/advance-import-screen';
+export { AuditScreen } from '@/features/audit/audit-screen';
 export { BankAccountsScreen } from '@/features/bank-accounts/bank-accounts-screen';
 export { BudgetImportScreen, BudgetsScreen } from '@/features/budgets/budgets-screen';
 export { CashierScreen } from '@/features/cashier/cashier-screen';
@@ -8,6 +10,7 @@ export { HistoryScreen } from '@/features/cashier/history-screen';
 export { ChartImportScreen } from '@/features/chart/chart-imports';
 export { ChartScreen } from '@/features/chart/chart-screen';
 export { TypeScreen } from '@/features/chart/editor/type-screen';
+export { CompanyScreen } from '@/features/companies/company-screen';
 export { InvoiceDetailsScreen } from '@/features/companies/invoice-details-screen';
 export { CrmScreen, DealImportScreen } from '@/features/crm/crm-screen';
 export { MatchingScreen } from '@/features/crm/matching-screen';
@@ -18,6 +21,8 @@ export { DirectPaymentScreen } from '@/features/direct-payments/direct-payment-v
 export { FareImportScreen, FareSheetScreen } from '@/features/fare-sources/fare-sheet-screen';
 export { FareSourcesScreen } from '@/features/fare-sources/fare-sources-screen';
 export { FlowsScreen } from '@/features/flows/flows-screen';
+export { InviteScreen, StaffImportScreen } from '@/features/invitations/invite-screen';
+export { JoinScreen } from '@/features/invitations/join-screen';
 export { JournalScreen } from '@/features/journal/journal-screen';
 export { MembersScreen } from '@/features/members/members-screen';
 export { DeliveriesScreen } from '@/features/notifications/deliveries-screen';
@@ -25,6 +30,8 @@ export { PreferencesScreen } from '@/features/notifications/preferences-screen';
 export { PayRunScreen } from '@/features/pay-runs/pay-run-screen';
 export { PayingAccountsScreen } from '@/features/payments/paying-accounts-screen';
 export { PolicyEditorScreen } from '@/features/policy/policy-editor-screen';
+export { AccountScreen } from '@/features/profile/account-screen';
+export { LeaveScreen } from '@/features/profile/leave-screen';
 export { ProjectsScreen } from '@/features/projects/projects-screen';
 export { RateImportScreen, RatesScreen } from '@/features/rates/rates-screen';
 export { ReportLinesScreen } from '@/features/reports/report-lines-screen';

@@ -1,6 +1,6 @@
 import { createClient, type OutgoingRequest } from '@defray/core';
 import { newId } from '../ids';
-import { endSession, useSession } from '../session/session-store';
+import { endSession, noteName, useSession } from '../session/session-store';
 import { accessTokenOf, refreshTokenOf, saveTokens } from '../session/tokens';
 import { ApiError } from './api-error';
 import { noteReachability } from './online';
@@ -25,6 +25,7 @@ async function refreshTokens(userId: string) {
     const session = await client.refresh({ body: { refreshToken } });
     if (!isSignedIn(userId)) throw signedOut();
     await saveTokens(session);
+    noteName(session.user);
   } catch (error) {
     if (isUnauthenticated(error)) await endSession(userId);
     throw error;

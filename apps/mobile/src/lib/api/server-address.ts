@@ -20,6 +20,8 @@ export const useServer = create<{ chosen: string | null }>()(
 /** Empty on a phone that has not been given one. */
 export const serverAddress = () => useServer.getState().chosen ?? presetAddress();
 
+export const useServerAddress = () => useServer(({ chosen }) => chosen ?? presetAddress());
+
 export const setServerAddress = (chosen: string) => useServer.setState({ chosen });
 
 /** Takes a bare host name, or the web app's address as it is copied from a browser. */

@@ -6,6 +6,7 @@ const MONEY_VIEWS: Entity[] = ['advances', 'payables', 'payments', 'journal', 'r
 
 /** A change makes the queries of its own entity stale, and those of the entities that are listed for it here. */
 export const ALSO_STALE: Partial<Record<Entity, Entity[]>> = {
+  account: ['members'],
   advances: ['documents', 'home', ...MONEY_VIEWS],
   'bank-accounts': ['documents', 'home'],
   claims: DOCUMENT_VIEWS,
@@ -18,8 +19,9 @@ export const ALSO_STALE: Partial<Record<Entity, Entity[]>> = {
   'expense-types': [...DOCUMENT_VIEWS, 'subjects', 'reports'],
   'fare-sources': ['flights'],
   grades: [...DOCUMENT_VIEWS, 'members', 'expense-types'],
+  invitations: ['companies'],
   lines: [...DOCUMENT_VIEWS, 'rates'],
-  members: [...DOCUMENT_VIEWS, 'companies', 'departments', 'delegations'],
+  members: [...DOCUMENT_VIEWS, 'companies', 'departments', 'delegations', 'invitations'],
   notifications: ['home'],
   'pay-runs': ['documents', 'home', ...MONEY_VIEWS],
   projects: ['budgets', 'crm', 'documents', 'reports'],

@@ -1,2 +1,2 @@
-export { switchCompany, useCompany, useMe, useSession } from './session-store';
-export { signIn, signOut, signUp } from './sign-in';
+export { noteName, switchCompany, useCompany, useMe, useSession } from './session-store';
+export { resetPassword, signIn, signOut, signUp } from './sign-in';

@@ -18,6 +18,11 @@ export const useSession = create<SessionState>()(
 
 export const switchCompany = (company: Company | null) => useSession.setState({ company });
 
+export function noteName({ id, displayName }: User) {
+  const { user } = useSession.getState();
+  if (user?.id === id && user.displayName !== displayName) useSession.setState({ user: { ...user, displayName } });
+}
+
 export async function endSession(userId: string) {
   // Someone else may have signed in on another tab, and their session is not ours to end.
   await useSession.persist.rehydrate();

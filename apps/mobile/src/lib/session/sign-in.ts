@@ -13,6 +13,9 @@ export const signIn = (body: RequestOf<Api['signIn']>['body']) => client.signIn(
 
 export const signUp = (body: RequestOf<Api['signUp']>['body']) => client.signUp({ body }).then(begin);
 
+export const resetPassword = (body: RequestOf<Api['resetPassword']>['body']) =>
+  client.resetPassword({ body }).then(begin);
+
 /** Works offline too. What is still queued stays on the device until the same user signs in again. */
 export async function signOut() {
   const { user } = useSession.getState();

@@ -1,6 +1,7 @@
 export { default as accounts } from './accounts.json';
 export { default as allocation } from './allocation.json';
 export { default as advances } from './advances.json';
+export { default as audit } from './audit.json';
 export { default as bankAccounts } from './bank-accounts.json';
 export { default as budgets } from './budgets.json';
 export { default as cashier } from './cashier.json';
@@ -23,6 +24,7 @@ export { default as format } from './format.json';
 export { default as home } from './home.json';
 export { default as imports } from './imports.json';
 export { default as inbox } from './inbox.json';
+export { default as invitations } from './invitations.json';
 export { default as journal } from './journal.json';
 export { default as lines } from './lines.json';
 export { default as members } from './members.json';

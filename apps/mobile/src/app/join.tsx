@@ -1,0 +1,3 @@
+import { laterScreen } from '@/features/shell/later-screen';
+
+export default laterScreen('JoinScreen');
