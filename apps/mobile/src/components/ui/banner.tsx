@@ -5,6 +5,7 @@ import { type Action, TextLink } from './button';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { SOFT_GROUND, type Tone } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 const ICONS: Partial<Record<Tone, IconName>> = {
   accent: 'circle-check',
@@ -15,6 +16,7 @@ const ICONS: Partial<Record<Tone, IconName>> = {
 type BannerProps = { children: ReactNode; tone?: Tone; icon?: IconName; action?: Action; className?: string };
 
 export function Banner({ children, tone = 'info', icon = ICONS[tone] ?? 'info', action, className }: BannerProps) {
+  useAnnouncement(tone === 'danger' && children);
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}

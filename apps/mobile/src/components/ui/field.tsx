@@ -6,6 +6,7 @@ import { IconButton } from './button';
 import { Icon, type IconName } from './icon';
 import { Input } from './input';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 export type FieldProps = { label: string; error?: string; hint?: string; className?: string };
 
@@ -20,6 +21,7 @@ export const outline = tv({
 
 /** A control with its error, or else its hint, beneath it. */
 export function FieldFrame({ error, hint, className, children }: Omit<FieldProps, 'label'> & { children: ReactNode }) {
+  useAnnouncement(error);
   return (
     <View className={cn('gap-1', className)}>
       {children}

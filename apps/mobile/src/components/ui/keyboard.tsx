@@ -1,5 +1,6 @@
+import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { createContext, use, useCallback, useRef } from 'react';
-import { RefreshControl, View, type ViewProps } from 'react-native';
+import { RefreshControl, TextInput, View, type ViewProps } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -18,15 +19,21 @@ const FIELD_MARGIN = 48;
 
 const ScrollTo = createContext<((control: Control) => void) | undefined>(undefined);
 
-/** Keeps the focused field clear of the keyboard and of the footer that rides on it. */
-export function ScrollArea({ footerHeight, onRefresh, children }: ScrollAreaProps) {
-  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+function useScrolling<Scroller extends { scrollTo(place: { y: number }): void }>() {
+  const scroller = useRef<Scroller>(null);
   const content = useRef<View>(null);
-  const refresh = useRefresh(onRefresh);
   const scrollTo = useCallback((control: Control) => {
     if (!content.current) return;
     control.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y: Math.max(0, y - FIELD_MARGIN) }));
   }, []);
+  return { scroller, content, scrollTo };
+}
+
+/** Keeps the focused field clear of the keyboard and of the footer that rides on it. */
+export function ScrollArea({ footerHeight, onRefresh, children }: ScrollAreaProps) {
+  const { scroller, content, scrollTo } = useScrolling<KeyboardAwareScrollViewRef>();
+  const refresh = useRefresh(onRefresh);
+
   return (
     <KeyboardAwareScrollView
       ref={scroller}
@@ -39,6 +46,24 @@ export function ScrollArea({ footerHeight, onRefresh, children }: ScrollAreaProp
         <ScrollTo value={scrollTo}>{children}</ScrollTo>
       </View>
     </KeyboardAwareScrollView>
+  );
+}
+
+/** The keyboard makes a tall sheet shorter, which would leave a low field under the sheet's footer. */
+export function SheetScrollArea({ children }: Pick<ViewProps, 'children'>) {
+  const { scroller, content, scrollTo } = useScrolling<BottomSheetScrollViewMethods>();
+
+  function keepFocusInView() {
+    const focused = TextInput.State.currentlyFocusedInput();
+    if (focused) scrollTo(focused);
+  }
+
+  return (
+    <BottomSheetScrollView ref={scroller} keyboardShouldPersistTaps="handled" onLayout={keepFocusInView}>
+      <View ref={content} collapsable={false}>
+        <ScrollTo value={scrollTo}>{children}</ScrollTo>
+      </View>
+    </BottomSheetScrollView>
   );
 }
 

@@ -7,6 +7,7 @@ export function ProgressBar({ label, value, tone = 'accent' }: { label: string; 
   const percent = clamp(value, 0, 1) * 100;
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cn } from 'tailwind-variants';
 import { IconButton } from './button';
-import { AboveKeyboard, ScrollArea } from './keyboard';
+import { AboveKeyboard, KeyboardRoom, ScrollArea } from './keyboard';
 import { PageTitle } from './page-title';
 import { Text } from './text';
 
@@ -28,10 +28,12 @@ type ScreenProps = {
   actions?: ReactNode;
   /** Stays under the header while the content scrolls: a search field, segments or chips. */
   toolbar?: ReactNode;
-  /** A row pinned above the keyboard. Give its main button `className="flex-1"`. */
+  /** A pinned row, which on a form rides on the keyboard. Give its main button `className="flex-1"`. */
   footer?: ReactNode;
   /** Turn off for a screen whose content is a `List`. */
   scroll?: boolean;
+  /** For a list whose footer holds a field, so that both stay above the keyboard. */
+  typesInFooter?: boolean;
   width?: keyof typeof WIDTHS;
   onRefresh?: () => unknown;
   children?: ReactNode;
@@ -41,6 +43,7 @@ export function Screen({
   toolbar,
   footer,
   scroll = true,
+  typesInFooter,
   width = 'readable',
   onRefresh,
   children,
@@ -49,6 +52,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const column = cn('w-full self-center px-4', WIDTHS[width]);
+  // Over a list that is being searched it would cover the results, and on a tab hang clear of the keyboard.
+  const Pinned = scroll || typesInFooter ? AboveKeyboard : View;
   const underContent = { marginBottom: footer ? 0 : insets.bottom };
   return (
     <View
@@ -69,10 +74,11 @@ export function Screen({
       ) : (
         <View className={cn(column, 'flex-1 gap-3')} style={underContent}>
           {children}
+          {typesInFooter && <KeyboardRoom />}
         </View>
       )}
       {footer ? (
-        <AboveKeyboard>
+        <Pinned>
           <View className="border-t border-rule bg-page" style={{ paddingBottom: insets.bottom }}>
             <View
               onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
@@ -81,7 +87,7 @@ export function Screen({
               {footer}
             </View>
           </View>
-        </AboveKeyboard>
+        </Pinned>
       ) : null}
     </View>
   );

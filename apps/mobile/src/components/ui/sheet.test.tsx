@@ -1,5 +1,6 @@
 import { BottomSheetModal } from '@gorhom/bottom-sheet';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { BackHandler } from 'react-native';
 import { renderInApp } from '@/test/render';
@@ -54,6 +55,37 @@ test('a drag down closes the sheet, and the end of its owner’s closing does no
   screen.rerender(<RejectSheet open={false} onClose={onClose} />);
   onDismiss();
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('a closed sheet takes no second press, and goes even if its slide never ends', async () => {
+  const onReject = jest.fn();
+  renderInApp(<RejectSheet onReject={onReject} />);
+  const button = await screen.findByRole('button', { name: 'Reject' });
+  screen.rerender(<RejectSheet open={false} onReject={onReject} />);
+  fireEvent.press(button);
+  expect(onReject).not.toHaveBeenCalled();
+  await waitFor(() => expect(screen.queryAllByText('Why?', { includeHiddenElements: true }).length).toBe(0));
+});
+
+test('a sheet hides the screen from a screen reader, and steps aside while another screen is on top', async () => {
+  const page = () => (
+    <>
+      <Button label="Approve" onPress={jest.fn()} />
+      <RejectSheet />
+    </>
+  );
+  renderInApp(page());
+  fireEvent.changeText(await screen.findByLabelText('Reason'), 'No receipt');
+  expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+
+  useIsFocused.mockReturnValue(false);
+  screen.rerender(page());
+  expect(screen.queryByLabelText('Reason')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Approve' })).toBeOnTheScreen();
+
+  useIsFocused.mockReturnValue(true);
+  screen.rerender(page());
+  expect(await screen.findByLabelText('Reason')).toHaveDisplayValue('No receipt');
 });
 
 test.each([

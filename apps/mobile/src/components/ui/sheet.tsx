@@ -4,11 +4,11 @@ import {
   BottomSheetFooter,
   type BottomSheetFooterProps,
   BottomSheetModal,
-  BottomSheetScrollView,
   BottomSheetTextInput,
   useBottomSheetScrollableCreator,
 } from '@gorhom/bottom-sheet';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
 import {
   type ComponentProps,
   createContext,
@@ -20,23 +20,36 @@ import {
   useRef,
   useState,
 } from 'react';
-import { BackHandler, Keyboard, TextInput, View } from 'react-native';
+import { BackHandler, Keyboard, TextInput, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, type StoreApi, useStore } from 'zustand';
 import type { InputProps } from './input';
+import { SheetScrollArea } from './keyboard';
+import { useSheetLayer } from './sheet-layers';
 import { SheetFooter, SheetHeader, type SheetProps } from './sheet-parts';
 import { useColor } from './theme';
 
 const TALL = ['92%'];
+const MAX_WIDTH = 640;
+// Without these, Android gives a sideways drag to the sheet and not to the row of chips under the finger.
+const DRAG_STARTS: [number, number] = [-5, 5];
+const DRAG_FAILS: [number, number] = [-10, 10];
 const InSheet = createContext(false);
 
 export function Sheet({ open, ...props }: SheetProps) {
-  return open ? <OpenSheet {...props} /> : null;
+  return open ? <SheetOfScreen {...props} /> : null;
+}
+
+/** A sheet lies over every screen, so it steps aside while another, such as a notification's, is on top of its own. */
+function SheetOfScreen(props: Omit<SheetProps, 'open'>) {
+  return useIsFocused() ? <OpenSheet {...props} /> : null;
 }
 
 function OpenSheet({ title, subtitle, footer, fill, held, onClose, children }: Omit<SheetProps, 'open'>) {
   const modal = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const Layer = useSheetLayer();
   const { Footer, footerHeight } = usePinnedFooter(footer);
 
   useEffect(() => {
@@ -56,7 +69,6 @@ function OpenSheet({ title, subtitle, footer, fill, held, onClose, children }: O
   const content = (
     <InSheet value>
       <View
-        aria-modal
         onAccessibilityEscape={onClose}
         className={fill ? 'flex-1' : undefined}
         style={{ paddingBottom: footerHeight }}
@@ -74,18 +86,22 @@ function OpenSheet({ title, subtitle, footer, fill, held, onClose, children }: O
       onDismiss={() => modal.current && onClose()}
       accessible={false}
       stackBehavior="push"
+      containerComponent={Layer}
+      style={{ marginHorizontal: Math.max(insets.left, insets.right, (width - MAX_WIDTH) / 2) }}
       topInset={insets.top}
       enableDynamicSizing={!fill}
       snapPoints={fill ? TALL : undefined}
       keyboardBehavior={fill ? 'extend' : 'interactive'}
       keyboardBlurBehavior="restore"
       enablePanDownToClose={!held}
+      activeOffsetY={DRAG_STARTS}
+      failOffsetX={DRAG_FAILS}
       backdropComponent={held ? InertBackdrop : Backdrop}
       footerComponent={Footer}
       backgroundStyle={{ backgroundColor: useColor('page'), borderRadius: 24 }}
       handleIndicatorStyle={{ backgroundColor: useColor('edge') }}
     >
-      {fill ? content : <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>}
+      {fill ? content : <SheetScrollArea>{content}</SheetScrollArea>}
     </BottomSheetModal>
   );
 }
@@ -127,8 +143,8 @@ export function SheetAwareInput(props: InputProps) {
   return <BottomSheetTextInput {...(props as ComponentProps<typeof BottomSheetTextInput>)} />;
 }
 
-/** In a sheet, a list shares its drag with the sheet. */
+/** In a sheet, a list shares its drag with the sheet. Anywhere, a drag puts away the keyboard that covers its end. */
 export function SheetAwareList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
   const scroller = useBottomSheetScrollableCreator();
-  return <FlashList {...props} renderScrollComponent={use(InSheet) ? scroller : undefined} />;
+  return <FlashList {...props} keyboardDismissMode="on-drag" renderScrollComponent={use(InSheet) ? scroller : undefined} />;
 }

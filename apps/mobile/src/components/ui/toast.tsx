@@ -24,7 +24,7 @@ export function toast(message: string, options?: Omit<Toast, 'message'>) {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-/** A browser's dialog covers the root's host and so has its own. The latest host to mount shows the toast. */
+/** A modal covers the root's host and so has its own. The latest host to mount shows the toast. */
 export function ToastHost() {
   const { t } = useTranslation();
   const id = useId();

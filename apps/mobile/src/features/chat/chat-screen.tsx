@@ -4,7 +4,7 @@ import { focusManager } from '@tanstack/react-query';
 import { compact, noop } from 'es-toolkit';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, EmptyState, ErrorState, IconButton, KeyboardRoom, Screen, SkeletonRows } from '@/components/ui';
+import { Banner, EmptyState, ErrorState, IconButton, Screen, SkeletonRows } from '@/components/ui';
 import { client, refusalOf, useErrorText, useOnline } from '@/lib/api';
 import { useFormat } from '@/lib/format';
 import { refreshChat } from '@/lib/live';
@@ -48,10 +48,10 @@ export function ChatScreen() {
       }
       toolbar={data.chat?.askedById && <AwaitedReply document={data} />}
       scroll={false}
+      typesInFooter
       footer={<Composer document={data} asks={ask !== undefined} />}
     >
       <Thread document={data} />
-      <KeyboardRoom />
     </Screen>
   );
 }

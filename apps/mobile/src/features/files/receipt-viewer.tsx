@@ -1,9 +1,8 @@
 import type { StoredFile } from '@defray/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Platform, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, Text } from '@/components/ui';
+import { Platform, View } from 'react-native';
+import { FullScreen, IconButton, Text } from '@/components/ui';
 import { ReceiptPane } from './receipt-pane';
 import { useShareFile } from './use-share-file';
 
@@ -22,7 +21,6 @@ export function ReceiptViewer(props: ReceiptViewerProps) {
 
 function OpenViewer({ files, openId, onClose }: ReceiptViewerProps) {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const share = useShareFile();
   const [index, setIndex] = useState(() => files.findIndex(({ id }) => id === openId));
   const file = files[index];
@@ -30,8 +28,7 @@ function OpenViewer({ files, openId, onClose }: ReceiptViewerProps) {
 
   const turn = (step: number) => setIndex((index + step + files.length) % files.length);
   return (
-    <Modal aria-label={file.name} onRequestClose={onClose} statusBarTranslucent navigationBarTranslucent>
-      <View className="flex-1 bg-page px-2" style={{ paddingTop: insets.top, paddingBottom: insets.bottom + 8 }}>
+    <FullScreen label={file.name} onClose={onClose}>
         <View className="flex-row items-center gap-1 py-2">
           <IconButton icon="x" label={t('common.close')} onPress={onClose} />
           <Text role="heading" aria-level={2} variant="large" numberOfLines={1} className="flex-1">
@@ -49,7 +46,6 @@ function OpenViewer({ files, openId, onClose }: ReceiptViewerProps) {
             <IconButton icon="chevron-right" label={t('files.next')} onPress={() => turn(1)} />
           </View>
         )}
-      </View>
-    </Modal>
+    </FullScreen>
   );
 }

@@ -7,8 +7,8 @@ import { Input, Text } from '@/components/ui';
 const MAX_LENGTH = 20;
 
 function sizeFor({ length }: string) {
-  if (length <= 7) return 'text-[44px] leading-[56px]';
-  return length <= 10 ? 'text-[30px] leading-[56px]' : 'text-[22px] leading-[56px]';
+  if (length <= 7) return 'text-[44px]';
+  return length <= 10 ? 'text-[30px]' : 'text-[22px]';
 }
 
 type AmountFieldProps = {
@@ -28,8 +28,8 @@ export function AmountField({ label, placeholder, autoFocus, currency, unit, onS
       <View className="max-w-full flex-row items-center gap-2.5">
         {currency}
         <View className="min-w-11 shrink">
-          {/* An input does not grow with its text, so this unseen copy gives it its width. */}
-          <Text aria-hidden numberOfLines={1} allowFontScaling={false} className={cn(figure, 'pr-2 opacity-0')}>
+          {/* An input does not grow with its text, so this unseen copy gives it its size. With a line height of its own, iOS would set its text low. */}
+          <Text aria-hidden numberOfLines={1} allowFontScaling={false} className={cn(figure, 'pr-2 leading-[56px] opacity-0')}>
             {value || placeholder}
           </Text>
           <Input

@@ -17,7 +17,7 @@ export function TabBar() {
     <View
       role="navigation"
       className="flex-row items-center border-t border-rule bg-page px-1"
-      style={{ paddingBottom: insets.bottom }}
+      style={{ paddingBottom: insets.bottom, marginLeft: insets.left, marginRight: insets.right }}
     >
       {tabs.slice(0, 2)}
       <Pressable

@@ -5,9 +5,9 @@ import { Directory, File, Paths } from 'expo-file-system';
 const unsentFile = (id: string) => new File(Paths.document, 'unsent', id);
 const shownFolder = () => new Directory(Paths.cache, 'shown');
 
-/** Under its own name, which is what another app sees when it is shared. */
+/** Under its own name, which is what another app sees when it is shared. Android refuses some signs in it. */
 const shownFile = ({ id, name }: Pick<StoredFile, 'id' | 'name'>) =>
-  new File(shownFolder(), id, name.replace(/[\\/:*?"<>|%#[\]]|^\./g, '_').slice(-80));
+  new File(shownFolder(), id, name.replace(/[\\/:*?"<>|%#[\]^`{}]|^\./g, '_').slice(-80));
 
 export const readPicked = (uri: string) => new File(uri).arrayBuffer();
 
