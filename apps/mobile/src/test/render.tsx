@@ -1,8 +1,11 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { render } from '@testing-library/react-native';
+import { configure, render } from '@testing-library/react-native';
 import { UiProvider } from '@/components/ui';
 import { HomeCurrency } from '@/lib/format';
 import { queryClient } from '@/lib/query';
+
+// A module is compiled at its first use, which on a cold cache can fall within a wait.
+configure({ asyncUtilTimeout: 15_000 });
 
 export function Providers({ children }) {
   return (

@@ -1,5 +1,16 @@
 import '@/lib/i18n';
 
+jest.mock('expo-router', () => require('./fake-router'));
+// With no sizes, a list would draw every one of its rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(800),
+    measureFirstChildLayout: box(800),
+    measureItemLayout: box(60),
+  };
+});
 // MMKV keeps its data in memory under Jest, but still imports its native bridge.
 jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));

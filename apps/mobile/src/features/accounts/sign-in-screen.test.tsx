@@ -12,6 +12,8 @@ import { Providers } from '@/test/render';
 import { ResetPasswordScreen } from './reset-password-screen';
 import { SignInScreen, SignUpScreen } from './sign-in-screen';
 
+jest.unmock('expo-router');
+
 const ROUTES = {
   _layout: () => <Stack />,
   'sign-in': SignInScreen,

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useLocalSearchParams } from 'expo-router';
 import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { queryClient } from '@/lib/query';
 import { storage } from '@/lib/storage';
@@ -9,11 +10,7 @@ import { ChatScreen } from './chat-screen';
 import { useOutgoing } from './outgoing';
 import { threadItems } from './thread-items';
 
-jest.mock('expo-router', () => ({
-  ...jest.requireActual('expo-router'),
-  useIsFocused: () => true,
-  useLocalSearchParams: () => ({ id: 'fair' }),
-}));
+useLocalSearchParams.mockReturnValue({ id: 'fair' });
 jest.mock('expo-screen-capture', () => ({
   preventScreenCaptureAsync: jest.fn(async () => {}),
   allowScreenCaptureAsync: jest.fn(async () => {}),

@@ -1,19 +1,13 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { fakeCompany, fakeFiling, lineWith } from '@/test/fake-filing';
 import { answer, ME, requestsTo, signInAs } from '@/test/fake-server';
 import { renderInApp } from '@/test/render';
 import { usePreferences } from '@/lib/preferences';
 import { NewClaimScreen } from './new-claim-screen';
 
-jest.mock('expo-router', () => ({
-  ...jest.requireActual('expo-router'),
-  router: { dismissTo: jest.fn() },
-  useNavigation: () => ({ setParams: jest.fn() }),
-  useLocalSearchParams: () => ({ lines: 'all' }),
-  useFocusEffect: (effect) => require('react').useEffect(effect, [effect]),
-}));
+useLocalSearchParams.mockReturnValue({ lines: 'all' });
 
 async function open() {
   renderInApp(<NewClaimScreen />);

@@ -16,6 +16,7 @@ import { ExpenseScreen } from './expense-screen';
 import { NewExpenseScreen } from './new-expense-screen';
 import { useRecoveredPhotos } from './use-recovered-photos';
 
+jest.unmock('expo-router');
 jest.mock('expo-image-picker');
 jest.mock('expo-document-picker');
 jest.mock('expo-image-manipulator', () => ({

@@ -1,20 +1,17 @@
 import { act, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { answer, ME, refusal, requestsTo, signInAs } from '@/test/fake-server';
 import { renderInApp } from '@/test/render';
 import { LiveUpdates } from './live-updates';
 
-jest.mock('expo-router', () => ({
-  ...jest.requireActual('expo-router'),
-  usePathname: () => '/chat/open',
-  router: { push: jest.fn() },
-}));
+usePathname.mockReturnValue('/chat/open');
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
-  getPermissionsAsync: async () => ({ status: 'undetermined' }),
+  // What Android 13 answers before it has asked the user.
+  getPermissionsAsync: async () => ({ status: 'denied', granted: false, canAskAgain: true }),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(async () => {}),
   dismissNotificationAsync: jest.fn(),

@@ -7,6 +7,8 @@ import { Providers } from '@/test/render';
 import { ChartScreen } from '../chart-screen';
 import { TypeScreen } from './type-screen';
 
+jest.unmock('expo-router');
+
 const ROUTES = { 'settings/chart/index': ChartScreen, 'settings/chart/types/[id]': TypeScreen };
 
 const press = async (role, name) => {
