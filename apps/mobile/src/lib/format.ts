@@ -32,6 +32,8 @@ function formatsFor(t: TFunction, language: string, home: string) {
     /** "¥2,786.40" at home, and "US$100.00" for a foreign amount. `trim` drops decimals that are all zero. */
     money: (amount: string | number, currency = home, { trim = false } = {}) =>
       formatMoney(amount, currency, { home, trim }),
+    /** "¥500": without decimals that are all zero */
+    shortMoney: (amount: string | number, currency = home) => formatMoney(amount, currency, { home, trim: true }),
     symbol: (currency = home) => currencySymbol(currency, home).trim(),
     /** "Wed, 6 Jan" */
     date,

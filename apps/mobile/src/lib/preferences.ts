@@ -32,6 +32,7 @@ export const usePreferences = create<Preferences>()(
   ),
 );
 
+export const useLanguage = () => usePreferences(({ language }) => language);
 export const setLanguage = (language: Language) => usePreferences.setState({ language });
 
 export const setTheme = (theme: Theme) => usePreferences.setState({ theme });

@@ -25,7 +25,7 @@ export { Segmented } from './segmented';
 export { Sheet } from './sheet';
 export { Split } from './split';
 export { StackedBar, Swatch } from './stacked-bar';
-export { EmptyState, ErrorState, Skeleton, SkeletonRows } from './states';
+export { EmptyState, ErrorState, NoMatch, Skeleton, SkeletonRows } from './states';
 export { Switch } from './switch';
 export { Text, type TextProps } from './text';
 export { PRESSABLE, SOFT_GROUND, type Tone, useColor, useWide } from './theme';

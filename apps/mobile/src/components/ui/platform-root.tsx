@@ -9,7 +9,9 @@ export function PlatformRoot({ children }: { children: ReactNode }) {
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        <BottomSheetModalProvider><UnderSheets>{children}</UnderSheets></BottomSheetModalProvider>
+        <BottomSheetModalProvider>
+          <UnderSheets>{children}</UnderSheets>
+        </BottomSheetModalProvider>
         <ToastHost />
       </KeyboardProvider>
     </GestureHandlerRootView>

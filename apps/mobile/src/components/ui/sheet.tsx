@@ -146,5 +146,7 @@ export function SheetAwareInput(props: InputProps) {
 /** In a sheet, a list shares its drag with the sheet. Anywhere, a drag puts away the keyboard that covers its end. */
 export function SheetAwareList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
   const scroller = useBottomSheetScrollableCreator();
-  return <FlashList {...props} keyboardDismissMode="on-drag" renderScrollComponent={use(InSheet) ? scroller : undefined} />;
+  return (
+    <FlashList {...props} keyboardDismissMode="on-drag" renderScrollComponent={use(InSheet) ? scroller : undefined} />
+  );
 }

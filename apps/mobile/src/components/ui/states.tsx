@@ -52,6 +52,11 @@ export function EmptyState({ icon, title, message, action, tone = 'accent' }: Em
   );
 }
 
+export function NoMatch({ query }: { query: string }) {
+  const { t } = useTranslation();
+  return <EmptyState icon="search" tone="muted" title={t('common.noMatch', { query })} />;
+}
+
 /** `message` is the cause, in the user's words. */
 export function ErrorState({ message, onRetry }: { message: string; onRetry?: () => unknown }) {
   const { t } = useTranslation();

@@ -11,9 +11,9 @@ type Standing = Pick<OpenAdvance, 'amount' | 'outstanding' | 'due' | 'overdue' |
 
 export function SettledBar({ advance: { amount, outstanding } }: { advance: Standing }) {
   const { t } = useTranslation();
-  const { money } = useFormat();
+  const { shortMoney } = useFormat();
   const settled = useSums().less(amount, outstanding);
-  const [part, whole] = [settled, amount].map((figure) => money(figure, undefined, { trim: true }));
+  const [part, whole] = [settled, amount].map((figure) => shortMoney(figure));
   const label = t('advances.settled', { part, whole });
   return (
     <View className="gap-1.5 pb-1">

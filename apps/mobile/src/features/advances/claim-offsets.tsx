@@ -19,7 +19,7 @@ import { useSettling } from './use-settling';
 /** A draft's offsets. Until someone sets them, if only to 0, they are a proposal that follows its total. */
 export function useClaimOffsets({ fields, amount, document, update }: ClaimDraft, payeeId: string) {
   const { t } = useTranslation();
-  const { money } = useFormat();
+  const { shortMoney } = useFormat();
   const name = useNames().within(payeeId);
   const { minorOf, decimalOf, sum, less } = useSums();
   const { availableOf } = useSettling();
@@ -40,7 +40,7 @@ export function useClaimOffsets({ fields, amount, document, update }: ClaimDraft
   const netPayable = less(amount, offset);
   const caption = netPayable.startsWith('-')
     ? t('advances.offsets.dueFrom', { name })
-    : t('advances.offsets.after', { amount: money(offset, undefined, { trim: true }) });
+    : t('advances.offsets.after', { amount: shortMoney(offset) });
   const choose = (offsets: ClaimFields['offsets']) => update({ offsets });
 
   return {

@@ -3,14 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Button, EmptyState, IconTile, List, Note, Row, Screen } from '@/components/ui';
 import { maskedAccount } from '@/features/documents/account-text';
-import { useErrorText } from '@/lib/api';
-import { useAll } from '@/lib/query';
+import { useAll, useListProps } from '@/lib/query';
 import { BankAccountSheet } from './bank-account-sheet';
 
 export function BankAccountsScreen() {
   const { t } = useTranslation();
-  const errorText = useErrorText();
-  const { data: accounts, error, refetch } = useAll('listBankAccounts');
+  const { items: accounts, ...list } = useListProps(useAll('listBankAccounts'));
   const [open, setOpen] = useState<{ account?: BankAccount }>();
   const add = { label: t('bankAccounts.add'), onPress: () => setOpen({}) };
   const any = Boolean(accounts?.length);
@@ -23,6 +21,7 @@ export function BankAccountsScreen() {
       footer={any && <Button {...add} icon="plus" className="flex-1" />}
     >
       <List
+        {...list}
         items={accounts}
         keyOf={({ id }) => id}
         renderItem={(account, position) => (
@@ -40,8 +39,6 @@ export function BankAccountsScreen() {
           <EmptyState icon="landmark" title={t('bankAccounts.empty')} message={t('bankAccounts.hint')} action={add} />
         }
         footer={any && <Note icon="eye-off">{t('bankAccounts.privacy')}</Note>}
-        error={error ? errorText(error) : undefined}
-        onRefresh={refetch}
       />
       {open && <BankAccountSheet {...open} first={!any} onClose={() => setOpen(undefined)} />}
     </Screen>

@@ -67,7 +67,7 @@ function Figures({ check }: { check: BudgetCheck }) {
           <Text variant="secondary">
             {t(year ? 'budgets.forYear' : 'budgets.forProject', {
               year,
-              amount: format.money(budget, undefined, { trim: true }),
+              amount: format.shortMoney(budget),
             })}
           </Text>
         </View>

@@ -4,15 +4,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormSheet, useSheetForm } from '@/components/form/form-sheet';
-import { EmptyState, IconButton, List, Note, Row, Screen, SearchField } from '@/components/ui';
+import { IconButton, List, NoMatch, Note, Row, Screen, SearchField } from '@/components/ui';
 import { useTargets } from '@/features/allocation/use-targets';
 import { pathOf, treeOf } from '@/features/departments/department-tree';
 import { useBudget } from '@/features/departments/use-budget';
 import { ImportScreen } from '@/features/imports/import-screen';
 import { RoleGate } from '@/features/settings/role-gate';
-import { useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
-import { useAll, useChange } from '@/lib/query';
+import { useAll, useChange, useListProps } from '@/lib/query';
 import { search } from '@/lib/search';
 import { useCompany } from '@/lib/session';
 import { LevelBadge } from './budget-panel';
@@ -31,13 +30,12 @@ export function BudgetsScreen() {
 function Budgets() {
   const { t } = useTranslation();
   const format = useFormat();
-  const errorText = useErrorText();
   const isAdmin = useCompany().roles.includes('admin');
   const { departments, projects } = useTargets();
-  const { data, error, refetch } = useAll('listBudgets');
+  const { items, ...list } = useListProps(useAll('listBudgets'));
   const [query, setQuery] = useState('');
   const [open, setOpen] = useState<Holder>();
-  const uses = new Map(data?.map((use) => [use.targetId, use]));
+  const uses = new Map(items?.map((use) => [use.targetId, use]));
   const holders = [
     ...treeOf(departments).map((branch): Holder => ({
       targetType: 'dept',
@@ -67,7 +65,8 @@ function Budgets() {
       toolbar={<SearchField label={t('budgets.search')} value={query} onChangeText={setQuery} />}
     >
       <List
-        items={data && search(holders, query, ({ name, path = '' }) => `${name} ${path}`)}
+        {...list}
+        items={items && search(holders, query, ({ name, path = '' }) => `${name} ${path}`)}
         keyOf={({ targetId }) => targetId}
         sectionOf={({ targetType }) => t(`budgets.sections.${targetType}`)}
         header={<Note icon="gauge">{t('budgets.how')}</Note>}
@@ -79,16 +78,14 @@ function Budgets() {
               overline={holder.path}
               title={holder.name}
               subtitle={use && t('budgets.usedAmount', { amount: format.money(use.used) })}
-              value={holder.budget && format.money(holder.budget, undefined, { trim: true })}
+              value={holder.budget && format.shortMoney(holder.budget)}
               badge={use ? <LevelBadge {...use} /> : !holder.budget && t('departments.noBudget')}
               chevron={isAdmin}
               onPress={isAdmin ? () => setOpen(holder) : undefined}
             />
           );
         }}
-        empty={<EmptyState icon="search" tone="muted" title={t('common.noMatch', { query })} />}
-        error={error ? errorText(error) : undefined}
-        onRefresh={refetch}
+        empty={<NoMatch query={query} />}
       />
       {open && <BudgetSheet holder={open} onClose={() => setOpen(undefined)} />}
     </Screen>

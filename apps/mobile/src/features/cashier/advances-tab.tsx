@@ -11,9 +11,8 @@ import { DocumentView } from '@/features/documents/detail/document-view';
 import { useRefreshOnReturn } from '@/features/documents/use-refresh-on-return';
 import { useDirectory } from '@/features/members/use-directory';
 import { useSums } from '@/features/payments/use-sums';
-import { useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
-import { useAll } from '@/lib/query';
+import { useAll, useListProps } from '@/lib/query';
 import { useCompany } from '@/lib/session';
 import { DeskFrame, Headline, useDesk } from './desk-frame';
 
@@ -22,13 +21,12 @@ const AGES = [90, 60, 30] as const;
 export function AdvancesTab() {
   const { t } = useTranslation();
   const { money } = useFormat();
-  const errorText = useErrorText();
   const { sum } = useSums();
   const { nameOf, actor } = useDirectory();
   const { open, select, rowFor } = useDesk();
   const params = useLocalSearchParams<{ by?: string; asOf?: string }>();
   const asOf = fields.calendarDate.safeParse(params.asOf).data;
-  const { data, error, refetch } = useAll('listAdvances', asOf ? { query: { asOf } } : {});
+  const { items: data, ...list } = useListProps(useAll('listAdvances', asOf ? { query: { asOf } } : {}));
   const [isRepaying, setRepaying] = useState(false);
   const keepsBooks = hasAnyRole(useCompany().roles, BOOKKEEPERS);
   useRefreshOnReturn('listAdvances');
@@ -62,6 +60,7 @@ export function AdvancesTab() {
       detail={open && <DocumentView key={open} id={open} onGone={select} />}
     >
       <List
+        {...list}
         items={data && Object.values(groups).flat()}
         keyOf={({ id }) => id}
         sectionOf={(advance) => headings.get(groupOf(advance))}
@@ -100,8 +99,6 @@ export function AdvancesTab() {
         empty={
           <EmptyState icon="hand-coins" title={t('cashier.empty.advances')} message={t('cashier.hint.advances')} />
         }
-        error={error ? errorText(error) : undefined}
-        onRefresh={refetch}
       />
       <RecordRepayment open={isRepaying} onClose={() => setRepaying(false)} />
     </DeskFrame>

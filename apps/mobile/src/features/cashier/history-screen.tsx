@@ -9,11 +9,12 @@ import {
   EmptyState,
   List,
   Money,
+  NoMatch,
   Row,
+  type RowPosition,
   Screen,
   SearchField,
   Text,
-  type RowPosition,
 } from '@/components/ui';
 import { RunRow } from '@/features/pay-runs/run-row';
 import { EntryTile, useEntryName } from '@/features/payments/entry-kinds';
@@ -61,7 +62,7 @@ export function HistoryScreen() {
 function Nothing({ search }: { search?: string }) {
   const { t } = useTranslation();
   return search ? (
-    <EmptyState icon="search" tone="muted" title={t('common.noMatch', { query: search })} />
+    <NoMatch query={search} />
   ) : (
     <EmptyState icon="history" title={t('cashier.empty.history')} message={t('cashier.hint.history')} />
   );
@@ -92,9 +93,9 @@ function Entries(query: { search?: string; kind?: HistoryEntry['kind'] | 'revers
 function EntryRow({ entry, position }: { entry: HistoryEntry; position: RowPosition }) {
   const { party, memo, amount, offset, reference, reversalReason, reversed, documentId, directPaymentId } = entry;
   const { t } = useTranslation();
-  const { money } = useFormat();
+  const { shortMoney } = useFormat();
   const what = compact([useEntryName()(entry), reversalReason ?? reference]).join(' · ');
-  const offsetText = Number(offset) > 0 && t('cashier.offset', { amount: money(offset, undefined, { trim: true }) });
+  const offsetText = Number(offset) > 0 && t('cashier.offset', { amount: shortMoney(offset) });
   return (
     <Row
       position={position}

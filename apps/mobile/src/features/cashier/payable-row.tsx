@@ -18,7 +18,6 @@ export function PayableRow({ item, checked, onCheck, ...row }: PayableRowProps) 
   const { t } = useTranslation();
   const format = useFormat();
   const name = useDirectory().nameOf(payeeId);
-  const money = (amount: string) => format.money(amount, undefined, { trim: true });
   const warning = (text: string) => (
     <Text variant="secondary" weight="semibold" tone="warning">
       {text}
@@ -38,13 +37,15 @@ export function PayableRow({ item, checked, onCheck, ...row }: PayableRowProps) 
             </Text>
           </View>
           {returned && warning(t('cashier.returned'))}
-          {Number(notOffset) > 0 && warning(t('cashier.notOffset', { amount: money(notOffset) }))}
+          {Number(notOffset) > 0 && warning(t('cashier.notOffset', { amount: format.shortMoney(notOffset) }))}
         </>
       }
       value={<Money amount={payable} />}
       badge={
         <>
-          {Number(offset) > 0 && <Text variant="secondary">{t('cashier.offset', { amount: money(offset) })}</Text>}
+          {Number(offset) > 0 && (
+            <Text variant="secondary">{t('cashier.offset', { amount: format.shortMoney(offset) })}</Text>
+          )}
           {flags.filter(isAccountFlag).map((flag) => (
             <FlagBadge key={flag} flags={[flag]} />
           ))}

@@ -2,7 +2,7 @@ import { CASHIERS, hasAnyRole } from '@defray/core';
 import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, IconTile, List, Money, Row, SearchField } from '@/components/ui';
+import { Button, EmptyState, IconTile, List, Money, NoMatch, Row, SearchField } from '@/components/ui';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
 import { DirectPaymentSheet } from '@/features/direct-payments/direct-payment-sheet';
 import { DirectPaymentBadge, DirectPaymentView } from '@/features/direct-payments/direct-payment-view';
@@ -55,7 +55,7 @@ export function VendorsTab() {
         }}
         empty={
           search ? (
-            <EmptyState icon="search" tone="muted" title={t('common.noMatch', { query: search })} />
+            <NoMatch query={search} />
           ) : (
             <EmptyState icon="store" title={t('cashier.empty.vendors')} message={t('cashier.hint.vendors')} />
           )

@@ -1,10 +1,10 @@
 import { CONTROLS, type Control } from '@defray/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirm, EmptyState, List, Note, PickerSheet, Row, toast } from '@/components/ui';
-import { useErrorText } from '@/lib/api';
+import { confirm, List, NoMatch, Note, PickerSheet, Row, toast } from '@/components/ui';
 import { useChange } from '@/lib/query';
 import { search } from '@/lib/search';
+import { toastError } from '@/lib/toast-error';
 import { labelOf, subjectsInUse } from './subject-tree';
 import { optionOf } from './subject-use';
 import type { ChartListProps } from './use-chart';
@@ -12,7 +12,6 @@ import type { ChartListProps } from './use-chart';
 /** The subjects that take the other side of each voucher. */
 export function ControlList({ chart, query, error, onRefresh }: ChartListProps) {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const update = useChange('updateSubject');
   const [open, setOpen] = useState<Control>();
   const inUse = chart ? subjectsInUse(chart) : [];
@@ -31,7 +30,7 @@ export function ControlList({ chart, query, error, onRefresh }: ChartListProps) 
       { params: { id }, body: { control } },
       {
         onSuccess: () => toast(t('common.saved')),
-        onError: (failure) => toast(errorText(failure), { tone: 'danger' }),
+        onError: toastError,
       },
     );
   }
@@ -53,7 +52,7 @@ export function ControlList({ chart, query, error, onRefresh }: ChartListProps) 
             onPress={() => setOpen(control)}
           />
         )}
-        empty={<EmptyState icon="search" tone="muted" title={t('common.noMatch', { query })} />}
+        empty={<NoMatch query={query} />}
         footer={<Note>{t('chart.control.explanation')}</Note>}
       />
       {chart && open && (

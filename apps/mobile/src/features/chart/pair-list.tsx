@@ -2,7 +2,7 @@ import type { Chart } from '@defray/core';
 import { groupBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, List, TextLink } from '@/components/ui';
+import { EmptyState, List, NoMatch, TextLink } from '@/components/ui';
 import { search } from '@/lib/search';
 import { OrderSheet } from './order-sheet';
 import { openType, PairRow } from './pair-row';
@@ -32,7 +32,7 @@ export function PairList({ chart, query, error, onRefresh }: ChartListProps) {
         renderItem={(pair, position) => <PairRow {...pair} position={position} onPress={() => openType(pair.type)} />}
         empty={
           query ? (
-            <EmptyState icon="search" tone="muted" title={t('common.noMatch', { query })} />
+            <NoMatch query={query} />
           ) : (
             <EmptyState icon="tag" title={t('chart.noPairs')} message={t('chart.noPairsHint')} />
           )

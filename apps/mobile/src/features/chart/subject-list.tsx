@@ -3,7 +3,7 @@ import { xor } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Chip, ChipRow, EmptyState, Icon, IconButton, List, Row } from '@/components/ui';
+import { Chip, ChipRow, EmptyState, Icon, IconButton, List, NoMatch, Row } from '@/components/ui';
 import { search } from '@/lib/search';
 import { ControlList } from './control-list';
 import { labelOf, pathOf, subjectsInUse, treeOf } from './subject-tree';
@@ -82,7 +82,7 @@ export function SubjectList({ onOpen, ...source }: ChartListProps & { onOpen: (s
           }}
           empty={
             query ? (
-              <EmptyState icon="search" tone="muted" title={t('common.noMatch', { query })} />
+              <NoMatch query={query} />
             ) : (
               <EmptyState icon="link" title={t('chart.noFree')} message={t('chart.noFreeHint')} />
             )

@@ -11,19 +11,18 @@ export function useTypeText() {
   const format = useFormat();
   const { nameOf } = useDirectory();
   const { homeCurrency } = useCompany();
-  const round = (amount: string) => format.money(amount, undefined, { trim: true });
 
   /** "¥1.20 per km". A rate may be finer than the currency's smallest unit. */
   function rateText({ unitRate, unit }: Pick<ExpenseType, 'unitRate' | 'unit'>) {
     if (unitRate === null) return t('chart.terms.noRate');
     const isFine = (unitRate.split('.')[1]?.length ?? 0) > minorDigits(homeCurrency);
-    return t('chart.terms.rate', { rate: isFine ? format.symbol() + unitRate : round(unitRate), unit });
+    return t('chart.terms.rate', { rate: isFine ? format.symbol() + unitRate : format.shortMoney(unitRate), unit });
   }
 
   /** "¥500 a night". An expense over several days meets either limit once for each. */
   function limitText(type: ExpenseType | undefined, per: 'item' | 'day', limit: string) {
     const span = type?.entry === 'nights' ? 'night' : 'day';
-    return t(`chart.terms.${spansDays(type) ? span : per}`, { limit: round(limit) });
+    return t(`chart.terms.${spansDays(type) ? span : per}`, { limit: format.shortMoney(limit) });
   }
 
   return {

@@ -4,7 +4,8 @@ import { focusManager } from '@tanstack/react-query';
 import { compact, noop } from 'es-toolkit';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, EmptyState, ErrorState, IconButton, Screen, SkeletonRows } from '@/components/ui';
+import { Pending } from '@/components/pending';
+import { Banner, EmptyState, IconButton, Screen, SkeletonRows } from '@/components/ui';
 import { client, refusalOf, useErrorText, useOnline } from '@/lib/api';
 import { useFormat } from '@/lib/format';
 import { refreshChat } from '@/lib/live';
@@ -20,7 +21,6 @@ import { ThreadList } from './thread-list';
 export function ChatScreen() {
   const { t } = useTranslation();
   const format = useFormat();
-  const errorText = useErrorText();
   const { id, ask } = useLocalSearchParams<{ id: string; ask?: string }>();
   const { data, error, refetch } = useRoute('getDocument', { params: { id } });
   const missing = refusalOf(error)?.code === 'not_found';
@@ -28,7 +28,7 @@ export function ChatScreen() {
   if (!data || missing) {
     return (
       <Screen title={t('chat.title')} back="/documents">
-        {error ? <ErrorState message={errorText(error)} onRetry={missing ? undefined : refetch} /> : <SkeletonRows />}
+        {<Pending error={error} onRetry={missing ? undefined : refetch} />}
       </Screen>
     );
   }

@@ -4,8 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, EmptyState, List, Panel, Screen, SectionHeader, TextLink } from '@/components/ui';
-import { useErrorText } from '@/lib/api';
-import { useAll } from '@/lib/query';
+import { useAll, useListProps } from '@/lib/query';
 import { useMe } from '@/lib/session';
 import { DelegationRow } from './delegation-row';
 import { DelegationSheet } from './delegation-sheet';
@@ -13,12 +12,11 @@ import { useEndDelegation } from './use-end-delegation';
 
 export function DelegationsScreen() {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const me = useMe();
-  const { data, error, refetch } = useAll('listDelegations');
+  const { items, ...list } = useListProps(useAll('listDelegations'));
   const [open, setOpen] = useState<{ delegation?: Delegation }>();
-  const given = data?.filter(({ ownerId }) => ownerId === me.id);
-  const held = data?.filter(({ delegateId }) => delegateId === me.id) ?? [];
+  const given = items?.filter(({ ownerId }) => ownerId === me.id);
+  const held = items?.filter(({ delegateId }) => delegateId === me.id) ?? [];
   const add = { label: t('delegations.add'), onPress: () => setOpen({}) };
 
   return (
@@ -29,6 +27,7 @@ export function DelegationsScreen() {
       footer={Boolean(given?.length) && <Button {...add} icon="plus" className="flex-1" />}
     >
       <List
+        {...list}
         header={
           held.length > 0 && (
             <>
@@ -46,8 +45,6 @@ export function DelegationsScreen() {
           <DelegationRow delegation={delegation} position={position} onPress={() => setOpen({ delegation })} />
         )}
         empty={<EmptyState icon="users" title={t('delegations.nobody')} message={t('delegations.hint')} action={add} />}
-        error={error ? errorText(error) : undefined}
-        onRefresh={refetch}
       />
       {open && <DelegationSheet {...open} ownerId={me.id} onClose={() => setOpen(undefined)} />}
     </Screen>

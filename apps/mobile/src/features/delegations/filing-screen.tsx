@@ -5,16 +5,14 @@ import { Button, EmptyState, List, Panel, Screen, Text } from '@/components/ui';
 import { useNames } from '@/features/documents/use-names';
 import { CompanySwitch } from '@/features/settings/company-switch';
 import { RoleGate } from '@/features/settings/role-gate';
-import { useErrorText } from '@/lib/api';
-import { useAll } from '@/lib/query';
+import { useAll, useListProps } from '@/lib/query';
 import { DelegationRow } from './delegation-row';
 import { DelegationSheet } from './delegation-sheet';
 
 export function FilingScreen() {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const { leading, within } = useNames();
-  const { data, error, refetch } = useAll('listDelegations');
+  const list = useListProps(useAll('listDelegations'));
   const [open, setOpen] = useState<{ delegation?: Delegation }>();
   const title = t('delegations.filing.title');
 
@@ -27,6 +25,7 @@ export function FilingScreen() {
         footer={<Button icon="plus" label={t('delegations.add')} onPress={() => setOpen({})} className="flex-1" />}
       >
         <List
+          {...list}
           header={
             <Panel>
               {(['delegatesOnly', 'confirmChargeTo'] as const).map((name) => (
@@ -39,7 +38,6 @@ export function FilingScreen() {
               ))}
             </Panel>
           }
-          items={data}
           keyOf={({ id }) => id}
           sectionOf={() => t('delegations.filing.all')}
           renderItem={(delegation, position) => (
@@ -58,8 +56,6 @@ export function FilingScreen() {
             />
           )}
           empty={<EmptyState icon="users" title={t('delegations.empty')} message={t('delegations.filing.hint')} />}
-          error={error ? errorText(error) : undefined}
-          onRefresh={refetch}
         />
         {open && <DelegationSheet {...open} onClose={() => setOpen(undefined)} />}
       </Screen>

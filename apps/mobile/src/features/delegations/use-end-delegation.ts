@@ -2,12 +2,11 @@ import type { Delegation } from '@defray/core';
 import { useTranslation } from 'react-i18next';
 import { confirm, toast } from '@/components/ui';
 import { useNames } from '@/features/documents/use-names';
-import { useErrorText } from '@/lib/api';
 import { useChange } from '@/lib/query';
+import { toastError } from '@/lib/toast-error';
 
 export function useEndDelegation(onEnded?: () => void) {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const { leading, within } = useNames();
   const { mutateAsync, isPending } = useChange('endDelegation');
 
@@ -24,7 +23,7 @@ export function useEndDelegation(onEnded?: () => void) {
       onEnded?.();
       toast(t('delegations.ended'));
     } catch (error) {
-      toast(errorText(error), { tone: 'danger' });
+      toastError(error);
     }
   }
 

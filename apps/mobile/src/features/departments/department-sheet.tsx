@@ -7,8 +7,8 @@ import { FormSheet, useSheetForm } from '@/components/form/form-sheet';
 import { toast } from '@/components/ui';
 import { MemberField } from '@/features/members/member-picker';
 import { useDirectory } from '@/features/members/use-directory';
-import { useErrorText } from '@/lib/api';
 import { useChange } from '@/lib/query';
+import { toastError } from '@/lib/toast-error';
 import { pathOf, possibleParents } from './department-tree';
 import { useBudget } from './use-budget';
 
@@ -18,7 +18,6 @@ const fields = api.createDepartment.body
 
 export function DepartmentSheet({ department, onClose }: { department?: Department; onClose: () => void }) {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const { departments } = useDirectory();
   const budget = useBudget();
   const create = useChange('createDepartment');
@@ -43,7 +42,7 @@ export function DepartmentSheet({ department, onClose }: { department?: Departme
     const set = (to: boolean) => archive.mutateAsync({ params: { id }, body: { archived: to } });
     await set(!archived);
     toast(t(archived ? 'departments.wasRestored' : 'departments.wasArchived', { name }), {
-      undo: () => set(archived).catch((error: unknown) => toast(errorText(error), { tone: 'danger' })),
+      undo: () => set(archived).catch(toastError),
     });
   }
 

@@ -3,12 +3,11 @@ import { compact, countBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, EmptyState, Icon, IconTile, List, Row, Screen, SearchField } from '@/components/ui';
+import { Button, Icon, IconTile, List, NoMatch, Row, Screen, SearchField } from '@/components/ui';
 import { useDirectory } from '@/features/members/use-directory';
 import { RoleGate } from '@/features/settings/role-gate';
-import { useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
-import { useAll } from '@/lib/query';
+import { useAll, useListProps } from '@/lib/query';
 import { search } from '@/lib/search';
 import { DepartmentSheet } from './department-sheet';
 import { type Branch, pathOf, treeOf } from './department-tree';
@@ -19,14 +18,13 @@ const DEEPEST_INDENT = 3;
 export function DepartmentsScreen() {
   const { t } = useTranslation();
   const format = useFormat();
-  const errorText = useErrorText();
   const { members, nameOf } = useDirectory();
-  const { data, error, refetch } = useAll('listDepartments');
+  const { items, ...list } = useListProps(useAll('listDepartments'));
   const [query, setQuery] = useState('');
   const [open, setOpen] = useState<{ department?: Department }>();
 
   const found = (branches: Branch[]) => search(branches, query, ({ name }) => name);
-  const archived = data
+  const archived = items
     ?.filter((department) => department.archived)
     .map((department) => ({ ...department, ancestors: [] }));
   const headcounts = countBy(members, ({ status, departmentId }) => (status === 'active' ? departmentId : ''));
@@ -41,7 +39,8 @@ export function DepartmentsScreen() {
         footer={<Button icon="plus" label={t('departments.add')} onPress={() => setOpen({})} className="flex-1" />}
       >
         <List
-          items={data && archived && [...found(treeOf(data)), ...found(archived)]}
+          {...list}
+          items={items && archived && [...found(treeOf(items)), ...found(archived)]}
           keyOf={({ id }) => id}
           sectionOf={(department) => (department.archived ? t('departments.archived') : undefined)}
           renderItem={(department, position) => (
@@ -54,15 +53,13 @@ export function DepartmentsScreen() {
                 nameOf(department.headUserId),
                 t('departments.members', { count: headcounts[department.id] ?? 0 }),
               ]).join(' · ')}
-              value={department.budgetAnnual && format.money(department.budgetAnnual, undefined, { trim: true })}
+              value={department.budgetAnnual && format.shortMoney(department.budgetAnnual)}
               badge={department.budgetAnnual && t('departments.perYear')}
               chevron
               onPress={() => setOpen({ department })}
             />
           )}
-          empty={<EmptyState icon="search" tone="muted" title={t('common.noMatch', { query })} />}
-          error={error ? errorText(error) : undefined}
-          onRefresh={refetch}
+          empty={<NoMatch query={query} />}
         />
         {open && <DepartmentSheet {...open} onClose={() => setOpen(undefined)} />}
       </Screen>

@@ -4,27 +4,14 @@ import { router, useLocalSearchParams, type Href } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  Badge,
-  Banner,
-  Button,
-  ErrorState,
-  IconTile,
-  Money,
-  Note,
-  Panel,
-  Row,
-  Screen,
-  SkeletonRows,
-  Text,
-} from '@/components/ui';
+import { Pending } from '@/components/pending';
+import { Badge, Banner, Button, IconTile, Money, Note, Panel, Row, Screen, Text } from '@/components/ui';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
 import { maskedAccount } from '@/features/documents/account-text';
 import { useNames } from '@/features/documents/use-names';
 import { FileRows } from '@/features/payments/file-rows';
 import { ReversalSheet } from '@/features/payments/reversal-sheet';
 import { useTargetNames } from '@/features/travel-requests/use-target-names';
-import { useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
 import { useAll, useChange, useRoute } from '@/lib/query';
 import { useCompany } from '@/lib/session';
@@ -43,7 +30,6 @@ export function DirectPaymentScreen() {
 
 export function DirectPaymentView({ id, back }: { id: string; back?: Href }) {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const { data: payment, error, refetch } = useRoute('getDirectPayment', { params: { id } });
   const reverse = useChange('reverseDirectPayment');
   const [sheet, setSheet] = useState<'edit' | 'reverse'>();
@@ -70,7 +56,7 @@ export function DirectPaymentView({ id, back }: { id: string; back?: Href }) {
         )
       }
     >
-      {!payment && (error ? <ErrorState message={errorText(error)} onRetry={refetch} /> : <SkeletonRows />)}
+      {!payment && <Pending error={error} onRetry={refetch} />}
       {payment && <Facts payment={payment} />}
       {payment && sheet === 'edit' && <DescriptionSheet payment={payment} onClose={() => setSheet(undefined)} />}
       {payment && sheet === 'reverse' && (

@@ -1,7 +1,8 @@
 import { router, useFocusEffect, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { ErrorState, Screen, SkeletonRows } from '@/components/ui';
-import { refusalOf, useErrorText } from '@/lib/api';
+import { Pending } from '@/components/pending';
+import { Screen } from '@/components/ui';
+import { refusalOf } from '@/lib/api';
 import { newId } from '@/lib/ids';
 import type { OpenDraft } from './use-draft';
 
@@ -13,7 +14,6 @@ type DraftGateProps<Fields> = {
 
 /** Shows its screen once the draft is known, and leaves for the document once it is a draft no longer. */
 export function DraftGate<Fields>({ draft, title, children }: DraftGateProps<Fields>) {
-  const errorText = useErrorText();
   const { id, fields, record, document, query } = draft;
   const hasMovedOn = !record && document !== undefined && document.status !== 'draft';
   const isHidden = !record && refusalOf(query.error)?.code === 'not_found';
@@ -29,7 +29,7 @@ export function DraftGate<Fields>({ draft, title, children }: DraftGateProps<Fie
   if (fields && !hasMovedOn && !isHidden) return children(fields);
   return (
     <Screen title={title} back="/">
-      {query.error ? <ErrorState message={errorText(query.error)} onRetry={query.refetch} /> : <SkeletonRows />}
+      {<Pending error={query.error} onRetry={query.refetch} />}
     </Screen>
   );
 }

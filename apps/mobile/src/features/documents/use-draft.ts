@@ -1,10 +1,9 @@
 import type { DocumentDetail } from '@defray/core';
-import { toast } from '@/components/ui';
-import { useErrorText } from '@/lib/api';
 import { useRoute } from '@/lib/query';
 import { useCompany } from '@/lib/session';
 import { cachedDocument, isGone, isOnlyOnDevice, useQueue, useRecords } from '@/lib/sync';
 import type { QueuedRecord, States } from '@/lib/sync';
+import { toastError } from '@/lib/toast-error';
 
 export type DraftKind = DocumentDetail['kind'];
 type DocumentOf<Kind> = Extract<DocumentDetail, { kind: Kind }>;
@@ -23,7 +22,6 @@ export function useDraft<Kind extends DraftKind>(
   start?: FieldsOf<Kind>,
 ) {
   const id = draftId ?? '';
-  const errorText = useErrorText();
   const queue = useQueue();
   const { id: companyId } = useCompany();
   const record = useRecords().get(id);
@@ -57,7 +55,7 @@ export function useDraft<Kind extends DraftKind>(
       try {
         queue.save(kind, id, draft, { version, delayMs: TYPING_PAUSE_MS });
       } catch (error) {
-        toast(errorText(error), { tone: 'danger' });
+        toastError(error);
       }
     },
     remove() {

@@ -15,11 +15,9 @@ const readPercent = (typed: string) =>
 
 function Example({ marginPercent }: { marginPercent: number | undefined }) {
   const { t } = useTranslation();
-  const { money } = useFormat();
+  const { shortMoney } = useFormat();
   if (marginPercent === undefined) return null;
-  const [lowest, highest] = [100, 100 + marginPercent].map((percent) =>
-    money((EXAMPLE_FARE / 100) * percent, undefined, { trim: true }),
-  );
+  const [lowest, highest] = [100, 100 + marginPercent].map((percent) => shortMoney((EXAMPLE_FARE / 100) * percent));
   return <Note>{t('fareSources.policy.example', { lowest, highest })}</Note>;
 }
 

@@ -2,20 +2,19 @@ import { ADMINS, type SheetFare } from '@defray/core';
 import { router } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, List, Screen, SearchField } from '@/components/ui';
+import { Button, EmptyState, List, NoMatch, Screen, SearchField } from '@/components/ui';
 import { ImportScreen } from '@/features/imports/import-screen';
 import { RoleGate } from '@/features/settings/role-gate';
-import { useErrorText } from '@/lib/api';
-import { usePages } from '@/lib/query';
+import { useListProps, usePages } from '@/lib/query';
 import { SheetFareRow, SheetFareSheet } from './sheet-fare';
 
 export function FareSheetScreen() {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const [typed, setTyped] = useState('');
   const [open, setOpen] = useState<SheetFare>();
   const search = useDeferredValue(typed.trim());
   const fares = usePages('listSheetFares', { query: { search } }, { keepPrevious: true });
+  const list = useListProps(fares);
   const bringIn = { label: t('fareSources.sheet.import'), onPress: () => router.push('/settings/import-fares') };
   const any = Boolean(typed || fares.data?.length || fares.isPlaceholderData);
   const title = t('fareSources.sheet.title');
@@ -30,14 +29,14 @@ export function FareSheetScreen() {
         footer={any && <Button {...bringIn} icon="file-up" className="flex-1" />}
       >
         <List
-          items={fares.data}
+          {...list}
           keyOf={({ position }) => String(position)}
           renderItem={(fare, position) => (
             <SheetFareRow fare={fare} position={position} onPress={() => setOpen(fare)} />
           )}
           empty={
             search ? (
-              <EmptyState icon="search" tone="muted" title={t('common.noMatch', { query: search })} />
+              <NoMatch query={search} />
             ) : (
               <EmptyState
                 icon="plane"
@@ -47,10 +46,6 @@ export function FareSheetScreen() {
               />
             )
           }
-          error={fares.error ? errorText(fares.error) : undefined}
-          onRefresh={fares.refetch}
-          onEndReached={fares.loadMore}
-          loadingMore={fares.isFetchingNextPage}
         />
         {open && <SheetFareSheet fare={open} onClose={() => setOpen(undefined)} />}
       </Screen>

@@ -2,9 +2,9 @@ import { ADMINS } from '@defray/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, ErrorState, IconTile, Note, Panel, Row, Screen, SectionHeader, SkeletonRows } from '@/components/ui';
+import { Pending } from '@/components/pending';
+import { Badge, IconTile, Note, Panel, Row, Screen, SectionHeader } from '@/components/ui';
 import { RoleGate } from '@/features/settings/role-gate';
-import { useErrorText } from '@/lib/api';
 import { useAll, useRoute } from '@/lib/query';
 import { FarePolicyPanel } from './fare-policy-panel';
 import { SourceRow } from './source-row';
@@ -12,7 +12,6 @@ import { SourceSheet } from './source-sheet';
 
 export function FareSourcesScreen() {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const sources = useAll('listFareSources');
   const policy = useRoute('getFarePolicy');
   const sheet = useRoute('listSheetFares', { query: { limit: 1 } });
@@ -21,7 +20,7 @@ export function FareSourcesScreen() {
   const error = sources.error ?? policy.error ?? sheet.error;
   const reload = () => Promise.all([sources, policy, sheet].map(({ refetch }) => refetch()));
   const title = t('fareSources.title');
-  const waiting = error ? <ErrorState message={errorText(error)} onRetry={reload} /> : <SkeletonRows />;
+  const waiting = <Pending error={error} onRetry={reload} />;
 
   return (
     <RoleGate title={title} roles={ADMINS}>

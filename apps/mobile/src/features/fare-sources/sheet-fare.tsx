@@ -1,12 +1,12 @@
 import type { SheetFare } from '@defray/core';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, confirm, Note, Panel, Row, type RowProps, Sheet, toast } from '@/components/ui';
+import { Badge, Button, confirm, Note, Panel, Row, type RowProps, Sheet } from '@/components/ui';
 import { useFareTerms } from '@/features/places/use-fare-terms';
 import { usePlaceNames } from '@/features/places/use-places';
-import { useErrorText } from '@/lib/api';
 import { today, useFormat } from '@/lib/format';
 import { useChange } from '@/lib/query';
+import { toastError } from '@/lib/toast-error';
 
 function useFareWords(fare: SheetFare) {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ function useFareWords(fare: SheetFare) {
   return {
     route: `${cityName(fare.from)} → ${cityName(fare.to)}`,
     flight: `${fare.flightNo} · ${compact([fare.departTime, fare.arriveTime]).join('–')}${laterDay}`,
-    price: format.money(fare.price, fare.currency, { trim: true }),
+    price: format.shortMoney(fare.price, fare.currency),
     days: dayNames[weekdays] ?? format.list([...weekdays].map((day) => dayNames[day] ?? day)),
     valid: validity(),
     terms: format.list(compact([cabinName(fare.cabin), termsOf(fare)])),
@@ -51,7 +51,6 @@ export function SheetFareRow({ fare, ...row }: { fare: SheetFare } & Pick<RowPro
 
 export function SheetFareSheet({ fare, onClose }: { fare: SheetFare; onClose: () => void }) {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const words = useFareWords(fare);
   const removal = useChange('removeSheetFares');
   const { platform } = fare;
@@ -64,10 +63,7 @@ export function SheetFareSheet({ fare, onClose }: { fare: SheetFare; onClose: ()
       danger: true,
     };
     if (!(await confirm(question))) return;
-    removal.mutate(
-      { query: { platform } },
-      { onSuccess: onClose, onError: (error) => toast(errorText(error), { tone: 'danger' }) },
-    );
+    removal.mutate({ query: { platform } }, { onSuccess: onClose, onError: toastError });
   }
 
   return (

@@ -1,9 +1,9 @@
 import type { FareSourceState, SourceHealth } from '@defray/core';
 import { useTranslation } from 'react-i18next';
-import { type IconName, IconTile, Row, Switch, Text, toast } from '@/components/ui';
-import { useErrorText } from '@/lib/api';
+import { type IconName, IconTile, Row, Switch, Text } from '@/components/ui';
 import { useFormat } from '@/lib/format';
 import { useChange } from '@/lib/query';
+import { toastError } from '@/lib/toast-error';
 
 const ICONS: Record<FareSourceState['kind'], IconName> = {
   sheet: 'file-text',
@@ -25,7 +25,6 @@ export function toneOf({ status, skipped }: SourceHealth) {
 export function SourceRow({ source, onPress }: { source: FareSourceState; onPress: () => void }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const errorText = useErrorText();
   const name = useSourceName(source);
   const { mutate, variables, isPending } = useChange('switchFareSource');
   const { id, kind, health } = source;
@@ -49,9 +48,7 @@ export function SourceRow({ source, onPress }: { source: FareSourceState; onPres
         <Switch
           label={name}
           checked={enabled}
-          onChange={(on) =>
-            mutate({ body: { id, enabled: on } }, { onError: (error) => toast(errorText(error), { tone: 'danger' }) })
-          }
+          onChange={(on) => mutate({ body: { id, enabled: on } }, { onError: toastError })}
         />
       }
     />

@@ -29,23 +29,23 @@ function OpenViewer({ files, openId, onClose }: ReceiptViewerProps) {
   const turn = (step: number) => setIndex((index + step + files.length) % files.length);
   return (
     <FullScreen label={file.name} onClose={onClose}>
-        <View className="flex-row items-center gap-1 py-2">
-          <IconButton icon="x" label={t('common.close')} onPress={onClose} />
-          <Text role="heading" aria-level={2} variant="large" numberOfLines={1} className="flex-1">
-            {file.name}
+      <View className="flex-row items-center gap-1 py-2">
+        <IconButton icon="x" label={t('common.close')} onPress={onClose} />
+        <Text role="heading" aria-level={2} variant="large" numberOfLines={1} className="flex-1">
+          {file.name}
+        </Text>
+        <IconButton icon={SHARE} label={t(`files.${SHARE}`)} onPress={() => share.mutate(file)} />
+      </View>
+      <ReceiptPane file={file} />
+      {files.length > 1 && (
+        <View className="flex-row items-center justify-center gap-4 pt-2">
+          <IconButton icon="chevron-left" label={t('files.previous')} onPress={() => turn(-1)} />
+          <Text variant="secondary" tabular>
+            {t('files.position', { index: index + 1, total: files.length })}
           </Text>
-          <IconButton icon={SHARE} label={t(`files.${SHARE}`)} onPress={() => share.mutate(file)} />
+          <IconButton icon="chevron-right" label={t('files.next')} onPress={() => turn(1)} />
         </View>
-        <ReceiptPane file={file} />
-        {files.length > 1 && (
-          <View className="flex-row items-center justify-center gap-4 pt-2">
-            <IconButton icon="chevron-left" label={t('files.previous')} onPress={() => turn(-1)} />
-            <Text variant="secondary" tabular>
-              {t('files.position', { index: index + 1, total: files.length })}
-            </Text>
-            <IconButton icon="chevron-right" label={t('files.next')} onPress={() => turn(1)} />
-          </View>
-        )}
+      )}
     </FullScreen>
   );
 }

@@ -1,9 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { toast } from '@/components/ui';
-import { useErrorText } from '@/lib/api';
 import { shareFile } from '@/lib/files';
+import { toastError } from '@/lib/toast-error';
 
 export function useShareFile() {
-  const errorText = useErrorText();
-  return useMutation({ mutationFn: shareFile, onError: (error) => toast(errorText(error), { tone: 'danger' }) });
+  return useMutation({ mutationFn: shareFile, onError: toastError });
 }

@@ -17,7 +17,7 @@ export function useFareText() {
   const { cityName, airlineName } = usePlaceNames();
   const { cabinName } = useFareTerms();
 
-  const money = (amount: string | number, currency?: string) => format.money(amount, currency, { trim: true });
+  const money = format.shortMoney;
   const priceOf = ({ homePrice, price, currency }: Offer) => (homePrice ? money(homePrice) : money(price, currency));
   const routeOf = ({ from, to }: Pick<Leg, 'from' | 'to'>) => compact([from, to]).map(cityName).join(' → ');
   /** "MU5152 at 11:30, ¥1,180" */

@@ -4,18 +4,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  Banner,
-  Button,
-  ErrorState,
-  Note,
-  Panel,
-  RadioRow,
-  Screen,
-  Segmented,
-  SkeletonRows,
-  toast,
-} from '@/components/ui';
+import { Pending } from '@/components/pending';
+import { Banner, Button, Note, Panel, RadioRow, Screen, Segmented, toast } from '@/components/ui';
 import { RoleGate } from '@/features/settings/role-gate';
 import { useErrorText } from '@/lib/api';
 import { useAll, useChange } from '@/lib/query';
@@ -87,7 +77,7 @@ export function FlowsScreen() {
           )
         }
       >
-        {!flow && (error ? <ErrorState message={errorText(error)} onRetry={refetch} /> : <SkeletonRows />)}
+        {!flow && <Pending error={error} onRetry={refetch} />}
         {flow && (
           <>
             <Panel role="radiogroup" aria-label={t('flows.mode')}>

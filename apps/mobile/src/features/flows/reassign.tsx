@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { TextLink, toast } from '@/components/ui';
 import { MemberPicker } from '@/features/members/member-picker';
 import { useDirectory } from '@/features/members/use-directory';
-import { useErrorText } from '@/lib/api';
 import { useChange } from '@/lib/query';
+import { toastError } from '@/lib/toast-error';
 
 export function Reassign({ document, step }: { document: DocumentBase; step: Step }) {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const { directory, nameOf } = useDirectory();
   const reassign = useChange('reassignStep');
   const [open, setOpen] = useState(false);
@@ -17,10 +16,9 @@ export function Reassign({ document, step }: { document: DocumentBase; step: Ste
   const parties = { ...document, submittedById: null };
 
   const giveTo = (approverId: string) =>
-    reassign.mutateAsync({ params: { id }, body: { approverId, order: step.order, version } }).then(
-      () => toast(t('flows.reassigned', { name: nameOf(approverId) })),
-      (error: unknown) => toast(errorText(error), { tone: 'danger' }),
-    );
+    reassign
+      .mutateAsync({ params: { id }, body: { approverId, order: step.order, version } })
+      .then(() => toast(t('flows.reassigned', { name: nameOf(approverId) })), toastError);
 
   return (
     <>

@@ -2,7 +2,7 @@ import { MAX_IMPORT_ROWS, TABLE_FORMATS, type ImportKind } from '@defray/core';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, IconTile, Note, Panel, Row, TextLink } from '@/components/ui';
 import { client } from '@/lib/api';
-import { usePreferences } from '@/lib/preferences';
+import { useLanguage } from '@/lib/preferences';
 import { useTableDownload } from './use-table-download';
 
 const DOWNLOADS = [
@@ -12,7 +12,7 @@ const DOWNLOADS = [
 
 export function ImportStart({ kind, intro }: { kind: ImportKind; intro: string }) {
   const { t } = useTranslation();
-  const language = usePreferences((preferences) => preferences.language);
+  const language = useLanguage();
   const download = useTableDownload();
   return (
     <>

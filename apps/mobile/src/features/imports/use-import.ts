@@ -4,14 +4,14 @@ import { useState } from 'react';
 import { client } from '@/lib/api';
 import { pickBytes } from '@/lib/files';
 import { newId } from '@/lib/ids';
-import { usePreferences } from '@/lib/preferences';
+import { useLanguage } from '@/lib/preferences';
 import { queryClient, useChange } from '@/lib/query';
 
 export type Choices = Pick<ImportReading, 'dateOrder' | 'decimalMark'> & { sources?: Record<string, string> };
 
 /** A picked file, what the user said about reading it, and what the server would make of it. */
 export function useImport(kind: ImportKind) {
-  const language = usePreferences((preferences) => preferences.language);
+  const language = useLanguage();
   const [file, setFile] = useState<{ id: string; name: string; bytes: ArrayBuffer }>();
   const [choices, setChoices] = useState<Choices>({});
   const { sources = {}, ...conventions } = choices;

@@ -1,8 +1,7 @@
 import { TABLE_MIME_TYPES } from '@defray/core';
 import { useMutation } from '@tanstack/react-query';
-import { toast } from '@/components/ui';
-import { useErrorText } from '@/lib/api';
 import { shareBytes } from '@/lib/files';
+import { toastError } from '@/lib/toast-error';
 
 const MIME_TYPES = { ...TABLE_MIME_TYPES, zip: 'application/zip' };
 
@@ -10,10 +9,9 @@ type Download = { name: string; format: keyof typeof MIME_TYPES; load: () => Pro
 
 /** Fetches a table or an archive and hands it to another app, or to the browser's downloads. */
 export function useTableDownload() {
-  const errorText = useErrorText();
   return useMutation({
     mutationFn: async ({ name, format, load }: Download) =>
       shareBytes((await load()) as ArrayBuffer, { name: `${name}.${format}`, mimeType: MIME_TYPES[format] }),
-    onError: (error) => toast(errorText(error), { tone: 'danger' }),
+    onError: toastError,
   });
 }

@@ -1,23 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState, IconButton, List, Money, Row } from '@/components/ui';
 import { useDirectory } from '@/features/members/use-directory';
-import { useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
-import { usePages } from '@/lib/query';
+import { useListProps, usePages } from '@/lib/query';
 import { JournalFrame } from './journal-frame';
 import { useBatchDownload } from './use-batch-download';
 
 export function BatchesTab() {
   const { t } = useTranslation();
   const format = useFormat();
-  const errorText = useErrorText();
   const { nameOf } = useDirectory();
-  const batches = usePages('listJournalBatches');
+  const list = useListProps(usePages('listJournalBatches'));
   const download = useBatchDownload();
   return (
     <JournalFrame>
       <List
-        items={batches.data}
+        {...list}
         keyOf={({ id }) => id}
         sectionOf={({ createdAt, createdById }) => `${format.day(createdAt)} · ${nameOf(createdById)}`}
         renderItem={(batch, position) => (
@@ -38,10 +36,6 @@ export function BatchesTab() {
           />
         )}
         empty={<EmptyState icon="share" title={t('journal.noBatches')} message={t('journal.noBatchesHint')} />}
-        error={batches.error ? errorText(batches.error) : undefined}
-        onRefresh={batches.refetch}
-        onEndReached={batches.loadMore}
-        loadingMore={batches.isFetchingNextPage}
       />
     </JournalFrame>
   );

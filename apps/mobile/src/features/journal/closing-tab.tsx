@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Banner, Button, confirm, EmptyState, List, Money, Panel, Row, Text, toast } from '@/components/ui';
 import type { Span } from '@/features/reports/periods';
-import { useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
-import { useChange, useRoute } from '@/lib/query';
+import { useChange, useListProps, useRoute } from '@/lib/query';
+import { toastError } from '@/lib/toast-error';
 import { AccrualSheet } from './export-sheets';
 import { JournalFrame } from './journal-frame';
 import { MonthChip, useMonths } from './month-chip';
@@ -16,10 +16,9 @@ import { PostingLine } from './voucher-panel';
 export function ClosingTab() {
   const { t } = useTranslation();
   const format = useFormat();
-  const errorText = useErrorText();
   const { months, lastMonth, chosen: month = lastMonth } = useMonths();
   const closing = useRoute('getClosing').data;
-  const { data: accrual, error, refetch } = useRoute('getAccrual', { query: { asOf: month.to } });
+  const { items: accrual, ...list } = useListProps(useRoute('getAccrual', { query: { asOf: month.to } }));
   const unexported = useRoute('getJournalTotals', { query: { to: month.to } }).data?.entryCount ?? 0;
   const [exporting, setExporting] = useState(false);
   const isClosed = (closing?.closedThrough ?? '') >= month.to;
@@ -53,6 +52,7 @@ export function ClosingTab() {
       }
     >
       <List
+        {...list}
         items={accrual?.claims}
         keyOf={({ id }) => id}
         sectionOf={() => t('journal.accrual.claims', { count: accrual?.claims.length })}
@@ -89,8 +89,6 @@ export function ClosingTab() {
             message={t('journal.accrual.noneHint', { date })}
           />
         }
-        error={error ? errorText(error) : undefined}
-        onRefresh={refetch}
       />
       {exporting && (
         <AccrualSheet asOf={month.to} period={format.month(month.to)} onClose={() => setExporting(false)} />
@@ -119,7 +117,6 @@ function Owed({ accrual: { total, postings }, date }: { accrual: Accrual; date: 
 function ClosingButton({ month, action }: { month: Span; action: 'close' | 'reopen' }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const errorText = useErrorText();
   const change = useChange('closeBooks');
   const words = { month: format.month(month.from), date: format.shortDate(action === 'close' ? month.to : month.from) };
   const label = t(`journal.${action}.label`);
@@ -131,7 +128,7 @@ function ClosingButton({ month, action }: { month: Span; action: 'close' | 'reop
       { body: { closedThrough: action === 'close' ? month.to : shiftDate(month.from, -1) } },
       {
         onSuccess: () => toast(t(`journal.${action}.done`, words)),
-        onError: (error) => toast(errorText(error), { tone: 'danger' }),
+        onError: toastError,
       },
     );
   }

@@ -8,7 +8,7 @@ import { Note, Panel, RadioRow, toast } from '@/components/ui';
 import { useTableDownload } from '@/features/imports/use-table-download';
 import type { Span } from '@/features/reports/periods';
 import { client } from '@/lib/api';
-import { rememberChoice, usePreferences, useRecentChoices } from '@/lib/preferences';
+import { rememberChoice, useLanguage, useRecentChoices } from '@/lib/preferences';
 import { useChange } from '@/lib/query';
 import { useCompany } from '@/lib/session';
 import { useBatchDownload } from './use-batch-download';
@@ -46,7 +46,7 @@ type BatchSheetProps = { totals: JournalTotals; period: string; span?: Span; onC
 
 export function BatchSheet({ totals: { entryCount, exportedCount }, period, span, onClose }: BatchSheetProps) {
   const { t } = useTranslation();
-  const language = usePreferences((preferences) => preferences.language);
+  const language = useLanguage();
   const [lastLayout, rememberLayout] = useLastChoice('layout');
   const create = useChange('createJournalBatch');
   const download = useBatchDownload();
@@ -96,7 +96,7 @@ export function BatchSheet({ totals: { entryCount, exportedCount }, period, span
 
 export function AccrualSheet({ asOf, period, onClose }: { asOf: string; period: string; onClose: () => void }) {
   const { t } = useTranslation();
-  const language = usePreferences((preferences) => preferences.language);
+  const language = useLanguage();
   const [lastLayout, rememberLayout] = useLastChoice('layout');
   const [creditCode = '', rememberCode] = useLastChoice('accrual code');
   const [creditName = t('journal.accrual.usualSubject'), rememberName] = useLastChoice('accrual name');

@@ -29,7 +29,12 @@ export function AmountField({ label, placeholder, autoFocus, currency, unit, onS
         {currency}
         <View className="min-w-11 shrink">
           {/* An input does not grow with its text, so this unseen copy gives it its size. With a line height of its own, iOS would set its text low. */}
-          <Text aria-hidden numberOfLines={1} allowFontScaling={false} className={cn(figure, 'pr-2 leading-[56px] opacity-0')}>
+          <Text
+            aria-hidden
+            numberOfLines={1}
+            allowFontScaling={false}
+            className={cn(figure, 'pr-2 leading-[56px] opacity-0')}
+          >
             {value || placeholder}
           </Text>
           <Input

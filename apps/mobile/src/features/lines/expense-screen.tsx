@@ -1,10 +1,10 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorState, Screen, SkeletonRows } from '@/components/ui';
+import { Pending } from '@/components/pending';
+import { Screen } from '@/components/ui';
 import { useClaimDraft } from '@/features/claims/use-claim-draft';
 import { RefusedChange } from '@/features/sync/refused-change';
-import { useErrorText } from '@/lib/api';
 import { useRoute } from '@/lib/query';
 import { isGone, isOnlyOnDevice, useRecords } from '@/lib/sync';
 import { ExpenseForm } from './expense-form';
@@ -14,7 +14,6 @@ import { useKnownLines } from './use-lines';
 
 export function ExpenseScreen() {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   // The claim that it was opened from has a copy of it, which serves offline.
   const { id, claimId } = useLocalSearchParams<{ id: string; claimId?: string }>();
   const record = useRecords().get(id);
@@ -29,7 +28,7 @@ export function ExpenseScreen() {
     const fault = isGone(record) ? { code: 'not_found' } : error;
     return (
       <Screen title={t('lines.editTitle')} close="/">
-        {fault ? <ErrorState message={errorText(fault)} onRetry={refetch} /> : <SkeletonRows />}
+        {<Pending error={fault} onRetry={refetch} />}
       </Screen>
     );
   }

@@ -1,16 +1,15 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '@/components/ui';
-import { useErrorText } from '@/lib/api';
 import { keepFile, recoverPhotos } from '@/lib/files';
 import { useCompany, useMe } from '@/lib/session';
 import { useQueue } from '@/lib/sync';
+import { toastError } from '@/lib/toast-error';
 import { lineOfReceipt } from './receipt-line';
 
 /** Makes an expense of each photo that was being taken when the system ended the app. */
 export function useRecoveredPhotos() {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const queue = useQueue();
   const { id: userId } = useMe();
   const { homeCurrency } = useCompany();
@@ -26,7 +25,7 @@ export function useRecoveredPhotos() {
       }
       if (photos.length > 0) toast(t('lines.recovered', { count: photos.length }));
     } catch (error) {
-      toast(errorText(error), { tone: 'danger' });
+      toastError(error);
     }
   });
   useEffect(() => void recover(), []);

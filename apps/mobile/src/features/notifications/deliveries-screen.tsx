@@ -5,7 +5,7 @@ import { useDirectory } from '@/features/members/use-directory';
 import { RoleGate } from '@/features/settings/role-gate';
 import { useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
-import { useChange, usePages, useRoute } from '@/lib/query';
+import { useChange, useListProps, usePages, useRoute } from '@/lib/query';
 
 const REFRESH_MS = 5000;
 const ICONS = { email: 'mail', sms: 'smartphone' } as const;
@@ -24,7 +24,7 @@ function Deliveries() {
   const format = useFormat();
   const errorText = useErrorText();
   const { nameOf } = useDirectory();
-  const pages = usePages('listFailedDeliveries', {}, { refetchInterval: REFRESH_MS });
+  const list = useListProps(usePages('listFailedDeliveries', {}, { refetchInterval: REFRESH_MS }));
   const retry = useChange('retryDeliveries');
   const retryAll = () =>
     retry.mutate(
@@ -38,7 +38,7 @@ function Deliveries() {
       back="/settings"
       scroll={false}
       footer={
-        Boolean(pages.data?.length) && (
+        Boolean(list.items?.length) && (
           <Button
             label={t('notifications.deliveries.retry')}
             loading={retry.isPending}
@@ -49,7 +49,7 @@ function Deliveries() {
       }
     >
       <List
-        items={pages.data}
+        {...list}
         keyOf={({ id }) => id}
         header={<Channels />}
         sectionOf={() => t('notifications.deliveries.failed')}
@@ -78,10 +78,6 @@ function Deliveries() {
             message={t('notifications.deliveries.emptyHint')}
           />
         }
-        error={pages.error ? errorText(pages.error) : undefined}
-        onRefresh={pages.refetch}
-        onEndReached={pages.loadMore}
-        loadingMore={pages.isFetchingNextPage}
       />
     </Screen>
   );

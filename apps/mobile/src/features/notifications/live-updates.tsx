@@ -9,7 +9,7 @@ import { client, useOnline } from '@/lib/api';
 import { i18n } from '@/lib/i18n';
 import { newId } from '@/lib/ids';
 import { followEvents, onLiveEvent, refreshAfter } from '@/lib/live';
-import { usePreferences } from '@/lib/preferences';
+import { useLanguage } from '@/lib/preferences';
 import { useChange, useRoute } from '@/lib/query';
 import { useSession } from '@/lib/session';
 import { storage } from '@/lib/storage';
@@ -37,7 +37,7 @@ const open = ({ companyId: company, path: next }: PushMessage) =>
 
 /** The server words push, email and SMS, so it follows the language of the device last used. */
 function useSharedLanguage() {
-  const language = usePreferences((preferences) => preferences.language);
+  const language = useLanguage();
   const { data, isFetchedAfterMount } = useRoute('getPreferences');
   const { mutate } = useChange('updatePreferences');
   const differs = useOnline() && isFetchedAfterMount && data !== undefined && data.language !== language;

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, type IconName, IconTile, Row, type RowPosition, Text, type Tone } from '@/components/ui';
 import { useNames } from '@/features/documents/use-names';
 import { HomeCurrency, useFormat } from '@/lib/format';
-import { usePreferences } from '@/lib/preferences';
+import { useLanguage } from '@/lib/preferences';
 
 type Look = { icon: IconName; tone: Tone };
 
@@ -49,7 +49,7 @@ export function NotificationRow({ notification, unread, position }: Notification
   const { t } = useTranslation();
   const format = useFormat();
   const { myId, nameOf } = useNames();
-  const language = usePreferences((preferences) => preferences.language);
+  const language = useLanguage();
   const { kind, settled, createdAt } = notification;
   const { icon, tone } = KIND_LOOKS[kind] ?? TOPIC_LOOKS[NOTICE_KINDS[kind].topic];
   const { title, lines, path } = wordNotice(notification, {

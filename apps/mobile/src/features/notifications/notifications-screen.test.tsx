@@ -4,7 +4,6 @@ import { answer, requestsTo } from '@/test/fake-server';
 import { renderInApp } from '@/test/render';
 import { NotificationsScreen } from './notifications-screen';
 
-
 test('viewing reads the notifications, and the new ones keep their mark meanwhile', async () => {
   await joinColleagues();
   let readUpTo = 1;

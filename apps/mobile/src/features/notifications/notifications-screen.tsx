@@ -2,21 +2,19 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, List, Screen } from '@/components/ui';
-import { useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
-import { useChange, usePages } from '@/lib/query';
+import { useChange, useListProps, usePages } from '@/lib/query';
 import { NotificationRow } from './notification-row';
 
 export function NotificationsScreen() {
   const { t } = useTranslation();
   const format = useFormat();
-  const errorText = useErrorText();
-  const pages = usePages('listNotifications');
+  const list = useListProps(usePages('listNotifications'));
   const { mutate: markRead } = useChange('readNotifications');
 
   // Viewing reads them, but they keep their mark for this visit, so that the reader sees which were new.
   const [newIds, setNewIds] = useState<ReadonlySet<number>>(new Set());
-  const unreadIds = pages.data?.filter(({ read }) => !read).map(({ id }) => id) ?? [];
+  const unreadIds = list.items?.filter(({ read }) => !read).map(({ id }) => id) ?? [];
   if (unreadIds.some((id) => !newIds.has(id))) setNewIds(new Set([...newIds, ...unreadIds]));
 
   const upToId = useIsFocused() ? unreadIds[0] : undefined;
@@ -27,17 +25,13 @@ export function NotificationsScreen() {
   return (
     <Screen title={t('notifications.title')} back="/" scroll={false}>
       <List
-        items={pages.data}
+        {...list}
         keyOf={({ id }) => String(id)}
         sectionOf={({ createdAt }) => format.day(createdAt)}
         renderItem={(item, position) => (
           <NotificationRow notification={item} unread={newIds.has(item.id)} position={position} />
         )}
         empty={<EmptyState icon="bell" title={t('notifications.empty')} message={t('notifications.hint')} />}
-        error={pages.error ? errorText(pages.error) : undefined}
-        onRefresh={pages.refetch}
-        onEndReached={pages.loadMore}
-        loadingMore={pages.isFetchingNextPage}
       />
     </Screen>
   );

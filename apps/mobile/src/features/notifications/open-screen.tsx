@@ -1,9 +1,9 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorState, Screen, SkeletonRows } from '@/components/ui';
+import { Pending } from '@/components/pending';
+import { Screen } from '@/components/ui';
 import { Detour, useNextAddress } from '@/features/shell/detour';
-import { useErrorText } from '@/lib/api';
 import { useAll } from '@/lib/query';
 import { switchCompany, useSession } from '@/lib/session';
 
@@ -14,7 +14,6 @@ export function OpenScreen() {
 
 function Opening() {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const { company: companyId } = useLocalSearchParams();
   const { next = '/' } = useNextAddress();
   const { data, error, isFetching, refetch } = useAll('listCompanies');
@@ -29,7 +28,7 @@ function Opening() {
   if (data && !company && !isFetching) return <Redirect href="/companies" />;
   return (
     <Screen title={t('common.loading')} back="/">
-      {error ? <ErrorState message={errorText(error)} onRetry={refetch} /> : <SkeletonRows />}
+      {<Pending error={error} onRetry={refetch} />}
     </Screen>
   );
 }

@@ -2,10 +2,10 @@ import { TOPICS, type Channels, type Preferences, type Topic } from '@defray/cor
 import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Pending } from '@/components/pending';
 import {
   Banner,
   confirm,
-  ErrorState,
   IconTile,
   Note,
   Panel,
@@ -13,15 +13,14 @@ import {
   Screen,
   SectionHeader,
   Sheet,
-  SkeletonRows,
   SwitchRow,
   TextLink,
-  toast,
 } from '@/components/ui';
 import { useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
 import { queryClient, queryKey, useChange, useRoute } from '@/lib/query';
 import { useMe } from '@/lib/session';
+import { toastError } from '@/lib/toast-error';
 import { openSystemSettings } from './device-permission';
 import { TOPIC_LOOKS } from './notification-row';
 import { PhoneSheet } from './phone-sheet';
@@ -37,7 +36,6 @@ const isOn = ({ topics, phone }: Preferences, topic: Topic, channel: keyof Chann
 export function PreferencesScreen() {
   const { t } = useTranslation();
   const format = useFormat();
-  const errorText = useErrorText();
   const { data, error, refetch } = useRoute('getPreferences');
   const [opened, setOpened] = useState<Topic>();
 
@@ -47,7 +45,7 @@ export function PreferencesScreen() {
       subtitle={t('notifications.preferences.scope')}
       back="/profile"
     >
-      {!data && (error ? <ErrorState message={errorText(error)} onRetry={refetch} /> : <SkeletonRows />)}
+      {!data && <Pending error={error} onRetry={refetch} />}
       {data && (
         <>
           <SectionHeader title={t('notifications.preferences.where')} />
@@ -117,7 +115,6 @@ function TopicSheet({ preferences, topic, onClose }: { preferences: Preferences;
 
 function ChannelsPanel({ available, phone }: Preferences) {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const { email } = useMe();
   const permission = usePermission() ?? 'undetermined';
   const removePhone = useChange('removePhone');
@@ -131,7 +128,7 @@ function ChannelsPanel({ available, phone }: Preferences) {
       confirmLabel: t('common.remove'),
       danger: true,
     };
-    if (await confirm(question)) removePhone.mutate({}, { onError: (error) => toast(errorText(error)) });
+    if (await confirm(question)) removePhone.mutate({}, { onError: toastError });
   }
 
   const turnOn = permission === 'denied' ? openSystemSettings : askForPermission;

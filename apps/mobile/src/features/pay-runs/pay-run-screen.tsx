@@ -25,7 +25,7 @@ import { useSums } from '@/features/payments/use-sums';
 import { RoleGate } from '@/features/settings/role-gate';
 import { useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
-import { useAll, useChange, useRoute } from '@/lib/query';
+import { useAll, useChange, useListProps, useRoute } from '@/lib/query';
 import { useCompany } from '@/lib/session';
 import { RunBadge } from './run-row';
 import { MarkPaidSheet } from './run-sheets';
@@ -43,11 +43,11 @@ export function PayRunScreen() {
 
 function Run({ id }: { id: string }) {
   const { t } = useTranslation();
-  const { money, date } = useFormat();
+  const { money, date, shortMoney } = useFormat();
   const errorText = useErrorText();
   const { nameOf } = useDirectory();
   const { sum } = useSums();
-  const { data: run, error, refetch } = useRoute('getPayRun', { params: { id } });
+  const { items: run, ...list } = useListProps(useRoute('getPayRun', { params: { id } }));
   const account = useAll('listPayingAccounts').data?.find((candidate) => candidate.id === run?.payingAccountId);
   const file = useBankFile(Boolean(run?.payingAccountId));
   const markPaid = useChange('markPayRunPaid');
@@ -104,6 +104,7 @@ function Run({ id }: { id: string }) {
       }
     >
       <List
+        {...list}
         items={run && Object.values(byPayee).flat()}
         keyOf={(item) => item.id}
         sectionOf={({ payeeId }) => headings[payeeId]}
@@ -139,8 +140,7 @@ function Run({ id }: { id: string }) {
             value={<Money amount={item.payable} tone={isPaid(item) ? 'ink' : 'muted'} />}
             badge={
               isPaid(item) ? (
-                Number(item.offset) > 0 &&
-                t('cashier.offset', { amount: money(item.offset, undefined, { trim: true }) })
+                Number(item.offset) > 0 && t('cashier.offset', { amount: shortMoney(item.offset) })
               ) : (
                 <Badge tone="danger" label={t('payRuns.refused')} />
               )
@@ -149,8 +149,6 @@ function Run({ id }: { id: string }) {
           />
         )}
         empty={<View />}
-        error={error ? errorText(error) : undefined}
-        onRefresh={refetch}
       />
       <PickerSheet
         open={sheet === 'file'}

@@ -1,17 +1,16 @@
 import { BANK_FILE_FORMATS, TABLE_MIME_TYPES, tableLanguage, type BankFileFormat, type PayRunRow } from '@defray/core';
 import { useTranslation } from 'react-i18next';
-import { toast } from '@/components/ui';
-import { client, useErrorText } from '@/lib/api';
+import { client } from '@/lib/api';
 import { shareBytes } from '@/lib/files';
 import { rememberChoice, useRecentChoices } from '@/lib/preferences';
 import { useCompany } from '@/lib/session';
+import { toastError } from '@/lib/toast-error';
 
 const isTable = (format: BankFileFormat) => format === 'csv' || format === 'xlsx';
 
 /** Only the tables do without a paying account. */
 export function useBankFile(hasPayingAccount: boolean) {
   const { t, i18n } = useTranslation();
-  const errorText = useErrorText();
   const list = `bank-file ${useCompany().id}`;
   const [last] = useRecentChoices(list);
   const options = BANK_FILE_FORMATS.map((value) => ({
@@ -34,7 +33,7 @@ export function useBankFile(hasPayingAccount: boolean) {
         mimeType,
       });
     } catch (error) {
-      toast(errorText(error), { tone: 'danger' });
+      toastError(error);
     }
   }
 

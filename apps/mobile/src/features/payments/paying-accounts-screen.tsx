@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, IconTile, List, Row, Screen } from '@/components/ui';
 import { maskedAccount } from '@/features/documents/account-text';
 import { RoleGate } from '@/features/settings/role-gate';
-import { useErrorText } from '@/lib/api';
-import { useAll } from '@/lib/query';
+import { useAll, useListProps } from '@/lib/query';
 import { PayingAccountSheet } from './paying-account-sheet';
 
 export function PayingAccountsScreen() {
@@ -20,8 +19,7 @@ export function PayingAccountsScreen() {
 
 function PayingAccounts() {
   const { t } = useTranslation();
-  const errorText = useErrorText();
-  const { data: accounts, error, refetch } = useAll('listPayingAccounts');
+  const { items: accounts, ...list } = useListProps(useAll('listPayingAccounts'));
   const subjects = useAll('listSubjects').data ?? [];
   const [open, setOpen] = useState<{ account?: PayingAccount }>();
   const add = { label: t('payments.accounts.add'), onPress: () => setOpen({}) };
@@ -35,6 +33,7 @@ function PayingAccounts() {
       footer={Boolean(accounts?.length) && <Button {...add} icon="plus" className="flex-1" />}
     >
       <List
+        {...list}
         items={accounts}
         keyOf={({ id }) => id}
         sectionOf={({ archived }) => (archived ? t('payments.accounts.archived') : undefined)}
@@ -60,8 +59,6 @@ function PayingAccounts() {
             action={add}
           />
         }
-        error={error ? errorText(error) : undefined}
-        onRefresh={refetch}
       />
       {open && (
         <PayingAccountSheet

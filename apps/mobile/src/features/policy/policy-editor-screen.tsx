@@ -2,19 +2,8 @@ import { ADMINS, MAX_POLICY_LENGTH, newPolicy, type NewPolicy, type Policy } fro
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  Banner,
-  Button,
-  confirm,
-  EmptyState,
-  ErrorState,
-  IconButton,
-  Screen,
-  Segmented,
-  SkeletonRows,
-  TextField,
-  toast,
-} from '@/components/ui';
+import { Pending } from '@/components/pending';
+import { Banner, Button, confirm, EmptyState, IconButton, Screen, Segmented, TextField, toast } from '@/components/ui';
 import { RoleGate } from '@/features/settings/role-gate';
 import { useErrorText } from '@/lib/api';
 import { useChange, useRoute } from '@/lib/query';
@@ -30,7 +19,6 @@ type Draft = Required<NewPolicy>;
 
 export function PolicyEditorScreen() {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const { data, error, refetch } = useRoute('getPolicy');
   return (
     <RoleGate title={t('policy.title')} roles={ADMINS}>
@@ -38,7 +26,7 @@ export function PolicyEditorScreen() {
         <Editor inForce={data.policy} />
       ) : (
         <Screen title={t('policy.title')} back="/settings">
-          {error ? <ErrorState message={errorText(error)} onRetry={refetch} /> : <SkeletonRows />}
+          {<Pending error={error} onRetry={refetch} />}
         </Screen>
       )}
     </RoleGate>

@@ -2,22 +2,11 @@ import type { Policy } from '@defray/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Banner,
-  Button,
-  Chip,
-  EmptyState,
-  ErrorState,
-  Screen,
-  Segmented,
-  Sheet,
-  SkeletonRows,
-  Text,
-  TextLink,
-} from '@/components/ui';
+import { Pending } from '@/components/pending';
+import { Banner, Button, Chip, EmptyState, Screen, Segmented, Sheet, Text, TextLink } from '@/components/ui';
 import { useDirectory } from '@/features/members/use-directory';
 import { MyStandards } from '@/features/standards/my-standards';
-import { useErrorText, useOnline } from '@/lib/api';
+import { useOnline } from '@/lib/api';
 import { useFormat } from '@/lib/format';
 import { useChange, useRoute } from '@/lib/query';
 import { PolicyText } from './policy-text';
@@ -43,7 +32,6 @@ function Published({ policy }: { policy: Policy }) {
 /** Showing the policy is what marks it read. */
 function InForce() {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const online = useOnline();
   const { data, error, refetch } = useRoute('getPolicy');
   const { mutate: markRead } = useChange('markPolicyRead');
@@ -52,7 +40,7 @@ function InForce() {
     if (unreadVersion) markRead({ body: { version: unreadVersion } });
   }, [markRead, unreadVersion]);
 
-  if (!data) return error ? <ErrorState message={errorText(error)} onRetry={refetch} /> : <SkeletonRows />;
+  if (!data) return <Pending error={error} onRetry={refetch} />;
   if (!data.policy) return <EmptyState icon="book-open" title={t('policy.none')} message={t('policy.noneHint')} />;
   return <Published policy={data.policy} />;
 }
@@ -134,7 +122,6 @@ export function PolicyLink({ version }: { version: number | null }) {
 
 export function PolicyVersionScreen() {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const version = Number(useLocalSearchParams<{ version: string }>().version);
   const { data, error, refetch } = useRoute('getPolicyVersion', { params: { version } }, { staleTime: Infinity });
   const latest = usePolicy().data?.policy?.version ?? version;
@@ -146,7 +133,7 @@ export function PolicyVersionScreen() {
         </Banner>
       )}
       {data && <Published policy={data} />}
-      {!data && (error ? <ErrorState message={errorText(error)} onRetry={refetch} /> : <SkeletonRows />)}
+      {!data && <Pending error={error} onRetry={refetch} />}
     </Screen>
   );
 }

@@ -3,19 +3,17 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Badge, EmptyState, List, Row } from '@/components/ui';
 import { useDirectory } from '@/features/members/use-directory';
-import { useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
-import { usePages } from '@/lib/query';
+import { useListProps, usePages } from '@/lib/query';
 
 export function PolicyVersions({ latest }: { latest: number }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const errorText = useErrorText();
   const { nameOf } = useDirectory();
-  const { data, error, refetch, loadMore } = usePages('listPolicyVersions');
+  const list = useListProps(usePages('listPolicyVersions'));
   return (
     <List
-      items={data}
+      {...list}
       keyOf={({ version }) => String(version)}
       renderItem={({ version, summary, publishedAt, publishedById }, position) => (
         <Row
@@ -28,9 +26,6 @@ export function PolicyVersions({ latest }: { latest: number }) {
         />
       )}
       empty={<EmptyState icon="history" title={t('policy.none')} message={t('policy.effect')} />}
-      error={error ? errorText(error) : undefined}
-      onRefresh={refetch}
-      onEndReached={loadMore}
     />
   );
 }

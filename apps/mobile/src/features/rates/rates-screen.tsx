@@ -6,9 +6,8 @@ import { Badge, Button, EmptyState, List, Note, Panel, Row, Screen, Segmented } 
 import { ImportScreen } from '@/features/imports/import-screen';
 import { CompanySwitch } from '@/features/settings/company-switch';
 import { RoleGate } from '@/features/settings/role-gate';
-import { useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
-import { usePages, useRoute } from '@/lib/query';
+import { useListProps, usePages, useRoute } from '@/lib/query';
 import { useCompany } from '@/lib/session';
 import { useCurrencyOptions } from '@/lib/use-currency-options';
 import { MissingRates } from './missing-rates';
@@ -61,10 +60,9 @@ export function RatesScreen() {
 function CurrentRates({ onOpen }: TabProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const errorText = useErrorText();
   const { roles } = useCompany();
   const currencies = useCurrencyOptions();
-  const { data, error, refetch } = useRoute('getCurrentRates');
+  const { items: data, ...list } = useListProps(useRoute('getCurrentRates'));
   const rates =
     data &&
     currencies.flatMap(({ value, label }) =>
@@ -74,6 +72,7 @@ function CurrentRates({ onOpen }: TabProps) {
     );
   return (
     <List
+      {...list}
       header={
         <>
           <MissingRates />
@@ -98,8 +97,6 @@ function CurrentRates({ onOpen }: TabProps) {
       )}
       empty={<EmptyState icon="arrow-left-right" title={t('rates.empty')} message={t('rates.emptyHint')} />}
       footer={Boolean(rates?.length) && <Note>{t('rates.rule')}</Note>}
-      error={error ? errorText(error) : undefined}
-      onRefresh={refetch}
     />
   );
 }
@@ -107,11 +104,10 @@ function CurrentRates({ onOpen }: TabProps) {
 function EnteredRates({ onOpen }: TabProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const errorText = useErrorText();
-  const { data, error, refetch, loadMore, isFetchingNextPage } = usePages('listRates');
+  const list = useListProps(usePages('listRates'));
   return (
     <List
-      items={data}
+      {...list}
       keyOf={({ from, to, date }) => from + to + date}
       sectionOf={({ date }) => format.day(date)}
       renderItem={(rate, position) => (
@@ -124,10 +120,6 @@ function EnteredRates({ onOpen }: TabProps) {
         />
       )}
       empty={<EmptyState icon="arrow-left-right" title={t('rates.noneEntered')} message={t('rates.emptyHint')} />}
-      error={error ? errorText(error) : undefined}
-      onRefresh={refetch}
-      onEndReached={loadMore}
-      loadingMore={isFetchingNextPage}
     />
   );
 }

@@ -2,12 +2,12 @@ import { BOOKKEEPERS, type ExpenseType, type Grade } from '@defray/core';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
-import { Button, ErrorState, Note, Screen, SkeletonRows } from '@/components/ui';
+import { Pending } from '@/components/pending';
+import { Button, Note, Screen } from '@/components/ui';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
 import { MemberPicker } from '@/features/members/member-picker';
 import { useDirectory } from '@/features/members/use-directory';
 import { RoleGate } from '@/features/settings/role-gate';
-import { useErrorText } from '@/lib/api';
 import { useAll } from '@/lib/query';
 import { useCompany } from '@/lib/session';
 import type { Column } from './columns';
@@ -41,7 +41,6 @@ function useColumns(grades: readonly Grade[], types: readonly ExpenseType[], add
 
 export function StandardsScreen() {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const isAdmin = useCompany().roles.includes('admin');
   const { activeTypes, isReady } = useExpenseTypes({});
   const { data: grades, error, refetch } = useAll('listGrades');
@@ -84,10 +83,8 @@ export function StandardsScreen() {
               onWiden={() => addedIds.length > 0 && scroller.current?.scrollToEnd({ animated: false })}
             />
           </>
-        ) : error ? (
-          <ErrorState message={errorText(error)} onRetry={refetch} />
         ) : (
-          <SkeletonRows count={6} />
+          <Pending error={error} onRetry={refetch} rows={6} />
         )}
         <MemberPicker
           open={isPicking}

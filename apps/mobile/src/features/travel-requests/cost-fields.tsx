@@ -64,7 +64,7 @@ export function OtherCosts({ draft: { fields, update }, onRefusal }: OtherCostsP
   const { homeCurrency } = useCompany();
   const count = fields.travellerIds.length;
   const fares = faresTotal(fields, homeCurrency);
-  const money = (minor: number) => format.money(toDecimal(minor, homeCurrency), homeCurrency, { trim: true });
+  const money = (minor: number) => format.shortMoney(toDecimal(minor, homeCurrency));
 
   function read(typed: string) {
     const { amount, refusal } = readAmount(typed, homeCurrency);

@@ -15,8 +15,7 @@ export function useTripRemarks(lines: readonly ExpenseLine[], trip: TripSummary 
   const { typesById } = useExpenseTypes();
 
   return useMemo(() => {
-    const money = (minor: number) =>
-      format.money(toDecimal(Math.abs(minor), homeCurrency), homeCurrency, { trim: true });
+    const money = (minor: number) => format.shortMoney(toDecimal(Math.abs(minor), homeCurrency));
     const remarks = new Map<string, LineRemark>();
     for (const [id, { quoted, above }] of trip ? checkAgainstQuotes(lines, trip, typesById, homeCurrency) : []) {
       const outcome = above > 0 ? 'above' : above < 0 ? 'below' : 'same';

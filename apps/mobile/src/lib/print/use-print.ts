@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { toast } from '@/components/ui';
-import { useErrorText } from '../api';
 import { useCompany } from '../session';
+import { toastError } from '../toast-error';
 import type { PrintedPage } from './page';
 import { print } from './printer';
 
@@ -11,10 +10,9 @@ export type Printout = Omit<PrintedPage, 'language' | 'company'>;
 export function usePrint() {
   const { language } = useTranslation().i18n;
   const { name, legalName } = useCompany();
-  const errorText = useErrorText();
   return useMutation({
     mutationFn: async (compose: () => Printout | Promise<Printout>) =>
       print({ ...(await compose()), language, company: legalName || name }),
-    onError: (error) => toast(errorText(error), { tone: 'danger' }),
+    onError: toastError,
   });
 }

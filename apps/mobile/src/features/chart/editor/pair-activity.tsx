@@ -1,9 +1,9 @@
 import type { Chart, ExpenseType } from '@defray/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ErrorState, Money, Note, Panel, SectionHeader, SkeletonRows, Text } from '@/components/ui';
+import { Pending } from '@/components/pending';
+import { Money, Note, Panel, SectionHeader, Text } from '@/components/ui';
 import { useDirectory } from '@/features/members/use-directory';
-import { useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
 import { useRoute } from '@/lib/query';
 import { useChangeText } from './use-change-text';
@@ -12,11 +12,10 @@ import { useChangeText } from './use-change-text';
 export function PairActivity({ chart, type: { id } }: { chart: Chart; type: ExpenseType }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const errorText = useErrorText();
   const { nameOf } = useDirectory();
   const linesOf = useChangeText(chart);
   const { data, error, refetch } = useRoute('getPairActivity', { params: { id } });
-  if (!data) return error ? <ErrorState message={errorText(error)} onRetry={refetch} /> : <SkeletonRows />;
+  if (!data) return <Pending error={error} onRetry={refetch} />;
 
   const { year, amount, count, openLines, paidToVendors, history } = data;
   return (

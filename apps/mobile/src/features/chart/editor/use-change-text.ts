@@ -16,7 +16,7 @@ export function useChangeText(chart: Chart) {
   const format = useFormat();
   const { departmentsById, nameOf } = useDirectory();
   const grades = useAll('listGrades').data;
-  const money = (amount: string | null) => amount && format.money(amount, undefined, { trim: true });
+  const money = (amount: string | null) => amount && format.shortMoney(amount);
   const yesNo = (value: boolean) => t(value ? 'chart.history.yes' : 'chart.history.no');
   const subject = (id: string | null) => labelOf(chart.subjects.get(id ?? ''));
   const proof = (threshold: string | null) =>

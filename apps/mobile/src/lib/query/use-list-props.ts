@@ -1,0 +1,21 @@
+import { useErrorText } from '../api';
+
+type Source<Data> = {
+  data?: Data;
+  error: unknown;
+  refetch: () => unknown;
+  loadMore?: () => void;
+  isFetchingNextPage?: boolean;
+};
+
+/** The props of a `List` that shows what `useAll`, `usePages` or `useRoute` loads. */
+export function useListProps<Data>({ data, error, refetch, loadMore, isFetchingNextPage }: Source<Data>) {
+  const errorText = useErrorText();
+  return {
+    items: data,
+    error: error ? errorText(error) : undefined,
+    onRefresh: refetch,
+    onEndReached: loadMore,
+    loadingMore: isFetchingNextPage,
+  };
+}
