@@ -15,7 +15,7 @@ export { List } from './list';
 export { Mark } from './mark';
 export { Money } from './money';
 export { Divider, Panel, SectionHeader } from './panel';
-export { PickerField, PickerSheet } from './picker';
+export { namedOption, PickerField, PickerSheet } from './picker';
 export type { PickerChoice, PickerFieldFrame, PickerFrame, PickerOption, PickerSource } from './picker';
 export { ProgressBar } from './progress-bar';
 export { UiProvider } from './provider';

@@ -24,6 +24,8 @@ export type PickerOption = {
   disabled?: boolean;
 };
 
+export const namedOption = ({ id, name }: { id: string; name: string }) => ({ value: id, label: name });
+
 export type PickerChoice =
   | { multiple?: false; value: string | null | undefined; onChange: (value: string) => void }
   | { multiple: true; value: readonly string[]; onChange: (value: string[]) => void };

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, Badge, IconTile, Money, ProgressBar, Row, Text, type RowProps } from '@/components/ui';
 import { useDirectory } from '@/features/members/use-directory';
-import { useSums } from '@/features/payments/use-sums';
 import { useFormat } from '@/lib/format';
+import { useSums } from '@/lib/use-sums';
 
 type Standing = Pick<OpenAdvance, 'amount' | 'outstanding' | 'due' | 'overdue' | 'settleBy'>;
 

@@ -1,7 +1,7 @@
 import { isOnTrip } from '@defray/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { DraftGate, useDraftInAddress, useNewDraftId } from '@/features/documents/draft-gate';
+import { DraftGate, useDraftInAddress, useNewDraftId } from '@/features/documents/drafts/draft-gate';
 import { useUsualPayMethod } from '@/features/documents/people/use-usual-pay-method';
 import { useRoute } from '@/lib/query';
 import { useMe } from '@/lib/session';

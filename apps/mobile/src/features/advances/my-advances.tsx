@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Panel, SectionHeader } from '@/components/ui';
-import { useRefreshOnReturn } from '@/features/documents/use-refresh-on-return';
 import { useMe } from '@/lib/session';
+import { useRefreshOnReturn } from '@/lib/use-refresh-on-return';
 import { AdvanceRow } from './advance-row';
 import { useAdvancesOf } from './use-advances-of';
 

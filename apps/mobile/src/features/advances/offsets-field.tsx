@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { useBoundField } from '@/components/form';
 import { Banner, TextField, TextLink } from '@/components/ui';
-import { useSums } from '@/features/payments/use-sums';
 import { useFormat } from '@/lib/format';
+import { useSums } from '@/lib/use-sums';
 import type { TypedOffsets, useOffsetEntry } from './use-offset-entry';
 import { useSettling } from './use-settling';
 

@@ -5,18 +5,13 @@ import { View } from 'react-native';
 import { z } from 'zod';
 import { FormSheet, useSheetForm } from '@/components/form/form-sheet';
 import { useDirectory } from '@/features/members/use-directory';
-import {
-  MethodField,
-  PaidOnField,
-  PayingAccountField,
-  ReferenceField,
-  useAmountSchema,
-} from '@/features/payments/payment-fields';
+import { MethodField, PaidOnField, PayingAccountField, ReferenceField } from '@/features/payments/payment-fields';
 import { blankTerms, termsSchema } from '@/features/payments/payment-terms';
-import { useSums } from '@/features/payments/use-sums';
 import { useFormat } from '@/lib/format';
 import { useCompany } from '@/lib/session';
 import { readAmount } from '@/lib/typed-amount';
+import { useAmountSchema } from '@/lib/use-amount-schema';
+import { useSums } from '@/lib/use-sums';
 import { useSettling } from './use-settling';
 
 type RepaymentSheetProps = {

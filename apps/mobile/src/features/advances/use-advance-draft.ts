@@ -1,7 +1,7 @@
 import { toDecimal, toMinor, type Advance } from '@defray/core';
 import { compact, pick } from 'es-toolkit';
+import { useDraft } from '@/features/documents/drafts/use-draft';
 import { accountFieldsOf, useSendAccount } from '@/features/documents/people/draft-account';
-import { useDraft } from '@/features/documents/use-draft';
 import { useAll } from '@/lib/query';
 import { useCompany } from '@/lib/session';
 import type { AdvanceFields } from '@/lib/sync';

@@ -1,10 +1,10 @@
 import { netPayableOf, type Claim, type OpenAdvance, type Refusal } from '@defray/core';
 import { unionBy } from 'es-toolkit';
 import { z } from 'zod';
-import { useSums } from '@/features/payments/use-sums';
 import { useErrorText } from '@/lib/api';
 import { useCompany } from '@/lib/session';
 import { readAmount } from '@/lib/typed-amount';
+import { useSums } from '@/lib/use-sums';
 import { useSettling } from './use-settling';
 
 /** As a form holds them: each amount is whatever was typed. */

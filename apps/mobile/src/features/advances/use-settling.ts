@@ -1,7 +1,7 @@
 import { availableOf, refusalOfSettling, type OpenAdvance, type Refusal } from '@defray/core';
-import { useSums } from '@/features/payments/use-sums';
 import { useFormat } from '@/lib/format';
 import { useCompany } from '@/lib/session';
+import { useSums } from '@/lib/use-sums';
 
 type Owed = Pick<OpenAdvance, 'outstanding' | 'reserved'>;
 

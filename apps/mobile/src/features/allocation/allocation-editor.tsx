@@ -3,11 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, IconTile, Money, Note, Panel, Row, Segmented, TextLink } from '@/components/ui';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
-import { useTargetNames } from '@/features/travel-requests/use-target-names';
+import { useLineName } from '@/features/lines/use-line-name';
 import { useCompany } from '@/lib/session';
 import { changeOfMode, type ClaimSplit, type SplitChanges } from './claim-split';
 import { LineSplitSheet } from './line-split-sheet';
 import { SplitEditor } from './split-editor';
+import { useTargetNames } from './use-target-names';
 import { useTargets } from './use-targets';
 
 const FIRST_LINES = 30;
@@ -50,8 +51,7 @@ function EachLine({ split, defaultName, onChange }: Omit<AllocationEditorProps, 
   const [shown, setShown] = useState(FIRST_LINES);
   const [openId, setOpenId] = useState<string>();
   const open = split.lines.find(({ id }) => id === openId);
-  const titleOf = ({ merchant, typeId }: ClaimSplit['lines'][number]) =>
-    merchant || typeOf(typeId)?.name || t('documents.line.expense');
+  const titleOf = useLineName();
 
   if (split.lines.length === 0) return <Note>{t('documents.noExpenses')}</Note>;
   return (

@@ -8,12 +8,12 @@ import { Button, Chip, ChipRow, DateField, EmptyState, List } from '@/components
 import { AdvanceRow } from '@/features/advances/advance-row';
 import { RecordRepayment } from '@/features/advances/record-repayment';
 import { DocumentView } from '@/features/documents/detail/document-view';
-import { useRefreshOnReturn } from '@/features/documents/use-refresh-on-return';
 import { useDirectory } from '@/features/members/use-directory';
-import { useSums } from '@/features/payments/use-sums';
 import { useFormat } from '@/lib/format';
 import { useAll, useListProps } from '@/lib/query';
 import { useCompany } from '@/lib/session';
+import { useRefreshOnReturn } from '@/lib/use-refresh-on-return';
+import { useSums } from '@/lib/use-sums';
 import { DeskFrame, Headline, useDesk } from './desk-frame';
 
 const AGES = [90, 60, 30] as const;

@@ -20,8 +20,7 @@ import { RunRow } from '@/features/pay-runs/run-row';
 import { EntryTile, useEntryName } from '@/features/payments/entry-kinds';
 import { RoleGate } from '@/features/settings/role-gate';
 import { useFormat } from '@/lib/format';
-import { usePages } from '@/lib/query';
-import { usePagedList } from './use-paged-list';
+import { useListProps, usePages } from '@/lib/query';
 import { useSearch } from './use-search';
 
 const VIEWS = ['all', 'runs', 'payment', 'advance', 'repayment', 'vendor_payment', 'write_off', 'reversal'] as const;
@@ -71,7 +70,8 @@ function Nothing({ search }: { search?: string }) {
 function Runs() {
   return (
     <List
-      {...usePagedList(usePages('listPayRuns'))}
+      {...useListProps(usePages('listPayRuns'))}
+      keyOf={({ id }) => id}
       renderItem={(run, position) => <RunRow run={run} position={position} />}
       empty={<Nothing />}
     />
@@ -82,7 +82,8 @@ function Entries(query: { search?: string; kind?: HistoryEntry['kind'] | 'revers
   const { day } = useFormat();
   return (
     <List
-      {...usePagedList(usePages('listPaymentHistory', { query }, { keepPrevious: true }))}
+      {...useListProps(usePages('listPaymentHistory', { query }, { keepPrevious: true }))}
+      keyOf={({ id }) => id}
       sectionOf={({ date }) => day(date)}
       renderItem={(entry, position) => <EntryRow entry={entry} position={position} />}
       empty={<Nothing search={query.search} />}

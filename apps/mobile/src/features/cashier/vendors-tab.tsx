@@ -8,10 +8,9 @@ import { DirectPaymentSheet } from '@/features/direct-payments/direct-payment-sh
 import { DirectPaymentBadge, DirectPaymentView } from '@/features/direct-payments/direct-payment-view';
 import { useDirectory } from '@/features/members/use-directory';
 import { useFormat } from '@/lib/format';
-import { usePages } from '@/lib/query';
+import { useListProps, usePages } from '@/lib/query';
 import { useCompany } from '@/lib/session';
 import { DeskFrame, useDesk } from './desk-frame';
-import { usePagedList } from './use-paged-list';
 import { useSearch } from './use-search';
 
 export function VendorsTab() {
@@ -21,7 +20,7 @@ export function VendorsTab() {
   const { departmentsById } = useDirectory();
   const { open, rowFor } = useDesk();
   const { search, field } = useSearch();
-  const list = usePagedList(usePages('listDirectPayments', { query: { search } }, { keepPrevious: true }));
+  const list = useListProps(usePages('listDirectPayments', { query: { search } }, { keepPrevious: true }));
   const [isRecording, setRecording] = useState(false);
   const records = hasAnyRole(useCompany().roles, CASHIERS);
 
@@ -37,6 +36,7 @@ export function VendorsTab() {
     >
       <List
         {...list}
+        keyOf={({ id }) => id}
         sectionOf={({ paidAt }) => format.month(paidAt)}
         renderItem={(payment, position) => {
           const type = typeOf(payment.typeId);

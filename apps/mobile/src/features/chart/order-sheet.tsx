@@ -2,9 +2,9 @@ import type { ExpenseType } from '@defray/core';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormSheet, useSheetForm } from '@/components/form/form-sheet';
+import { MoveButtons } from '@/components/move-buttons';
 import { IconTile, Panel, Row } from '@/components/ui';
 import { useChange } from '@/lib/query';
-import { MoveButtons } from './move-buttons';
 
 const schema = z.object({ types: z.custom<ExpenseType[]>() });
 

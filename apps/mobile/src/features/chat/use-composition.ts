@@ -1,9 +1,10 @@
 import type { DocumentDetail } from '@defray/core';
+import { pick } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLineName } from '@/features/lines/use-line-name';
 import { useErrorText } from '@/lib/api';
 import { CameraDenied, keepFile, pickFiles, takeBytes, type FileSource, type PickedFile } from '@/lib/files';
-import { useAll } from '@/lib/query';
 import { useCompany, useMe } from '@/lib/session';
 import { linesOf } from '@/lib/sync';
 import { send } from './outgoing';
@@ -18,7 +19,7 @@ export function useComposition({ document, asks }: ComposerProps) {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const [{ id: senderId }, { id: companyId }] = [useMe(), useCompany()];
-  const { data: types } = useAll('listExpenseTypes');
+  const nameOf = useLineName();
   const key = `${senderId} ${document.id}`;
   const [written, setWritten] = useState(unfinished.get(key) ?? { text: '', confidential: false });
   const [question, setQuestion] = useState(asks);
@@ -26,12 +27,7 @@ export function useComposition({ document, asks }: ComposerProps) {
   const [images, setImages] = useState<PickedFile[]>([]);
   const [fault, setFault] = useState<string>();
 
-  const lines = linesOf(document).map(({ id, merchant, typeId, amount, currency }) => ({
-    id,
-    amount,
-    currency,
-    label: merchant || (types?.find((type) => type.id === typeId)?.name ?? ''),
-  }));
+  const lines = linesOf(document).map((line) => ({ ...pick(line, ['id', 'amount', 'currency']), label: nameOf(line) }));
   const line = lines.find(({ id }) => id === lineId) ?? null;
 
   function write(changes: Partial<typeof written>) {

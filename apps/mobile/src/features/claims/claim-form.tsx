@@ -5,13 +5,14 @@ import { ClaimOffsets, useClaimOffsets } from '@/features/advances/claim-offsets
 import { DraftAllocation, useDraftAllocation } from '@/features/allocation/draft-allocation';
 import { DraftBudgets } from '@/features/budgets/draft-budgets';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
-import { DraftScreen } from '@/features/documents/draft-screen';
-import { DraftTextField } from '@/features/documents/draft-text-field';
+import { DraftScreen } from '@/features/documents/drafts/draft-screen';
+import { DraftTextField } from '@/features/documents/drafts/draft-text-field';
+import { useSubmitDraft } from '@/features/documents/drafts/use-submit-draft';
 import { PayoutSheet } from '@/features/documents/people/payout-sheet';
 import { PeoplePanel } from '@/features/documents/people/people-panel';
-import { PeopleSummary, RoutePreview } from '@/features/documents/people/route-preview';
+import { PeopleSentence } from '@/features/documents/people/people-sentence';
+import { RoutePreview } from '@/features/documents/people/route-preview';
 import { usePayout } from '@/features/documents/people/use-payout';
-import { useSubmitDraft } from '@/features/documents/use-submit-draft';
 import { useDirectory } from '@/features/members/use-directory';
 import { TripLink } from '@/features/travel-requests/trip-link';
 import { useCompany } from '@/lib/session';
@@ -91,7 +92,7 @@ export function ClaimForm({ draft, title }: { draft: ClaimDraft; title: string }
       <ClaimOffsets state={offsets} />
       <DraftAllocation draft={draft} allocation={allocation} />
       <DraftBudgets charges={allocation.charges} travelRequestId={fields.travelRequestId} />
-      <PeopleSummary people={people} payout={payout} targets={allocation.names} />
+      <PeopleSentence people={people} payout={payout} targets={allocation.names} />
       <RoutePreview
         kind="claim"
         people={people}

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { DraftGate } from '@/features/documents/draft-gate';
+import { DraftGate } from '@/features/documents/drafts/draft-gate';
 import { ClaimForm } from './claim-form';
 import { useClaimDraft } from './use-claim-draft';
 

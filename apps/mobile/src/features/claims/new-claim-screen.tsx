@@ -2,7 +2,7 @@ import { belongsToTrip, isOnTrip, MAX_CLAIM_LINES } from '@defray/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDraftInAddress, useNewDraftId } from '@/features/documents/draft-gate';
+import { useDraftInAddress, useNewDraftId } from '@/features/documents/drafts/draft-gate';
 import { useUsualPayMethod } from '@/features/documents/people/use-usual-pay-method';
 import { useUnfiledLines } from '@/features/lines/use-lines';
 import { useRoute } from '@/lib/query';

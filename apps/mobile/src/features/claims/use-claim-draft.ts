@@ -2,8 +2,8 @@ import { claimTotal, suggestTitle, toDecimal, type Claim, type ExpenseLine } fro
 import { compact, difference, omit, sortBy, union } from 'es-toolkit';
 import type { SplitChanges } from '@/features/allocation/claim-split';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
+import { TYPING_PAUSE_MS, useDraft } from '@/features/documents/drafts/use-draft';
 import { accountFieldsOf, useSendAccount } from '@/features/documents/people/draft-account';
-import { TYPING_PAUSE_MS, useDraft } from '@/features/documents/use-draft';
 import { useKnownLines } from '@/features/lines/use-lines';
 import { useAll } from '@/lib/query';
 import { useCompany } from '@/lib/session';

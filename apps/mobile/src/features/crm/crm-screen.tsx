@@ -3,13 +3,15 @@ import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Button, confirm, ErrorState, IconTile, Note, Panel, Row, Screen } from '@/components/ui';
-import { SectionHeader, SkeletonRows, Text, TextLink, toast } from '@/components/ui';
+import { Pending } from '@/components/pending';
+import { Badge, Button, confirm, IconTile, Note, Panel, Row, Screen } from '@/components/ui';
+import { SectionHeader, Text, TextLink } from '@/components/ui';
 import { ImportScreen } from '@/features/imports/import-screen';
 import { RoleGate } from '@/features/settings/role-gate';
-import { useErrorText, type ApiError } from '@/lib/api';
+import type { ApiError } from '@/lib/api';
 import { useFormat } from '@/lib/format';
 import { useChange, useRoute } from '@/lib/query';
+import { toastError } from '@/lib/toast-error';
 import { LinkSheet } from './link-sheet';
 import { LastResult } from './outcome';
 import { UnconvertedNotices } from './unconverted-notices';
@@ -18,14 +20,13 @@ const POLL_MS = 2000;
 
 export function CrmScreen() {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const { data: crm, error, refetch } = useRoute('getCrm');
   const sync = useChange('syncCrm');
   const removal = useChange('removeImportedDeals');
   const [isEditing, setEditing] = useState(false);
   const link = crm?.link;
   const isSyncing = link?.syncing;
-  const onError = (failure: ApiError) => toast(errorText(failure), { tone: 'danger' });
+  const onError = (failure: ApiError) => toastError(failure);
   const hasDeals = crm && crm.deals + crm.accounts.all + crm.owners.all > 0;
 
   useEffect(() => {
@@ -58,7 +59,7 @@ export function CrmScreen() {
           )
         }
       >
-        {!crm && (error ? <ErrorState message={errorText(error)} onRetry={refetch} /> : <SkeletonRows />)}
+        {!crm && <Pending error={error} onRetry={refetch} />}
         {crm && (
           <>
             {hasDeals ? (

@@ -4,7 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Badge, EmptyState, IconTile, List, Note, PickerSheet, Row, Screen } from '@/components/ui';
-import { SearchField, Segmented, toast } from '@/components/ui';
+import { SearchField, Segmented } from '@/components/ui';
 import { MemberPicker } from '@/features/members/member-picker';
 import { useDirectory } from '@/features/members/use-directory';
 import { RoleGate } from '@/features/settings/role-gate';
@@ -12,6 +12,7 @@ import { useErrorText, type ApiError } from '@/lib/api';
 import { useFormat } from '@/lib/format';
 import { useAll, useChange } from '@/lib/query';
 import { search } from '@/lib/search';
+import { toastError } from '@/lib/toast-error';
 import { useAccounts } from './use-accounts';
 
 const TABS = ['owners', 'accounts'] as const;
@@ -37,7 +38,7 @@ export function MatchingScreen() {
   const projectIds = (open && byAccount.get(open.id)?.map(({ id }) => id)) ?? [];
   const matchOf = ({ id, userId }: Party) =>
     tab === 'owners' ? nameOf(userId) : format.list(byAccount.get(id)?.map(({ name }) => name) ?? []);
-  const onError = (failure: ApiError) => toast(errorText(failure), { tone: 'danger' });
+  const onError = (failure: ApiError) => toastError(failure);
   const frame = {
     open: true,
     title: open?.name ?? '',

@@ -1,8 +1,8 @@
-import { minorDigits, readTypedAmount, refusalOfAmount } from '@defray/core';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useErrorText } from '@/lib/api';
 import { useCompany } from '@/lib/session';
+import { readAmount } from '@/lib/typed-amount';
 
 /** A budget in a form: an amount in the home currency as people type it, or nothing for no budget. */
 export function useBudget() {
@@ -12,12 +12,10 @@ export function useBudget() {
 
   const schema = z.string().transform((typed, context) => {
     if (typed.trim() === '') return null;
-    const amount = readTypedAmount(typed, minorDigits(currency));
-    const refusal =
-      amount && (amount.startsWith('-') ? { code: 'amount_negative' } : refusalOfAmount(amount, currency));
-    if (amount && !refusal) return amount;
-    context.addIssue(refusal ? errorText(refusal) : t('departments.notAnAmount'));
-    return z.NEVER;
+    const { amount, refusal } = readAmount(typed, currency);
+    if (refusal)
+      context.addIssue(refusal.code === 'amount_required' ? t('departments.notAnAmount') : errorText(refusal));
+    return amount ?? z.NEVER;
   });
 
   return { schema, currency, input: { inputMode: 'decimal', placeholder: t('departments.noBudget') } as const };

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { BoundText } from '@/components/form/fields';
 import { FormSheet, useSheetForm } from '@/components/form/form-sheet';
-import { FilesField, useUpload } from '@/features/payments/payment-fields';
+import { FilesField, useUpload } from '@/features/files/files-field';
 import { useChange } from '@/lib/query';
 import { VendorField } from './vendor-field';
 

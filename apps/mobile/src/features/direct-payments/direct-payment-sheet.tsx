@@ -4,15 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { FormSheet, useSheetForm } from '@/components/form/form-sheet';
-import { IconTile, toast } from '@/components/ui';
+import { IconTile, namedOption, toast } from '@/components/ui';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
+import { FilesField, useUpload } from '@/features/files/files-field';
 import { useDirectory } from '@/features/members/use-directory';
-import { FilesField, MethodField, PaidOnField, PayingAccountField } from '@/features/payments/payment-fields';
-import { useAmountSchema, useUpload } from '@/features/payments/payment-fields';
+import { MethodField, PaidOnField, PayingAccountField } from '@/features/payments/payment-fields';
 import { useFormat } from '@/lib/format';
 import { useAll, useChange, usePages } from '@/lib/query';
 import { useCompany } from '@/lib/session';
 import { readAmount } from '@/lib/typed-amount';
+import { useAmountSchema } from '@/lib/use-amount-schema';
 import { descriptionSchema, InvoiceNoField, NoteField } from './description-sheet';
 import { VendorField } from './vendor-field';
 
@@ -31,8 +32,6 @@ const schema = descriptionSchema.extend({
 const BLANK = { vendor: '', amount: '', taxAmount: '', typeId: '', deptId: '', invoiceNo: '', note: '', receipts: [] };
 const UNCHOSEN = { projectId: null, travelRequestId: null, payingAccountId: null };
 const APPROVED_TRIPS = { query: { box: 'all', kind: 'travel_request', status: 'approved', limit: 200 } } as const;
-
-const optionOf = ({ id, name }: { id: string; name: string }) => ({ value: id, label: name });
 
 export function DirectPaymentSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
@@ -98,7 +97,7 @@ export function DirectPaymentSheet({ onClose }: { onClose: () => void }) {
             <field.Picker
               label={t('documents.line.type')}
               options={activeTypes.map((type) => ({
-                ...optionOf(type),
+                ...namedOption(type),
                 leading: <IconTile name={type.icon} tone={type.colour} />,
               }))}
               className="flex-1"
@@ -109,7 +108,7 @@ export function DirectPaymentSheet({ onClose }: { onClose: () => void }) {
           {(field) => (
             <field.Picker
               label={t('trips.department')}
-              options={departments.filter(({ archived }) => !archived).map(optionOf)}
+              options={departments.filter(({ archived }) => !archived).map(namedOption)}
               recentKey={`departments ${companyId}`}
               className="flex-1"
             />
@@ -121,7 +120,11 @@ export function DirectPaymentSheet({ onClose }: { onClose: () => void }) {
           {projects.length > 0 && (
             <form.AppField name="projectId">
               {(field) => (
-                <field.Picker {...optional('projectId')} label={t('trips.project')} options={projects.map(optionOf)} />
+                <field.Picker
+                  {...optional('projectId')}
+                  label={t('trips.project')}
+                  options={projects.map(namedOption)}
+                />
               )}
             </form.AppField>
           )}

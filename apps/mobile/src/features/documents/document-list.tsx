@@ -3,13 +3,13 @@ import { type Href, router, useLocalSearchParams, useIsFocused } from 'expo-rout
 import { type ComponentProps, type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, List, Screen, Split, useWide } from '@/components/ui';
-import { useErrorText } from '@/lib/api';
 import { useKeys } from '@/lib/keys';
 import type { usePages } from '@/lib/query';
+import { useListProps } from '@/lib/query';
+import { useRefreshOnReturn } from '@/lib/use-refresh-on-return';
 import { DocumentView } from './detail/document-view';
 import { DocumentRow, opensInForm, type Purpose } from './document-row';
 import { useNextInQueue } from './use-next-in-queue';
-import { useRefreshOnReturn } from './use-refresh-on-return';
 
 /** For a queue, which people leave open while they wait for work. */
 export const KEEP_CURRENT = { refetchInterval: 30_000 };
@@ -31,7 +31,7 @@ type DocumentListProps = Pick<ComponentProps<typeof Screen>, 'title' | 'back' | 
 export function DocumentList(props: DocumentListProps) {
   const { pages, documents = pages.data, purpose, queue, hrefOf, header, empty, ...screen } = props;
   const { t } = useTranslation();
-  const errorText = useErrorText();
+  const list = useListProps(pages);
   const wide = useWide();
   const focused = useIsFocused();
   const { open } = useLocalSearchParams<{ open?: string }>();
@@ -59,6 +59,7 @@ export function DocumentList(props: DocumentListProps) {
       list={
         <Screen {...screen} scroll={false}>
           <List
+            {...list}
             items={documents}
             keyOf={({ id }) => id}
             currentKey={wide ? open : undefined}
@@ -74,10 +75,6 @@ export function DocumentList(props: DocumentListProps) {
             )}
             header={header}
             empty={empty}
-            error={pages.error ? errorText(pages.error) : undefined}
-            onRefresh={pages.refetch}
-            onEndReached={pages.loadMore}
-            loadingMore={pages.isFetchingNextPage}
           />
         </Screen>
       }

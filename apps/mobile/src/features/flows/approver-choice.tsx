@@ -1,8 +1,8 @@
 import { MAX_FLOW_STEPS } from '@defray/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MoveButtons } from '@/components/move-buttons';
 import { Avatar, IconButton, IconTile, Panel, Row, SectionHeader } from '@/components/ui';
-import { MoveButtons } from '@/features/chart/move-buttons';
 import { MemberPicker } from '@/features/members/member-picker';
 import { useDirectory } from '@/features/members/use-directory';
 

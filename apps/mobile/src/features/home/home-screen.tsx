@@ -18,9 +18,9 @@ import {
   useWide,
 } from '@/components/ui';
 import { MyAdvances } from '@/features/advances/my-advances';
-import { PolicyBanner } from '@/features/policy/policy-reader';
 import { UnreadChats } from '@/features/chat/unread-chats';
 import { SmsOffer } from '@/features/notifications/sms-offer';
+import { PolicyBanner } from '@/features/policy/policy-links';
 import { MissingRates } from '@/features/rates/missing-rates';
 import { RefusedWork } from '@/features/sync/refused-work';
 import { useErrorText } from '@/lib/api';

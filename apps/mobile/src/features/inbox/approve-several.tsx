@@ -1,4 +1,4 @@
-import { concernsAmong, type DocumentRow, sumOf, toDecimal, toMinor } from '@defray/core';
+import { concernsAmong, type DocumentRow } from '@defray/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,7 @@ import { Button, CheckboxRow, Icon, Money, Panel, Row, Sheet, Text } from '@/com
 import { useNames } from '@/features/documents/use-names';
 import { useErrorText, useOnline } from '@/lib/api';
 import { useFormat } from '@/lib/format';
-import { useCompany } from '@/lib/session';
+import { useSums } from '@/lib/use-sums';
 import { useApprovals } from './use-approvals';
 
 const MOST_AT_ONCE = 50;
@@ -36,14 +36,14 @@ function ApproveSheet({ documents, onClose }: { documents: DocumentRow[]; onClos
   const format = useFormat();
   const errorText = useErrorText();
   const online = useOnline();
-  const { homeCurrency } = useCompany();
+  const { sum } = useSums();
   const { nameOf } = useNames();
   const [leftOut, setLeftOut] = useState<string[]>([]);
   const { approve, outcomes, isRunning, isOpen } = useApprovals();
 
   const chosen = documents.filter(({ id }) => !leftOut.includes(id));
   const open = chosen.filter(isOpen);
-  const total = toDecimal(sumOf(open.map(({ amount }) => toMinor(amount, homeCurrency))), homeCurrency);
+  const total = sum(open.map(({ amount }) => amount));
   const approved = chosen.filter(({ id }) => outcomes[id] === 'approved').length;
   const hasRun = Object.keys(outcomes).length > 0;
 

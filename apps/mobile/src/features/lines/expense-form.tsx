@@ -5,7 +5,7 @@ import { Banner, Button, Chip, ChipRow, goBack, IconButton, Screen, toast } from
 import { SharedBill } from '@/features/allocation/shared-bill';
 import { useAttachFiles } from '@/features/files/use-attach-files';
 import { useDirectory } from '@/features/members/use-directory';
-import { PolicyChip } from '@/features/policy/policy-reader';
+import { PolicyChip } from '@/features/policy/policy-links';
 import { useOnline } from '@/lib/api';
 import { ExpenseFields } from './expense-fields';
 import type { ExpenseValues } from './expense-values';

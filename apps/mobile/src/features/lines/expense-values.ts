@@ -21,7 +21,7 @@ import { customValuesOf, entriesOf, readNumber, valueIn, type CustomEntries } fr
 
 const { merchant, note, overReason, invoiceNo, days, sharedWithIds } = api.saveLine.body.shape;
 
-const readAmount = (typed: string, currency: string) => readTypedAmount(typed, minorDigits(currency));
+const readSigned = (typed: string, currency: string) => readTypedAmount(typed, minorDigits(currency));
 const isBlank = (typed: string) => /^\s*-?\s*$/.test(typed);
 
 const readDays = (typed: string) => days.safeParse(Number(readNumber(typed))).data;
@@ -62,7 +62,7 @@ export const expenseSchema = (typeOf: (typeId: string | null) => ExpenseType | u
       if (!isBlank(values.quantity) && !readQuantity(values.quantity)) fault(['quantity']);
     } else
       for (const field of ['amount', 'taxAmount'] as const)
-        if (!isBlank(values[field]) && !readAmount(values[field], values.currency)) fault([field]);
+        if (!isBlank(values[field]) && !readSigned(values[field], values.currency)) fault([field]);
     if (spansDays(type) && !readDays(values.days)) fault(['days'], 'lines.unreadableDays');
     for (const field of type?.customFields ?? [])
       if (field.kind === 'number' && !isBlank(String(values.custom[field.id] ?? '')) && !valueIn(values, field))
@@ -131,8 +131,8 @@ const signedLike = (amount: string, part: string) => (amount.startsWith('-') ? p
 
 function measuredBy(values: ExpenseValues, { type, homeCurrency }: Circumstances) {
   const { currency } = values;
-  const amount = readAmount(values.amount, currency) ?? '0';
-  const tax = readAmount(values.taxAmount, currency);
+  const amount = readSigned(values.amount, currency) ?? '0';
+  const tax = readSigned(values.taxAmount, currency);
   const entered = {
     amount,
     currency,
@@ -146,7 +146,7 @@ function measuredBy(values: ExpenseValues, { type, homeCurrency }: Circumstances
 
 function cardAmountOf(typed: string, { amount, currency }: Pick<ExpenseLine, 'amount' | 'currency'>, home: string) {
   if (currency === home || isBlank(typed)) return {};
-  const cardAmount = signedLike(amount, readAmount(typed, home) ?? '0');
+  const cardAmount = signedLike(amount, readSigned(typed, home) ?? '0');
   const refusal = refusalOfCardAmount(cardAmount, amount, home);
   return refusal ? { refusal } : { minor: toMinor(cardAmount, home) };
 }

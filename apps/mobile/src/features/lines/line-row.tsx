@@ -9,6 +9,7 @@ import { useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
 import { useCompany, useMe } from '@/lib/session';
 import type { DeviceLine } from './device-lines';
+import { useLineName } from './use-line-name';
 
 const LACKS: Partial<
   Record<RefusalCode, 'amount' | 'type' | 'reason' | 'rate' | 'quantity' | 'value' | 'receipt' | 'invoiceNo'>
@@ -59,6 +60,7 @@ export function useLineRowProps(line: DeviceLine, assumedOwnerId?: string, remar
   const { t } = useTranslation();
   const format = useFormat();
   const me = useMe();
+  const titleOf = useLineName();
   const { measureOf } = useTypeText();
   const { homeCurrency } = useCompany();
   const { nameOf } = useDirectory();
@@ -75,7 +77,7 @@ export function useLineRowProps(line: DeviceLine, assumedOwnerId?: string, remar
 
   return {
     leading: <IconTile name={type?.icon ?? 'receipt'} tone={type?.colour ?? 'muted'} />,
-    title: line.merchant || type?.name || t('lines.untitled'),
+    title: titleOf(line),
     subtitle: (
       <>
         <Text variant="secondary">{details.join(' · ')}</Text>

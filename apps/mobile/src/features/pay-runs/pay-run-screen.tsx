@@ -21,12 +21,12 @@ import {
 } from '@/components/ui';
 import { maskedAccount } from '@/features/documents/account-text';
 import { useDirectory } from '@/features/members/use-directory';
-import { useSums } from '@/features/payments/use-sums';
 import { RoleGate } from '@/features/settings/role-gate';
 import { useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
 import { useAll, useChange, useListProps, useRoute } from '@/lib/query';
 import { useCompany } from '@/lib/session';
+import { useSums } from '@/lib/use-sums';
 import { RunBadge } from './run-row';
 import { MarkPaidSheet } from './run-sheets';
 import { useBankFile } from './use-bank-file';

@@ -7,12 +7,13 @@ import { z } from 'zod';
 import { FormSheet, useSheetForm } from '@/components/form/form-sheet';
 import { Avatar, Banner, Money, Note, Panel, Row, SectionHeader } from '@/components/ui';
 import { maskedAccount } from '@/features/documents/account-text';
+import { FilesField, useUpload } from '@/features/files/files-field';
 import { useDirectory } from '@/features/members/use-directory';
-import { FilesField, PaidOnField, PayingAccountField, ReferenceField } from '@/features/payments/payment-fields';
-import { usePayingAccounts, useUpload } from '@/features/payments/payment-fields';
+import { PaidOnField, PayingAccountField, ReferenceField } from '@/features/payments/payment-fields';
+import { usePayingAccounts } from '@/features/payments/payment-fields';
 import { blankTerms, termsSchema } from '@/features/payments/payment-terms';
-import { useSums } from '@/features/payments/use-sums';
 import { useFormat } from '@/lib/format';
+import { useSums } from '@/lib/use-sums';
 import { useBankFile } from './use-bank-file';
 
 type Item = Pick<PayRun['items'][number], 'payeeId' | 'payeeBank' | 'payable'>;

@@ -10,11 +10,12 @@ import { useAdvancesOf } from '@/features/advances/use-advances-of';
 import { useOffsetEntry } from '@/features/advances/use-offset-entry';
 import { groupedNumber } from '@/features/documents/account-text';
 import { PayeeNotices } from '@/features/documents/detail/flag-notices';
+import { FilesField, useUpload } from '@/features/files/files-field';
 import { useDirectory } from '@/features/members/use-directory';
 import { useFormat } from '@/lib/format';
-import { FilesField, MethodField, PaidOnField, PayingAccountField, ReferenceField, useUpload } from './payment-fields';
+import { useSums } from '@/lib/use-sums';
+import { MethodField, PaidOnField, PayingAccountField, ReferenceField } from './payment-fields';
 import { blankTerms, termsSchema } from './payment-terms';
-import { useSums } from './use-sums';
 
 type PaySheetProps = {
   document: DocumentDetail;

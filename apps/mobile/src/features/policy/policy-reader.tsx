@@ -3,7 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pending } from '@/components/pending';
-import { Banner, Button, Chip, EmptyState, Screen, Segmented, Sheet, Text, TextLink } from '@/components/ui';
+import { Banner, EmptyState, Screen, Segmented, Text } from '@/components/ui';
 import { useDirectory } from '@/features/members/use-directory';
 import { MyStandards } from '@/features/standards/my-standards';
 import { useOnline } from '@/lib/api';
@@ -11,7 +11,7 @@ import { useFormat } from '@/lib/format';
 import { useChange, useRoute } from '@/lib/query';
 import { PolicyText } from './policy-text';
 
-const usePolicy = () => useRoute('getPolicy', {}, { staleTime: 15_000 });
+export const usePolicy = () => useRoute('getPolicy', {}, { staleTime: 15_000 });
 
 function Published({ policy }: { policy: Policy }) {
   const { version, summary, body, publishedAt, publishedById } = policy;
@@ -45,7 +45,7 @@ function InForce() {
   return <Published policy={data.policy} />;
 }
 
-function Rules() {
+export function Rules() {
   const { t } = useTranslation();
   const [tab, setTab] = useState<'policy' | 'standards'>('policy');
   return (
@@ -70,53 +70,6 @@ export function PolicyScreen() {
     <Screen title={t('policy.title')} back="/">
       <Rules />
     </Screen>
-  );
-}
-
-/** For a form's header. The sheet lies over the form, so nothing that was typed is lost. */
-export function PolicyChip() {
-  const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
-  const close = () => setOpen(false);
-  if (!usePolicy().data?.policy) return null;
-  return (
-    <>
-      <Chip icon="book-open" label={t('policy.short')} onPress={() => setOpen(true)} />
-      <Sheet
-        open={open}
-        onClose={close}
-        title={t('policy.title')}
-        footer={<Button label={t('policy.backToForm')} onPress={close} className="flex-1" />}
-      >
-        <Rules />
-      </Sheet>
-    </>
-  );
-}
-
-/** On Home, until the newest version has been read. */
-export function PolicyBanner() {
-  const { t } = useTranslation();
-  const { policy, unread } = usePolicy().data ?? {};
-  if (!policy || !unread) return null;
-  const news = t(policy.version === 1 ? 'policy.isNew' : 'policy.isUpdated');
-  return (
-    <Banner icon="book-open" action={{ label: t('policy.read'), onPress: () => router.push('/policy') }}>
-      {policy.summary ? t('policy.withSummary', { news, summary: policy.summary }) : news}
-    </Banner>
-  );
-}
-
-/** On a document: the version that it was submitted under. */
-export function PolicyLink({ version }: { version: number | null }) {
-  const { t } = useTranslation();
-  if (!version) return null;
-  return (
-    <TextLink
-      label={t('policy.submittedUnder', { version })}
-      onPress={() => router.push(`/policy/${version}`)}
-      className="-my-1 self-start px-0.5"
-    />
   );
 }
 

@@ -4,6 +4,7 @@ import { type ReactNode, useMemo } from 'react';
 import { Linking, View } from 'react-native';
 import { cn } from 'tailwind-variants';
 import { Text, type TextProps } from '@/components/ui';
+import { toastError } from '@/lib/toast-error';
 
 /** What is nested deeper than this is shown as it was typed. */
 const MAX_DEPTH = 12;
@@ -41,7 +42,7 @@ function inline(tokens: Token[], look: Look, depth: number): ReactNode[] {
               role: 'link',
               tone: 'accent',
               className: 'underline',
-              onPress: () => void Linking.openURL(token.href),
+              onPress: () => Linking.openURL(token.href).catch(toastError),
             })
           : token.raw;
       case 'br':

@@ -90,7 +90,7 @@ function Bar({ ink, x = 0, width, ...shape }: Shape) {
 
 function Amounts({ view: { kind, text, query }, row: { amount, against } }: { view: ReportView; row: ReportRow }) {
   const { t } = useTranslation();
-  const { money } = useFormat();
+  const { shortMoney } = useFormat();
   if (query.report === 'sales') return <Money amount={amount} />;
   return (
     <>
@@ -98,7 +98,7 @@ function Amounts({ view: { kind, text, query }, row: { amount, against } }: { vi
         <Text variant="secondary" tabular>
           {t('reports.against', {
             label: text.words(kind.against),
-            amount: money(against ?? 0, undefined, { trim: true }),
+            amount: shortMoney(against ?? 0),
           })}
         </Text>
       ) : (
@@ -121,11 +121,11 @@ function Change({ percent }: { percent: number | undefined }) {
 
 function BudgetLine({ use: { used, budget, left, level } }: { use: BudgetUse }) {
   const { t } = useTranslation();
-  const { money } = useFormat();
+  const { money, shortMoney } = useFormat();
   return (
     <View className="flex-row flex-wrap justify-between gap-x-3">
       <Text variant="secondary" tabular>
-        {t('reports.budgets.of', { used: money(used), budget: money(budget, undefined, { trim: true }) })}
+        {t('reports.budgets.of', { used: money(used), budget: shortMoney(budget) })}
       </Text>
       <Text variant="secondary" tabular tone={level === 'over' ? 'danger' : 'muted'}>
         {t(level === 'over' ? 'reports.budgets.over' : 'reports.budgets.left', {

@@ -17,11 +17,10 @@ import {
   Skeleton,
   Text,
 } from '@/components/ui';
-import { usePagedList } from '@/features/cashier/use-paged-list';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
 import { DealRow } from '@/features/crm/deal-row';
 import { useFormat } from '@/lib/format';
-import { usePages, useRoute } from '@/lib/query';
+import { useListProps, usePages, useRoute } from '@/lib/query';
 import { ExportChip } from './export-chip';
 import { useFilterOptions } from './use-filter-options';
 import { type ReportView, useReportView } from './use-report-view';
@@ -37,7 +36,7 @@ export function ReportLinesScreen() {
   const { nameOf } = useReportWords(view);
   const { filterName } = useFilterOptions();
   const { data: report, isLoading } = useRoute('getReport', { query });
-  const list = usePagedList(usePages('listReportLines', { query: { ...query, row: rowId, stage, side } }));
+  const list = useListProps(usePages('listReportLines', { query: { ...query, row: rowId, stage, side } }));
 
   const row = report?.rows.find(({ id }) => (id ?? NO_ROW) === rowId);
   const figures = rowId === undefined ? report && { ...report, amount: report.total } : row;
@@ -69,6 +68,7 @@ export function ReportLinesScreen() {
     >
       <List
         {...list}
+        keyOf={({ id }) => id}
         sectionOf={sectionOf}
         renderItem={(line, position) =>
           line.deal ? (
@@ -110,8 +110,7 @@ function LineRow({ view: { kind, text, isBudgets }, line, position, filterName }
       filterName('project', line.projectId) || filterName('department', line.departmentId),
     ],
   ];
-  const held = kind.against &&
-    against && { label: text.words(kind.against), amount: format.money(against, undefined, { trim: true }) };
+  const held = kind.against && against && { label: text.words(kind.against), amount: format.shortMoney(against) };
   const remark = held ? t('reports.against', held) : isBudgets && source === 'trip' && t('reports.lines.trip');
 
   return (

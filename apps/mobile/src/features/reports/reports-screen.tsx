@@ -1,12 +1,13 @@
 import { GROUPING_WORDS, REPORT_NAMES, REPORTS, type Report } from '@defray/core';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { Banner, ErrorState, Money, PRESSABLE, Screen, Skeleton, SkeletonRows, Text } from '@/components/ui';
+import { Pending } from '@/components/pending';
+import { Banner, Money, PRESSABLE, Screen, Skeleton, Text } from '@/components/ui';
 import { SalesNotices } from '@/features/crm/sales-notices';
-import { useRefreshOnReturn } from '@/features/documents/use-refresh-on-return';
 import { useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
 import { useRoute } from '@/lib/query';
+import { useRefreshOnReturn } from '@/lib/use-refresh-on-return';
 import { ExportChip } from './export-chip';
 import { FilterChips } from './filter-chips';
 import { MonthTrend } from './month-trend';
@@ -58,7 +59,7 @@ export function ReportsScreen() {
       />
       <RowOptions view={view} />
       {report && <ReportBody key={JSON.stringify(query)} view={view} report={report} />}
-      {!report && (error ? <ErrorState message={errorText(error)} onRetry={refetch} /> : <SkeletonRows />)}
+      {!report && <Pending error={error} onRetry={refetch} />}
     </Screen>
   );
 }

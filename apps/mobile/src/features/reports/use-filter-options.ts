@@ -1,10 +1,10 @@
 import type { ReportFilter } from '@defray/core';
+import { namedOption } from '@/components/ui';
 import { useTargets } from '@/features/allocation/use-targets';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
 import { useDirectory } from '@/features/members/use-directory';
 
-const optionsOf = (named: Iterable<{ id: string; name: string }>) =>
-  [...named].map(({ id, name }) => ({ value: id, label: name }));
+const optionsOf = (named: Iterable<{ id: string; name: string }>) => [...named].map(namedOption);
 
 /** What a report can be filtered by. Whatever is archived is among it, since its costs remain. */
 export function useFilterOptions() {

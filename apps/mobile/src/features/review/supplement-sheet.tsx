@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormSheet, useSheetForm } from '@/components/form/form-sheet';
 import { Note } from '@/components/ui';
+import { useUpload } from '@/features/files/files-field';
 import { ReceiptsField } from '@/features/files/receipts-field';
 import { useAttachFiles } from '@/features/files/use-attach-files';
 import { useChange } from '@/lib/query';
-import { useQueue } from '@/lib/sync';
 import { type LineSheetProps, useLineSheet } from './use-line-sheet';
 
 const { note, overReason } = api.supplementLine.body.shape;
@@ -15,7 +15,7 @@ const schema = z.object({ receipts: z.array(storedFile), note: note.unwrap(), ov
 
 export function SupplementSheet({ claim, line, onClose }: LineSheetProps) {
   const { t } = useTranslation();
-  const queue = useQueue();
+  const upload = useUpload();
   const supplement = useChange('supplementLine');
   const { params, subtitle, amend } = useLineSheet(claim, line);
 
@@ -23,11 +23,9 @@ export function SupplementSheet({ claim, line, onClose }: LineSheetProps) {
     schema,
     defaultValues: { receipts: [], note: line.note, overReason: line.overReason },
     async send({ receipts, ...words }) {
-      for (const { id } of receipts) await queue.flush(id);
+      const receiptPaths = await upload(receipts);
       // It carries no version: a receipt is still wanted when a step was approved meanwhile.
-      await amend(() =>
-        supplement.mutateAsync({ params, body: { ...words, receiptPaths: receipts.map(({ path }) => path) } }),
-      );
+      await amend(() => supplement.mutateAsync({ params, body: { ...words, receiptPaths } }));
     },
     onClose,
   });

@@ -1,17 +1,15 @@
 import { faresTotal, toDecimal, type Refusal } from '@defray/core';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
-import { PickerField } from '@/components/ui';
-import { DraftTextField } from '@/features/documents/draft-text-field';
+import { namedOption, PickerField } from '@/components/ui';
+import { DraftTextField } from '@/features/documents/drafts/draft-text-field';
+import { useFieldFault } from '@/features/documents/drafts/use-field-fault';
 import { useDirectory } from '@/features/members/use-directory';
 import { useFormat } from '@/lib/format';
 import { useAll } from '@/lib/query';
 import { useCompany } from '@/lib/session';
 import { readAmount } from '@/lib/typed-amount';
-import { useFieldFault } from './use-field-fault';
 import type { TripDraft } from './use-trip-draft';
-
-const optionOf = ({ id, name }: { id: string; name: string }) => ({ value: id, label: name });
 
 export function CostTargets({ draft: { fields, update }, chargeToId }: { draft: TripDraft; chargeToId: string }) {
   const { t } = useTranslation();
@@ -24,7 +22,7 @@ export function CostTargets({ draft: { fields, update }, chargeToId }: { draft: 
       <PickerField
         {...useFieldFault<View>('deptId')}
         label={t('trips.department')}
-        options={departments?.filter(({ id, archived }) => !archived || id === fields.deptId).map(optionOf)}
+        options={departments?.filter(({ id, archived }) => !archived || id === fields.deptId).map(namedOption)}
         recentKey={`departments ${company.id}`}
         value={fields.deptId ?? departmentOf(chargeToId)?.id}
         onChange={(deptId) => update({ deptId })}
@@ -38,7 +36,7 @@ export function CostTargets({ draft: { fields, update }, chargeToId }: { draft: 
           {...projectFault}
           label={t('trips.project')}
           placeholder={t('common.optional')}
-          options={projects?.map(optionOf)}
+          options={projects?.map(namedOption)}
           recentKey={`projects ${company.id}`}
           value={fields.projectId}
           onChange={(projectId) => update({ projectId })}

@@ -5,12 +5,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { Badge, DateField, type DateFieldProps } from '@/components/ui';
-import { DraftTextField } from '@/features/documents/draft-text-field';
+import { DraftTextField } from '@/features/documents/drafts/draft-text-field';
+import { useFieldFault } from '@/features/documents/drafts/use-field-fault';
 import { useFareText } from '@/features/flights/use-fare-text';
 import { PlaceField } from '@/features/places/place-field';
 import { withLeg, type Route } from './itinerary';
 import { LegRow } from './leg-row';
-import { useFieldFault } from './use-field-fault';
 import type { TripDraft } from './use-trip-draft';
 
 type CitiesProps = { index: number; leg: Leg; wayBack?: boolean; onChange: (route: Partial<Route>) => void };

@@ -2,7 +2,7 @@ import { faresTotal, fields as contractFields, type Leg } from '@defray/core';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { goBack, toast } from '@/components/ui';
-import { DraftGate } from '@/features/documents/draft-gate';
+import { DraftGate } from '@/features/documents/drafts/draft-gate';
 import { FlightCompare } from '@/features/flights/flight-compare';
 import { useFormat } from '@/lib/format';
 import { useCompany } from '@/lib/session';

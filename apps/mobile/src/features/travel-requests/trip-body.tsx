@@ -3,6 +3,7 @@ import { compact, isEqual } from 'es-toolkit';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, IconTile, Money, Panel, Row, SectionHeader, Text } from '@/components/ui';
+import { useTargetNames } from '@/features/allocation/use-target-names';
 import { DocumentLayout } from '@/features/documents/detail/document-layout';
 import { useNames } from '@/features/documents/use-names';
 import { ChoiceReview } from '@/features/flights/choice-review';
@@ -11,7 +12,6 @@ import { useFormat } from '@/lib/format';
 import { useCompany } from '@/lib/session';
 import { LegRow } from './leg-row';
 import { TripSpending } from './trip-spending';
-import { useTargetNames } from './use-target-names';
 
 export function TripBody({ document: trip }: { document: TravelRequest }) {
   const { t } = useTranslation();

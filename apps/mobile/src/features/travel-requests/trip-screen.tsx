@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { DraftGate, useDraftInAddress, useNewDraftId } from '@/features/documents/draft-gate';
+import { DraftGate, useDraftInAddress, useNewDraftId } from '@/features/documents/drafts/draft-gate';
 import { useMe } from '@/lib/session';
 import type { TripFields } from '@/lib/sync';
 import { asReturn, BLANK_LEG } from './itinerary';

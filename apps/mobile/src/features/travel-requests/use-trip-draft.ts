@@ -1,6 +1,6 @@
 import { toDecimal, tripEstimate, type TravelRequest } from '@defray/core';
 import { pick } from 'es-toolkit';
-import { useDraft } from '@/features/documents/use-draft';
+import { useDraft } from '@/features/documents/drafts/use-draft';
 import { useCompany } from '@/lib/session';
 import type { TripFields } from '@/lib/sync';
 import { BLANK_LEG } from './itinerary';

@@ -6,9 +6,9 @@ import type { View } from 'react-native';
 import { z } from 'zod';
 import { useBoundField } from '@/components/form';
 import { FormSheet, useSheetForm } from '@/components/form/form-sheet';
+import { MoveButtons } from '@/components/move-buttons';
 import { Icon, Panel, Row } from '@/components/ui';
 import { newId } from '@/lib/ids';
-import { MoveButtons } from '../move-buttons';
 
 export function CustomFieldList() {
   const { t } = useTranslation();

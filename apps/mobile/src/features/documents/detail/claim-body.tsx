@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Note, Panel, SectionHeader, Sheet, useWide } from '@/components/ui';
 import { ClaimAllocation } from '@/features/allocation/claim-allocation';
-import { useExpenseTypes } from '@/features/chart/use-expense-types';
 import { LineRow } from '@/features/lines/line-row';
+import { useLineName } from '@/features/lines/use-line-name';
 import { useLineAmendments } from '@/features/review/use-line-amendments';
 import { TripRow } from '@/features/travel-requests/trip-link';
 import { useTripRemarks } from '@/features/travel-requests/use-trip-remarks';
@@ -20,7 +20,7 @@ const FIRST_LINES = 30;
 
 export function ClaimBody({ document }: { document: Claim }) {
   const { t } = useTranslation();
-  const { typeOf } = useExpenseTypes();
+  const nameOf = useLineName();
   const [beside, setBeside] = useState(useWide());
   const [openId, setOpenId] = useState<string>();
   const [shown, setShown] = useState(FIRST_LINES);
@@ -73,7 +73,7 @@ export function ClaimBody({ document }: { document: Claim }) {
       <Sheet
         open={Boolean(chosen) && !beside}
         onClose={() => setOpenId(undefined)}
-        title={chosen?.merchant || typeOf(chosen?.typeId)?.name || t('documents.line.expense')}
+        title={nameOf(chosen)}
         footer={amendments.buttonsFor(chosen)}
       >
         {chosen && <FlagNotices document={document} line={chosen} />}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { SectionHeader } from '@/components/ui';
 import { BudgetNotices, BudgetPanel, budgetsOf } from '@/features/budgets/budget-panel';
 import { PaymentNotices } from '@/features/payments/payment-notices';
-import { PolicyLink } from '@/features/policy/policy-reader';
+import { PolicyLink } from '@/features/policy/policy-links';
 import { DocumentVouchers } from '@/features/review/document-vouchers';
 import { FlagNotices } from './flag-notices';
 import { ConfirmationNotice, ReturnNotice, RoundNotice } from './notices';

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile, Money, Panel, Row, SectionHeader, TextLink } from '@/components/ui';
 import { OffsetSummary } from '@/features/advances/offset-summary';
-import { FileRows } from '@/features/payments/file-rows';
+import { FileRows } from '@/features/files/file-rows';
 import { SwitchAccountSheet } from '@/features/payments/switch-account-sheet';
 import { useFormat } from '@/lib/format';
 import { howPaid } from '../account-text';

@@ -1,6 +1,7 @@
 import { daysBetween, INVOICE_FLAGS, type DocumentDetail, type ExpenseLine, type Flag } from '@defray/core';
 import { useTranslation } from 'react-i18next';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
+import { useLineName } from '@/features/lines/use-line-name';
 import { useRateWords } from '@/features/rates/use-rate-words';
 import { useInvoiceFlagText } from '@/features/lines/use-invoice-flag-text';
 import { useTripNotices } from '@/features/travel-requests/use-trip-notices';
@@ -20,7 +21,7 @@ export function useFlagText() {
   const { byTable } = useRateWords();
   const invoiceText = useInvoiceFlagText();
   const tripNotices = useTripNotices();
-  const nameOf = ({ merchant, typeId }: ExpenseLine) => merchant || (typeOf(typeId)?.name ?? t('lines.untitled'));
+  const nameOf = useLineName();
   const withReason = (text: string, reason: string) =>
     reason ? t('documents.notices.withReason', { text, reason }) : text;
 

@@ -17,34 +17,7 @@ type PreviewProps = {
   departmentIds?: Submission['costDepartmentIds'];
 };
 
-type SummaryProps = Pick<PreviewProps, 'people' | 'payout'> & {
-  /** What bears the cost, where that is not the charge-to person's department. */
-  targets?: string;
-};
-
 const MOST_NAMES = 3;
-
-/** One sentence: whose expense it is, who bears it, and who is paid to which account. */
-export function PeopleSummary({ people: { applicantId, chargeToId, payeeId }, payout, targets }: SummaryProps) {
-  const { t } = useTranslation();
-  const { myId, nameOf, within } = useNames();
-  const { departmentOf, isReady } = useDirectory();
-  if (!isReady) return null;
-
-  const how = payout?.isCash ? 'cash' : payout?.bank ? 'account' : 'paid';
-  return (
-    <Note icon="users">
-      {t(`people.summary.${payout ? how : 'unpaid'}`, {
-        whose:
-          applicantId === myId ? t('people.summary.yours') : t('people.summary.theirs', { name: nameOf(applicantId) }),
-        chargeTo: within(chargeToId),
-        department: targets ?? departmentOf(chargeToId)?.name,
-        payee: within(payeeId),
-        account: payout?.text,
-      })}
-    </Note>
-  );
-}
 
 /** Who will confirm and approve if it is submitted now. In a flexible flow, the user picks the approvers here. */
 export function RoutePreview({ kind, people, payout, amount, departmentIds }: PreviewProps) {

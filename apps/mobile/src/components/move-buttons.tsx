@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '@/components/ui';
+import { IconButton } from './ui';
 
 const STEPS = { up: -1, down: 1 };
 

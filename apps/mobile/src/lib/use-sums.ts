@@ -1,5 +1,5 @@
 import { sumOf, toDecimal, toMinor } from '@defray/core';
-import { useCompany } from '@/lib/session';
+import { useCompany } from './session';
 
 /** Exact sums of amounts in the home currency. */
 export function useSums() {

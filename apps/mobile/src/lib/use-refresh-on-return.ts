@@ -1,7 +1,7 @@
 import type { RouteName } from '@defray/core';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
-import { queryClient } from '@/lib/query';
+import { queryClient } from './query';
 
 /** A tab stays mounted while another is shown, so coming back to it would not read its route again. */
 export function useRefreshOnReturn(route: RouteName) {

@@ -2,8 +2,8 @@ import type { StoredFile } from '@defray/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panel, Row } from '@/components/ui';
-import { ReceiptThumbnail } from '@/features/files/receipt-thumbnail';
-import { ReceiptViewer } from '@/features/files/receipt-viewer';
+import { ReceiptThumbnail } from './receipt-thumbnail';
+import { ReceiptViewer } from './receipt-viewer';
 
 export function FileRows({ files, label }: { files: readonly StoredFile[]; label?: string }) {
   const { t } = useTranslation();

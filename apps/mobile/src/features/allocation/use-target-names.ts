@@ -3,7 +3,7 @@ import { compact } from 'es-toolkit';
 import { useDirectory } from '@/features/members/use-directory';
 import { useAll } from '@/lib/query';
 
-/** The department and the project that bear a trip, as "Sales · Atlas". */
+/** The department and the project that bear a cost, as "Sales · Atlas". */
 export function useTargetNames() {
   const { departmentsById } = useDirectory();
   const projects = useAll('listProjects').data;
