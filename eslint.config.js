@@ -34,6 +34,27 @@ const TOOLING = { group: ['**/dev/**', '**/e2e/**', '**/bench/**'], message: 'Th
 const APP = { group: ['@defray/mobile', '**/apps/mobile/**'], message: 'Share code through @defray/core.' };
 const SERVER = { group: ['@defray/server', '**/apps/server/**'], message: 'Share code through @defray/core.' };
 
+const HOLDS_TEXT = '/^(Text|NativeText|Banner|Note|Slot|[a-z].*)$/';
+const IN_VIEW = `JSXElement:not([openingElement.name.name=${HOLDS_TEXT}])`;
+const TEXT = ':matches(Literal[value=/./], TemplateLiteral, CallExpression[callee.name="t"])';
+const BROWSER_ONLY = ['localStorage', 'sessionStorage', 'navigator', 'location', 'document', 'crypto', 'confirm'];
+
+/** What works in a browser, where the app is tested, and fails on a phone. */
+const NOT_ON_PHONES = Object.entries({
+  'A phone draws text only inside <Text>.': [
+    `${IN_VIEW} > JSXText[value=/\\S/]`,
+    `${IN_VIEW} > JSXExpressionContainer > ${TEXT}`,
+    `${IN_VIEW} > JSXExpressionContainer > :matches(LogicalExpression, ConditionalExpression) > ${TEXT}`,
+  ],
+  'A length of 0 would be drawn as text. Compare it.': [
+    ':matches(JSXElement, JSXFragment) > JSXExpressionContainer > [operator="&&"]:matches([left.property.name="length"], [left.expression.property.name="length"])',
+  ],
+  'Hermes lacks this.': [
+    'MemberExpression[object.name="Intl"]:not([property.name=/^(Collator|DateTimeFormat|NumberFormat)$/])',
+    'MemberExpression[property.name=/^(toSorted|formatToParts|formatRange|fromAsync)$/]',
+  ],
+}).flatMap(([message, selectors]) => selectors.map((selector) => ({ selector, message })));
+
 const forbid = (files, ...patterns) => ({
   files: [files],
   ignores: TESTS,
@@ -53,6 +74,14 @@ export default defineConfig(
     },
   },
   { files: ['apps/mobile/src/**'], ...reactHooks.configs.flat.recommended },
+  {
+    files: ['{apps/mobile,packages/core}/src/**'],
+    ignores: [...TESTS, '**/*.web.*'],
+    rules: {
+      'no-restricted-syntax': ['error', ...NOT_ON_PHONES],
+      'no-restricted-globals': ['error', ...BROWSER_ONLY],
+    },
+  },
   { files: ['apps/mobile/*.js', ...TESTS], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: TESTS, languageOptions: { globals: globals.jest } },
   forbid('packages/core/src/**', APP, SERVER, { group: ['node:*'], message: 'Core is pure: it runs on phones too.' }),

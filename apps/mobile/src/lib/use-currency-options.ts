@@ -9,8 +9,8 @@ export function useCurrencyOptions() {
   return useMemo(() => {
     const common: Record<string, string> = t('format.currencies', { returnObjects: true });
     const first = Object.keys(common);
-    // Hermes has no display names, so a phone shows ISO's English ones for the rest.
     const names =
+      // eslint-disable-next-line no-restricted-syntax -- Without them, a phone shows ISO's English names for the rest.
       'DisplayNames' in Intl ? new Intl.DisplayNames(i18n.language, { type: 'currency', fallback: 'none' }) : undefined;
     return sortBy(CURRENCIES, [({ code }) => (code in common ? first.indexOf(code) : first.length)]).map(
       ({ code, name: isoName }) => {

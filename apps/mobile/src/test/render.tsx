@@ -1,11 +1,13 @@
-import { QueryClientProvider } from '@tanstack/react-query';
-import { configure, render } from '@testing-library/react-native';
+import { notifyManager, QueryClientProvider } from '@tanstack/react-query';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { UiProvider } from '@/components/ui';
 import { HomeCurrency } from '@/lib/format';
 import { queryClient } from '@/lib/query';
 
 // A module is compiled at its first use, which on a cold cache can fall within a wait.
 configure({ asyncUtilTimeout: 15_000 });
+// Replies arrive by themselves, and not only while a test waits for one.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 export function Providers({ children }) {
   return (
@@ -18,3 +20,9 @@ export function Providers({ children }) {
 }
 
 export const renderInApp = (element) => render(element, { wrapper: Providers });
+
+/** Presses the topmost button of this name, once there is one. */
+export async function press(name) {
+  const buttons = await screen.findAllByRole('button', { name });
+  await act(async () => void fireEvent.press(buttons.at(-1)));
+}

@@ -13,6 +13,7 @@ const TEXTS = ['Sample', SAMPLE_ID, '120.00', '2027-01-06', '2027-01-06T08:00:00
 /** Fields that must hold more than their schema says. */
 const BY_NAME = [
   [/^(home)?currency$/i, 'CNY'],
+  [/^changes$/, [{ field: 'amount', lineId: null, label: '', before: '90.00', after: '120.00', currency: 'CNY' }]],
   [/^timeZone$/, 'Asia/Shanghai'],
   [/^roles$/, ROLES],
   [/^(nextCursor|parentId)$/, null],
@@ -21,7 +22,7 @@ const BY_NAME = [
 
 /** A value that the schema takes, with every optional part present and one item in every list. */
 export function sampleOf(schema, name = '') {
-  const named = BY_NAME.find(([pattern]) => pattern.test(name));
+  const named = BY_NAME.find(([pattern, value]) => pattern.test(name) && schema.safeParse(value).success);
   if (named) return named[1];
 
   const { def } = schema;
@@ -51,5 +52,6 @@ export function answerEveryRead() {
     const schema = api.getDocument.reply.options.find(({ shape }) => shape.kind.value === kind);
     return { ...sampleOf(schema), id, status, actions: schema.shape.actions.element.options };
   });
+  answer('listGrades', [{ id: 'grade', name: 'Sample' }]);
   answer('getLine', { ...sampleOf(api.getLine.reply), claimId: null });
 }

@@ -16,10 +16,11 @@ jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
-// The real sheet, from the entry that Metro takes, since its own mock draws no footer. Two parts need native views.
+// The real sheet, from the entry that Metro takes, since its own mock draws no footer. Three parts need native views.
 jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet/src'),
   BottomSheetScrollView: require('react-native').ScrollView,
+  useBottomSheetScrollableCreator: () => undefined,
   BottomSheetBackdrop: () => null,
 }));
 // Class names become styles in Metro, which Jest does not run.

@@ -1,9 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { answer, requestsTo, signInAs } from '@/test/fake-server';
-import { renderInApp } from '@/test/render';
+import { press, renderInApp } from '@/test/render';
 import { BankAccountsScreen } from './bank-accounts-screen';
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('a mistyped IBAN is caught on the device, and one pasted with spaces is saved', async () => {
   await signInAs();

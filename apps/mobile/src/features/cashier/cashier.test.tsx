@@ -1,11 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { DocumentView } from '@/features/documents/detail/document-view';
 import { aClaim, joinColleagues } from '@/test/documents';
 import { answer, refusal, requestsTo } from '@/test/fake-server';
-import { renderInApp } from '@/test/render';
+import { press, renderInApp } from '@/test/render';
 import { PayableRow } from './payable-row';
-
-const press = async (name) => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 
 const owing = (outstanding) => [{ id: 'float', number: 'AD-2027-0007', reason: 'Fair', outstanding, reserved: '0.00' }];
 

@@ -1,10 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { aDepartment, joinColleagues } from '@/test/documents';
 import { answer, requestsTo } from '@/test/fake-server';
-import { renderInApp } from '@/test/render';
+import { press, renderInApp } from '@/test/render';
 import { DepartmentsScreen } from './departments-screen';
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 beforeEach(async () => {
   await joinColleagues(['admin']);

@@ -1,7 +1,7 @@
 import { DEFAULT_FARE_POLICY } from '@defray/core';
 import { screen, userEvent } from '@testing-library/react-native';
 import { answer, signInAs } from '@/test/fake-server';
-import { renderInApp } from '@/test/render';
+import { press, renderInApp } from '@/test/render';
 import { FlightCompare } from './flight-compare';
 
 const DATE = '2031-03-04';
@@ -29,8 +29,10 @@ function open(items, sources) {
   return onSettle;
 }
 
-const press = async (name) => userEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-const listed = () => screen.queryAllByText(/\d{4}\s\d+\sh/).map(({ children }) => /\w\w\d{4}/.exec(children[0])[0]);
+const listed = () =>
+  screen
+    .queryAllByText(/\d{4}\s\d+\sh/, { includeHiddenElements: true })
+    .map(({ children }) => /\w\w\d{4}/.exec(children[0])[0]);
 
 beforeEach(() => signInAs());
 

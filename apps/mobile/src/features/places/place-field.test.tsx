@@ -3,9 +3,6 @@ import { useState } from 'react';
 import { renderInApp } from '@/test/render';
 import { PlaceField } from './place-field';
 
-// With no layout to measure, FlashList would draw all the world's airports.
-jest.mock('@shopify/flash-list', () => ({ FlashList: jest.requireActual('react-native').FlatList }));
-
 async function searchFor(typed: string) {
   const chosen = jest.fn();
   function Form() {

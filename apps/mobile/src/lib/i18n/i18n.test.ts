@@ -5,7 +5,8 @@ import { resources } from '@/translations';
 import { setLanguage } from '../preferences';
 import { i18n } from '.';
 
-const PLURAL = /_(zero|one|two|few|many|other)$/;
+// The forms of English and Chinese. A key such as `too_many` is none.
+const PLURAL = /_(zero|one|other)$/;
 
 const textsOf = (language) => flattenObject(resources[language].translation);
 

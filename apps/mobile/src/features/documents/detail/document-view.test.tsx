@@ -3,14 +3,12 @@ import { setStringAsync } from 'expo-clipboard';
 import { queryClient } from '@/lib/query';
 import { aClaim, anEvent, joinColleagues } from '@/test/documents';
 import { answer, refusal, requestsTo } from '@/test/fake-server';
-import { renderInApp } from '@/test/render';
+import { press, renderInApp } from '@/test/render';
 import { DocumentView } from './document-view';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 const TO_DECIDE = { actions: ['approve', 'reject'] };
-
-const press = async (name) => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 
 async function open(changes) {
   const onNext = jest.fn();
@@ -66,7 +64,7 @@ test('a claim that changed behind an open sheet is not decided unseen, and the s
   answer('getDocument', aClaim({ ...TO_DECIDE, version: 6, round: 2, amount: '3000.00', timeline }));
   answer('rejectDocument', () => Promise.reject(refusal('stale_version')));
   await act(() => queryClient.refetchQueries());
-  await screen.findByText('¥3,000.00');
+  await screen.findByText('¥3,000.00', { includeHiddenElements: true });
   await press('Reject');
 
   const notice = await screen.findByText(/so nothing was done/);
