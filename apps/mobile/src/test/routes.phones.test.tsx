@@ -5,7 +5,7 @@ import { act, renderRouter, screen } from 'expo-router/testing-library';
 import { queryClient } from '@/lib/query';
 import { useSession } from '@/lib/session';
 import { ME, signInAs } from './fake-server';
-import { answerEveryRead, documentId, SAMPLE_ID, sampleOf } from './sample-replies';
+import { answerEveryCall, documentId, SAMPLE_ID, sampleOf } from './sample-replies';
 
 jest.unmock('expo-router');
 jest.mock('#push-gateway', () => () => ({ register: () => () => {}, onMessage: () => () => {} }));
@@ -15,7 +15,7 @@ jest.mock('expo-image-picker', () => ({ getPendingResultAsync: async () => null 
 
 const APP = path.join(__dirname, '../app');
 
-const SIGNED_OUT = ['/sign-in', '/sign-up'];
+const SIGNED_OUT = ['/sign-in', '/sign-up', '/forgot-password'];
 
 const tabs = (route, ...names) => [route, ...names.map((name) => `${route}?tab=${name}`)];
 
@@ -26,6 +26,7 @@ const ADDRESSES = {
   '/claims/[id]': [`/claims/${documentId('claim', 'draft')}`],
   '/documents/[id]': DOCUMENT_KINDS.map((kind) => `/documents/${documentId(kind, 'paid')}`),
   '/flights': [`/flights?trip=${documentId('travel_request', 'draft')}`],
+  '/join': ['/join?code=SAMPLE'],
   '/journal': tabs('/journal', 'batches', 'closing'),
   '/open': [`/open?company=${SAMPLE_ID}&next=/notifications`],
   '/policy/[version]': ['/policy/1'],
@@ -52,7 +53,7 @@ async function settle() {
 
 test.each(addresses)('%s shows its content', async (initialUrl) => {
   const complaints = jest.spyOn(console, 'error');
-  answerEveryRead();
+  answerEveryCall();
   await signInAs({ ...ME, id: SAMPLE_ID }, sampleOf(api.listCompanies.reply).items[0]);
   if (SIGNED_OUT.includes(initialUrl)) useSession.setState({ user: null, company: null });
 

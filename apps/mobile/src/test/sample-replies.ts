@@ -41,10 +41,9 @@ export function sampleOf(schema, name = '') {
   return found;
 }
 
-/** Answers every read with a reply made from the contract, so that a new route needs no fixture. */
-export function answerEveryRead() {
-  for (const [name, { method, reply, events }] of Object.entries(api))
-    if (method === 'GET' && reply && !events) answer(name, sampleOf(reply));
+/** Answers every call with a reply made from the contract, so that a new route needs no fixture. */
+export function answerEveryCall() {
+  for (const [name, { reply, events }] of Object.entries(api)) if (reply && !events) answer(name, sampleOf(reply));
 
   answer('listFlows', DEFAULT_FLOWS);
   answer('getDocument', ({ params: { id } }) => {

@@ -19,8 +19,7 @@ export function useStepText() {
       if (step.by === 'role') return upperFirst(t(`documents.anyOf.${step.role}`));
       return step.by === 'member' ? nameOf(step.userId) : t(`flows.by.${step.by}.label`);
     },
-    threshold: ({ above }: FlowStep) =>
-      above && t('flows.above', { amount: format.money(above, undefined, { trim: true }) }),
+    threshold: ({ above }: FlowStep) => above && t('flows.above', { amount: format.shortMoney(above) }),
   };
 }
 

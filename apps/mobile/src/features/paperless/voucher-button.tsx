@@ -1,15 +1,14 @@
 import type { DocumentDetail } from '@defray/core';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { IconButton, toast } from '@/components/ui';
-import { useErrorText } from '@/lib/api';
+import { IconButton } from '@/components/ui';
 import { queryClient, scriptQuery } from '@/lib/query';
+import { toastError } from '@/lib/toast-error';
 
 const VOUCHER = scriptQuery('voucher', () => import('./print-voucher'));
 
 export function VoucherButton({ document }: { document: DocumentDetail }) {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const {
     data: script,
     isPending,
@@ -18,7 +17,7 @@ export function VoucherButton({ document }: { document: DocumentDetail }) {
     reset,
   } = useMutation({
     mutationFn: () => queryClient.fetchQuery(VOUCHER),
-    onError: (error) => toast(errorText(error), { tone: 'danger' }),
+    onError: toastError,
   });
   return (
     <>

@@ -18,12 +18,12 @@ import {
   toast,
 } from '@/components/ui';
 import { exitCompany } from '@/features/companies/exit-company';
-import { useRefreshOnReturn } from '@/features/documents/use-refresh-on-return';
 import { client, useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
 import { useRoute } from '@/lib/query';
 import { useCompany } from '@/lib/session';
 import { useRecords } from '@/lib/sync';
+import { useRefreshOnReturn } from '@/lib/use-refresh-on-return';
 
 const GROUPS = [
   { group: 'owed', icon: 'hand-coins', tone: 'danger' },

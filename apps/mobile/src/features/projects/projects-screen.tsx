@@ -2,20 +2,18 @@ import { ADMINS, type Project } from '@defray/core';
 import { partition } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, IconTile, List, Row, Screen, SearchField } from '@/components/ui';
+import { Button, EmptyState, IconTile, List, NoMatch, Row, Screen, SearchField } from '@/components/ui';
 import { useAccounts } from '@/features/crm/use-accounts';
 import { RoleGate } from '@/features/settings/role-gate';
-import { useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
-import { useAll } from '@/lib/query';
+import { useAll, useListProps } from '@/lib/query';
 import { search } from '@/lib/search';
 import { ProjectSheet } from './project-sheet';
 
 export function ProjectsScreen() {
   const { t } = useTranslation();
   const format = useFormat();
-  const errorText = useErrorText();
-  const { data: projects, error, refetch } = useAll('listProjects');
+  const { items: projects, ...list } = useListProps(useAll('listProjects'));
   const { nameOf } = useAccounts();
   const [query, setQuery] = useState('');
   const [open, setOpen] = useState<{ project?: Project }>();
@@ -34,6 +32,7 @@ export function ProjectsScreen() {
         footer={any && <Button {...add} icon="plus" className="flex-1" />}
       >
         <List
+          {...list}
           items={found && partition(found, ({ active }) => active).flat()}
           keyOf={({ id }) => id}
           sectionOf={({ active }) => (active ? undefined : t('projects.closed'))}
@@ -43,7 +42,7 @@ export function ProjectsScreen() {
               leading={<IconTile name="folder-kanban" tone={project.active ? 'info' : 'muted'} />}
               title={project.name}
               subtitle={project.crmAccountId && nameOf(project.crmAccountId)}
-              value={project.budget && format.money(project.budget, undefined, { trim: true })}
+              value={project.budget && format.shortMoney(project.budget)}
               badge={!project.budget && t('departments.noBudget')}
               chevron
               onPress={() => setOpen({ project })}
@@ -51,13 +50,11 @@ export function ProjectsScreen() {
           )}
           empty={
             any ? (
-              <EmptyState icon="search" tone="muted" title={t('common.noMatch', { query })} />
+              <NoMatch query={query} />
             ) : (
               <EmptyState icon="folder-kanban" title={t('projects.empty')} message={t('projects.hint')} action={add} />
             )
           }
-          error={error ? errorText(error) : undefined}
-          onRefresh={refetch}
         />
         {open && <ProjectSheet {...open} onClose={() => setOpen(undefined)} />}
       </Screen>

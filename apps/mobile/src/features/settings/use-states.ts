@@ -1,10 +1,10 @@
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useTimeZoneOptions } from '@/features/companies/time-zones';
-import { useRefreshOnReturn } from '@/features/documents/use-refresh-on-return';
 import { useFormat } from '@/lib/format';
 import { useRoute } from '@/lib/query';
 import { useCompany } from '@/lib/session';
+import { useRefreshOnReturn } from '@/lib/use-refresh-on-return';
 
 type Counted =
   | 'members'

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { createElement, useEffect, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorState, Screen, SkeletonRows } from '@/components/ui';
-import { useErrorText } from '@/lib/api';
+import { Pending } from '@/components/pending';
+import { Screen } from '@/components/ui';
 import { queryClient, scriptQuery } from '@/lib/query';
 import type * as Screens from './later-screens';
 
@@ -21,12 +21,11 @@ export function useLaterScreensAhead() {
 export const laterScreen = (name: keyof typeof Screens) =>
   function LaterScreen() {
     const { t } = useTranslation();
-    const errorText = useErrorText();
     const { data: screens, error, refetch } = useQuery(SCRIPT);
     if (screens) return createElement(screens[name] as ComponentType);
     return (
       <Screen title={t('common.loading')} back="/">
-        {error ? <ErrorState message={errorText(error)} onRetry={refetch} /> : <SkeletonRows />}
+        {<Pending error={error} onRetry={refetch} />}
       </Screen>
     );
   };
