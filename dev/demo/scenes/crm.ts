@@ -23,8 +23,23 @@ const DEALS = [
   [1, 'Valve sensor trial', GULF, exporter.name, 18_000, 'AED'],
 ] as const;
 
+const VISITS = [
+  [33, 'salesLeader', 'Shenzhen Metro sensors', '深圳地铁现场勘察', '鹏城租车', '4860.00'],
+  [6, 'salesperson', '成都水务二期', '成都水务验收', '蓉城租车', '2380.00'],
+] as const;
+
 /** One owner and three accounts are still to match, and one deal waits for its rate. */
 export const crm: Scene = (demo) => {
+  for (const [daysAgo, part, project, title, merchant, fare] of VISITS) {
+    const filer = demo.people[part];
+    demo.file(daysAgo, filer, async () => {
+      const targetId = (await filer.listProjects()).items.find(({ name }) => name === project)?.id ?? '';
+      return demo.draft(filer, { title, allocations: [{ targetType: 'project', targetId, ratio: '100' }] }, [
+        { type: 'Taxi', merchant, items: { Charter: fare } },
+      ]);
+    });
+  }
+
   const heading = 'Record ID,Deal Name,Account ID,Account Name,Deal Owner,Amount,Currency,Close Date,Stage';
   for (const [index, [daysAgo, ...deal]] of DEALS.entries())
     demo.at(daysAgo, () =>

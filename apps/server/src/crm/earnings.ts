@@ -1,7 +1,7 @@
 import { fields, toDecimal } from '@defray/core';
 import type { LinesQuery, Minor, Page, PageQuery, ReportLine, ReportQuery } from '@defray/core';
 import { Injectable } from '@nestjs/common';
-import sql, { empty, raw } from 'sql-template-tag';
+import sql, { empty, raw, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 import { Database } from '../platform/database/database';
 import type { Caller } from '../platform/http/caller';
@@ -27,19 +27,21 @@ const position = z.tuple([fields.calendarDate, fields.text(300)]);
 function dealsIn(caller: Caller, query: LinesQuery) {
   const { companyId } = caller;
   const { from, to } = spanOf(query);
-  const projects = sql`min(id::text)::uuid AS id FROM projects WHERE company_id = ${companyId}`;
+  const soleProjectBy = (key: Sql) => sql`(
+    SELECT jsonb_object_agg(key, id) FROM (
+      SELECT ${key} AS key, min(id::text) AS id FROM projects
+      WHERE company_id = ${companyId} AND crm_account_id IS NOT NULL GROUP BY 1 HAVING count(*) = 1) sole)`;
   return sql`(
       SELECT d.*, d.account_id AS customer_id, a.name AS account, o.name AS owner, m.department_id,
         o.user_id AS charge_to_id, o.user_id AS applicant_id, o.user_id AS payee_id,
-        coalesce(sole.id, named.id) AS project_id
+        coalesce(
+          ${soleProjectBy(sql`crm_account_id`)} ->> d.account_id,
+          ${soleProjectBy(sql`crm_account_id || chr(31) || lower(name)`)} ->> (d.account_id || chr(31) || lower(d.name))
+        )::uuid AS project_id
       FROM deals d
         LEFT JOIN crm_accounts a ON (a.company_id, a.source, a.id) = (d.company_id, d.source, d.account_id)
         LEFT JOIN crm_owners o ON (o.company_id, o.source, o.id) = (d.company_id, d.source, d.owner_id)
-        LEFT JOIN members m ON (m.company_id, m.user_id) = (d.company_id, o.user_id)
-        LEFT JOIN (SELECT crm_account_id, ${projects} GROUP BY 1 HAVING count(*) = 1) sole
-          ON sole.crm_account_id = d.account_id
-        LEFT JOIN (SELECT crm_account_id, lower(name) AS name, ${projects} GROUP BY 1, 2 HAVING count(*) = 1) named
-          ON (named.crm_account_id, named.name) = (d.account_id, lower(d.name))) deals
+        LEFT JOIN members m ON (m.company_id, m.user_id) = (d.company_id, o.user_id)) deals
     WHERE company_id = ${companyId} AND source = ${countedSource(companyId)} AND closed_on BETWEEN ${from} AND ${to}
       AND ${meetsAll(matchesOf(caller, query))}`;
 }

@@ -34,11 +34,13 @@ export class Parties {
 
   list<Role extends keyof Listed>(companyId: string, role: Role, source: DealSource | Sql = countedSource(companyId)) {
     const own = sql`company_id = ${companyId} AND source = ${source}`;
+    // Counted once into an object. Just after an import the planner knows no sizes, and a join would count for each row.
+    const counts = sql`
+      SELECT jsonb_object_agg(id, count) FILTER (WHERE id IS NOT NULL)
+      FROM (SELECT ${raw(`${role}_id`)} AS id, count(*) FROM deals WHERE ${own} GROUP BY 1) won`;
     return this.db.rows<Listed[Role]>(sql`
-      SELECT id, name, coalesce(deals, 0) AS deals ${role === 'owner' ? sql`, user_id` : empty}
-      FROM ${raw(`crm_${role}s`)}
-        LEFT JOIN (SELECT ${raw(`${role}_id`)} AS id, count(*) AS deals FROM deals WHERE ${own} GROUP BY 1) won USING (id)
-      WHERE ${own} ORDER BY deals DESC, name, id`);
+      SELECT id, name, coalesce(((${counts}) ->> id)::int, 0) AS deals ${role === 'owner' ? sql`, user_id` : empty}
+      FROM ${raw(`crm_${role}s`)} WHERE ${own} ORDER BY deals DESC, name, id`);
   }
 
   async accountNames(companyId: string): Promise<Map<string, string>> {

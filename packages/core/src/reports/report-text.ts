@@ -21,7 +21,7 @@ const DATED = {
   },
 };
 
-const EARNED = { en: 'Won deals, beside {{spent}}', zh: '已赢单的商机，对比{{spent}}' };
+const EARNED = { en: 'Won deals; {{spent}}', zh: '已赢单的商机，对比{{spent}}' };
 
 const UNCONVERTED = {
   en: 'Not counted, for lack of an exchange rate: deals worth {{amounts}}',

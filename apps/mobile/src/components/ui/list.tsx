@@ -29,6 +29,8 @@ type ListProps<Item> = {
   loadingMore?: boolean;
   header?: ReactNode;
   footer?: ReactNode;
+  /** 0 where no row can be pressed, so that a keyboard can still scroll it. */
+  tabIndex?: 0;
 };
 
 type Cell<Item> = { key: string; heading: string } | { key: string; item: Item; position: RowPosition };
@@ -102,6 +104,7 @@ export function List<Item>(props: ListProps<Item>) {
         onEndReached={() => loadingMore || onEndReached?.()}
         onEndReachedThreshold={1}
         maintainVisibleContentPosition={FOLLOW_TOP}
+        tabIndex={props.tabIndex}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={GUTTERS}
         {...useRefresh(onRefresh)}

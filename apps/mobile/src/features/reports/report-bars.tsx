@@ -19,6 +19,7 @@ export type ReportBodyProps = { view: ReportView; report: Report; shown: number 
 export function ReportBars({ view, report, shown }: ReportBodyProps) {
   const { t } = useTranslation();
   const { nameOf, legendOf, costOf } = useReportWords(view);
+  const isSales = view.query.report === 'sales';
   const shapesOf = shapesFor(view, report.rows);
 
   return (
@@ -28,7 +29,7 @@ export function ReportBars({ view, report, shown }: ReportBodyProps) {
           <Pressable
             key={row.id}
             role="button"
-            onPress={() => openLines(view, row)}
+            onPress={() => openLines(view, row, isSales && !Number(row.amount) ? 'spending' : undefined)}
             className="min-h-11 gap-1 px-3.5 py-2 active:bg-rule web:-outline-offset-2 web:hover:bg-rule/40"
           >
             <View className="flex-row flex-wrap items-center justify-end gap-x-2.5">
@@ -37,7 +38,7 @@ export function ReportBars({ view, report, shown }: ReportBodyProps) {
             </View>
             <Shapes {...shapesOf(row)} width="100%" />
             {row.budget && <BudgetLine use={row.budget} />}
-            {view.query.report === 'sales' && (
+            {isSales && (
               <Text variant="secondary" tabular>
                 {costOf(row)}
               </Text>

@@ -69,6 +69,7 @@ export function ReportLinesScreen() {
       <List
         {...list}
         keyOf={({ id }) => id}
+        tabIndex={0}
         sectionOf={sectionOf}
         renderItem={(line, position) =>
           line.deal ? (
