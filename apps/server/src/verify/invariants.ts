@@ -2,6 +2,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import { monthlyTotalsOf, TOTALS_KEY } from '../shares/monthly-totals';
 import { SPENT_ON_TRIP } from '../travel-requests/trip-shares';
 import { MONEY_INVARIANTS } from './money-invariants';
+import { STRAY_REFERENCES } from './references';
 
 const BEYOND_DRAFT = sql`d.kind = 'claim' AND d.status NOT IN ('draft', 'closed')`;
 
@@ -24,6 +25,10 @@ export const INVARIANTS: Record<string, Sql> = {
       UNION ALL SELECT company_id, line_id, -amount FROM cost_shares WHERE source = 'line'
     ) both_sides GROUP BY company_id, id HAVING sum(amount) <> 0`,
 
+  'A claim’s unpaid shares are at its own stage': sql`
+    SELECT d.id FROM cost_shares s JOIN documents d ON d.company_id = s.company_id AND d.id = s.record_id
+    WHERE s.stage <> 'paid' AND (s.stage = 'approved') <> (d.status = 'approved')`,
+
   'A trip’s share is what is left of its estimate': sql`
     SELECT s.record_id AS id FROM cost_shares s
       JOIN documents d ON d.company_id = s.company_id AND d.id = s.record_id
@@ -44,6 +49,12 @@ export const INVARIANTS: Record<string, Sql> = {
       ${monthlyTotalsOf(sql`(SELECT *, -1 AS sign FROM cost_shares)`)}
       UNION ALL SELECT ${TOTALS_KEY}, amount FROM monthly_totals
     ) both_sides GROUP BY ${TOTALS_KEY} HAVING sum(amount) <> 0`,
+
+  'Every grouping has the same total': sql`
+    SELECT concat_ws(' ', company_id, basis, stage, source, month) AS id FROM (
+      SELECT company_id, basis, stage, source, month, sum(amount) AS total FROM monthly_totals
+      GROUP BY company_id, basis, stage, source, month, dimension
+    ) groupings GROUP BY company_id, basis, stage, source, month HAVING min(total) <> max(total)`,
 
   'Each day’s paid shares equal the ledger’s costs': sql`
     SELECT concat_ws(' ', company_id, date) AS id FROM (
@@ -71,21 +82,28 @@ export const INVARIANTS: Record<string, Sql> = {
     GROUP BY company_id, invoice_key HAVING count(*) > 1`,
 
   'An active member can act on every waiting document': sql`
-    SELECT d.id FROM documents d
-    WHERE (d.status IN ('submitted', 'in_approval') OR (d.status = 'approved' AND d.kind <> 'travel_request'))
-      AND NOT EXISTS (
-        SELECT FROM members m WHERE m.company_id = d.company_id AND m.user_id = ANY(d.waiting_on) AND m.status = 'active')`,
+    SELECT id FROM documents WHERE (waiting_on <> '{}')
+      <> (status IN ('submitted', 'in_approval') OR (status = 'approved' AND kind <> 'travel_request'))
+    UNION SELECT d.id FROM documents d CROSS JOIN unnest(d.waiting_on) awaited
+      LEFT JOIN members m ON m.company_id = d.company_id AND m.user_id = awaited AND m.status = 'active'
+    WHERE d.waiting_on <> '{}' AND (m.user_id IS NULL OR NOT CASE d.status
+      WHEN 'approved' THEN m.roles && '{cashier,admin}'
+      ELSE d.steps @> jsonb_build_array(
+        jsonb_build_object('round', d.round, 'decision', 'pending', 'approverIds', ARRAY[awaited])) END)`,
 
-  'A document’s policy and a type’s grades are of their own company': sql`
-    SELECT d.id FROM documents d WHERE d.policy_version IS NOT NULL
-      AND NOT EXISTS (SELECT FROM policies p WHERE p.company_id = d.company_id AND p.version = d.policy_version)
-    UNION ALL SELECT t.id FROM expense_types t, jsonb_object_keys(t.grade_limits) AS grade_id
-    WHERE NOT EXISTS (SELECT FROM grades g WHERE g.company_id = t.company_id AND g.id = grade_id::uuid)`,
+  'Only an admin is ever asked to approve or pay their own document': sql`
+    SELECT d.id FROM documents d JOIN members m ON m.company_id = d.company_id AND m.user_id = ANY(d.waiting_on)
+    WHERE d.waiting_on <> '{}' AND d.status <> 'submitted' AND NOT 'admin' = ANY(m.roles)
+      AND m.user_id IN (d.filed_by_id, d.applicant_id, d.payee_id)`,
+
+  'No document has skipped approval': sql`
+    SELECT id FROM documents WHERE status IN ('approved', 'paid', 'repaid') AND (
+      steps @> jsonb_build_array(jsonb_build_object('round', round, 'decision', 'pending'))
+      OR NOT steps @> jsonb_build_array(jsonb_build_object('round', round, 'decision', 'approved', 'kind', 'approve')))
+    EXCEPT SELECT document_id FROM journal_entries WHERE kind = 'opening'`,
 
   'Every company has an admin': sql`
     SELECT id FROM companies EXCEPT SELECT company_id FROM members WHERE status = 'active' AND 'admin' = ANY(roles)`,
 
-  'Every receipt is a file of its own company': sql`
-    SELECT l.id FROM expense_lines l, jsonb_to_recordset(l.receipts) AS receipt (id uuid)
-    WHERE NOT EXISTS (SELECT FROM files f WHERE f.company_id = l.company_id AND f.id = receipt.id)`,
+  'Whatever a row names is of its own company': STRAY_REFERENCES,
 };
