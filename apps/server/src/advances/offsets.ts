@@ -32,7 +32,9 @@ export type AdvancesById = ReadonlyMap<string, DocumentEntity>;
 /** Only the payee's advances are offset, whoever applied for the claim. */
 function advanceOf(advances: AdvancesById, { kind, payeeId }: DocumentEntity, { advanceId }: Offset) {
   const advance = advances.get(advanceId);
-  return kind === 'claim' && advance?.applicantId === payeeId ? advance : refuse('advance_of_another', { field });
+  return kind === 'claim' && advance?.applicantId === payeeId && advance.round > 0
+    ? advance
+    : refuse('advance_of_another', { field });
 }
 
 /** As a claim keeps them. */
@@ -83,6 +85,7 @@ export class Offsets {
   /** A draft may name more than is outstanding, or 0 for an advance that its author chose not to offset. */
   async forDraft(caller: Caller, draft: DocumentEntity, choice: OffsetChoice): Promise<NamedOffset[]> {
     const order = { document: draft, offsets: await this.read(caller, draft, choice) };
+    if (order.offsets === draft.offsets) return draft.offsets;
     return namedOffsets(order, await this.advancesOf(caller, [order]));
   }
 

@@ -8,7 +8,6 @@ import {
   openTargets,
   refusalOfAllocation,
   refusalOfClaim,
-  refusalOfEntries,
   rescaled,
   withAmounts,
   type Claim,
@@ -18,6 +17,7 @@ import {
 } from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import { pick } from 'es-toolkit';
+import sql from 'sql-template-tag';
 import { Offsets, presentOffsets } from '../advances/offsets';
 import { BudgetChecks } from '../budgets/budget-checks';
 import { ExpenseTypesService } from '../chart/expense-types.service';
@@ -28,6 +28,7 @@ import type { KindHandler, Submitted } from '../documents/kind-handler';
 import { ClaimLines } from '../lines/claim-lines';
 import type { ExpenseLineEntity } from '../lines/expense-line.entity';
 import { presentLine } from '../lines/present-line';
+import { Repricing } from '../lines/repricing';
 import type { Caller } from '../platform/http/caller';
 import { enforce, refuse } from '../platform/refused';
 import { ProjectsService } from '../projects/projects.service';
@@ -44,6 +45,7 @@ export class ClaimsService implements KindHandler {
     private readonly drafts: DraftsService,
     private readonly views: DocumentViews,
     private readonly lines: ClaimLines,
+    private readonly repricing: Repricing,
     private readonly shares: SharesService,
     private readonly budgets: BudgetChecks,
     private readonly trips: TripLinks,
@@ -58,7 +60,7 @@ export class ClaimsService implements KindHandler {
       const claim = { ...draft, typedTitle, travelRequestId };
       if (travelRequestId !== draft.travelRequestId) await this.trips.check(caller, claim);
       const { allocationMode = draft.allocationMode, allocations = draft.allocations } = changes;
-      enforce(refusalOfEntries(allocations, caller.company.homeCurrency));
+      await this.projects.checkEntries(caller, allocations);
       return {
         typedTitle,
         travelRequestId,
@@ -122,6 +124,7 @@ export class ClaimsService implements KindHandler {
     if (claim.status === 'approved') await this.shares.advance(claim, { stage: 'approved' });
     if (claim.status === 'draft') {
       await this.lines.thaw(claim);
+      await this.repricing.catchUp(caller, sql`claim_id = ${claim.id}`);
       await this.tripShares.around(caller, claim, () => this.shares.replace(claim, []));
     }
   }

@@ -130,10 +130,10 @@ export class DirectPaymentsService implements OnModuleInit {
 
   async reverse(caller: Caller, id: string, reason: string): Promise<string> {
     const payment = await this.lock(caller, id);
-    await this.tripShares.around(caller, payment, () =>
-      this.shares.reverse(payment, caller.today, { stillOwed: false }),
-    );
-    await this.ledger.reverse(caller, payment.entryId, reason);
+    await this.tripShares.around(caller, payment, async () => {
+      await this.shares.reverse(payment, caller.today, { stillOwed: false });
+      await this.ledger.reverse(caller, payment.entryId, reason);
+    });
     await this.db.manager.update(
       DirectPaymentEntity,
       { companyId: caller.companyId, id },

@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { ChartModule } from '../chart/chart.module';
 import { DocumentsModule } from '../documents/documents.module';
 import { FilesModule } from '../files/files.module';
+import { ProjectsModule } from '../projects/projects.module';
 import { RatesModule } from '../rates/rates.module';
 import { ClaimLines } from './claim-lines';
 import { LineAccess } from './line-access';
@@ -12,9 +13,9 @@ import { LinesService } from './lines.service';
 import { Repricing } from './repricing';
 
 @Module({
-  imports: [FilesModule, ChartModule, RatesModule, DocumentsModule],
+  imports: [ProjectsModule, FilesModule, ChartModule, RatesModule, DocumentsModule],
   controllers: [LinesController],
   providers: [ClaimLines, LineAccess, LineAppraisal, LineInvoices, LinesService, Repricing],
-  exports: [ClaimLines],
+  exports: [ClaimLines, Repricing],
 })
 export class LinesModule {}

@@ -4,7 +4,6 @@ import {
   habitsOf,
   invoiceKeyOf,
   peopleServedBy,
-  refusalOfEntries,
   refusalOfFilingFor,
   refusalOfLineAmounts,
   type ExpenseLine,
@@ -25,6 +24,7 @@ import type { Caller } from '../platform/http/caller';
 import { pageOf, readCursor } from '../platform/http/paging';
 import { checkVersion } from '../platform/http/versions';
 import { enforce, onViolation, refuse } from '../platform/refused';
+import { ProjectsService } from '../projects/projects.service';
 import { MissingRates } from '../rates/missing-rates';
 import { readCardAmount } from './card-amount';
 import { ClaimLines, fitsOn } from './claim-lines';
@@ -50,6 +50,7 @@ export class LinesService {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
+    private readonly projects: ProjectsService,
     private readonly charts: Charts,
     private readonly files: FilesService,
     private readonly missingRates: MissingRates,
@@ -100,11 +101,12 @@ export class LinesService {
         subjectId: null,
         taxDeductible: false,
         overBy: null,
-        createdById: userId,
         createdAt: this.clock.now(),
       }),
       ...entered,
       ...(await this.appraisal.priceOf(caller, entered)),
+      // Whoever hands an expense over has recorded it for its new owner, and so still sees it.
+      createdById: before?.ownerId === entered.ownerId ? before.createdById : userId,
       claimId: draft && fitsOn(draft, entered) ? draft.id : null,
       version: (before?.version ?? 0) + 1,
     };
@@ -156,7 +158,7 @@ export class LinesService {
       enforce(caller.directory.refusalOfMember(userId, 'customValues', { mayHaveLeft: true }));
     for (const userId of plain.sharedWithIds)
       enforce(caller.directory.refusalOfMember(userId, 'sharedWithIds', { mayHaveLeft: true }));
-    enforce(refusalOfEntries(plain.allocations, caller.company.homeCurrency));
+    await this.projects.checkEntries(caller, plain.allocations);
     return {
       date,
       ...plain,

@@ -1,5 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { isEqual } from 'es-toolkit';
+import { compact, isEqual } from 'es-toolkit';
 import sql, { type Sql } from 'sql-template-tag';
 import { ChartStore } from '../chart/chart-store';
 import { Charts } from '../chart/charts';
@@ -36,10 +36,20 @@ export class Repricing implements OnModuleInit {
     });
   }
 
+  /** For expenses that were frozen until now, and so missed whatever changed meanwhile. */
+  async catchUp(caller: Caller, thawed: Sql): Promise<void> {
+    const { types } = await this.charts.of(caller.company);
+    const priced = sql`${thawed} AND (currency <> ${caller.company.homeCurrency} OR unit_rate IS NOT NULL)`;
+    await this.revise(caller, priced, async (line) => {
+      await this.appraisal.follow(caller, line, types.get(line.typeId ?? ''));
+      Object.assign(line, await this.appraisal.priceOf(caller, line));
+    });
+  }
+
   private async revise(caller: Caller, concerned: Sql, update: (line: ExpenseLineEntity) => Promise<unknown>) {
     const { companyId } = caller;
     const open = sql`subject_id IS NULL AND ${concerned}`;
-    const drafts = await this.documents.lockAll(
+    await this.documents.lockAll(
       companyId,
       sql`id IN (SELECT claim_id FROM expense_lines WHERE company_id = ${companyId} AND ${open})`,
     );
@@ -53,7 +63,9 @@ export class Repricing implements OnModuleInit {
     }
     await this.appraisal.store(companyId, changed);
 
-    const touched = new Set(changed.map(({ claimId }) => claimId));
-    for (const draft of drafts) if (touched.has(draft.id)) await this.claimLines.refresh(caller, draft);
+    // Looked up again, as an expense may have been filed while this waited for its lock.
+    const claimIds = compact(changed.map(({ claimId }) => claimId));
+    for (const draft of await this.documents.findAll(companyId, claimIds, { lock: true }))
+      await this.claimLines.refresh(caller, draft);
   }
 }

@@ -131,7 +131,9 @@ export class PayRunsService {
       ...orders.map(({ document }) => ({ document, changes: { payRunId: null } })),
       ...reservations(orders, advances, -1),
     ]);
-    return { run, orders };
+    // An offset that takes nothing reserves nothing, so its advance may have been settled or reversed since.
+    const stands = ({ advanceId }: { advanceId: string }) => advances.get(advanceId)?.status === 'paid';
+    return { run, orders: orders.map((order) => ({ ...order, offsets: order.offsets.filter(stands) })) };
   }
 
   private async close(caller: Caller, { companyId, id }: PayRunEntity, after: Partial<PayRunEntity>) {

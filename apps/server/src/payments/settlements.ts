@@ -1,5 +1,5 @@
 import { balanceAfter, personPosting, refusalOfAmount, refusalOfSettling, toDecimal, toMinor } from '@defray/core';
-import type { Balance, Minor, RepaymentInput, RepaymentMethod } from '@defray/core';
+import type { Minor, RepaymentInput, RepaymentMethod } from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import { groupBy } from 'es-toolkit';
 import sql from 'sql-template-tag';
@@ -20,7 +20,7 @@ export interface Settlement {
   advanceId: string;
   kind: 'offset' | 'repayment' | 'write_off';
   amount: Minor;
-  /** What it did to the amount due, which a reversal undoes. */
+  /** What it adds to the amount due, as far as that stays between nothing and what is outstanding. */
   dueChange: Minor;
   method: RepaymentMethod | null;
   reference: string;
@@ -61,21 +61,15 @@ export class Settlements {
   ): Promise<DocumentMove[]> {
     if (settlements.length === 0) return [];
     const byAdvance = groupBy(settlements, ({ advanceId }) => advanceId);
-    const rows: object[] = [];
     const moves = advances.flatMap((advance): DocumentMove[] => {
       const own = byAdvance[advance.id] ?? [];
-      let balance: Balance = advance;
-      for (const settlement of own) {
-        const after = balanceAfter(balance, settlement.amount, settlement.dueChange);
-        rows.push({ ...settlement, companyId: company.id, dueChange: after.due - balance.due, reversed: false });
-        balance = { ...balance, ...after };
-      }
       if (!own[0]) return [];
-      const { outstanding, due } = balance;
+      const { outstanding, due } = balanceAfter(advance, own);
       const status = outstanding > 0 ? 'paid' : own[0].kind === 'write_off' ? 'closed' : 'repaid';
       const note = { amount: toDecimal(advance.outstanding - outstanding, company.homeCurrency) };
       return [{ document: advance, type: EVENTS[own[0].kind], changes: { outstanding, due, status }, note }];
     });
+    const rows = settlements.map((settlement) => ({ ...settlement, companyId: company.id, reversed: false }));
     await this.db.rows(sql`INSERT INTO settlements SELECT * FROM ${rowsOf('settlements', rows)}`);
     return moves;
   }
@@ -99,11 +93,18 @@ export class Settlements {
     const undone = await this.db.rows<Settlement>(
       sql`UPDATE settlements SET reversed = true WHERE company_id = ${company.id} AND entry_id = ${entryId} RETURNING *`,
     );
+    if (undone.length === 0) return [];
+    // What is due depends on the order of settlements, so it is worked out again from those that stand.
+    const standing = await this.db.rows<Settlement>(sql`
+      SELECT s.* FROM settlements s JOIN journal_entries e ON e.company_id = s.company_id AND e.id = s.entry_id
+      WHERE s.company_id = ${company.id} AND s.advance_id = ANY(${advances.map(({ id }) => id)}) AND NOT s.reversed
+      ORDER BY e.number`);
     return advances.flatMap((advance) =>
       undone
         .filter(({ advanceId }) => advanceId === advance.id)
-        .map(({ amount, dueChange }): DocumentMove => {
-          const balance = balanceAfter(advance, -amount, -dueChange);
+        .map(({ amount }): DocumentMove => {
+          const own = standing.filter(({ advanceId }) => advanceId === advance.id);
+          const balance = balanceAfter({ outstanding: advance.amount, due: 0 }, own);
           return {
             document: advance,
             type: 'settlement_reversed',

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { toDecimal, type Project, type ProjectChanges } from '@defray/core';
+import { refusalOfEntries, toDecimal, type Allocation, type Project, type ProjectChanges } from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import { readHomeAmount } from '../companies/home-amount';
 import { RevisionCache, Revisions } from '../companies/revisions';
 import { Database } from '../platform/database/database';
 import { Events } from '../platform/events/events';
 import type { Caller } from '../platform/http/caller';
-import { onViolation, refuse } from '../platform/refused';
+import { enforce, onViolation, refuse } from '../platform/refused';
 import { ProjectEntity } from './project.entity';
 
 @Injectable()
@@ -31,6 +31,17 @@ export class ProjectsService {
 
   async view(caller: Caller, id: string): Promise<Project> {
     return (await this.list(caller)).find((project) => project.id === id) ?? refuse('not_found');
+  }
+
+  /** For any split that is stored. A draft's may be incomplete or name what is archived, but nothing unknown. */
+  async checkEntries(caller: Caller, entries: readonly Allocation[]): Promise<void> {
+    const field = 'allocations';
+    enforce(refusalOfEntries(entries, caller.company.homeCurrency));
+    for (const { targetType, targetId } of entries) {
+      if (targetType === 'dept' && !caller.directory.departments.has(targetId)) refuse('department_unknown', { field });
+      if (targetType === 'project' && !(await this.cache.of(caller.company)).some(({ id }) => id === targetId))
+        refuse('project_unknown', { field });
+    }
   }
 
   async create(caller: Caller, fields: ProjectChanges & { name: string }): Promise<string> {

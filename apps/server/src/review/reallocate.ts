@@ -1,4 +1,4 @@
-import { allocate, allocationTotals, modeOf, refusalOfEntries } from '@defray/core';
+import { allocate, allocationTotals, modeOf } from '@defray/core';
 import type { FieldChange, Reallocation, SplitClaim } from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import { isEqual } from 'es-toolkit';
@@ -9,7 +9,7 @@ import { DepartmentsService } from '../departments/departments.service';
 import type { DocumentEntity } from '../documents/document.entity';
 import type { ExpenseLineEntity } from '../lines/expense-line.entity';
 import type { Caller } from '../platform/http/caller';
-import { enforce, refuse } from '../platform/refused';
+import { refuse } from '../platform/refused';
 import { ProjectsService } from '../projects/projects.service';
 
 type Split = SplitClaim<ExpenseLineEntity>;
@@ -37,7 +37,7 @@ export class Reallocator {
       wanted.allocationMode ?? (wanted.lines ? 'perLine' : wanted.allocations ? 'whole' : modeOf(before));
 
     const entries = [claim, ...lines].flatMap(({ allocations }) => allocations);
-    enforce(refusalOfEntries(entries, homeCurrency));
+    await this.projects.checkEntries(caller, entries);
     const bearing = allocationTotals(before, fallbackOf(caller, claim), homeCurrency);
     await this.claims.checkAllocation(caller, { ...claim, lines }, bearing);
     return this.changesBetween(caller, claim, before, { ...claim, lines });

@@ -47,7 +47,7 @@ export class ReviewService {
       await this.moves.make(caller, claim, type, await this.claims.restate(caller, claim, lines), {
         changes,
         comment: comment || undefined,
-        own: isInvolved(caller.userId, claim) || undefined,
+        own: (action !== 'supplement' && isInvolved(caller.userId, claim)) || undefined,
       });
     return claimId;
   }

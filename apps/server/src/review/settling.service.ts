@@ -2,11 +2,13 @@ import { convert, loweredFieldOf, lowerTo, MAX_RECEIPTS, splitBy, sumOf, toDecim
 import type { Cut, FieldChange, Lowering, Minor, Supplement } from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import { invariant, uniq } from 'es-toolkit';
+import sql from 'sql-template-tag';
 import { Charts } from '../chart/charts';
 import { FilesService } from '../files/files.service';
 import { ClaimLines } from '../lines/claim-lines';
 import type { ExpenseLineEntity } from '../lines/expense-line.entity';
 import { presentLine } from '../lines/present-line';
+import { Repricing } from '../lines/repricing';
 import type { Caller } from '../platform/http/caller';
 import { refuse } from '../platform/refused';
 
@@ -28,6 +30,7 @@ export class SettlingService {
     private readonly charts: Charts,
     private readonly files: FilesService,
     private readonly lines: ClaimLines,
+    private readonly repricing: Repricing,
   ) {}
 
   async supplement(caller: Caller, line: ExpenseLineEntity, input: Supplement): Promise<FieldChange[]> {
@@ -85,6 +88,7 @@ export class SettlingService {
     if (totalOf(lines) <= 0) refuse('nothing_left_to_pay');
     const cut = cutOf(caller, line, null, reason);
     await this.lines.revise(line, { claimId: null, subjectId: null, taxDeductible: false, cut });
+    await this.repricing.catchUp(caller, sql`id = ${line.id}`);
     return this.about(caller, line, [{ field: 'expense', before: toDecimal(amount, currency), after: null, currency }]);
   }
 

@@ -39,7 +39,7 @@ export class Submissions {
 
   async submit(caller: Caller, document: DocumentEntity, approverIds = chosenIn(document)): Promise<void> {
     const { companyId, kind, returnedAs } = document;
-    enforce(refusalOfPeople(caller, document));
+    enforce(refusalOfPeople(caller, document, kind));
     const { charges = [], ...content } = await this.kinds.of(document).submit(caller, document);
     const { payMethod, account } = await this.payeeAccounts.settle(document);
     enforce(refusalOfPayMethod(payMethod, account !== null));

@@ -63,8 +63,13 @@ export function refusalOfSettling(
     : { code: 'advance_reserved', field };
 }
 
-/** A negative `amount` gives back what was settled. */
-export function balanceAfter({ outstanding, due }: Balance, amount: Minor, dueChange: Minor) {
-  const left = outstanding - amount;
-  return { outstanding: left, due: clamp(due + dueChange, 0, left) };
+export function balanceAfter(
+  { outstanding, due }: Omit<Balance, 'reserved'>,
+  settlements: readonly { amount: Minor; dueChange: Minor }[],
+) {
+  for (const { amount, dueChange } of settlements) {
+    outstanding -= amount;
+    due = clamp(due + dueChange, 0, outstanding);
+  }
+  return { outstanding, due };
 }

@@ -15,8 +15,11 @@ interface Rule {
 const anApproverDecided: Rule['unless'] = (document) =>
   stepsOfRound(document).some(({ kind, decision }) => kind === 'approve' && decision !== 'pending') && 'step_decided';
 
+/** An advance that was written off is closed, but its money went out and a reversal can open it again. */
 const somethingBuildsOnIt: Rule['unless'] = ({ linked = [] }) =>
-  linked.some(({ status }) => isBeyondDraft(status)) && 'trip_in_use';
+  linked.some(
+    ({ kind, status, bookedOn }) => isBeyondDraft(status) || (kind === 'advance' && status === 'closed' && bookedOn),
+  ) && 'trip_in_use';
 
 const isFinished = ({ finished = false }: DocumentState) => finished && 'wrong_status';
 
@@ -25,8 +28,11 @@ const tookPlace: Rule['unless'] = (trip) =>
 
 const isReserved = ({ reserved = 0 }: DocumentState) => reserved > 0 && 'advance_reserved';
 
+/** An offset that came too late in its claim to take anything has still made its amount due. */
 const isPartlySettled: Rule['unless'] = (document) =>
-  document.kind === 'advance' && document.outstanding !== document.amount ? 'advance_settled' : isReserved(document);
+  document.kind === 'advance' && (document.outstanding !== document.amount || document.due)
+    ? 'advance_settled'
+    : isReserved(document);
 
 const RULES = {
   edit: { from: ['draft'], by: ['author', 'delegate'] },

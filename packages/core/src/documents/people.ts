@@ -1,5 +1,6 @@
 import type { Directory } from '../members/directory';
 import type { Refusal } from '../refusals';
+import type { DocumentKind } from './kinds';
 
 /** The four people on a document. Nothing reads one of them in place of another. */
 export interface People {
@@ -51,9 +52,11 @@ export function refusalOfFilingFor(actor: Actor, personId: string, field: string
   return { code: 'delegation_required', field, params: { name: directory.members.get(personId)?.displayName ?? '' } };
 }
 
-export function refusalOfPeople(actor: Actor, people: People): Refusal | undefined {
-  const leeway = { mayHaveLeft: actor.directory.actsAs(actor.userId, 'accountant') };
+/** Only a claim winds up what someone who has left spent. They take no new advance, and go on no trip. */
+export function refusalOfPeople(actor: Actor, people: People, kind: DocumentKind): Refusal | undefined {
+  const leeway = { mayHaveLeft: kind === 'claim' && actor.directory.actsAs(actor.userId, 'accountant') };
   return (
+    actor.directory.refusalOfMember(people.applicantId, 'applicantId', leeway) ??
     refusalOfFilingFor(actor, people.applicantId, 'applicantId') ??
     actor.directory.refusalOfMember(people.chargeToId, 'chargeToId', leeway) ??
     actor.directory.refusalOfMember(people.payeeId, 'payeeId', leeway)

@@ -17,13 +17,14 @@ export interface DocumentState extends Parties {
   /** Of a trip: whether it was marked finished. */
   finished?: boolean;
   /** Of a trip: the claims and advances that link to it. */
-  linked?: readonly { kind: DocumentKind; status: Status }[];
+  linked?: readonly { kind: DocumentKind; status: Status; bookedOn?: string | null }[];
   /** The open pay run that holds it. */
   payRunId?: string | null;
   amount?: Minor;
   /** Of an advance. */
   outstanding?: Minor;
   reserved?: Minor;
+  due?: Minor;
 }
 
 type Progress = Pick<DocumentState, 'status' | 'round' | 'steps'>;

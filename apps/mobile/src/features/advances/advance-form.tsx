@@ -42,7 +42,7 @@ export function AdvanceForm({ draft, title }: { draft: AdvanceDraft; title: stri
   const refusal =
     unreadAmount ??
     refusalOfAdvance({ ...fields, amount: toMinor(amount, homeCurrency) }, actor.today) ??
-    (isReady ? refusalOfPeople(actor, people) : undefined) ??
+    (isReady ? refusalOfPeople(actor, people, 'advance') : undefined) ??
     payout.refusal;
   const { reset } = submission;
   useEffect(reset, [reset, refusal?.code]);

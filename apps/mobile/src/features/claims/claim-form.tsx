@@ -35,7 +35,7 @@ export function ClaimForm({ draft, title }: { draft: ClaimDraft; title: string }
 
   const refusal =
     isReady && types.isReady
-      ? (refusalOfPeople(actor, people) ??
+      ? (refusalOfPeople(actor, people, 'claim') ??
         refusalOfClaim({ ...people, lines }, types.typesById, homeCurrency, actor.directory) ??
         allocation.refusal ??
         payout.refusal)

@@ -35,7 +35,7 @@ export function TripForm({ draft, title }: { draft: TripDraft; title: string }) 
   };
 
   const refusal = isReady
-    ? (refusalOfPeople(actor, people) ?? refusalOfTrip(fields, directory) ?? unreadCosts)
+    ? (refusalOfPeople(actor, people, 'travel_request') ?? refusalOfTrip(fields, directory) ?? unreadCosts)
     : undefined;
   const { reset } = submission;
   useEffect(reset, [reset, refusal?.code, refusal?.field]);

@@ -57,8 +57,8 @@ export function PeoplePanel({ kind, chosen, people, onChange, payout, onChoosePa
 
   const alone = { filedById: myId, applicantId: myId, chargeToId: myId, payeeId: myId };
   const mayBe = (field: PersonField) => (member: Member) =>
-    !refusalOfPeople(actor, { ...alone, [field]: member.userId });
-  const refusal = isReady && refusalOfPeople(actor, people);
+    !refusalOfPeople(actor, { ...alone, [field]: member.userId }, kind);
+  const refusal = isReady && refusalOfPeople(actor, people, kind);
 
   return (
     <>
