@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { api, fields, ROLES, type Problem, type Route } from '@defray/core';
 import { PATH_METADATA } from '@nestjs/common/constants.js';
 import { MetadataScanner, ModulesContainer } from '@nestjs/core';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   accountNumber,
   approveAll,
@@ -116,6 +116,21 @@ test.each(inCompany)('%s hides the company from another company’s admin', asyn
   expect(await statusOf({ ...outsider, companyId: staff.company.id }, route)).toBe(404);
 });
 
+describe.each(['left', 'was removed'])('an admin who %s, and whose token is still good', async (how) => {
+  const former = await staff.hire('Former', { roles: [...ROLES] });
+  await (how === 'left' ? former.leaveCompany() : admin.removeMember({ params: { userId: former.id } }));
+
+  test.each(inCompany)('%s no longer knows them', async (_, route) => {
+    const id = RECORDS[route.path.split('/')[1]];
+    expect(await statusOf(former, route, id)).toBe(404);
+    expect(await statusOf({ ...former, companyId: undefined }, route, id)).toBe(404);
+  });
+
+  test('lists the company no more', async () => {
+    expect((await former.listCompanies()).items).toEqual([]);
+  });
+});
+
 // A PUT makes a record of the caller's own company under whatever id it is given, so it is tried last and apart.
 const addressed = inCompany.filter(([, { params }]) => params);
 
@@ -129,8 +144,9 @@ test.each(addressed.filter(([, { method }]) => method !== 'PUT'))(
 );
 
 test('writing under another company’s ids leaves its records alone', async () => {
+  const before = await employee.getDocument({ params: claim });
   for (const [, route] of addressed.filter(([, { method }]) => method === 'PUT'))
     await statusOf(outsider, route, RECORDS[route.path.split('/')[1]]);
-  expect(await employee.getDocument({ params: claim })).toEqual(claim);
+  expect(await employee.getDocument({ params: claim })).toEqual(before);
   expect(String(await employee.downloadFile({ params: receipt }))).toBe('receipt');
 });
