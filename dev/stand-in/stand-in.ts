@@ -17,7 +17,7 @@ const UNFINISHED_REPLY = 'HTTP/1.1 200 OK\r\nContent-Length: 2\r\n\r\n{';
 export async function startStandIn(environment: Environment = {}, options: AppOptions = {}) {
   let faults = new Faults(environment.DEFRAY_FAULTS);
   const settings = readSettings({ ...ISOLATED, ...STUB_SETTINGS, ...environment, DEFRAY_DATA_DIR: scratchFolder() });
-  const app = await createApp(settings, { ...options, inMemory: true });
+  const app = await createApp(settings, { inMemory: true, ...options });
   const server = app.getHttpAdapter().getInstance();
   const toDrop = new WeakSet<FastifyRequest>();
 
@@ -44,5 +44,5 @@ export async function startStandIn(environment: Environment = {}, options: AppOp
     server.server.closeAllConnections();
     return app.close();
   }
-  return { url: await listen(app, settings), stop };
+  return { url: await listen(app, settings), app, stop };
 }
