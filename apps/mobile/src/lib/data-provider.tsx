@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 import { watchConnection } from './api/online';
 import { useServer } from './api/server-address';
 import { forgetShownFiles } from './files/file-store';
-import { queryClient, useAll, useRoute } from './query';
+import { queryClient, useAll, usePages, useRoute } from './query';
 import { persistOptions } from './query/persistence';
 import { useMe, useSession } from './session';
 import { stopQueues, wakeQueues } from './sync/queues';
@@ -32,6 +32,7 @@ function CompanyUpkeep() {
   useAll('listBankAccounts', { query: { userId } });
   useAll('listTravelRequests', { query: { applicantId: userId } });
   useAll('listAdvances', { query: { applicantId: userId } });
+  usePages('listDocuments', { query: { box: 'drafts' } });
   useRoute('getHome');
   useRoute('getPolicy');
   useRoute('getHabits');

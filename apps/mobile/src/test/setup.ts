@@ -25,9 +25,8 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 }));
 // Class names become styles in Metro, which Jest does not run.
 jest.mock('uniwind', () => ({
-  Uniwind: { setTheme: jest.fn() },
+  Uniwind: { setTheme: jest.fn(), getCSSVariable: () => '#000000' },
   useUniwind: () => ({ theme: 'light' }),
-  useCSSVariable: () => '#000000',
 }));
 jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes) }));
 jest.mock('expo-secure-store', () => {

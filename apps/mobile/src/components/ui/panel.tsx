@@ -1,10 +1,10 @@
-import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, memo, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { cn } from 'tailwind-variants';
 import { type Action, TextLink } from './button';
 import { Text } from './text';
 
-export const Divider = () => <View className="mx-3.5 h-px bg-rule" />;
+export const Divider = memo(() => <View className="mx-3.5 h-px bg-rule" />);
 
 type PanelProps = ViewProps & {
   children: ReactNode;

@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { useCSSVariable } from 'uniwind';
+import { Uniwind, useUniwind } from 'uniwind';
 
 /** What a colour means: `accent` is the brand or done, `info` is waiting, `violet` only tells things apart. */
 export type Tone = 'muted' | 'accent' | 'info' | 'warning' | 'danger' | 'violet';
@@ -18,8 +18,17 @@ export const SOFT_GROUND: Record<Tone, string> = {
 
 export const PRESSABLE = 'active:opacity-60 web:hover:opacity-85';
 
+// A browser works out its styles anew at each reading, and every icon asks.
+const colors: Record<string, string> = {};
+
+const colorOf = (token: string) =>
+  (colors[`${Uniwind.currentTheme} ${token}`] ||= String(Uniwind.getCSSVariable(`--color-${token}`) ?? ''));
+
 /** A token's value in the current theme, for the props that take no class name. */
-export const useColor = (token: Ink | 'panel' | 'rule' | 'edge') => String(useCSSVariable(`--color-${token}`));
+export function useColor(token: Ink | 'panel' | 'rule' | 'edge') {
+  useUniwind();
+  return colorOf(token);
+}
 
 /** Matches `--breakpoint-wide` in global.css. */
 const WIDE_FROM = 900;

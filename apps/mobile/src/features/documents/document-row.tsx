@@ -1,6 +1,7 @@
 import { type DocumentRow as Document, isOpen } from '@defray/core';
 import { compact, upperFirst } from 'es-toolkit';
 import { type Href, router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Avatar, Badge, IconTile, Money, Row, type RowProps, Text } from '@/components/ui';
@@ -23,7 +24,8 @@ export const opensInForm = ({ round }: Document) => round === 0;
 const hrefOf = (document: Document): Href =>
   opensInForm(document) ? kindOf(document).editHref(document.id) : `/documents/${document.id}`;
 
-export function DocumentRow({ document, purpose = 'follow', ...row }: DocumentRowProps) {
+// A list renders again each time its screen is left or returned to.
+export const DocumentRow = memo(function DocumentRow({ document, purpose = 'follow', ...row }: DocumentRowProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const { myId, nameOf, takers } = useNames();
@@ -94,7 +96,7 @@ export function DocumentRow({ document, purpose = 'follow', ...row }: DocumentRo
       {...row}
     />
   );
-}
+});
 
 /** A line each, so that no name breaks in the middle. */
 function Facts({ facts }: { facts: (string | false | null)[] }) {

@@ -21,6 +21,7 @@ export function ReceiptsField({
   attachFrom,
   isBusy,
   isCameraDenied,
+  apartCount,
   fault,
   required,
   label,
@@ -84,6 +85,7 @@ export function ReceiptsField({
           {t('files.cameraDenied')}
         </Banner>
       )}
+      {apartCount > 0 && <Banner icon="image">{t('lines.setApart', { count: apartCount })}</Banner>}
       {fault ? <Banner tone="danger">{fault}</Banner> : null}
       <ReceiptViewer files={files} openId={openId} onClose={() => setOpenId(undefined)} />
     </View>

@@ -17,6 +17,7 @@ export function useAttachFiles(attached: number, onAttach: Take, onApart?: Take)
   const queue = useQueue();
   const [isBusy, setBusy] = useState(false);
   const [isCameraDenied, setCameraDenied] = useState(false);
+  const [apartCount, setApartCount] = useState(0);
   const [fault, setFault] = useState<string>();
 
   async function attachFrom(source: FileSource) {
@@ -30,15 +31,16 @@ export function useAttachFiles(attached: number, onAttach: Take, onApart?: Take)
 
     const setApart = source === 'gallery' && attached === 0 ? onApart : undefined;
     const room = setApart ? picked.length : MAX_RECEIPTS - attached;
-    let take = onAttach;
+    let kept = 0;
     if (picked.length > room) setFault(t('files.tooMany', { limit: MAX_RECEIPTS }));
     setBusy(true);
     for (const one of picked.slice(0, room)) {
       try {
         const file = await keepFile(one);
         queue.save('file', file.id, file);
-        take(file);
-        take = setApart ?? onAttach;
+        (setApart && kept > 0 ? setApart : onAttach)(file);
+        if (setApart) setApartCount(kept);
+        kept += 1;
       } catch (error) {
         setFault(t('files.notAttached', { name: one.name, reason: errorText(error) }));
       }
@@ -46,7 +48,7 @@ export function useAttachFiles(attached: number, onAttach: Take, onApart?: Take)
     setBusy(false);
   }
 
-  return { attachFrom, isBusy, isCameraDenied, fault };
+  return { attachFrom, isBusy, isCameraDenied, apartCount, fault };
 }
 
 export type Attaching = ReturnType<typeof useAttachFiles>;

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui';
 
 export function QuickCapture() {
   const { t } = useTranslation();
-  const look = { compact: true, variant: 'secondary', className: 'grow basis-32' } as const;
+  const look = { compact: true, variant: 'secondary', className: 'grow basis-40 px-2' } as const;
   return (
     <View className="flex-row flex-wrap gap-2">
       <Button {...look} icon="plus" label={t('lines.newTitle')} onPress={() => router.push('/expenses/new')} />

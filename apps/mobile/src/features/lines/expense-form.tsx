@@ -127,7 +127,6 @@ export function ExpenseForm({ opensCamera = false, notice, onReset, onNext, ...s
           )
         }
       />
-      {expense.apartCount > 0 && <Banner icon="image">{t('lines.setApart', { count: expense.apartCount })}</Banner>}
       <SharedBill form={form} line={line} />
       <form.AppField name="ownerId">{() => <OwnerLine fixed={source.claimId !== null} />}</form.AppField>
     </Screen>

@@ -45,7 +45,6 @@ export function useExpenseForm({ id, start, slot, claimId, saved, checked }: Exp
   const editedFrom = useRef<{ version?: number } | null>(restored);
   const versionSeen = () => (editedFrom.current ??= { version: saved?.version || undefined }).version;
   const wasSaved = useRef(false);
-  const [apartCount, setApartCount] = useState(0);
 
   const form = useForm({
     schema: expenseSchema(types.typeOf),
@@ -100,7 +99,6 @@ export function useExpenseForm({ id, start, slot, claimId, saved, checked }: Exp
     form,
     conversion,
     isKept,
-    apartCount,
     type: circumstances.type,
     wasRestored: restored !== null,
     forgetUnsaved: unsaved.forget,
@@ -126,7 +124,6 @@ export function useExpenseForm({ id, start, slot, claimId, saved, checked }: Exp
         lineOfReceipt(file, { ...latest.current.line, createdById: actor.userId }, homeCurrency),
         undefined,
       );
-      setApartCount((count) => count + 1);
     },
 
     remove() {

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Chip, Sheet, TextLink } from '@/components/ui';
+import { useLaterScreens } from '@/features/shell/later-screen';
 import { Rules, usePolicy } from './policy-reader';
 
 /** For a form's header. The sheet lies over the form, so nothing that was typed is lost. */
@@ -29,7 +30,8 @@ export function PolicyChip() {
 export function PolicyBanner() {
   const { t } = useTranslation();
   const { policy, unread } = usePolicy().data ?? {};
-  if (!policy || !unread) return null;
+  const { isPending: lacksReader } = useLaterScreens();
+  if (lacksReader || !policy || !unread) return null;
   const news = t(policy.version === 1 ? 'policy.isNew' : 'policy.isUpdated');
   return (
     <Banner icon="book-open" action={{ label: t('policy.read'), onPress: () => router.push('/policy') }}>

@@ -5,13 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { Pending } from '@/components/pending';
 import { Banner, EmptyState, Screen, Segmented, Text } from '@/components/ui';
 import { useDirectory } from '@/features/members/use-directory';
+import { useLaterScreens } from '@/features/shell/later-screen';
 import { MyStandards } from '@/features/standards/my-standards';
 import { useOnline } from '@/lib/api';
 import { useFormat } from '@/lib/format';
 import { useChange, useRoute } from '@/lib/query';
-import { PolicyText } from './policy-text';
 
 export const usePolicy = () => useRoute('getPolicy', {}, { staleTime: 15_000 });
+
+/** The Markdown reader is too large to load before the first screen. */
+function Body({ body }: Pick<Policy, 'body'>) {
+  const { data: later, error, refetch } = useLaterScreens();
+  if (later) return <later.PolicyText body={body} />;
+  return <Pending error={error} onRetry={refetch} />;
+}
 
 function Published({ policy }: { policy: Policy }) {
   const { version, summary, body, publishedAt, publishedById } = policy;
@@ -24,7 +31,7 @@ function Published({ policy }: { policy: Policy }) {
         {t('policy.published', { version, date: format.shortDate(publishedAt), name: nameOf(publishedById) })}
       </Text>
       {summary ? <Banner icon="history">{summary}</Banner> : null}
-      <PolicyText body={body} />
+      <Body body={body} />
     </>
   );
 }

@@ -1,7 +1,8 @@
-// Screens that filing and approving do not need. On the web they are one script, which loads after the first screen.
-// Expo would load whatever several such scripts share before that screen, so they stay together.
+// What recording, claiming and approving do not need. On the web it is one script, which loads after the first screen.
+// Expo would load whatever several such scripts share before that screen, so it stays in one.
 export { ResetPasswordScreen } from '@/features/accounts/reset-password-screen';
 export { AdvanceImportScreen } from '@/features/advances/advance-import-screen';
+export { AdvanceScreen, NewAdvanceScreen } from '@/features/advances/advance-screen';
 export { AuditScreen } from '@/features/audit/audit-screen';
 export { BankAccountsScreen } from '@/features/bank-accounts/bank-accounts-screen';
 export { BudgetImportScreen, BudgetsScreen } from '@/features/budgets/budgets-screen';
@@ -10,6 +11,7 @@ export { HistoryScreen } from '@/features/cashier/history-screen';
 export { ChartImportScreen } from '@/features/chart/chart-imports';
 export { ChartScreen } from '@/features/chart/chart-screen';
 export { TypeScreen } from '@/features/chart/editor/type-screen';
+export { ChatScreen } from '@/features/chat/chat-screen';
 export { CompanyScreen } from '@/features/companies/company-screen';
 export { InvoiceDetailsScreen } from '@/features/companies/invoice-details-screen';
 export { CrmScreen, DealImportScreen } from '@/features/crm/crm-screen';
@@ -26,12 +28,15 @@ export { JoinScreen } from '@/features/invitations/join-screen';
 export { JournalScreen } from '@/features/journal/journal-screen';
 export { MembersScreen } from '@/features/members/members-screen';
 export { DeliveriesScreen } from '@/features/notifications/deliveries-screen';
+export { NotificationsScreen } from '@/features/notifications/notifications-screen';
 export { PreferencesScreen } from '@/features/notifications/preferences-screen';
 export { PayRunScreen } from '@/features/pay-runs/pay-run-screen';
 export { PayingAccountsScreen } from '@/features/payments/paying-accounts-screen';
 export { PolicyEditorScreen } from '@/features/policy/policy-editor-screen';
+export { PolicyText } from '@/features/policy/policy-text';
 export { AccountScreen } from '@/features/profile/account-screen';
 export { LeaveScreen } from '@/features/profile/leave-screen';
+export { ProfileScreen } from '@/features/profile/profile-screen';
 export { ProjectsScreen } from '@/features/projects/projects-screen';
 export { RateImportScreen, RatesScreen } from '@/features/rates/rates-screen';
 export { ReportLinesScreen } from '@/features/reports/report-lines-screen';
@@ -40,3 +45,4 @@ export { SettingsScreen } from '@/features/settings/settings-screen';
 export { StandInsScreen } from '@/features/stand-ins/stand-ins-screen';
 export { StandardsScreen } from '@/features/standards/standards-screen';
 export { LegFlightsScreen } from '@/features/travel-requests/leg-flights-screen';
+export { NewTripScreen, TripScreen } from '@/features/travel-requests/trip-screen';

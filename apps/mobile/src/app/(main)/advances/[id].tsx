@@ -1,1 +1,3 @@
-export { AdvanceScreen as default } from '@/features/advances/advance-screen';
+import { laterScreen } from '@/features/shell/later-screen';
+
+export default laterScreen('AdvanceScreen');

@@ -1,1 +1,3 @@
-export { NewAdvanceScreen as default } from '@/features/advances/advance-screen';
+import { laterScreen } from '@/features/shell/later-screen';
+
+export default laterScreen('NewAdvanceScreen');

@@ -1,1 +1,3 @@
-export { ChatScreen as default } from '@/features/chat/chat-screen';
+import { laterScreen } from '@/features/shell/later-screen';
+
+export default laterScreen('ChatScreen');

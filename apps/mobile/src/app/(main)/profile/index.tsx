@@ -1,1 +1,3 @@
-export { ProfileScreen as default } from '@/features/profile/profile-screen';
+import { laterScreen } from '@/features/shell/later-screen';
+
+export default laterScreen('ProfileScreen');

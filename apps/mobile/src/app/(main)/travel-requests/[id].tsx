@@ -1,1 +1,3 @@
-export { TripScreen as default } from '@/features/travel-requests/trip-screen';
+import { laterScreen } from '@/features/shell/later-screen';
+
+export default laterScreen('TripScreen');
