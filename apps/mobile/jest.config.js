@@ -23,7 +23,7 @@ function projectFor(platform, testMatch) {
     transform: { '\\.[jt]sx?$': ['babel-jest', { caller }] },
     transformIgnorePatterns: [
       ...preset.transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', `(?!(${UNCOMPILED.join('|')}|`)),
-      '/lib/commonjs/',
+      '/lib/commonjs/.*\\.js$',
     ],
   };
 }
