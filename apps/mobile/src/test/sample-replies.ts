@@ -1,5 +1,5 @@
 import { api, DEFAULT_FLOWS, DOCUMENT_KINDS, ROLES } from '@defray/core';
-import { mapValues } from 'es-toolkit';
+import { mapValues, memoize } from 'es-toolkit';
 import { answer } from './fake-server';
 
 /** Everything has this id, so that whatever a reply refers to can be looked up. */
@@ -41,9 +41,11 @@ export function sampleOf(schema, name = '') {
   return found;
 }
 
+const replyOf = memoize(sampleOf);
+
 /** Answers every call with a reply made from the contract, so that a new route needs no fixture. */
 export function answerEveryCall() {
-  for (const [name, { reply, events }] of Object.entries(api)) if (reply && !events) answer(name, sampleOf(reply));
+  for (const [name, { reply, events }] of Object.entries(api)) if (reply && !events) answer(name, () => replyOf(reply));
 
   answer('listFlows', DEFAULT_FLOWS);
   answer('getDocument', ({ params: { id } }) => {
