@@ -4,7 +4,8 @@ import { api } from '@defray/core';
 import { anonymous, type Person } from '@defray/server/testing';
 import type { BrowserContext, BrowserContextOptions, LaunchOptions, Page, Request } from '@playwright/test';
 
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell draws no toolbar, which costs the whole browser a second for each window.
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 const QUIET_MS = 400;
 
 export const SIZES = {
