@@ -139,7 +139,7 @@ CREATE INDEX ON expense_lines (company_id, owner_id, date);
 CREATE INDEX ON expense_lines (company_id, date) WHERE subject_id IS NULL;
 CREATE UNIQUE INDEX expense_lines_invoice ON expense_lines (company_id, invoice_key) WHERE invoice_key IS NOT NULL;
 CREATE INDEX ON expense_lines USING gin (receipts jsonb_path_ops) WHERE receipts <> '[]';
-CREATE INDEX ON expense_lines (company_id, date, amount) WHERE merchant <> '';
+CREATE INDEX ON expense_lines (company_id, date, amount, lower(merchant)) WHERE merchant <> '';
 CREATE INDEX ON expense_lines (company_id, date, home_amount) INCLUDE (type_id) WHERE subject_id IS NOT NULL;
 
 -- Whether another expense has the same merchant, date and amount, or the same file.
