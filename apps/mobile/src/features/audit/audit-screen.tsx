@@ -80,7 +80,12 @@ function AuditLog() {
             position={position}
             leading={<Avatar id={entry.actorId} name={nameOf(entry.actorId)} />}
             title={<Text weight="medium">{sentenceOf(entry)}</Text>}
-            subtitle={<Text variant="secondary">{[...changesOf(entry), format.time(entry.at)].join('\n')}</Text>}
+            subtitle={changesOf(entry).map((change) => (
+              <Text key={change} variant="secondary">
+                {change}
+              </Text>
+            ))}
+            badge={format.time(entry.at)}
           />
         )}
         empty={<EmptyState icon="history" tone="muted" title={t('audit.none')} message={t('audit.noneHint')} />}

@@ -82,6 +82,7 @@ export function useSettingChanges() {
       const setting = t(label);
       if (type !== 'changed') return was || is ? t('audit.value', { setting, value: is || was }) : [];
       const none = t('common.none');
-      return field in after ? t('chart.history.change', { setting, before: was || none, after: is || none }) : [];
+      const form = field === 'steps' || field === 'memberIds' ? 'audit.listChange' : 'chart.history.change';
+      return field in after ? t(form, { setting, before: was || none, after: is || none }) : [];
     });
 }

@@ -27,8 +27,8 @@ export function InvitationList({ query }: { query: string }) {
   const [openId, setOpenId] = useState<string>();
   const open = data?.find(({ id }) => id === openId);
 
-  const factsOf = ({ name, email, roles, departmentId }: Invitation) =>
-    compact([name && email, format.list(roleNames(roles)), departmentsById.get(departmentId ?? '')?.name]).join(' · ');
+  const factsOf = ({ roles, departmentId }: Invitation) =>
+    compact([format.list(roleNames(roles)), departmentsById.get(departmentId ?? '')?.name]).join(' · ');
   const load = () => client.exportInvitations({ query: { address, language } });
   const getLinks = () => download.mutate({ name: t('members.invited'), format: 'xlsx', load });
 
@@ -54,7 +54,7 @@ export function InvitationList({ query }: { query: string }) {
           <Row
             leading={<IconTile name="mail" tone={invitation.expired ? 'muted' : 'info'} />}
             title={invitation.name || invitation.email}
-            subtitle={factsOf(invitation)}
+            subtitle={compact([invitation.name && invitation.email, factsOf(invitation)]).join('\n')}
             badge={badgeOf(invitation)}
             position={position}
             chevron

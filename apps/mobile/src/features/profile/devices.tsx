@@ -29,7 +29,7 @@ export function Devices() {
         <Panel>
           {devices.map(({ id, isPhone, current, signedInAt, seenAt, ...device }) => {
             const name = device.name || t('profile.devices.unknown');
-            const times = { since: format.shortDate(signedInAt), seen: format.moment(seenAt) };
+            const times = { since: format.shortDate(signedInAt), seen: format.age(seenAt) };
             return (
               <Row
                 key={id}

@@ -33,6 +33,13 @@ export const OWN_ENTRIES: MenuEntry[] = [
     hint: 'profile.account.hint',
   },
   {
+    href: '/profile/notifications',
+    icon: 'bell',
+    tone: 'info',
+    title: 'notifications.preferences.title',
+    hint: 'notifications.preferences.summary',
+  },
+  {
     href: '/profile/accounts',
     icon: 'landmark',
     tone: 'accent',
@@ -56,13 +63,6 @@ export const COMPANY_ENTRIES: MenuEntry[] = [
     tone: 'info',
     title: 'policy.entry',
     hint: 'policy.entryHint',
-  },
-  {
-    href: '/profile/notifications',
-    icon: 'bell',
-    tone: 'info',
-    title: 'notifications.preferences.title',
-    hint: 'notifications.preferences.summary',
   },
   { href: '/companies', icon: 'building', tone: 'violet', title: 'companies.switch', hint: 'companies.switchHint' },
   { href: '/profile/leave', icon: 'log-out', tone: 'danger', title: 'profile.leave.title', hint: 'profile.leave.hint' },
