@@ -24,9 +24,9 @@ test.each([
   expect(formatsIn('en', home).money(amount, currency)).toBe(expected);
 });
 
-test('trimming drops only decimals that are zero', () => {
-  const { money } = formatsIn('en');
-  expect(['1260.00', '1260.50'].map((amount) => money(amount, 'CNY', { trim: true }))).toEqual(['¥1,260', '¥1,260.50']);
+test('a short amount drops only decimals that are zero', () => {
+  const { shortMoney } = formatsIn('en');
+  expect(['1260.00', '1260.50'].map((amount) => shortMoney(amount, 'CNY'))).toEqual(['¥1,260', '¥1,260.50']);
 });
 
 test('today is the device’s day', () => {

@@ -29,9 +29,8 @@ function formatsFor(t: TFunction, language: string, home: string) {
   const time = (iso: string) => print(iso, 'HH:mm');
 
   return {
-    /** "¥2,786.40" at home, and "US$100.00" for a foreign amount. `trim` drops decimals that are all zero. */
-    money: (amount: string | number, currency = home, { trim = false } = {}) =>
-      formatMoney(amount, currency, { home, trim }),
+    /** "¥2,786.40" at home, and "US$100.00" for a foreign amount. */
+    money: (amount: string | number, currency = home) => formatMoney(amount, currency, { home, trim: false }),
     /** "¥500": without decimals that are all zero */
     shortMoney: (amount: string | number, currency = home) => formatMoney(amount, currency, { home, trim: true }),
     symbol: (currency = home) => currencySymbol(currency, home).trim(),

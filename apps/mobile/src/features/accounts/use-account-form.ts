@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { type FormRefusalReason, useForm, useRefusalReason } from '@/components/form';
 import { ApiError, ASKS_FOR_SERVER, readServerAddress, refusalOf, serverAddress, setServerAddress } from '@/lib/api';
-import { usePreferences } from '@/lib/preferences';
+import { useLanguage } from '@/lib/preferences';
 import { useRoute } from '@/lib/query';
 import { signIn, signUp } from '@/lib/session';
 
@@ -40,7 +40,8 @@ export function useTypedServer() {
     } catch (error) {
       setRefusals((earlier) => [...earlier, refusalOf(error)?.code]);
       const unanswered = ASKS_FOR_SERVER && error instanceof ApiError && error.kind !== 'refusal';
-      refuse(unanswered ? { field: 'server', message: t('accounts.serverSilent') } : reasonOf(error));
+      const message = t(address.startsWith('http:') ? 'accounts.serverNeedsHttps' : 'accounts.serverSilent');
+      refuse(unanswered ? { field: 'server', message } : reasonOf(error));
     }
   }
 
@@ -50,7 +51,7 @@ export function useTypedServer() {
 /** `linkedCode` is that of the invitation which led here. */
 export function useAccountForm(mode: AccountMode, linkedCode?: string) {
   const { callAt, refusals } = useTypedServer();
-  const { language } = usePreferences();
+  const language = useLanguage();
   const isInvitedOnly = useSignInOptions()?.invitedOnly || refusals.includes('invitation_required');
   const [defaultValues] = useState({ ...typedSoFar(), password: '', inviteCode: '' });
   const form = useForm({

@@ -26,7 +26,6 @@ export function useSettingChanges() {
   const { nameOf, departmentsById } = useDirectory();
   const grades = useAll('listGrades').data;
   const subjects = useAll('listSubjects').data;
-  const money = (amount: string) => format.money(amount, undefined, { trim: true });
   const department = (id: string) => departmentsById.get(id)?.name;
   const onOff = (isOn: boolean) => t(isOn ? 'audit.on' : 'audit.off');
   const step = (one: FlowStep) => compact([stepText.title(one), one.above && `(${stepText.threshold(one)})`]).join(' ');
@@ -46,8 +45,8 @@ export function useSettingChanges() {
     memberIds: ['members.title', (ids: string[]) => format.list(ids.map(nameOf))],
     parentId: ['audit.fields.parent', department],
     headUserId: ['audit.fields.head', nameOf],
-    budgetAnnual: ['audit.fields.budgetAnnual', money],
-    budget: ['audit.fields.budget', money],
+    budgetAnnual: ['audit.fields.budgetAnnual', format.shortMoney],
+    budget: ['audit.fields.budget', format.shortMoney],
     crmAccountId: ['audit.fields.crmAccount', () => t('audit.linked')],
     holder: ['audit.fields.holder', String],
     bic: ['audit.fields.bic', String],

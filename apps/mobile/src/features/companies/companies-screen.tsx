@@ -3,11 +3,11 @@ import { Redirect, router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Chip, EmptyState, ErrorState, IconTile, Panel, Row, Screen, SkeletonRows } from '@/components/ui';
+import { Pending } from '@/components/pending';
+import { Badge, Chip, EmptyState, IconTile, Panel, Row, Screen } from '@/components/ui';
 import { WelcomeFrame } from '@/features/accounts/welcome';
 import { useRoleNames } from '@/features/members/use-role-names';
 import { useNextAddress } from '@/features/shell/detour';
-import { useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
 import { useAll } from '@/lib/query';
 import { signOut, switchCompany, useSession } from '@/lib/session';
@@ -72,13 +72,11 @@ export function CompaniesScreen() {
 
 function CompanyList({ currentId, onChoose }: { currentId?: string; onChoose: (company: Company) => void }) {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const format = useFormat();
   const roleNames = useRoleNames();
   const { data: companies, error, refetch } = useAll('listCompanies');
 
-  if (!companies)
-    return error ? <ErrorState message={errorText(error)} onRetry={refetch} /> : <SkeletonRows count={1} />;
+  if (!companies) return <Pending error={error} onRetry={refetch} rows={1} />;
   if (companies.length === 0) {
     return (
       <View>

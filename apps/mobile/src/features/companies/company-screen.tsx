@@ -1,12 +1,11 @@
 import { ADMINS } from '@defray/core';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, IconTile, Note, Panel, Row, Screen, SectionHeader, toast } from '@/components/ui';
+import { Badge, IconTile, Note, Panel, Row, Screen, SectionHeader } from '@/components/ui';
+import { useTableDownload } from '@/features/imports/use-table-download';
 import { useDirectory } from '@/features/members/use-directory';
 import { RoleGate } from '@/features/settings/role-gate';
-import { client, useErrorText } from '@/lib/api';
-import { shareBytes } from '@/lib/files';
+import { client } from '@/lib/api';
 import { useRoute } from '@/lib/query';
 import { useCompany } from '@/lib/session';
 import { CompanySheet, DeleteCompanySheet } from './company-sheets';
@@ -23,7 +22,6 @@ export function CompanyScreen() {
 
 function CompanyDetails() {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const { name, homeCurrency, timeZone } = useCompany();
   const { today } = useDirectory().actor;
   const [zone] = useTimeZoneOptions(timeZone);
@@ -31,14 +29,9 @@ function CompanyDetails() {
   const [sheet, setSheet] = useState<'edit' | 'delete'>();
   const close = () => setSheet(undefined);
   const edits = { chevron: true, onPress: () => setSheet('edit') };
-  const exporting = useMutation({
-    mutationFn: async () =>
-      shareBytes((await client.exportCompany()) as ArrayBuffer, {
-        name: `defray-${today}.zip`,
-        mimeType: 'application/zip',
-      }),
-    onError: (error) => toast(errorText(error), { tone: 'danger' }),
-  });
+  const exporting = useTableDownload();
+  const exportAll = () =>
+    exporting.mutate({ name: `defray-${today}`, format: 'zip', load: () => client.exportCompany() });
 
   return (
     <Screen title={t('companies.details.title')} back="/settings">
@@ -71,7 +64,7 @@ function CompanyDetails() {
           subtitle={t(exporting.isPending ? 'companies.export.busy' : 'companies.export.hint')}
           disabled={exporting.isPending}
           chevron
-          onPress={exporting.mutate}
+          onPress={exportAll}
         />
         <Row
           leading={<IconTile name="trash" tone={members === 1 ? 'danger' : 'muted'} />}

@@ -8,7 +8,6 @@ import { Badge, Button, confirm, IconTile, Note, Panel, Row, Screen } from '@/co
 import { SectionHeader, Text, TextLink } from '@/components/ui';
 import { ImportScreen } from '@/features/imports/import-screen';
 import { RoleGate } from '@/features/settings/role-gate';
-import type { ApiError } from '@/lib/api';
 import { useFormat } from '@/lib/format';
 import { useChange, useRoute } from '@/lib/query';
 import { toastError } from '@/lib/toast-error';
@@ -26,7 +25,6 @@ export function CrmScreen() {
   const [isEditing, setEditing] = useState(false);
   const link = crm?.link;
   const isSyncing = link?.syncing;
-  const onError = (failure: ApiError) => toastError(failure);
   const hasDeals = crm && crm.deals + crm.accounts.all + crm.owners.all > 0;
 
   useEffect(() => {
@@ -38,7 +36,7 @@ export function CrmScreen() {
   async function removeImported() {
     const title = t('crm.file.removeQuestion');
     const question = { title, message: t('crm.file.removeHint'), confirmLabel: t('crm.file.remove'), danger: true };
-    if (await confirm(question)) removal.mutate({}, { onError });
+    if (await confirm(question)) removal.mutate({}, { onError: toastError });
   }
 
   return (
@@ -53,7 +51,7 @@ export function CrmScreen() {
               icon="refresh-cw"
               label={t('crm.syncNow')}
               loading={sync.isPending || isSyncing}
-              onPress={() => sync.mutate({}, { onError })}
+              onPress={() => sync.mutate({}, { onError: toastError })}
               className="flex-1"
             />
           )

@@ -8,7 +8,7 @@ import { SearchField, Segmented } from '@/components/ui';
 import { MemberPicker } from '@/features/members/member-picker';
 import { useDirectory } from '@/features/members/use-directory';
 import { RoleGate } from '@/features/settings/role-gate';
-import { useErrorText, type ApiError } from '@/lib/api';
+import { useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
 import { useAll, useChange } from '@/lib/query';
 import { search } from '@/lib/search';
@@ -38,7 +38,6 @@ export function MatchingScreen() {
   const projectIds = (open && byAccount.get(open.id)?.map(({ id }) => id)) ?? [];
   const matchOf = ({ id, userId }: Party) =>
     tab === 'owners' ? nameOf(userId) : format.list(byAccount.get(id)?.map(({ name }) => name) ?? []);
-  const onError = (failure: ApiError) => toastError(failure);
   const frame = {
     open: true,
     title: open?.name ?? '',
@@ -46,12 +45,12 @@ export function MatchingScreen() {
     onClose: () => setOpen(undefined),
   };
   const chooseMember = (userId: string | null) =>
-    open && matchOwner.mutate({ body: { id: open.id, userId } }, { onError });
+    open && matchOwner.mutate({ body: { id: open.id, userId } }, { onError: toastError });
 
   function chooseProjects(chosen: string[]) {
     for (const id of xor(projectIds, chosen)) {
       const crmAccountId = chosen.includes(id) ? open?.id : null;
-      updateProject.mutate({ params: { id }, body: { crmAccountId } }, { onError });
+      updateProject.mutate({ params: { id }, body: { crmAccountId } }, { onError: toastError });
     }
   }
 

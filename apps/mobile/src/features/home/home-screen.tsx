@@ -51,7 +51,7 @@ export function HomeScreen() {
   return (
     <Screen
       title={t('shell.home')}
-      subtitle={<CompanySwitch />}
+      subtitle={<CompanyLink />}
       actions={<HeaderActions unread={home?.unreadNotifications ?? 0} />}
       onRefresh={refreshAll}
     >
@@ -76,7 +76,7 @@ export function HomeScreen() {
   );
 }
 
-function CompanySwitch() {
+function CompanyLink() {
   const { t } = useTranslation();
   const { name } = useCompany();
   return (

@@ -2,30 +2,42 @@ import type { Invitation } from '@defray/core';
 import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Banner, Button, confirm, EmptyState, IconTile, List, Note, Row, Sheet, toast } from '@/components/ui';
+import {
+  Badge,
+  Banner,
+  Button,
+  confirm,
+  EmptyState,
+  IconTile,
+  List,
+  NoMatch,
+  Note,
+  Row,
+  Sheet,
+  toast,
+} from '@/components/ui';
 import { useTableDownload } from '@/features/imports/use-table-download';
 import { useDirectory } from '@/features/members/use-directory';
 import { useRoleNames } from '@/features/members/use-role-names';
 import { client, useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
-import { usePreferences } from '@/lib/preferences';
-import { useAll, useChange } from '@/lib/query';
+import { useLanguage } from '@/lib/preferences';
+import { useAll, useChange, useListProps } from '@/lib/query';
 import { search } from '@/lib/search';
 import { CodeCard } from './code-card';
 import { useReach } from './use-reach';
 
 export function InvitationList({ query }: { query: string }) {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const format = useFormat();
   const roleNames = useRoleNames();
   const { departmentsById, directory } = useDirectory();
   const { address, sendsMail } = useReach();
-  const { language } = usePreferences();
-  const { data, error, refetch } = useAll('listInvitations');
+  const language = useLanguage();
+  const { items, ...list } = useListProps(useAll('listInvitations'));
   const download = useTableDownload();
   const [openId, setOpenId] = useState<string>();
-  const open = data?.find(({ id }) => id === openId);
+  const open = items?.find(({ id }) => id === openId);
 
   const factsOf = ({ roles, departmentId }: Invitation) =>
     compact([format.list(roleNames(roles)), departmentsById.get(departmentId ?? '')?.name]).join(' · ');
@@ -40,13 +52,14 @@ export function InvitationList({ query }: { query: string }) {
   return (
     <>
       <List
+        {...list}
         items={
-          data && search(data, query, (invitation) => `${invitation.name} ${invitation.email} ${factsOf(invitation)}`)
+          items && search(items, query, (invitation) => `${invitation.name} ${invitation.email} ${factsOf(invitation)}`)
         }
         keyOf={({ id }) => id}
         header={
           sendsMail === false &&
-          Boolean(data?.length) && (
+          Boolean(items?.length) && (
             <Banner action={{ label: t('invitations.download'), onPress: getLinks }}>{t('invitations.passOn')}</Banner>
           )
         }
@@ -63,13 +76,11 @@ export function InvitationList({ query }: { query: string }) {
         )}
         empty={
           query ? (
-            <EmptyState icon="search" tone="muted" title={t('common.noMatch', { query })} />
+            <NoMatch query={query} />
           ) : (
             <EmptyState icon="user-check" title={t('invitations.none')} message={t('invitations.noneHint')} />
           )
         }
-        error={error ? errorText(error) : undefined}
-        onRefresh={refetch}
       />
       {open && <InvitationSheet invitation={open} onClose={() => setOpenId(undefined)} />}
     </>

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Banner, confirm, IconTile, Note, Panel, Row, Screen, SectionHeader, toast } from '@/components/ui';
 import { ImportScreen } from '@/features/imports/import-screen';
 import { RoleGate } from '@/features/settings/role-gate';
-import { useErrorText } from '@/lib/api';
 import { useAll, useChange } from '@/lib/query';
 import { useCompany } from '@/lib/session';
+import { toastError } from '@/lib/toast-error';
 import { CodeCard } from './code-card';
 import { InviteSheet } from './invite-sheet';
 import { useReach } from './use-reach';
@@ -25,7 +25,6 @@ export function InviteScreen() {
 
 function Invite() {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const company = useCompany();
   const code = company.inviteCode ?? '';
   const { obstacle } = useReach();
@@ -40,10 +39,7 @@ function Invite() {
       confirmLabel: t('invitations.replace'),
     });
     if (!agreed) return;
-    await replacement.mutateAsync({}).then(
-      () => toast(t('invitations.replaced')),
-      (error: unknown) => toast(errorText(error), { tone: 'danger' }),
-    );
+    await replacement.mutateAsync({}).then(() => toast(t('invitations.replaced')), toastError);
   }
 
   return (

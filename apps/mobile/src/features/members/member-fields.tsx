@@ -3,7 +3,7 @@ import { xor } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import { useBoundField } from '@/components/form';
-import { CheckboxRow, FieldFrame, Panel, PickerField } from '@/components/ui';
+import { CheckboxRow, FieldFrame, namedOption, Panel, PickerField } from '@/components/ui';
 import { useAll } from '@/lib/query';
 import { MemberField } from './member-picker';
 import { useDirectory } from './use-directory';
@@ -46,7 +46,7 @@ export function LeaderField({ exceptId }: { exceptId?: string }) {
 export function GradeField() {
   const { t } = useTranslation();
   const { field, clearing } = useChoice(t('members.noGrade'));
-  const options = useAll('listGrades').data?.map(({ id, name }) => ({ value: id, label: name }));
+  const options = useAll('listGrades').data?.map(namedOption);
   if (!options?.length) return null;
   return (
     <PickerField {...field} label={t('members.grade')} options={options} action={clearing(t('members.noGrade'))} />

@@ -9,8 +9,8 @@ import {
   Button,
   CheckboxRow,
   Chip,
-  EmptyState,
   List,
+  NoMatch,
   Row,
   Screen,
   SearchField,
@@ -131,7 +131,7 @@ function Members() {
               />
             )
           }
-          empty={<EmptyState icon="search" tone="muted" title={t('common.noMatch', { query })} />}
+          empty={<NoMatch query={query} />}
           error={error ? errorText(error) : undefined}
           onRefresh={refetch}
         />

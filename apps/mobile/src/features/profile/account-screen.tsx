@@ -2,11 +2,12 @@ import type { Account } from '@defray/core';
 import { Redirect } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, ErrorState, IconTile, Panel, Row, Screen, SkeletonRows, toast } from '@/components/ui';
+import { Pending } from '@/components/pending';
+import { Badge, Button, IconTile, Panel, Row, Screen, toast } from '@/components/ui';
 import { PhoneSheet } from '@/features/notifications/phone-sheet';
-import { useErrorText } from '@/lib/api';
 import { useChange, useRoute } from '@/lib/query';
 import { useSession } from '@/lib/session';
+import { toastError } from '@/lib/toast-error';
 import { DeleteAccountSheet, EmailSheet, NameSheet, PasswordSheet } from './account-sheets';
 import { Devices } from './devices';
 
@@ -21,7 +22,6 @@ const SHEETS = {
 /** Also reached from the company picker, by someone who is in no company. */
 export function AccountScreen() {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const { user, company } = useSession();
   const { data: account, error, refetch } = useRoute('getAccount', {}, { enabled: user !== null });
   if (!user) return <Redirect href="/sign-in" />;
@@ -32,14 +32,13 @@ export function AccountScreen() {
       back={company ? '/profile' : '/companies'}
     >
       {account && <Details account={account} />}
-      {!account && (error ? <ErrorState message={errorText(error)} onRetry={refetch} /> : <SkeletonRows />)}
+      {!account && <Pending error={error} onRetry={refetch} />}
     </Screen>
   );
 }
 
 function Details({ account }: { account: Account }) {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const { phone, available } = useRoute('getPreferences').data ?? {};
   const sending = useChange('sendEmailCode');
   const [open, setOpen] = useState<keyof typeof SHEETS>();
@@ -47,10 +46,12 @@ function Details({ account }: { account: Account }) {
   const opens = (sheet: keyof typeof SHEETS) => ({ chevron: true, onPress: () => setOpen(sheet) });
 
   const sendCode = () =>
-    sending.mutateAsync({}).then(
-      () => (open ? toast(t('profile.account.codeSent', { email: account.email })) : setOpen('email')),
-      (error: unknown) => toast(errorText(error), { tone: 'danger' }),
-    );
+    sending
+      .mutateAsync({})
+      .then(
+        () => (open ? toast(t('profile.account.codeSent', { email: account.email })) : setOpen('email')),
+        toastError,
+      );
 
   return (
     <>

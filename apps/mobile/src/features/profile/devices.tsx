@@ -3,6 +3,7 @@ import { Badge, Banner, IconButton, IconTile, Panel, Row, SectionHeader, Skeleto
 import { useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
 import { useAll, useChange } from '@/lib/query';
+import { toastError } from '@/lib/toast-error';
 
 export function Devices() {
   const { t } = useTranslation();
@@ -12,7 +13,7 @@ export function Devices() {
   const [one, others] = [useChange('signOutDevice'), useChange('signOutOtherDevices')];
   const outcome = {
     onSuccess: () => toast(t('profile.devices.signedOut')),
-    onError: (failure: unknown) => toast(errorText(failure), { tone: 'danger' }),
+    onError: toastError,
   };
   const signOutOthers = { label: t('profile.devices.signOutOthers'), onPress: () => others.mutate({}, outcome) };
 

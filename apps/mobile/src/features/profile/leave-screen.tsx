@@ -3,26 +3,15 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Banner,
-  Button,
-  confirm,
-  ErrorState,
-  IconTile,
-  Note,
-  Panel,
-  Row,
-  Screen,
-  SectionHeader,
-  SkeletonRows,
-  toast,
-} from '@/components/ui';
+import { Pending } from '@/components/pending';
+import { Banner, Button, confirm, IconTile, Note, Panel, Row, Screen, SectionHeader, toast } from '@/components/ui';
 import { exitCompany } from '@/features/companies/exit-company';
-import { client, useErrorText } from '@/lib/api';
+import { client } from '@/lib/api';
 import { useFormat } from '@/lib/format';
 import { useRoute } from '@/lib/query';
 import { useCompany } from '@/lib/session';
 import { useRecords } from '@/lib/sync';
+import { toastError } from '@/lib/toast-error';
 import { useRefreshOnReturn } from '@/lib/use-refresh-on-return';
 
 const GROUPS = [
@@ -34,7 +23,6 @@ const GROUPS = [
 
 export function LeaveScreen() {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const { id, name } = useCompany();
   const hasUnsent = useRecords().size > 0;
   const { data: departure, error, refetch } = useRoute('getDeparture', {}, { staleTime: 0 });
@@ -44,7 +32,7 @@ export function LeaveScreen() {
     mutationFn: () => client.leaveCompany().then(() => exitCompany(id)),
     onSuccess: () => toast(t('profile.leave.done', { name })),
     onError(failure) {
-      toast(errorText(failure), { tone: 'danger' });
+      toastError(failure);
       void refetch();
     },
   });
@@ -82,7 +70,7 @@ export function LeaveScreen() {
           {isFree && <Note>{t('profile.leave.effect')}</Note>}
         </>
       )}
-      {!departure && (error ? <ErrorState message={errorText(error)} onRetry={refetch} /> : <SkeletonRows count={2} />)}
+      {!departure && <Pending error={error} onRetry={refetch} rows={2} />}
     </Screen>
   );
 }

@@ -1,13 +1,12 @@
 import type { Company } from '@defray/core';
-import { SwitchRow, Text, toast } from '@/components/ui';
-import { useErrorText } from '@/lib/api';
+import { SwitchRow, Text } from '@/components/ui';
 import { useChange } from '@/lib/query';
 import { useCompany } from '@/lib/session';
+import { toastError } from '@/lib/toast-error';
 
 type SwitchName = { [Name in keyof Company]: Company[Name] extends boolean ? Name : never }[keyof Company];
 
 export function CompanySwitch({ name, title, hint }: { name: SwitchName; title: string; hint: string }) {
-  const errorText = useErrorText();
   const company = useCompany();
   const { mutate, variables, isPending } = useChange('updateCompany');
   return (
@@ -15,9 +14,7 @@ export function CompanySwitch({ name, title, hint }: { name: SwitchName; title: 
       title={title}
       subtitle={<Text variant="secondary">{hint}</Text>}
       checked={Boolean((isPending ? variables.body : company)?.[name])}
-      onChange={(on) =>
-        mutate({ body: { [name]: on } }, { onError: (error) => toast(errorText(error), { tone: 'danger' }) })
-      }
+      onChange={(on) => mutate({ body: { [name]: on } }, { onError: toastError })}
     />
   );
 }
