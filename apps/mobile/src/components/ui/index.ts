@@ -14,7 +14,7 @@ export { type Control, useReveal } from './keyboard';
 export { List } from './list';
 export { Mark } from './mark';
 export { Money } from './money';
-export { Divider, Panel, SectionHeader } from './panel';
+export { Panel, SectionHeader } from './panel';
 export { namedOption, PickerField, PickerSheet } from './picker';
 export type { PickerChoice, PickerFieldFrame, PickerFrame, PickerOption, PickerSource } from './picker';
 export { ProgressBar } from './progress-bar';

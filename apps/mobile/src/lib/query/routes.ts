@@ -17,7 +17,7 @@ export type Entity = FirstSegment<Api[RouteName]['path']>;
 export const entityOf = (name: RouteName) => api[name].path.split('/')[1] as Entity;
 
 /** The start of the keys of all of a route's queries. What belongs to no company is kept under null. */
-export function routeKey(companyId: string | undefined, name: ReadName) {
+function routeKey(companyId: string | undefined, name: ReadName) {
   const { access } = api[name];
   return [access === 'public' || access === 'user' ? null : companyId, entityOf(name), name] as const;
 }
