@@ -30,7 +30,7 @@ export class ChartController {
 
   @Serves('listExpenseTypes')
   async listExpenseTypes(@Input() { caller, query }: Call<'listExpenseTypes'>): Reply<'listExpenseTypes'> {
-    return pageOfAll(await this.types.list(caller), query);
+    return pageOfAll(await this.types.list(caller, query.ownerId), query);
   }
 
   @Serves('createExpenseType')

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { TYPE_DEFAULTS, type ExpenseType, type ExpenseTypeChanges } from '@defray/core';
+import { limitsKnownTo, TYPE_DEFAULTS, type ExpenseType, type ExpenseTypeChanges } from '@defray/core';
 import { Injectable } from '@nestjs/common';
-import { difference } from 'es-toolkit';
+import { difference, pick } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import { Directories } from '../members/directories';
 import { Database } from '../platform/database/database';
@@ -23,8 +23,11 @@ export class ExpenseTypesService {
     private readonly subjects: SubjectsService,
   ) {}
 
-  async list(caller: Caller): Promise<ExpenseType[]> {
-    return [...(await this.charts.of(caller.company)).types.values()].map((type) => presentType(caller, type));
+  async list(caller: Caller, ownerId?: string): Promise<ExpenseType[]> {
+    const known = limitsKnownTo(caller, ownerId);
+    return [...(await this.charts.of(caller.company)).types.values()].map((type) =>
+      presentType(caller, known === 'everyone' ? type : { ...type, personLimits: pick(type.personLimits, known) }),
+    );
   }
 
   async view(caller: Caller, id: string): Promise<ExpenseType> {

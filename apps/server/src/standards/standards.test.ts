@@ -37,6 +37,21 @@ describe('standards', () => {
     expect(await overBy(ride(person, 110))).toBeNull();
   });
 
+  test('a personal limit reaches its person, their delegate, the bookkeepers, and whoever files for them', async () => {
+    const { person } = await graded(120);
+    await admin.updateExpenseType(on(taxi, { personLimits: { [person.id]: { perItemLimit: 50 } } }));
+    const knows = async (reader, query = {}) =>
+      (await reader.listExpenseTypes({ query })).items.some(({ personLimits }) => person.id in personLimits);
+    const filing = { ownerId: person.id };
+
+    expect([await knows(person), await knows(admin), await knows(employee)]).toEqual([true, true, false]);
+    expect(await knows(employee, filing)).toBe(true);
+    await admin.updateCompany({ body: { delegatesOnly: true } });
+    expect(await knows(employee, filing)).toBe(false);
+    await person.createDelegation({ body: { delegateId: employee.id } });
+    expect(await knows(employee)).toBe(true);
+  });
+
   test('a draft follows a change of grade, and a submitted claim does not', async () => {
     const { person, grade } = await graded(120);
     const line = { typeId: taxi.id, amount: 100 };

@@ -73,7 +73,7 @@ const expenseType = z.object({
   perItemLimit: decimal.nullable(),
   perDayLimit: decimal.nullable(),
   gradeLimits: limitsById.describe('By grade id. A limit that is set wins over the type’s'),
-  personLimits: limitsById.describe('By user id. A limit that is set wins over the grade’s'),
+  personLimits: limitsById.describe('By user id, as far as the caller may know. One that is set wins over the grade’s'),
   receiptAbove: decimal.nullable().describe('A receipt is required above this amount: always if 0, never if null'),
   invoiceNoAbove: decimal.nullable().describe('The same for an invoice number'),
   departmentIds: z.array(id).max(1000).describe('Who may use it, with their sub-departments. Everyone, if empty'),
@@ -169,7 +169,9 @@ export const chartRoutes = defineRoutes({
     path: '/expense-types',
     summary: 'List the expense types in their order, archived ones included',
     access: 'member',
-    query: referencePageQuery,
+    query: referencePageQuery.extend({
+      ownerId: id.optional().describe('Adds the personal limits of someone for whom the caller is filing'),
+    }),
     reply: page(expenseType),
   },
   createExpenseType: {

@@ -1,4 +1,6 @@
+import { refusalOfFilingFor, type Actor } from '../documents/people';
 import type { Directory } from '../members/directory';
+import { BOOKKEEPERS, hasAnyRole } from '../members/roles';
 
 export interface LimitPair<Amount> {
   perItemLimit: Amount | null;
@@ -20,6 +22,14 @@ export const firstLimits = <Amount>(...levels: (LimitPair<Amount> | undefined)[]
 export function standardFor<Type extends Standard<unknown>>(type: Type, userId: string, directory: Directory): Type {
   const gradeId = directory.members.get(userId)?.gradeId ?? '';
   return { ...type, ...firstLimits(type.personLimits[userId], type.gradeLimits[gradeId], type) };
+}
+
+/** Whose personal limits reach the actor, who may be recording an expense of `ownerId`. */
+export function limitsKnownTo(actor: Actor, ownerId?: string): string[] | 'everyone' {
+  const { userId, directory, today } = actor;
+  if (hasAnyRole(directory.rolesOf(userId), BOOKKEEPERS)) return 'everyone';
+  const filedFor = ownerId && !refusalOfFilingFor(actor, ownerId, 'ownerId') ? [ownerId] : [];
+  return [userId, ...directory.ownersServedBy(userId, today), ...filedFor];
 }
 
 /** All of a type's limits in another unit. `convert` is told the field that holds each. */

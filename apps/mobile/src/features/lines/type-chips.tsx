@@ -1,4 +1,4 @@
-import { refusalOfTypeChoice, standardFor, type ExpenseType } from '@defray/core';
+import { refusalOfTypeChoice, type ExpenseType } from '@defray/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +8,7 @@ import { useExpenseTypes } from '@/features/chart/use-expense-types';
 import { useTypeText } from '@/features/chart/use-type-text';
 import { useDirectory } from '@/features/members/use-directory';
 import { useErrorText } from '@/lib/api';
+import { useStandardOf } from './use-standard-of';
 
 const CHIPS = 5;
 
@@ -19,6 +20,7 @@ export function TypeChips({ ownerId, offered, onChoose }: TypeChipsProps) {
   const errorText = useErrorText();
   const { termsOf } = useTypeText();
   const { directory } = useDirectory();
+  const standardOf = useStandardOf(ownerId);
   const { value, error, ref } = useBoundField<string | null, View>();
   const [open, setOpen] = useState(false);
 
@@ -56,7 +58,7 @@ export function TypeChips({ ownerId, offered, onChoose }: TypeChipsProps) {
           value: type.id,
           label: type.name,
           leading: <IconTile name={type.icon} tone={type.colour} />,
-          subtitle: termsOf(standardFor(type, ownerId, directory)) || type.hint,
+          subtitle: termsOf(standardOf(type)) || type.hint,
           keywords: type.hint,
         }))}
       />

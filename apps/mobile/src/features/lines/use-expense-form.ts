@@ -1,4 +1,4 @@
-import { refusalOfFilingFor, refusalOfLineAmounts, standardFor, type ExpenseLine, type StoredFile } from '@defray/core';
+import { refusalOfFilingFor, refusalOfLineAmounts, type ExpenseLine, type StoredFile } from '@defray/core';
 import { useStore } from '@tanstack/react-form';
 import { useEffect, useRef, useState } from 'react';
 import { useForm } from '@/components/form';
@@ -13,6 +13,7 @@ import { expenseSchema, previewLine, refusalOfSaving, type Circumstances, type E
 import { lineOfReceipt } from './receipt-line';
 import { useLastChoices } from './use-last-choices';
 import { useLineActions } from './use-line-actions';
+import { useStandardOf } from './use-standard-of';
 
 export interface ExpenseSource {
   id: string;
@@ -71,6 +72,7 @@ export function useExpenseForm({ id, start, slot, claimId, saved, checked }: Exp
 
   const values = useStore(form.store, (state) => state.values);
   const type = types.typeOf(values.typeId);
+  const standardOf = useStandardOf(values.ownerId);
   const conversion = useConversion(type?.entry === 'quantity' ? homeCurrency : values.currency, values.date, saved);
   const circumstances: Circumstances = {
     ...conversion,
@@ -79,7 +81,7 @@ export function useExpenseForm({ id, start, slot, claimId, saved, checked }: Exp
     homeCurrency,
     checked,
     createdById: saved?.createdById ?? actor.userId,
-    type: type && standardFor(type, values.ownerId, actor.directory),
+    type: type && standardOf(type),
     others: claim.lines.filter((other) => other.id !== id),
   };
   const preview = previewLine(values, circumstances);
