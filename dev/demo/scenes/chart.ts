@@ -39,7 +39,6 @@ export const chart: Scene = (demo) => {
         hint: 'The most senior person at the table pays',
         perItemLimit: 120,
         customFields: [
-          { label: 'Who came', kind: 'members', required: true, sharesCost: true },
           { label: 'Occasion', kind: 'choice', choices: ['Late shift', 'Project milestone', 'Welcome or farewell'] },
         ],
       },
@@ -75,7 +74,8 @@ export const chart: Scene = (demo) => {
         merchant: 'Canal Kitchen',
         items: { 'Dinner for three': '396.00' },
         line: {
-          customValues: await answers('Team meals', [employee.id, demo.people.technician.id], 'Project milestone'),
+          sharedWithIds: [employee.id, demo.people.technician.id],
+          customValues: await answers('Team meals', 'Project milestone'),
         },
       },
     ]);

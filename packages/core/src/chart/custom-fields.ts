@@ -14,7 +14,6 @@ export const customField = z.object({
   kind: z.enum(FIELD_KINDS),
   required: z.boolean().default(false),
   choices: z.array(text(100).min(1)).max(200).default([]),
-  sharesCost: z.boolean().default(false).describe('The members that it names share the expense, as far as limits go'),
 });
 export type CustomField = z.output<typeof customField>;
 

@@ -1,11 +1,9 @@
 import { daysBetween } from '../calendar';
-import type { CustomField, CustomValue } from '../chart/custom-fields';
 import { sumOf, type Minor } from '../money/money';
 
 export interface Limits {
   perItemLimit: Minor | null;
   perDayLimit: Minor | null;
-  customFields: readonly CustomField[];
 }
 
 export interface Spend {
@@ -14,7 +12,6 @@ export interface Spend {
   date: string;
   days: number;
   homeAmount: Minor | null;
-  customValues: readonly CustomValue[];
   sharedWithIds: readonly string[];
 }
 
@@ -29,12 +26,8 @@ export interface Excess {
 const partOf = (amount: Minor, count: number, index: number) => Math.ceil((amount - index) / count);
 
 /** The owner's part of an expense that they share with the members whom it names. */
-function ownPart({ ownerId, homeAmount, customValues, sharedWithIds }: Spend, fields: Limits['customFields']): Minor {
-  const sharers = customValues
-    .filter(({ id, kind }) => kind === 'members' && fields.some((field) => field.id === id && field.sharesCost))
-    .flatMap(({ value }) => value);
-  return partOf(homeAmount ?? 0, new Set([ownerId, ...sharedWithIds, ...sharers]).size, 0);
-}
+const ownPart = ({ ownerId, homeAmount, sharedWithIds }: Spend): Minor =>
+  partOf(homeAmount ?? 0, new Set([ownerId, ...sharedWithIds]).size, 0);
 
 /**
  * By how much an expense is over its standard, once it is divided among its people and over its days. `others` are the
@@ -42,10 +35,10 @@ function ownPart({ ownerId, homeAmount, customValues, sharedWithIds }: Spend, fi
  */
 export function excessOf(
   spend: Spend,
-  { perItemLimit, perDayLimit, customFields }: Limits,
+  { perItemLimit, perDayLimit }: Limits,
   others: readonly Spend[] = [],
 ): Excess | undefined {
-  const amount = ownPart(spend, customFields);
+  const amount = ownPart(spend);
   if (amount <= 0) return undefined;
   if (perItemLimit !== null && amount > perItemLimit * spend.days)
     return { per: 'item', limit: perItemLimit, overBy: amount - perItemLimit * spend.days };
@@ -55,7 +48,7 @@ export function excessOf(
   for (const each of [spend, ...others.filter(({ typeId }) => typeId === spend.typeId)]) {
     const start = daysBetween(spend.date, each.date);
     for (let day = Math.max(start, 0); day < Math.min(start + each.days, spend.days); day++)
-      dayTotals[day] = (dayTotals[day] ?? 0) + partOf(ownPart(each, customFields), each.days, day - start);
+      dayTotals[day] = (dayTotals[day] ?? 0) + partOf(ownPart(each), each.days, day - start);
   }
   const overBy = sumOf(dayTotals.map((total) => Math.max(total - perDayLimit, 0)));
   return overBy > 0 ? { per: 'day', limit: perDayLimit, overBy } : undefined;

@@ -9,7 +9,7 @@ import { MemberField } from '@/features/members/member-picker';
 import { leftOver } from './custom-values';
 import type { ExpenseFormState } from './use-expense-form';
 
-function CustomControl({ label, kind, required, choices, sharesCost }: CustomField) {
+function CustomControl({ label, kind, required, choices }: CustomField) {
   const { t } = useTranslation();
   const { value = '', onChange, ...bound } = useBoundField<string | string[] | undefined, TextInput & View>();
   const frame = { ...bound, label: required ? t('lines.requiredLabel', { label }) : label };
@@ -23,7 +23,6 @@ function CustomControl({ label, kind, required, choices, sharesCost }: CustomFie
           {...{ ...frame, placeholder, onChange }}
           multiple
           value={Array.isArray(value) ? value : []}
-          hint={sharesCost ? t('lines.sharedHint') : undefined}
         />
       );
     case 'choice':

@@ -38,7 +38,7 @@ export function ExpenseFields(props: ExpenseFieldsProps) {
   const { t } = useTranslation();
   const proof = proofFor(line, type);
   // A reason is asked for only below the fields that may yet bring the amount within its standard.
-  const isDivided = spansDays(type) || type?.customFields.some(({ sharesCost }) => sharesCost);
+  const isDivided = spansDays(type);
   const markOf = (field: ReadField) => {
     const file = filling?.sourceOf(field);
     return file && t(file.invoice ? 'reading.from.invoice' : 'reading.from.receipt');

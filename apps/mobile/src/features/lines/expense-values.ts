@@ -111,7 +111,7 @@ type Unchecked = Omit<ExpenseLine, 'overStandard' | 'overBy'>;
 function excessFor(line: Unchecked, { type, others, checked, homeCurrency }: Circumstances): Excess | undefined {
   const minor = (amount: string | null | undefined) => (amount ? toMinor(amount, homeCurrency) : null);
   const spendOf = (of: Unchecked) => ({
-    ...pick(of, ['typeId', 'date', 'ownerId', 'days', 'customValues', 'sharedWithIds']),
+    ...pick(of, ['typeId', 'date', 'ownerId', 'days', 'sharedWithIds']),
     homeAmount: minor(of.homeAmount),
   });
   const limits = {

@@ -93,7 +93,6 @@ function FieldSheet({ edited, takenLabels, onDone, onClose }: FieldSheetProps) {
       label: '',
       kind: 'text',
       required: false,
-      sharesCost: false,
       ...edited,
       choices: edited?.choices.join('\n') ?? '',
     },
@@ -102,7 +101,6 @@ function FieldSheet({ edited, takenLabels, onDone, onClose }: FieldSheetProps) {
         ...field,
         id: edited?.kind === field.kind ? edited.id : newId(),
         choices: field.kind === 'choice' ? choicesIn(field.choices) : [],
-        sharesCost: field.kind === 'members' && field.sharesCost,
       }),
     onClose,
   });
@@ -147,13 +145,6 @@ function FieldSheet({ edited, takenLabels, onDone, onClose }: FieldSheetProps) {
               <form.AppField name="required">
                 {(field) => <field.Switch title={t('chart.fields.required')} />}
               </form.AppField>
-              {kind === 'members' && (
-                <form.AppField name="sharesCost">
-                  {(field) => (
-                    <field.Switch title={t('chart.fields.sharesCost')} subtitle={t('chart.fields.sharesCostHint')} />
-                  )}
-                </form.AppField>
-              )}
             </Panel>
           </>
         )}

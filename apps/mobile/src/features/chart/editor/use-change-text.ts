@@ -57,11 +57,10 @@ export function useChangeText(chart: Chart) {
     taxDeductible: yesNo,
     customFields: (fields) =>
       format.list(
-        fields.map(({ label, kind, choices, required, sharesCost }) => {
+        fields.map(({ label, kind, choices, required }) => {
           const traits = [
             choices.join(' / ') || t(`chart.fields.kinds.${kind}`),
             required && t('chart.fields.required'),
-            sharesCost && t('chart.fields.sharesCost'),
           ];
           return `${label} (${format.list(compact(traits))})`;
         }),
