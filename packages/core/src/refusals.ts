@@ -132,6 +132,7 @@ export const REFUSALS = {
   subject_code_missing: [422, 'An account without a code cannot be posted to'],
   subject_parent_unclear: [422, 'No subject, or more than one, is called “{{parent}}”. Give the parent’s code'],
   subject_placed_beside: [422, 'Placed beside {{code}} and not under it, since {{code}} is posted to or archived'],
+  subject_set_aside: [422, 'The starter subject “{{name}}” had this code. It moves to {{code}}, with what posts to it'],
   subject_renamed_paired: [
     422,
     '{{holder}} posts to this code. If it is another account in your books, give {{holder}} a new subject after importing',

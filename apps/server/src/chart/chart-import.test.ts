@@ -70,17 +70,44 @@ describe('subjects', () => {
     );
     expect(await verdicts('subjects', file)).toEqual({
       2: 'new',
-      3: 'changed subject_renamed_paired',
+      3: 'new subject_set_aside',
       4: 'unchanged',
       5: 'skipped subject_code_missing',
       6: 'conflict listed_twice',
       7: 'error subject_parent_unclear',
       8: 'new',
       9: 'conflict subject_cycle',
-      10: 'changed subject_renamed_control',
+      10: 'new subject_set_aside',
     });
     await expect(apply('subjects', file)).rejects.toMatchObject({ code: 'import_has_errors' });
     expect(await subjects()).not.toHaveProperty('7000');
+  });
+
+  test('nothing comes to post to an account that only shares a starter code', async () => {
+    const before = await subjects();
+    const file = csv('Code,Name', '6120,Depreciation Expense', '1010,Petty cash', '6130,Travel:Lodging');
+    await apply('subjects', file);
+
+    const after = await subjects();
+    expect(after).toMatchObject({
+      '6120-OLD': { id: (await types()).Taxi.subjectId, name: 'Local transport' },
+      '1010-OLD': { id: before[1010].id, control: 'bank' },
+      6120: { name: 'Depreciation Expense' },
+      1010: { name: 'Petty cash', control: null },
+      6130: { id: before[6130].id, name: 'Travel:Lodging' },
+    });
+    await apply('subjects', file);
+    expect(await subjects()).toEqual(after);
+  });
+
+  test('a subject that the company named itself is renamed, with a word on what posts to it', async () => {
+    const before = await subjects();
+    await admin.updateSubject(on(before[6120], { name: 'Cabs' }));
+    await admin.updateSubject(on(before[1010], { name: 'ICBC' }));
+    expect(await verdicts('subjects', csv('Code,Name', '6120,Cab fares', '1010,ICBC current'))).toEqual({
+      2: 'changed subject_renamed_paired',
+      3: 'changed subject_renamed_control',
+    });
   });
 
   test('parents may be named, and a row meant for a paired subject goes beside it', async () => {

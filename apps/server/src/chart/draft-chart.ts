@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { parentCodesOf, SUBJECT_DEFAULTS, type Refusal, type Subject } from '@defray/core';
+import { parentCodesOf, SET_ASIDE, SUBJECT_DEFAULTS, type Refusal, type Subject } from '@defray/core';
 import { compact, isEqual } from 'es-toolkit';
 import type { Revision } from '../platform/events/events';
 import type { Chart } from './charts';
@@ -34,6 +34,17 @@ export class DraftChart {
     this.idsByCode.set(subject.code, subject.id);
     this.chart.put(subject);
     return subject;
+  }
+
+  /** Frees a subject's code. It keeps its name, its place and whatever posts to it. */
+  setAside(subject: Subject): Subject {
+    let code = subject.code;
+    while (this.withCode(code)) code += SET_ASIDE;
+    const moved = { ...subject, code };
+    this.idsByCode.delete(subject.code);
+    this.idsByCode.set(code, subject.id);
+    this.chart.put(moved);
+    return moved;
   }
 
   /** The subjects that a code points to as its parent, nearest first. */

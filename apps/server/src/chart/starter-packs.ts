@@ -1,4 +1,4 @@
-import type { Control, CustomField, StarterPack, TypeColour, TypeIcon } from '@defray/core';
+import type { Control, CustomField, StarterPack, Subject, TypeColour, TypeIcon } from '@defray/core';
 import type { ExpenseTypeEntity } from './expense-type.entity';
 
 type Allowance = 'km' | 'day';
@@ -135,3 +135,14 @@ export const PACKS: Record<StarterPack, Pack> = {
     ],
   },
 };
+
+const STARTER_NAMES = new Map(
+  Object.values(PACKS).flatMap(({ controls, groups }) => [
+    ...Object.values(controls),
+    ...groups.map(({ code, name }) => [code, name] as const),
+    ...groups.flatMap(({ pairs }) => pairs.map(([code, name]) => [code, name] as const)),
+  ]),
+);
+
+/** Whether a subject still has the code and the name that a pack gave it. */
+export const isStarter = ({ code, name }: Subject) => STARTER_NAMES.get(code) === name;

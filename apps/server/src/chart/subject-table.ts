@@ -4,6 +4,7 @@ import { mapInSlices } from '../platform/slices';
 import { cell, compareRow, type Columns, type PlannedRow, type TableRow, type Values } from '../platform/tables';
 import type { Chart } from './charts';
 import type { DraftChart } from './draft-chart';
+import { isStarter } from './starter-packs';
 
 // What Kingdee, Yonyou, Xero, QuickBooks, ERPNext and DATEV call these two columns.
 export const CODE_NAMES = [
@@ -119,6 +120,21 @@ async function placeAll(draft: DraftChart, entries: Entry[]) {
   });
 }
 
+/** Many charts write the parents' names first: `管理费用-办公费`, `Travel:Lodging`. */
+const ownName = (name: string) => name.split(/[-_:：—–]/).at(-1)?.trim().toLowerCase();
+
+/** The company never chose a pack's codes, so under another name such a code is another account. Gives each row's remark. */
+function setStartersAside(draft: DraftChart, rows: Row[]) {
+  const remarks = new Map<number, Refusal>();
+  for (const { row, values } of rows) {
+    const subject = draft.withCode(values.code ?? '');
+    if (!subject || !isStarter(subject) || ownName(subject.name) === ownName(values.name)) continue;
+    const { code, name } = draft.setAside(subject);
+    remarks.set(row, { code: 'subject_set_aside', params: { code, name } });
+  }
+  return remarks;
+}
+
 /** In another chart the same code can mean something else, and what posts to it would go on doing so. */
 function remarkOnRenaming(chart: Chart, { id, control }: Subject): Refusal | undefined {
   const holder = chart.holderOf(id);
@@ -135,14 +151,15 @@ export function withWholeCodes<Coded extends { values: { code?: string | null } 
 
 export async function planSubjects(draft: DraftChart, rows: Row[]): Promise<PlannedRow[]> {
   const entries = new Map<string, Entry>();
-  const setAside: PlannedRow[] = [];
+  const leftOut: PlannedRow[] = [];
+  const remarks = setStartersAside(draft, rows);
 
   await mapInSlices(rows, ({ row, values }) => {
     const { code, name, exportUnderParent } = values;
     const earlier = entries.get(draft.withCode(code ?? '')?.id ?? '');
-    if (!code) setAside.push({ row, label: name, status: 'skipped', refusal: { code: 'subject_code_missing' } });
+    if (!code) leftOut.push({ row, label: name, status: 'skipped', refusal: { code: 'subject_code_missing' } });
     else if (earlier)
-      setAside.push({
+      leftOut.push({
         row,
         label: `${code} ${name}`,
         status: earlier.values.name === name ? 'skipped' : 'conflict',
@@ -153,7 +170,7 @@ export async function planSubjects(draft: DraftChart, rows: Row[]): Promise<Plan
         name,
         ...(exportUnderParent !== undefined && { exportUnderParent: exportUnderParent ?? false }),
       });
-      entries.set(subject.id, { row, values, subject });
+      entries.set(subject.id, { row, values, subject, remark: remarks.get(row) });
     }
   });
   await placeAll(draft, [...entries.values()]);
@@ -170,5 +187,5 @@ export async function planSubjects(draft: DraftChart, rows: Row[]): Promise<Plan
       ...fault,
     };
   });
-  return [...planned, ...setAside];
+  return [...planned, ...leftOut];
 }

@@ -6,6 +6,9 @@ export const SUBJECT_DEFAULTS = { parentId: null, control: null, exportUnderPare
 
 const MAX_LEVELS = 12;
 
+/** Ends the code of a starter subject that gave its own code up to an imported account. */
+export const SET_ASIDE = '-OLD';
+
 /** A company's expense types and its tree of subjects, with the rules that keep them one to one. */
 export class Chart<Type extends Pick<ExpenseType, 'id' | 'name' | 'subjectId'> = ExpenseType> {
   readonly types: ReadonlyMap<string, Type>;
@@ -50,6 +53,13 @@ export class Chart<Type extends Pick<ExpenseType, 'id' | 'name' | 'subjectId'> =
   /** An archived type still holds its subject, so that it can be restored. */
   holderOf(subjectId: string): Type | undefined {
     return this.holders.get(subjectId);
+  }
+
+  /** The subjects that were set aside and are still posted to. */
+  postedToAside(): Subject[] {
+    return [...this.byId.values()].filter(
+      ({ id, code, control }) => code.endsWith(SET_ASIDE) && (control ?? this.holders.has(id)),
+    );
   }
 
   childCountOf(subjectId: string): number {

@@ -2,7 +2,8 @@ import type { Chart } from '@defray/core';
 import { groupBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, List, NoMatch, TextLink } from '@/components/ui';
+import { Banner, EmptyState, List, NoMatch, TextLink } from '@/components/ui';
+import { useFormat } from '@/lib/format';
 import { search } from '@/lib/search';
 import { OrderSheet } from './order-sheet';
 import { openType, PairRow } from './pair-row';
@@ -17,14 +18,17 @@ function pairsByParent(chart: Chart, query: string) {
 
 export function PairList({ chart, query, error, onRefresh }: ChartListProps) {
   const { t } = useTranslation();
+  const format = useFormat();
   const [isOrdering, setOrdering] = useState(false);
   const pairs = chart && pairsByParent(chart, query);
+  const aside = format.list(chart?.postedToAside().map(labelOf) ?? []);
   return (
     <>
       <List
         {...{ error, onRefresh }}
         key={query}
         items={pairs}
+        header={aside !== '' && <Banner tone="warning">{t('chart.setAside', { subjects: aside })}</Banner>}
         keyOf={({ type }) => type.id}
         sectionOf={({ subject }) =>
           labelOf(chart?.subjects.get(subject?.parentId ?? '')) || t('chart.subject.topLevel')

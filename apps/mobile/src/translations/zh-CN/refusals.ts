@@ -128,6 +128,7 @@ export default {
   subject_code_missing: '没有编码的科目无法记账',
   subject_parent_unclear: '找不到名为“{{parent}}”的科目，或有多个同名科目。请填写上级科目编码',
   subject_placed_beside: '{{code}} 正用于记账或已归档，因此本科目与它并列，不作为其下级',
+  subject_set_aside: '预置科目“{{name}}”原用此编码，现改为 {{code}}，记入该科目的费用不受影响',
   subject_renamed_paired: '“{{holder}}”记入此编码。若它在贵公司账上是另一个科目，导入后请为“{{holder}}”更换科目',
   subject_renamed_control: '付款会记入此编码。若它在贵公司账上是另一个科目，导入后请更换专用科目',
   listed_twice: '与第 {{row}} 行重复',
