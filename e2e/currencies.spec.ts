@@ -44,8 +44,24 @@ test('the accountant enters a missing rate on Home, and the waiting claim goes t
   await press(sheet(ana), 'Save');
   await expect(shown(ana, 'No THB rate for')).toBeHidden();
 
-  await lin.reload();
+  await visit(ana, '/notifications');
+  await expectShown(ana, /waits for the THB rate of \d+ \w+ \d{4}/);
+
   await expectShown(lin, '¥94.50');
   await submit(lin);
   expect((await staff.employee.getDocument(on(draft))).amount).toBe('94.50');
+});
+
+test('what the card was charged takes the place of the table’s conversion', async ({ staff, open }) => {
+  await staff.admin.updateCompany({ body: { cardAmounts: true } });
+  const page = await open(staff.employee, '/expenses/new');
+  await fill(page, 'Amount', '100');
+  await pick(page, 'CNY', 'USD');
+  await press(page, 'Taxi');
+  await fill(page, 'Charged to your card, in CNY', '731,50');
+  await expectShown(page, '¥731.50');
+  await press(page, 'Save');
+  await expect
+    .poll(async () => (await staff.employee.listLines()).items)
+    .toMatchObject([{ amount: '100.00', cardAmount: '731.50', homeAmount: '731.50', rate: '7.315' }]);
 });

@@ -96,10 +96,12 @@ export class LiveService {
     const concerned = present.filter(
       ({ userId }) => !isAboutDocument || (document && mayRead({ ...office, userId }, document)),
     );
+    // A rate reprices anyone's open expenses.
+    const showsToAll = isAboutDocument || subject === 'rate';
     await this.send(
       concerned,
       (listener) =>
-        isAboutDocument || listener.kind ? compact([changeOf(happened), pushFor(office, happened, listener)]) : [],
+        showsToAll || listener.kind ? compact([changeOf(happened), pushFor(office, happened, listener)]) : [],
       happened,
     );
   }

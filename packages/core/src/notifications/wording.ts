@@ -26,6 +26,14 @@ function pathOf({ topic, path }: NoticeKind, document: Told['document']) {
   return `/${topic === 'messages' ? 'chat' : 'documents'}/${document.id}`;
 }
 
+const dayIn = (language: Language, date: string | number) =>
+  new Date(date).toLocaleDateString(say(language, { en: 'en-GB', zh: 'zh-CN' }), {
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+    timeZone: 'UTC',
+  });
+
 export function wordNotice(told: Told, { userId, language, currency, nameOf }: NoticeReader): WordedNotice {
   const { actorId, personId, document, comment, params } = told;
   const kind: NoticeKind = NOTICE_KINDS[told.kind];
@@ -34,6 +42,7 @@ export function wordNotice(told: Told, { userId, language, currency, nameOf }: N
 
   const title = say(language, kind, {
     ...params,
+    date: params.date ? dayIn(language, params.date) : '',
     actor: nameOf(actorId),
     person: personId === userId ? say(language, { en: 'you', zh: '你' }) : personId ? nameOf(personId) : '',
     amount: money(params.amount ?? document?.amount),

@@ -14,7 +14,7 @@ const CHAT_VIEWS: unknown[] = [
   'listDocuments',
 ] satisfies RouteName[];
 const ALWAYS: unknown[] = ['home', 'notifications'] satisfies Entity[];
-const ENTITIES: Record<string, Entity> = { document: 'documents', member: 'members', delegation: 'delegations' };
+const ENTITIES: Record<string, Entity> = { document: 'documents', member: 'members', delegation: 'delegations', rate: 'rates' };
 
 type Change = Omit<Extract<LiveEvent, { type: 'changed' }>, 'type'>;
 
