@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { dateIn, shiftDate } from '@defray/core';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { approveAll, draftClaim, on, recordExpense, staffedCompany, submitClaim, type Staff } from '../../test';
+import { offsetting, paidAdvance } from '../../test/advances';
 import { startServer } from '../../test/server';
 import { DAY_MS } from '../platform/clock';
 import { Jobs } from '../platform/jobs/jobs';
@@ -199,6 +200,34 @@ describe('settling without refiling', () => {
     await leader.rejectDocument(on(claim, { comment: 'Still too much' }));
     expect((await employee.submitDocument(on(claim))).timeline.at(-1)?.changes).toEqual([]);
     expect((await leader.getDocument(on(claim))).flags).toContain('resubmitted');
+  });
+
+  test('offsets, custom fields and the day to settle by are among those changes', async () => {
+    const { leader, employee, typeNamed } = staff;
+    const changesOf = async (document, edit) => {
+      await leader.rejectDocument(on(document, { comment: 'Look again' }));
+      await edit();
+      return (await employee.submitDocument(on(document))).timeline.at(-1)?.changes;
+    };
+    const advance = await paidAdvance(staff, employee, '500');
+    const { id: typeId, customFields } = typeNamed('Client meals');
+    const dinner = (value) => ({ typeId, amount: '400', customValues: [{ ...customFields[0], value }] });
+    const [claim, line] = await claimOf(dinner('Two buyers'));
+    expect(
+      await changesOf(claim, async () => {
+        await employee.saveLine(on(line, dinner('One buyer')));
+        await employee.updateClaim(on(claim, offsetting(advance, '300')));
+      }),
+    ).toMatchObject([
+      { field: 'offsets', before: null, after: `${advance.number} ¥300.00` },
+      { field: 'customValues', before: 'Guests: Two buyers', after: 'Guests: One buyer' },
+    ]);
+
+    const loan = await employee.saveAdvance({ body: { amount: '80', reason: 'Stamps', settleBy: '2099-01-10' } });
+    await employee.submitDocument(on(loan));
+    expect(await changesOf(loan, () => employee.updateAdvance(on(loan, { settleBy: '2099-02-10' })))).toMatchObject([
+      { field: 'settleBy', before: '2099-01-10', after: '2099-02-10' },
+    ]);
   });
 });
 

@@ -1,3 +1,4 @@
+import { customValueText, formatMoney } from '@defray/core';
 import type { Claim, DocumentDetail, ExpenseLine, FieldChange } from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import { keyBy, uniqBy } from 'es-toolkit';
@@ -15,13 +16,17 @@ const WHOLE = { lineId: null, label: '' };
 const factsOf = (values: Values, about: Omit<Fact, 'field' | 'value'> = WHOLE): Fact[] =>
   Object.entries(values).map(([field, value]) => ({ ...about, field: field as Fact['field'], value: value || null }));
 
-function factsOfLine(line: ExpenseLine, type = ''): Fact[] {
+const namesIn = ({ directory }: Caller) => (userId: string) => directory.members.get(userId)?.displayName ?? '';
+
+function factsOfLine(line: ExpenseLine, nameOf: (userId: string) => string, type = ''): Fact[] {
   const { amount, currency, date, merchant, invoiceNo, note, overReason } = line;
   const about = { lineId: line.id, label: merchant || type };
   const receipts = line.receipts.map(({ name }) => name).join(', ');
+  const customValues = line.customValues.map((one) => `${one.label}: ${customValueText(one, nameOf)}`).join('; ');
   return [
     ...factsOf({ amount, tax: line.taxAmount }, { ...about, currency }),
     ...factsOf({ currency, type, date, merchant, invoiceNo, note, overReason, receipts }, about),
+    ...factsOf({ customValues, sharedWith: line.sharedWithIds.map(nameOf).join(', ') }, about),
   ];
 }
 
@@ -53,11 +58,13 @@ export class RoundChanges {
 
   async factsOf(caller: Caller, document: DocumentEntity): Promise<Fact[]> {
     const detail: DocumentDetail = await this.kinds.of(document).view(caller, document);
-    const nameOf = (userId: string) => caller.directory.members.get(userId)?.displayName;
+    const nameOf = namesIn(caller);
+    const home = caller.company.homeCurrency;
+    const offsets = detail.kind === 'claim' ? detail.offsets : [];
     const bank = detail.payMethod === 'transfer' ? detail.payeeBank : null;
     const legs = detail.kind === 'travel_request' ? detail.legs : [];
     return [
-      ...factsOf({ total: detail.amount }, { ...WHOLE, currency: caller.company.homeCurrency }),
+      ...factsOf({ total: detail.amount }, { ...WHOLE, currency: home }),
       ...factsOf({
         title: document.typedTitle,
         applicant: nameOf(detail.applicantId),
@@ -65,6 +72,8 @@ export class RoundChanges {
         payee: nameOf(detail.payeeId),
         account: bank && `${bank.bank} ···· ${bank.last4}`.trim(),
         trip: 'trip' in detail ? detail.trip?.purpose : null,
+        offsets: offsets.map(({ number, amount }) => `${number} ${formatMoney(amount, home, { home, trim: false })}`).join(', '),
+        settleBy: detail.kind === 'advance' ? detail.settleBy : null,
         start: detail.start,
         end: detail.end,
         travellers: document.travellerIds.map(nameOf).join(', '),
@@ -75,9 +84,9 @@ export class RoundChanges {
     ];
   }
 
-  private async factsOfLines({ company }: Caller, { lines }: Claim) {
-    const { types } = await this.charts.of(company);
-    return lines.flatMap((line) => factsOfLine(line, types.get(line.typeId ?? '')?.name));
+  private async factsOfLines(caller: Caller, { lines }: Claim) {
+    const { types } = await this.charts.of(caller.company);
+    return lines.flatMap((line) => factsOfLine(line, namesIn(caller), types.get(line.typeId ?? '')?.name));
   }
 
   /** In whole percent, so that a split which only followed a new total reads the same. */

@@ -79,6 +79,7 @@ const fieldChange = z.object({
     ...(['type', 'subject', 'tax', 'expense', 'amount', 'currency', 'date', 'merchant', 'invoiceNo'] as const),
     ...(['note', 'overReason', 'receipts', 'total', 'title', 'applicant', 'chargeTo', 'payee'] as const),
     ...(['account', 'allocation', 'trip', 'start', 'end', 'travellers', 'flights'] as const),
+    ...(['offsets', 'settleBy', 'customValues', 'sharedWith'] as const),
   ]),
   lineId: id.nullable().describe('Null for a change to the whole document'),
   label: z.string().describe('What the expense was called then'),

@@ -29,7 +29,7 @@ export function useEventText({ byName = false } = {}) {
     event.comment ? t('documents.notices.withReason', { text: deedOf(event), reason: event.comment }) : deedOf(event);
 
   function changeText({ field, currency, ...change }: FieldChange) {
-    const isDate = field === 'date' || field === 'start' || field === 'end';
+    const isDate = ['date', 'start', 'end', 'settleBy'].includes(field);
     const [before, after] = [change.before, change.after].map((value) => {
       if (value === null) return t(field === 'account' ? 'documents.payment.cash' : 'common.none');
       if (isDate) return date(value);
