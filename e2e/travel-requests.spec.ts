@@ -157,3 +157,15 @@ test('a return trip is planned for a colleague, leg by leg, and a moved leg lose
     estCost: '3070.00',
   });
 });
+
+test('a double tap on Choose takes one leg’s fare only', async ({ staff, open }) => {
+  const legs = [
+    { from: 'BJS', to: 'SHA', date: DAY },
+    { from: 'SHA', to: 'BJS', date: shiftDate(DAY, 2) },
+  ];
+  const trip = await staff.employee.saveTravelRequest({ body: { legs } });
+  const page = await open(staff.employee, `/flights?trip=${trip.id}`);
+  await button(page, 'Choose').dblclick({ delay: 80 });
+  await expect(button(page, 'Choose')).toBeEnabled();
+  await expectShown(page, 'Leg 2 of 2');
+});

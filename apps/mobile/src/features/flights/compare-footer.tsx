@@ -9,10 +9,11 @@ type CompareFooterProps = {
   choice: FareChoice | undefined;
   /** The fares of every leg and traveller, with this choice. */
   total: Minor;
+  held?: boolean;
   onChoose: (choice: FareChoice) => void;
 };
 
-export function CompareFooter({ choice, total, onChoose }: CompareFooterProps) {
+export function CompareFooter({ choice, total, held, onChoose }: CompareFooterProps) {
   const { t } = useTranslation();
   const { homeCurrency } = useCompany();
   const { money, priceOf } = useFareText();
@@ -35,7 +36,7 @@ export function CompareFooter({ choice, total, onChoose }: CompareFooterProps) {
       </View>
       <Button
         label={t('common.choose')}
-        disabled={!choice}
+        disabled={!choice || held}
         onPress={() => choice && onChoose(choice)}
         className="min-w-[34%] wide:min-w-40"
       />

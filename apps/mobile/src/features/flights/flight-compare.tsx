@@ -24,6 +24,8 @@ type FlightCompareProps = {
   leg: Leg & { date: string };
   about: string[];
   back: Href;
+  /** Choose waits, so that a second tap that was meant for the leg before takes no fare. */
+  held?: boolean;
   totalWith: (choice: FareChoice | null) => Minor;
   onDate: (date: string) => void;
   onChange: (changes: Pick<Leg, 'quotes' | 'choice'>) => void;
@@ -32,7 +34,7 @@ type FlightCompareProps = {
 
 type OpenSheet = { name: 'filter' } | { name: 'quote'; quote?: Quote } | { name: 'settle'; choice: FareChoice | null };
 
-export function FlightCompare({ leg, about, back, totalWith, onDate, onChange, onSettle }: FlightCompareProps) {
+export function FlightCompare({ leg, about, back, held, totalWith, onDate, onChange, onSettle }: FlightCompareProps) {
   const { t } = useTranslation();
   const { homeCurrency } = useCompany();
   const { routeOf } = useFareText();
@@ -112,6 +114,7 @@ export function FlightCompare({ leg, about, back, totalWith, onDate, onChange, o
         items.length > 0 && (
           <CompareFooter
             choice={selected}
+            held={held}
             total={totalWith(selected ?? null)}
             onChoose={(choice) =>
               choice.breaches.length > 0

@@ -1,5 +1,6 @@
 import { faresTotal, fields as contractFields, type Leg } from '@defray/core';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { goBack, toast } from '@/components/ui';
 import { DraftGate } from '@/features/documents/drafts/draft-gate';
@@ -20,6 +21,8 @@ export function LegFlightsScreen() {
   );
 }
 
+const DOUBLE_TAP_MS = 500;
+
 const awaitsFare = ({ from, to, date, choice, estimate }: Leg) => from && to && date && !choice && estimate === null;
 
 function LegFlights({ draft: { id, fields: trip, update } }: { draft: TripDraft }) {
@@ -27,6 +30,7 @@ function LegFlights({ draft: { id, fields: trip, update } }: { draft: TripDraft 
   const format = useFormat();
   const { homeCurrency } = useCompany();
   const params = useLocalSearchParams<{ leg?: string; date?: string }>();
+  const [hasJustMoved, setJustMoved] = useState(false);
   const index = Number(params.leg ?? 0);
   const leg = trip.legs[index];
   const date = contractFields.calendarDate.safeParse(params.date).data ?? leg?.date ?? trip.end;
@@ -39,8 +43,10 @@ function LegFlights({ draft: { id, fields: trip, update } }: { draft: TripDraft 
     update(changed(fare));
     if (fare.date && leg?.date && fare.date !== leg.date) toast(t('trips.legMoved', { date: format.date(fare.date) }));
     const next = trip.legs.findIndex((other, at) => at > index && awaitsFare(other));
-    if (next < 0) goBack(form);
-    else router.setParams({ leg: next, date: undefined });
+    if (next < 0) return goBack(form);
+    router.setParams({ leg: next, date: undefined });
+    setJustMoved(true);
+    setTimeout(() => setJustMoved(false), DOUBLE_TAP_MS);
   }
 
   return (
@@ -52,6 +58,7 @@ function LegFlights({ draft: { id, fields: trip, update } }: { draft: TripDraft 
         t('trips.travellerCount', { count: trip.travellerIds.length }),
       ]}
       back={form}
+      held={hasJustMoved}
       totalWith={(choice) => faresTotal({ ...trip, ...changed({ choice }) }, homeCurrency)}
       onDate={(day) => router.setParams({ date: day })}
       onChange={(changes) => update(changed(changes))}
