@@ -112,6 +112,7 @@ export const REFUSALS = {
   cell_ambiguous_number: [422, 'The mark in “{{value}}” could be for decimals or for thousands'],
   cell_ambiguous_date: [422, '“{{value}}” could have the day or the month first'],
 
+  file_being_read: [503, 'This file is still being read. Try again in a moment'],
   page_unreadable: [422, 'This page cannot be drawn. Open the original file instead'],
   file_empty: [422, 'This file is empty'],
   file_unknown: [422, 'A receipt has not been uploaded'],

@@ -81,7 +81,9 @@ export class FileReadings implements OnModuleInit, OnModuleDestroy {
   }
 
   async page(file: FileEntity, page: number): Promise<Buffer> {
-    if (page > (await this.of(file)).pages) refuse('not_found');
+    const { kind, pages } = await this.of(file);
+    if (kind === 'pending') refuse('file_being_read');
+    if (page > pages) refuse('not_found');
     return this.documents.draw(() => this.bytesOf(file), page).catch(ifUnreadable(() => refuse('page_unreadable')));
   }
 

@@ -108,6 +108,7 @@ export default {
   cell_ambiguous_number: '无法确定“{{value}}”中的符号是小数点还是千位分隔符',
   cell_ambiguous_date: '无法确定“{{value}}”是日在前还是月在前',
 
+  file_being_read: '文件仍在识别中，请稍后重试',
   page_unreadable: '无法显示此页，请打开原文件',
   file_empty: '文件是空的',
   file_unknown: '有票据尚未上传',
