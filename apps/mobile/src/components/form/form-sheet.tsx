@@ -50,6 +50,7 @@ type FormSheetProps = Pick<SheetForm, 'unanswered' | 'edited' | 'onClose'> & {
   form: Pick<SheetForm['form'], 'AppForm' | 'Submit' | 'Refusal'>;
   title: string;
   subtitle?: string;
+  actions?: ReactNode;
   /** "Save", when left out. */
   submit?: Pick<ButtonProps, 'label' | 'variant'>;
   /** A button beside it, such as Remove. */
@@ -59,7 +60,7 @@ type FormSheetProps = Pick<SheetForm, 'unanswered' | 'edited' | 'onClose'> & {
 
 /** Takes what `useSheetForm` returns. */
 export function FormSheet(props: FormSheetProps) {
-  const { form, unanswered, edited, onClose, title, subtitle, submit, other, children } = props;
+  const { form, unanswered, edited, onClose, title, subtitle, actions, submit, other, children } = props;
   const { t } = useTranslation();
 
   async function leave() {
@@ -79,6 +80,7 @@ export function FormSheet(props: FormSheetProps) {
       held={edited}
       title={title}
       subtitle={subtitle}
+      actions={actions}
       footer={
         <form.AppForm>
           <View className="flex-1 gap-2.5">

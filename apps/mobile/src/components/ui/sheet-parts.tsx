@@ -9,6 +9,8 @@ export type SheetProps = {
   onClose: () => void;
   title: string;
   subtitle?: string;
+  /** Beside the title. */
+  actions?: ReactNode;
   /** Buttons in a row, pinned under the content. */
   footer?: ReactNode;
   /** A tall sheet that does not scroll, for content that holds its own list. */
@@ -19,7 +21,9 @@ export type SheetProps = {
   children?: ReactNode;
 };
 
-export function SheetHeader({ title, subtitle, onClose }: Pick<SheetProps, 'title' | 'subtitle' | 'onClose'>) {
+type SheetHeaderProps = Pick<SheetProps, 'title' | 'subtitle' | 'actions' | 'onClose'>;
+
+export function SheetHeader({ title, subtitle, actions, onClose }: SheetHeaderProps) {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-start gap-2 pr-1.5 pb-2 pl-4">
@@ -29,6 +33,7 @@ export function SheetHeader({ title, subtitle, onClose }: Pick<SheetProps, 'titl
         </Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
       </View>
+      {actions}
       <IconButton icon="x" label={t('common.close')} onPress={onClose} />
     </View>
   );

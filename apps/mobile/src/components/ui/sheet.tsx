@@ -45,7 +45,7 @@ function SheetOfScreen(props: Omit<SheetProps, 'open'>) {
   return useIsFocused() ? <OpenSheet {...props} /> : null;
 }
 
-function OpenSheet({ title, subtitle, footer, fill, held, onClose, children }: Omit<SheetProps, 'open'>) {
+function OpenSheet({ title, subtitle, actions, footer, fill, held, onClose, children }: Omit<SheetProps, 'open'>) {
   const modal = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
@@ -73,7 +73,7 @@ function OpenSheet({ title, subtitle, footer, fill, held, onClose, children }: O
         className={fill ? 'flex-1' : undefined}
         style={{ paddingBottom: footerHeight }}
       >
-        <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
+        <SheetHeader title={title} subtitle={subtitle} actions={actions} onClose={onClose} />
         <View className={fill ? 'flex-1 gap-3 px-4' : 'gap-3 px-4 pb-4'}>{children}</View>
       </View>
     </InSheet>

@@ -8,7 +8,7 @@ export { FlashList as SheetAwareList } from '@shopify/flash-list';
 export { TextInput as SheetAwareInput } from 'react-native';
 
 /** `Modal` traps the focus, gives it back on closing, and closes on Escape. */
-export function Sheet({ open, onClose, title, subtitle, footer, fill, children }: SheetProps) {
+export function Sheet({ open, onClose, title, subtitle, actions, footer, fill, children }: SheetProps) {
   useEffect(() => {
     if (!open) return;
     window.addEventListener('popstate', onClose);
@@ -27,7 +27,7 @@ export function Sheet({ open, onClose, title, subtitle, footer, fill, children }
             fill && 'h-[92%] wide:h-160',
           )}
         >
-          <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
+          <SheetHeader title={title} subtitle={subtitle} actions={actions} onClose={onClose} />
           {fill ? (
             <View className="flex-1 gap-3 px-4">{children}</View>
           ) : (

@@ -9,6 +9,7 @@ import { useExpenseTypes } from '@/features/chart/use-expense-types';
 import { FilesField, useUpload } from '@/features/files/files-field';
 import { useDirectory } from '@/features/members/use-directory';
 import { MethodField, PaidOnField, PayingAccountField } from '@/features/payments/payment-fields';
+import { PolicyChip } from '@/features/policy/policy-links';
 import { useFormat } from '@/lib/format';
 import { useAll, useChange, usePages } from '@/lib/query';
 import { useCompany } from '@/lib/session';
@@ -71,6 +72,7 @@ export function DirectPaymentSheet({ onClose }: { onClose: () => void }) {
     <FormSheet
       {...sheet}
       title={t('vendors.record')}
+      actions={<PolicyChip />}
       submit={{ label: t('payments.record', { amount: money(readAmount(values.amount, currency).amount ?? 0) }) }}
     >
       <form.AppField name="vendor">

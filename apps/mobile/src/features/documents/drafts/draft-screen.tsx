@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, confirm, goBack, IconButton, Screen, toast } from '@/components/ui';
+import { ChatButton } from '@/features/chat/chat-marks';
 import { useDirectory } from '@/features/members/use-directory';
 import { PolicyChip } from '@/features/policy/policy-links';
 import { RefusedChange } from '@/features/sync/refused-change';
@@ -50,6 +51,7 @@ export function DraftScreen({ draft, title, caption, figure, submission, onSubmi
       actions={
         <>
           <PolicyChip />
+          {document && document.round > 0 && <ChatButton document={document} />}
           {(record ?? document) && may('delete') && (
             <IconButton icon="trash" label={t('claims.delete')} onPress={deleteDraft} className="-mr-2" />
           )}
