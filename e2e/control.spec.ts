@@ -40,6 +40,14 @@ test('check 5: an allocation of 60% and 30% blocks submit', async ({ staff: { ad
   await expectShown(lin, '85% used');
   const { path } = await submit(lin);
   await expectShown(await open(leader, path), 'Dept A reaches 85% of its budget', 'Project B', '¥400.00');
+
+  await visit(lin, `/claims/${(await draftClaim(employee, {}, { amount: '55' })).id}`);
+  await press(lin, 'Split the cost');
+  await press(lin, /^Use my last split/);
+  await press(sheet(lin), 'Done');
+  expect(await employee.getDocument(on(await submit(lin)))).toMatchObject({
+    allocations: [{ amount: '33.00' }, { amount: '22.00' }],
+  });
 });
 
 test('check 6: 650 against a limit of 500 is flagged and needs a reason', async ({

@@ -22,9 +22,10 @@ export class AdvancesService implements KindHandler {
 
   save(caller: Caller, target: Omit<DraftTarget, 'kind'>, changes: AdvanceChanges): Promise<string> {
     return this.drafts.save(caller, { ...target, kind: 'advance' }, changes, async (draft) => {
-      const { reason = draft.title, travelRequestId = draft.travelRequestId, settleBy = draft.settleBy } = changes;
+      const { travelRequestId = draft.travelRequestId, settleBy = draft.settleBy } = changes;
       if (travelRequestId !== draft.travelRequestId) await this.trips.check(caller, { ...draft, travelRequestId });
       const amount = readHomeAmount(caller, changes.amount ?? null, 'amount') ?? draft.amount;
+      const reason = changes.reason ?? (draft.title || (await this.usualReason(caller, { ...draft, travelRequestId })));
       return { title: reason, typedTitle: reason, amount, travelRequestId, settleBy };
     });
   }
@@ -57,5 +58,9 @@ export class AdvancesService implements KindHandler {
       settleBy: advance.settleBy ?? defaultSettleBy(caller.today, trip?.end),
       flags: held.some((other) => presentBalance(caller, other).overdue) ? ['overdue_advance'] : [],
     };
+  }
+
+  private async usualReason(caller: Caller, advance: DocumentEntity) {
+    return (await this.trips.tripOf(caller, advance))?.purpose ?? 'Advance';
   }
 }

@@ -121,7 +121,12 @@ async function placeAll(draft: DraftChart, entries: Entry[]) {
 }
 
 /** Many charts write the parents' names first: `管理费用-办公费`, `Travel:Lodging`. */
-const ownName = (name: string) => name.split(/[-_:：—–]/).at(-1)?.trim().toLowerCase();
+const ownName = (name: string) =>
+  name
+    .split(/[-_:：—–]/)
+    .at(-1)
+    ?.trim()
+    .toLowerCase();
 
 /** The company never chose a pack's codes, so under another name such a code is another account. Gives each row's remark. */
 function setStartersAside(draft: DraftChart, rows: Row[]) {

@@ -48,7 +48,7 @@ describe('standards', () => {
     expect(await knows(employee, filing)).toBe(true);
     await admin.updateCompany({ body: { delegatesOnly: true } });
     expect(await knows(employee, filing)).toBe(false);
-    await person.createDelegation({ body: { delegateId: employee.id } });
+    await person.giveDelegation({ body: { delegateId: employee.id } });
     expect(await knows(employee)).toBe(true);
   });
 

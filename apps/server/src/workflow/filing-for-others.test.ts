@@ -33,7 +33,7 @@ async function noticesTo(person: Person) {
 }
 
 describe('the four people', () => {
-  test('the payee follows the applicant, never the filer', async () => {
+  test('C8: the payee follows the applicant, never the filer', async () => {
     const claim = await draftClaim(a, { applicantId: b.id }, { amount: 860 });
     expect(claim).toMatchObject({ filedById: a.id, chargeToId: b.id, payeeId: b.id, payeeAccount: '···· 2222' });
   });
@@ -64,7 +64,7 @@ describe('the four people', () => {
     expect((await b.listLines()).items).toHaveLength(1);
   });
 
-  test('all four stay apart in the timeline, the boxes, Home, the notifications and the report', async () => {
+  test('C9: all four stay apart in the timeline, the boxes, Home, the notifications and the report', async () => {
     const claim = await submitClaim(a, { applicantId: b.id, chargeToId: c.id, payeeId: d.id }, { amount: 450 });
     expect(claim.timeline).toMatchObject([{ type: 'submitted', actorId: a.id, forId: b.id }]);
 
@@ -129,7 +129,7 @@ describe('the four people', () => {
 });
 
 describe('who approves', () => {
-  test('leaders who are filer, applicant or payee are passed over', async () => {
+  test('C6: leaders who are filer, applicant or payee are passed over', async () => {
     await staff.admin.removeMember({ params: { userId: staff.leader.id } });
     for (const { id: userId } of [a, b, c, d])
       await staff.admin.updateMember({ params: { userId }, body: { roles: ['leader'] } });
@@ -141,7 +141,7 @@ describe('who approves', () => {
     expect((await d.approveDocument(on(claim))).waitingRole).toBe('accountant');
   });
 
-  test('a removed approver’s step moves on, and their token stops working', async () => {
+  test('C7, C20: a removed approver’s step moves on, and their token stops working', async () => {
     await staff.admin.updateMember({ params: { userId: a.id }, body: { leaderUserId: b.id } });
     const claim = await submitClaim(a);
     expect(claim.waitingOn).toEqual([b.id]);
@@ -190,7 +190,7 @@ describe('confirmations and objections', () => {
 });
 
 describe('bank accounts', () => {
-  test('a submitted claim keeps its account when the saved one changes', async () => {
+  test('C10: a submitted claim keeps its account when the saved one changes', async () => {
     const claim = await submitClaim(b, {}, { amount: 640 });
     await b.updateBankAccount(on((await b.listBankAccounts()).items[0], { number: accountNumber('3333') }));
     await approveAll(claim, everyone);

@@ -16,7 +16,10 @@ const WHOLE = { lineId: null, label: '' };
 const factsOf = (values: Values, about: Omit<Fact, 'field' | 'value'> = WHOLE): Fact[] =>
   Object.entries(values).map(([field, value]) => ({ ...about, field: field as Fact['field'], value: value || null }));
 
-const namesIn = ({ directory }: Caller) => (userId: string) => directory.members.get(userId)?.displayName ?? '';
+const namesIn =
+  ({ directory }: Caller) =>
+  (userId: string) =>
+    directory.members.get(userId)?.displayName ?? '';
 
 function factsOfLine(line: ExpenseLine, nameOf: (userId: string) => string, type = ''): Fact[] {
   const { amount, currency, date, merchant, invoiceNo, note, overReason } = line;
@@ -72,7 +75,9 @@ export class RoundChanges {
         payee: nameOf(detail.payeeId),
         account: bank && `${bank.bank} ···· ${bank.last4}`.trim(),
         trip: 'trip' in detail ? detail.trip?.purpose : null,
-        offsets: offsets.map(({ number, amount }) => `${number} ${formatMoney(amount, home, { home, trim: false })}`).join(', '),
+        offsets: offsets
+          .map(({ number, amount }) => `${number} ${formatMoney(amount, home, { home, trim: false })}`)
+          .join(', '),
         settleBy: detail.kind === 'advance' ? detail.settleBy : null,
         start: detail.start,
         end: detail.end,

@@ -29,7 +29,7 @@ export const claimOffset = z.object({ advanceId: id, number: z.string(), amount:
 const advanceChanges = draftFields.extend({
   ...payeeFields.omit({ payeeId: true }).shape,
   amount: decimalInput.optional(),
-  reason: text(200).optional(),
+  reason: text(200).optional().describe('Left out, it is the trip’s purpose, or just "Advance"'),
   travelRequestId: id.nullable().optional().describe('An approved trip that the applicant is on'),
   settleBy: calendarDate
     .nullable()

@@ -19,11 +19,7 @@ function CustomControl({ label, kind, required, choices }: CustomField) {
   switch (kind) {
     case 'members':
       return (
-        <MemberField
-          {...{ ...frame, placeholder, onChange }}
-          multiple
-          value={Array.isArray(value) ? value : []}
-        />
+        <MemberField {...{ ...frame, placeholder, onChange }} multiple value={Array.isArray(value) ? value : []} />
       );
     case 'choice':
       return (

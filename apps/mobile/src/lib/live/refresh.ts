@@ -14,7 +14,12 @@ const CHAT_VIEWS: unknown[] = [
   'listDocuments',
 ] satisfies RouteName[];
 const ALWAYS: unknown[] = ['home', 'notifications'] satisfies Entity[];
-const ENTITIES: Record<string, Entity> = { document: 'documents', member: 'members', delegation: 'delegations', rate: 'rates' };
+const ENTITIES: Record<string, Entity> = {
+  document: 'documents',
+  member: 'members',
+  delegation: 'delegations',
+  rate: 'rates',
+};
 
 type Change = Omit<Extract<LiveEvent, { type: 'changed' }>, 'type'>;
 
