@@ -1,7 +1,8 @@
 import { fields, toDecimal, toMinor, type HistoryEntry, type Minor, type Page } from '@defray/core';
 import { Injectable } from '@nestjs/common';
-import sql, { join } from 'sql-template-tag';
+import sql, { join, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
+import { contains } from '../platform/database/contains';
 import { Database } from '../platform/database/database';
 import type { Call } from '../platform/http/call';
 import type { Caller } from '../platform/http/caller';
@@ -11,15 +12,25 @@ type Row = Omit<HistoryEntry, 'amount' | 'offset'> & { number: number; amount: M
 
 const CURSOR = z.tuple([fields.calendarDate, z.int32()]);
 
-const AMOUNT = sql`coalesce(p.amount, s.amount, v.amount, d.amount)`;
-const PARTY = sql`coalesce(v.vendor, u.display_name)`;
-const REFERENCE = sql`coalesce(p.reference, s.reference, v.invoice_no, '')`;
+const ORIGINAL = sql`coalesce(e.reverses_id, e.id)`;
 
-function matching({ company }: Caller, search: string) {
+/** Looks through each table by itself, since joining them first takes seconds in a long history. */
+function matching({ company, directory }: Caller, search: string) {
   const digits = search.replaceAll(',', '');
   const amount = /^\d{1,12}(\.\d+)?$/.test(digits) ? toMinor(digits, company.homeCurrency) : null;
-  return sql`(${AMOUNT} = ${amount}
-    OR strpos(lower(concat_ws(' ', ${PARTY}, e.memo, ${REFERENCE}, v.note, e.reason)), lower(${search})) > 0)`;
+  const people = [...directory.members.values()]
+    .filter(({ displayName }) => displayName.toLowerCase().includes(search.toLowerCase()))
+    .map(({ userId }) => userId);
+  const says = (text: Sql) => sql`(${text} <> '' AND ${contains(text, search)})`;
+  const hasRow = (table: Sql, condition: Sql) =>
+    sql`EXISTS (SELECT FROM ${table} WHERE company_id = ${company.id} AND entry_id = ${ORIGINAL} AND (${condition}))`;
+  const ofAdvance = (condition: Sql) => sql`EXISTS (
+    SELECT FROM documents WHERE company_id = ${company.id} AND id = e.document_id AND kind = 'advance' AND ${condition})`;
+  return sql`(${says(sql`e.memo`)} OR ${says(sql`e.reason`)}
+    OR ${hasRow(sql`payments`, sql`amount = ${amount} OR payee_id = ANY(${people}) OR ${says(sql`reference`)}`)}
+    OR ${hasRow(sql`settlements`, sql`kind <> 'offset' AND (amount = ${amount} OR ${says(sql`reference`)})`)}
+    OR ${hasRow(sql`direct_payments`, sql`amount = ${amount} OR ${says(sql`concat_ws(' ', vendor, invoice_no, note)`)}`)}
+    OR ${ofAdvance(sql`payee_id = ANY(${people})`)} OR e.kind = 'opening' AND ${ofAdvance(sql`amount = ${amount}`)})`;
 }
 
 /** The ledger's entries as a cashier thinks of them: who was paid or paid back, how much, and how. */
@@ -39,18 +50,18 @@ export class PaymentHistory {
       search && matching(caller, search),
       last && sql`(e.date, e.number) < (${last[0]}, ${last[1]})`,
     ];
-    const original = sql`coalesce(e.reverses_id, e.id)`;
     const rows = await this.db.rows<Row>(sql`
       SELECT e.id, e.number, e.kind, e.date, coalesce(v.note, e.memo) AS memo, e.document_id, v.id AS direct_payment_id,
-        ${PARTY} AS party, ${AMOUNT} AS amount, coalesce(p.method, s.method, v.method) AS method, ${REFERENCE} AS reference,
+        coalesce(v.vendor, u.display_name) AS party, coalesce(p.amount, s.amount, v.amount, d.amount) AS amount,
+        coalesce(p.method, s.method, v.method) AS method, coalesce(p.reference, s.reference, v.invoice_no, '') AS reference,
         (SELECT coalesce(sum(o.amount), 0)::bigint FROM settlements o WHERE o.company_id = p.company_id AND o.entry_id = p.id)
           AS "offset",
         e.reason AS reversal_reason,
         EXISTS (SELECT FROM journal_entries r WHERE r.company_id = e.company_id AND r.reverses_id = e.id) AS reversed
       FROM journal_entries e
-      LEFT JOIN payments p ON p.company_id = e.company_id AND p.id = ${original}
-      LEFT JOIN settlements s ON s.company_id = e.company_id AND s.entry_id = ${original} AND s.advance_id = e.document_id
-      LEFT JOIN direct_payments v ON v.company_id = e.company_id AND v.entry_id = ${original}
+      LEFT JOIN payments p ON p.company_id = e.company_id AND p.id = ${ORIGINAL}
+      LEFT JOIN settlements s ON s.company_id = e.company_id AND s.entry_id = ${ORIGINAL} AND s.advance_id = e.document_id
+      LEFT JOIN direct_payments v ON v.company_id = e.company_id AND v.entry_id = ${ORIGINAL}
       LEFT JOIN documents d ON d.company_id = e.company_id AND d.id = e.document_id
       LEFT JOIN users u ON u.id = coalesce(p.payee_id, d.payee_id)
       WHERE ${join(conditions.filter(Boolean), ' AND ')} ORDER BY e.date DESC, e.number DESC LIMIT ${limit + 1}`);

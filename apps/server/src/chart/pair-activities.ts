@@ -19,18 +19,20 @@ export class PairActivities {
     const { subjectId } = await this.types.view(caller, typeId);
     const year = Number(today.slice(0, 4));
     const inYear = sql`BETWEEN ${`${year}-01-01`} AND ${`${year}-12-31`}`;
-    const counted = sql`type_id = ${typeId} AND subject_id IS NOT NULL AND date ${inYear}`;
 
     const use = await this.db.row<
       Record<'amount' | 'paidToVendors', Minor> & Pick<PairActivity, 'count' | 'openLines' | 'drafts'>
     >(sql`
-      SELECT coalesce(sum(home_amount) FILTER (WHERE ${counted}), 0)::bigint AS amount,
-        count(*) FILTER (WHERE ${counted}) AS count,
-        count(*) FILTER (WHERE subject_id IS NULL) AS open_lines,
-        count(DISTINCT claim_id) FILTER (WHERE subject_id IS NULL) AS drafts,
-        (SELECT coalesce(sum(v.amount), 0)::bigint FROM direct_payments v WHERE v.company_id = ${companyId}
-          AND v.type_id = ${typeId} AND NOT v.reversed AND v.paid_at ${inYear}) AS paid_to_vendors
-      FROM expense_lines WHERE company_id = ${companyId} AND type_id IN (${typeId}, ${swapWith})`);
+      SELECT * FROM (
+        SELECT coalesce(sum(home_amount), 0)::bigint AS amount, count(*) FROM expense_lines
+        WHERE company_id = ${companyId} AND subject_id IS NOT NULL AND type_id = ${typeId} AND date ${inYear}
+      ) claimed, (
+        SELECT count(*) AS open_lines, count(DISTINCT claim_id) AS drafts FROM expense_lines
+        WHERE company_id = ${companyId} AND subject_id IS NULL AND type_id IN (${typeId}, ${swapWith})
+      ) unclaimed, (
+        SELECT coalesce(sum(amount), 0)::bigint AS paid_to_vendors FROM direct_payments
+        WHERE company_id = ${companyId} AND type_id = ${typeId} AND NOT reversed AND paid_at ${inYear}
+      ) vendors`);
     const changes = await this.db.rows<Omit<PairChange, 'at'> & { at: Date }>(sql`
       SELECT id, subject AS about, type = 'created' AS created, actor_id, at, before, after FROM events
       WHERE company_id = ${companyId} AND subject_id IN (${typeId}, ${subjectId})

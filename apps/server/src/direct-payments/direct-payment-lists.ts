@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { omit } from 'es-toolkit';
 import sql, { empty, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
+import { contains } from '../platform/database/contains';
 import { Database } from '../platform/database/database';
 import type { Call } from '../platform/http/call';
 import type { Caller } from '../platform/http/caller';
@@ -29,7 +30,7 @@ export class DirectPaymentLists {
     { search, limit, cursor }: Call<'listDirectPayments'>['query'],
   ): Promise<Page<DirectPayment>> {
     const last = readCursor(CURSOR, cursor);
-    const condition = sql`strpos(lower(concat_ws(' ', v.vendor, v.invoice_no, v.note)), lower(${search ?? ''})) > 0
+    const condition = sql`${search ? contains(sql`concat_ws(' ', v.vendor, v.invoice_no, v.note)`, search) : sql`true`}
       ${last ? sql`AND (v.paid_at, e.number) < (${last[0]}, ${last[1]})` : empty}`;
     const rows = await this.find(caller, condition, limit + 1);
     const { items, nextCursor } = pageOf(rows, limit, ({ paidAt, entryNumber }) => [paidAt, entryNumber]);
@@ -57,9 +58,8 @@ export class DirectPaymentLists {
         NOT v.reversed AND (
           EXISTS (SELECT FROM direct_payments o WHERE o.company_id = v.company_id AND o.id <> v.id AND NOT o.reversed
             AND (o.vendor_key, o.paid_at, o.amount) = (v.vendor_key, v.paid_at, v.amount))
-          OR EXISTS (SELECT FROM members m JOIN expense_lines l ON l.company_id = m.company_id AND l.owner_id = m.user_id
-            WHERE m.company_id = v.company_id AND l.subject_id IS NOT NULL
-              AND (lower(l.merchant), l.date, l.home_amount) = (lower(v.vendor), v.paid_at, v.amount))
+          OR EXISTS (SELECT FROM expense_lines l WHERE l.company_id = v.company_id AND l.subject_id IS NOT NULL
+            AND (lower(l.merchant), l.date, l.home_amount) = (lower(v.vendor), v.paid_at, v.amount))
         ) AS possible_duplicate
       FROM (
         SELECT v.*, e.number AS entry_number

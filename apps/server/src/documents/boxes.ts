@@ -8,6 +8,8 @@ export interface BoxQuery {
   sortAt: Sql;
   oldestFirst?: boolean;
   join?: Sql;
+  /** For a list that is sorted by its join: narrows that to some documents. */
+  among?: (ids: string[]) => Sql;
 }
 
 const byCreation = (where: Sql): BoxQuery => ({ where, sortAt: sql`d.created_at` });
@@ -50,12 +52,12 @@ export const BOX_QUERIES: Record<Box, (caller: Caller) => BoxQuery> = {
   inbox: (caller) => waiting(caller, sql`d.status <> 'approved'`),
   to_pay: (caller) => waiting(caller, sql`d.status = 'approved'`),
   history: ({ userId }) => ({
-    join: sql`JOIN (
-      SELECT company_id, subject_id, max(at) AS at FROM events
-      WHERE actor_id = ${userId} AND subject = 'document' AND type IN ${DECISIONS} GROUP BY company_id, subject_id
-    ) decided ON decided.company_id = d.company_id AND decided.subject_id::uuid = d.id`,
-    where: sql`d.round > 0`,
-    sortAt: sql`decided.at`,
+    join: sql`JOIN events e ON e.company_id = d.company_id AND e.subject_id::uuid = d.id`,
+    where: sql`e.actor_id = ${userId} AND e.subject = 'document' AND e.type IN ${DECISIONS} AND e.id = (
+      SELECT max(id) FROM events
+      WHERE company_id = d.company_id AND subject_id = e.subject_id AND actor_id = e.actor_id AND type IN ${DECISIONS})`,
+    sortAt: sql`e.at`,
+    among: (ids) => sql`e.subject_id = ANY(${ids})`,
   }),
   paid: (caller) => ({ where: sql`${overseen(caller)} AND d.status IN ('paid', 'repaid')`, sortAt: sql`d.updated_at` }),
   all: (caller) => ({ where: overseen(caller), sortAt: sql`d.updated_at` }),

@@ -13,7 +13,7 @@ import { Injectable } from '@nestjs/common';
 import sql, { type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 import { Charts } from '../chart/charts';
-import { Vouchers } from '../ledger/vouchers';
+import { IS_VOUCHER, Vouchers } from '../ledger/vouchers';
 import { Clock } from '../platform/clock';
 import { Counters } from '../platform/database/counters';
 import { Database } from '../platform/database/database';
@@ -23,7 +23,7 @@ import { refuse } from '../platform/refused';
 import { tableFile, type Table } from '../platform/tables';
 import { withExpenseDetails } from './expense-details';
 import { exportedMemo } from './exported-memo';
-import { selected } from './journal.service';
+import { JournalService } from './journal.service';
 import { journalTable } from './layouts';
 
 type BatchRow = Omit<JournalBatch, 'total' | 'createdAt'> & { total: Minor; createdAt: Date };
@@ -39,6 +39,7 @@ export class BatchesService {
     private readonly counters: Counters,
     private readonly charts: Charts,
     private readonly vouchers: Vouchers,
+    private readonly journal: JournalService,
   ) {}
 
   async list(caller: Caller, { limit, cursor }: PageQuery): Promise<Page<JournalBatch>> {
@@ -56,7 +57,8 @@ export class BatchesService {
     const { companyId, userId, company } = caller;
     // Taking the number first makes a second export wait, and then find these entries gone.
     const number = await this.counters.next(companyId, 'journal batch');
-    const entries = await this.vouchers.posted(caller, selected(request), 'ASC', MAX_BATCH_ENTRIES + 1);
+    const selected = await this.journal.selected(companyId, request);
+    const entries = await this.vouchers.posted(caller, selected, 'ASC', MAX_BATCH_ENTRIES + 1);
     if (entries.length === 0) refuse('nothing_to_export');
     if (entries.length > MAX_BATCH_ENTRIES) refuse('batch_too_large', { params: { limit: MAX_BATCH_ENTRIES } });
 
@@ -71,16 +73,21 @@ export class BatchesService {
       ...journalTable(vouchers, request, await this.charts.of(company), company.homeCurrency),
     };
     const total = sumOf(entries.map((entry) => toMinor(entry.total, company.homeCurrency)));
+    const ids = entries.map((entry) => entry.id);
+    const completeThrough = sql`coalesce(
+      (SELECT min(number) - 1 FROM journal_entries e WHERE company_id = ${companyId} AND ${IS_VOUCHER}
+        AND ${await this.journal.selected(companyId, { entries: 'unexported' })} AND id <> ALL(${ids})),
+      (SELECT max(number) FROM journal_entries WHERE company_id = ${companyId}))`;
     await this.db.rows(sql`
       WITH batch AS (
         INSERT INTO journal_batches (company_id, id, number, layout, format, first_date, last_date, entry_count, total,
-          content, created_by_id, created_at)
+          content, created_by_id, created_at, complete_through)
         VALUES (${companyId}, ${id}, ${number}, ${request.layout}, ${LAYOUT_FORMATS[request.layout]}, ${entries[0]?.date},
-          ${entries.at(-1)?.date}, ${entries.length}, ${total}, ${content}, ${userId}, ${this.clock.now()})
+          ${entries.at(-1)?.date}, ${entries.length}, ${total}, ${content}, ${userId}, ${this.clock.now()}, ${completeThrough})
         RETURNING company_id, id
       )
       INSERT INTO exported_entries (company_id, batch_id, entry_id)
-      SELECT company_id, id, unnest(${entries.map((entry) => entry.id)}::uuid[]) FROM batch ON CONFLICT DO NOTHING`);
+      SELECT company_id, id, unnest(${ids}::uuid[]) FROM batch ON CONFLICT DO NOTHING`);
     return id;
   }
 

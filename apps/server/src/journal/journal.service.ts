@@ -1,7 +1,7 @@
 import { fields, sumOf, toDecimal } from '@defray/core';
 import type { JournalEntry, JournalSelection, JournalTotals, Minor, Page, PageQuery } from '@defray/core';
 import { Injectable } from '@nestjs/common';
-import sql, { empty } from 'sql-template-tag';
+import sql, { empty, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 import { Revisions } from '../companies/revisions';
 import { IS_VOUCHER, Vouchers } from '../ledger/vouchers';
@@ -15,9 +15,6 @@ const CURSOR = z.tuple([fields.calendarDate, z.int32()]);
 
 const IS_EXPORTED = sql`EXISTS (SELECT FROM exported_entries x WHERE x.company_id = e.company_id AND x.entry_id = e.id)`;
 
-export const selected = ({ from = '-infinity', to = 'infinity', entries }: JournalSelection) =>
-  sql`e.date BETWEEN ${from} AND ${to} ${entries === 'unexported' ? sql`AND NOT ${IS_EXPORTED}` : empty}`;
-
 @Injectable()
 export class JournalService {
   constructor(
@@ -27,18 +24,29 @@ export class JournalService {
     private readonly vouchers: Vouchers,
   ) {}
 
+  /** The condition on entry `e`. */
+  async selected(companyId: string, { from = '-infinity', to = 'infinity', entries }: JournalSelection): Promise<Sql> {
+    const inPeriod = sql`e.date BETWEEN ${from} AND ${to}`;
+    if (entries === 'all') return inPeriod;
+    // Each batch notes the number up to which every voucher has been exported, so only the rest are looked at.
+    const { number } = await this.db.row<{ number: number }>(
+      sql`SELECT coalesce(max(complete_through), 0) AS number FROM journal_batches WHERE company_id = ${companyId}`,
+    );
+    return sql`${inPeriod} AND e.number > ${number} AND NOT ${IS_EXPORTED}`;
+  }
+
   async entries(
     caller: Caller,
     { limit, cursor, ...selection }: JournalSelection & PageQuery,
   ): Promise<Page<JournalEntry>> {
     const last = readCursor(CURSOR, cursor);
-    const condition = sql`${selected(selection)} ${last ? sql`AND (e.date, e.number) < (${last[0]}, ${last[1]})` : empty}`;
+    const condition = sql`${await this.selected(caller.companyId, selection)} ${last ? sql`AND (e.date, e.number) < (${last[0]}, ${last[1]})` : empty}`;
     const entries = await this.vouchers.posted(caller, condition, 'DESC', limit + 1);
     return pageOf(entries, limit, ({ date, number }) => [date, number]);
   }
 
   async totals({ company }: Caller, selection: JournalSelection): Promise<JournalTotals> {
-    const condition = sql`e.company_id = ${company.id} AND ${IS_VOUCHER} AND ${selected(selection)}`;
+    const condition = sql`e.company_id = ${company.id} AND ${IS_VOUCHER} AND ${await this.selected(company.id, selection)}`;
     const [counts, subjects] = await Promise.all([
       this.db.row<Pick<JournalTotals, 'entryCount' | 'exportedCount'>>(sql`
         SELECT count(*)::int AS entry_count, (count(*) FILTER (WHERE ${IS_EXPORTED}))::int AS exported_count

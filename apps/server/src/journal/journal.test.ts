@@ -144,6 +144,14 @@ test('each entry is exported once, and a batch downloads the same ever after', a
   });
 });
 
+test('an entry that a batch passed over is still there for the next', async () => {
+  const { accountant, approved, pay } = await books();
+  for (const day of ['01', '03', '02']) await pay(await approved([{}]), `2020-04-${day}`);
+  expect(await accountant.createJournalBatch({ body: { to: '2020-04-02' } })).toMatchObject({ entryCount: 2 });
+  expect(await accountant.createJournalBatch()).toMatchObject({ entryCount: 1, firstDate: '2020-04-03' });
+  expect(await accountant.getJournalTotals()).toMatchObject({ entryCount: 0 });
+});
+
 test('a closed period takes no entries, and its accrual outlasts the payment', async () => {
   const { accountant, approved, pay } = await books();
   const close = (closedThrough) => accountant.closeBooks({ body: { closedThrough } });

@@ -73,7 +73,12 @@ export async function openDatabase(
     namingStrategy: new SnakeCaseColumns(),
     installExtensions: false,
     ...options,
-    extra: { ...options.extra, Client: PreparingClient },
+    extra: {
+      ...options.extra,
+      Client: PreparingClient,
+      // Compiling a statement takes half a second, which none of ours wins back.
+      onConnect: (client: pg.ClientBase) => client.query('SET jit = off'),
+    },
   });
   const close = async () => {
     if (source.isInitialized) await source.destroy();
