@@ -52,14 +52,24 @@ export async function watchForErrors(context: BrowserContext, report: (text: str
   );
 }
 
-/** In place of Playwright's `networkidle`, which never comes while the event stream is open. */
-export async function whenQuiet(page: Page): Promise<void> {
+/** Gives a function that waits until none of the page's requests has been under way for `quietMs`. */
+export function watchRequests(page: Page, quietMs: number): () => Promise<void> {
   const busy = new Set<Request>();
   let lastAt: number;
   const end = (request: Request) => busy.delete(request) && (lastAt = Date.now());
   page.on('request', (request) => request.url().endsWith(api.streamEvents.path) || busy.add(request));
   page.on('requestfinished', end).on('requestfailed', end);
+  // A request that a reload cuts off never reports its end.
+  page.on('domcontentloaded', () => busy.clear());
+  return async () => {
+    lastAt = Date.now();
+    while (busy.size > 0 || Date.now() - lastAt < quietMs) await page.waitForTimeout(50);
+  };
+}
+
+/** In place of Playwright's `networkidle`, which never comes while the event stream is open. */
+export async function whenQuiet(page: Page): Promise<void> {
+  const quiet = watchRequests(page, QUIET_MS);
   for (const request of await page.requests()) await request.response();
-  lastAt = Date.now();
-  while (busy.size > 0 || Date.now() - lastAt < QUIET_MS) await page.waitForTimeout(50);
+  await quiet();
 }

@@ -86,6 +86,8 @@ const PARTS = {
   salesperson: { name: '张伟', login: 'wei', department: 'Sales', bank: ['建设银行', '1163'] },
   exporter: { name: 'Omar Haddad', login: 'omar', department: 'Export sales', bank: ['HSBC', '9420'] },
   colleague: { name: 'Priya Raghunathan', login: 'priya', department: 'Engineering', bank: ['ICBC', '3358'] },
+  engineer: { name: 'Sofia Marin', login: 'sofia', department: 'Engineering', bank: ['CMB', '6472'] },
+  installer: { name: '赵磊', login: 'lei', department: 'Field service', bank: ['农业银行', '5830'] },
   technician: { name: '陈静', login: 'jing', department: 'Field service' },
   leaver: { name: 'Tom Keller', login: 'tom', department: 'Sales', bank: ['CMB', '7019'] },
 } satisfies Record<string, Part>;

@@ -9,7 +9,7 @@ export const HOME_CURRENCY = 'CNY';
 export const TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 /** How many days ago the company was founded. Its settings are made on the day after. */
-export const FOUNDED = 200;
+export const FOUNDED = 370;
 
 export interface Purchase extends Pick<Receipt, 'merchant' | 'items'> {
   type: string;

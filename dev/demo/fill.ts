@@ -12,7 +12,7 @@ export async function fillDemo(folder: string, edition = ''): Promise<void> {
   const stamp = join(folder, 'demo-edition');
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === edition) return;
 
-  console.log(`Filling ${COMPANY_NAME} with half a year of work…`);
+  console.log(`Filling ${COMPANY_NAME} with a year of work…`);
   rmSync(folder, { recursive: true, force: true });
   const clock = new StoryClock();
   await withServer({ DEFRAY_DATA_DIR: folder }, { clock }, async (url) => {

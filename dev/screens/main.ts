@@ -1,37 +1,38 @@
-// `npm run screens -- [NAME…] [phone|desktop] [light|dark] [en|zh] [--tall]`. A name is any part of a screen's name.
+// `npm run screens -- [NAME…] [VARIANT…] [--routes] [--tall] [--no-axe]`. A name is any part of a screen's name, and
+// `variants.ts` has the variants. `--routes` keeps one screen for each route file.
 import { createHash } from 'node:crypto';
 import { cpSync, readFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
-import { signIn } from '@defray/server/testing';
+import { foundCompany, signIn, signUp } from '@defray/server/testing';
 import { chromium } from '@playwright/test';
-import { difference, intersection } from 'es-toolkit';
+import { difference, groupBy, memoize, once, orderBy, uniqBy } from 'es-toolkit';
 import { globSync } from 'tinyglobby';
 import { launchOptions } from '../browser';
-import { loginOf } from '../demo/cast';
+import { loginOf, type PartName } from '../demo/cast';
 import { fillDemo } from '../demo/fill';
 import { launch, scratchFolder } from '../servers';
 import { STUB_SETTINGS } from '../stub-settings';
 import { SCREENS } from './features';
-import { photograph } from './photograph';
+import { photograph, type Sitting } from './photograph';
+import { ROUTE_FILES, routeFileOf } from './routes';
+import { pictureOf, settingsNamedIn, VARIANT_WORDS, type Variant } from './variants';
 
 const FILLED = '.cache/screens-demo';
-const VARIANTS = { sizes: ['phone', 'desktop'], themes: ['light', 'dark'], languages: ['en', 'zh'] } as const;
 
 const { values, positionals: words } = parseArgs({
   allowPositionals: true,
-  options: { tall: { type: 'boolean', default: false } },
+  allowNegative: true,
+  options: {
+    routes: { type: 'boolean', default: false },
+    tall: { type: 'boolean', default: false },
+    axe: { type: 'boolean', default: true },
+  },
 });
 
-function chosenOf<Word extends string>(all: readonly Word[]) {
-  const named = intersection(all, words as Word[]);
-  return named.length > 0 ? named : all;
-}
-
-const names = difference(words, Object.values(VARIANTS).flat());
-const screens = Object.entries(SCREENS).filter(
-  ([name]) => names.length === 0 || names.some((part) => name.includes(part)),
-);
-if (screens.length === 0) {
+const names = difference(words, VARIANT_WORDS);
+const isNamed = (name: string) => names.length === 0 || names.some((part) => name.includes(part));
+if (!Object.keys(SCREENS).some(isNamed)) {
   console.error(`No screen is named so. There are: ${Object.keys(SCREENS).join(', ')}`);
   process.exit(1);
 }
@@ -44,23 +45,63 @@ await fillDemo(FILLED, edition.digest('hex'));
 const folder = scratchFolder();
 cpSync(FILLED, folder, { recursive: true });
 
-const [server, browser] = await Promise.all([
+const [{ url, stop }, browser] = await Promise.all([
   launch({ ...STUB_SETTINGS, DEFRAY_DATA_DIR: folder }),
   chromium.launch(launchOptions()),
 ]);
 
-for (const [name, { as, path, prepare }] of screens) {
-  const person = await signIn(server.url, loginOf(as ?? 'employee'));
-  const address = `${server.url}/app${typeof path === 'string' ? path : await path(person)}`;
-  const screen = { name, address, prepare, person: as && person, themes: chosenOf(VARIANTS.themes), tall: values.tall };
-  for (const size of chosenOf(VARIANTS.sizes)) {
-    const sittings = chosenOf(VARIANTS.languages).map((language) => photograph(browser, { ...screen, size, language }));
-    const findings = new Set((await Promise.all(sittings)).flat());
-    console.log(
-      [`${findings.size > 0 ? 'FAULT' : 'ok   '} screens/${name}.${size}.*.png`, ...findings].join('\n        '),
-    );
-    if (findings.size > 0) process.exitCode = 1;
+function report(subject: string, faults: string[]) {
+  console.log([`${faults.length > 0 ? 'FAULT' : 'ok   '} ${subject}`, ...faults].join('\n        '));
+  if (faults.length > 0) process.exitCode = 1;
+}
+
+const personOf = memoize((part: PartName) => signIn(url, loginOf(part)));
+
+/** Alone in a company that was founded a moment ago. */
+const founder = once(async () => {
+  const { admin } = await foundCompany(await signUp(url, 'Nora Lind'), { name: 'Northlight Studio' });
+  await admin.updateMember({ params: { userId: admin.id }, body: { roles: ['admin', 'accountant', 'cashier'] } });
+  return admin;
+});
+
+const screens = await Promise.all(
+  Object.entries(SCREENS).map(async ([name, screen]) => {
+    const path = typeof screen.path === 'string' ? screen.path : await screen.path(await personOf(screen.as ?? 'admin'));
+    return { ...screen, name, path, needsDemo: path !== screen.path, file: routeFileOf(path) };
+  }),
+);
+for (const file of ROUTE_FILES)
+  if (!screens.some((screen) => screen.file === file)) report(file, ['No screen in dev/screens/features opens it']);
+
+/** What `prepare` would press is there only in the demo, and while the server answers. */
+function screensIn(state: Variant['state']) {
+  const named = screens.filter(({ name }) => isNamed(name));
+  if (state === 'filled' && !values.routes) return named;
+  const plain = orderBy(named, [({ prepare }) => Boolean(prepare)], ['asc'])
+    .filter(({ as, needsDemo }) => state === 'filled' || (as && !(state === 'empty' && needsDemo)))
+    .map((screen) => ({ ...screen, prepare: undefined }));
+  return uniqBy(plain, ({ path, file }) => (state === 'empty' && !values.routes ? path : file));
+}
+
+const settings = settingsNamedIn(words);
+const sittings: Sitting[] = [];
+for (const setting of settings) {
+  const checksAccess = values.axe && setting === settings.find(({ state }) => state === setting.state);
+  for (const group of Object.values(groupBy(screensIn(setting.state), ({ as }) => as ?? ''))) {
+    const part = group[0]?.as;
+    const person = part && (await (setting.state === 'empty' ? founder() : personOf(part)));
+    const subjects = group.map((screen) => ({ ...screen, checksAccess }));
+    sittings.push({ ...setting, url, person, tall: values.tall, subjects });
   }
 }
 
-await Promise.all([browser.close(), server.stop()]);
+// The lanes share one queue, with the longest sittings first so that they end together.
+const queue = orderBy(sittings, [({ subjects }) => subjects.length], ['desc']).values();
+await Promise.all(
+  Array.from({ length: Math.min(4, availableParallelism()) }, async () => {
+    for (const sitting of queue)
+      await photograph(browser, sitting, (name, faults) => report(pictureOf(name, sitting, '*'), faults));
+  }),
+);
+
+await Promise.all([browser.close(), stop()]);

@@ -4,7 +4,7 @@ import { hotel, meal, supplies, taxi, train } from '../purchases';
 
 /** A flow with a threshold, an absence, a second round, and a claim that was settled without one. */
 export const approvals: Scene = (demo) => {
-  const { admin, director, leader, salesLeader, accountant, employee, colleague, technician } = demo.people;
+  const { admin, director, leader, salesLeader, accountant, engineer, colleague, installer } = demo.people;
 
   demo.at(12, () =>
     admin.saveFlow({
@@ -24,14 +24,14 @@ export const approvals: Scene = (demo) => {
   );
 
   demo.at(5, async () => {
-    const purchases = [train('Shanghai–Ningbo', 288), meal('Harbour Noodles', 48), taxi(210)];
-    const claim = await demo.draft(colleague, { title: 'Ningbo supplier audit' }, purchases);
+    const purchases = [train('Shanghai–Changzhou', 149), meal('Canal Noodles', 48), taxi(210)];
+    const claim = await demo.draft(colleague, { title: 'Changzhou casting check' }, purchases);
     await colleague.submitDocument(on(claim));
     demo.at(4, () =>
       leader.rejectDocument(on(claim, { comment: 'The supplier paid for the taxi. Is the hotel missing?' })),
     );
     demo.at(3, async () => {
-      const night = await demo.spend(colleague, hotel('Yongjiang Inn', 380), { date: demo.date(-3) });
+      const night = await demo.spend(colleague, hotel('Tianning Inn', 380), { date: demo.date(-3) });
       const kept = claim.lines.filter(({ amount }) => amount !== '210.00');
       await colleague.updateClaim(on(claim, { lineIds: [...kept, night].map(({ id }) => id) }));
       await colleague.submitDocument(on(claim));
@@ -39,11 +39,11 @@ export const approvals: Scene = (demo) => {
   });
 
   demo.at(3, async () => {
-    const claim = await demo.draft(technician, { title: 'Kunshan commissioning' }, [
+    const claim = await demo.draft(installer, { title: 'Kunshan commissioning' }, [
       hotel('Yushan Hotel', 466),
       taxi(74),
     ]);
-    await technician.submitDocument(on(claim));
+    await installer.submitDocument(on(claim));
     const lineId = claim.lines.find(({ merchant }) => merchant === 'Yushan Hotel')?.id ?? '';
     demo.at(2, () => leader.approveDocument(on(claim)));
     demo.at(1, () =>
@@ -52,5 +52,5 @@ export const approvals: Scene = (demo) => {
   });
 
   const lost = { ...taxi(38), line: { receiptPaths: [] } };
-  demo.claim(0, employee, { title: 'Prototype parts' }, [supplies('Connectors, heat shrink', 186), lost], leader);
+  demo.claim(0, engineer, { title: 'Prototype parts' }, [supplies('Connectors, heat shrink', 186), lost], leader);
 };

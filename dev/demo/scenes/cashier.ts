@@ -5,7 +5,8 @@ import { FOUNDED, HOME_CURRENCY, type ClaimFields, type Purchase, type Scene } f
 import { flight, hotel, meal, supplies, taxi, train } from '../purchases';
 
 const VENDOR_PAYMENTS = [
-  [110, 'Eastway Travel', 'Flights', 'Sales', '8640.00', 'Monthly statement'],
+  [290, 'Eastway Travel', 'Flights', 'Sales', '6920.00', 'Monthly statement'],
+  [170, 'Eastway Travel', 'Flights', 'Sales', '8640.00', 'Monthly statement'],
   [80, 'Eastway Travel', 'Flights', 'Sales', '11280.00', 'Monthly statement'],
   [58, '晨光办公', 'Office supplies', 'Engineering', '1936.50', ''],
   [27, 'Eastway Travel', 'Flights', 'Sales', '7410.00', 'Monthly statement'],
@@ -15,7 +16,8 @@ const VENDOR_PAYMENTS = [
 
 /** Advances at every stage, a pay run at the bank, a bounced transfer, and payments to vendors. */
 export const cashier: Scene = (demo) => {
-  const { employee, colleague, technician, salesperson, exporter, leader, accountant, cashier: payer } = demo.people;
+  const { employee, colleague, engineer, installer, technician, salesperson, exporter } = demo.people;
+  const { leader, accountant, cashier: payer } = demo.people;
   const everyone = Object.values(demo.people);
 
   const lend = async (holder: Person, amount: string, reason: string) =>
@@ -49,11 +51,12 @@ export const cashier: Scene = (demo) => {
       hotel('Beilun Harbour Hotel', 420),
       meal('Dock Road Noodles', 48),
     ];
-    demo.claim(4, employee, { title: 'Ningbo port survey', ...offsetting(advance, '500') }, purchases, payer);
+    demo.claim(4, employee, { title: 'Beilun crane check', ...offsetting(advance, '500') }, purchases, payer);
   });
 
   ask(3, salesperson, 3000, '深圳展会备用金', payer);
-  ask(1, colleague, 2000, 'Test lab deposit', leader);
+  ask(1, engineer, 2000, 'Test lab deposit', leader);
+  demo.at(0, () => installer.saveAdvance({ body: { amount: 1200, reason: '苏州驻场两周' } }));
 
   demo.at(9, async () => {
     const bounced = await approved(colleague, { title: 'Sensor samples' }, [supplies('Sample boxes', 236)]);

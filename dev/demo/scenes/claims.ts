@@ -1,11 +1,11 @@
 import { on } from '@defray/server/testing';
 import type { Scene } from '../demo';
-import { banquet, because, course, flight, hotel, inCurrency, meal, supplies, taxi, train } from '../purchases';
+import { banquet, because, course, flight, hotel, inCurrency, meal, phoneBill, supplies, taxi, train } from '../purchases';
 
 /** Claims at every stage, so that something waits for each role. */
 export const claims: Scene = (demo) => {
-  const { employee, colleague, technician, salesperson, leader, salesLeader, director, accountant, cashier } =
-    demo.people;
+  const { employee, colleague, engineer, installer, technician, salesperson } = demo.people;
+  const { leader, salesLeader, director, accountant, cashier } = demo.people;
 
   demo.at(0, () => demo.spend(employee, taxi(86.5)));
   demo.at(1, () => demo.spend(employee, meal('Old Town Dumplings', 54)));
@@ -31,11 +31,13 @@ export const claims: Scene = (demo) => {
   );
   demo.claim(
     2,
-    technician,
+    installer,
     { title: 'Pump station repair' },
     [taxi(164), supplies('Cable ties, labels', 58.6)],
     leader,
   );
+  demo.claim(1, installer, { title: '上月话费' }, [phoneBill(158)], leader);
+  demo.claim(3, engineer, { title: 'Soldering certificate' }, [course('One-day course', 980)], leader);
   demo.claim(0, salesperson, { title: '苏州客户晚宴' }, [banquet('平江食府', 1120)], salesLeader);
   demo.claim(2, leader, { title: 'Campus recruiting day' }, [train('Shanghai–Nanjing', 324), taxi(47)], director);
   demo.claim(

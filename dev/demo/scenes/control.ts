@@ -70,7 +70,8 @@ export const control: Scene = (demo) => {
     leader,
   );
   const expo = [flight('Shanghai–Guangzhou', 1180), taxi(96)];
-  demo.file(1, technician, splitClaim(technician, 'Guangzhou expo set-up', { 'Guangzhou expo': 100 }, expo), leader);
+  const setUp = splitClaim(salesperson, 'Guangzhou expo set-up', { 'Guangzhou expo': 100 }, expo);
+  demo.file(1, salesperson, setUp, salesLeader);
   const visit = [banquet('Pearl River House', 860), supplies('Test leads', 340)];
   demo.at(0, splitClaim(colleague, 'Calibration workshop', { Engineering: 50, Sales: 30, 'Lab refit': 20 }, visit));
 };

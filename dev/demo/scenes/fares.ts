@@ -19,7 +19,7 @@ const SEASONAL = ['PEK,SYX,HU7079,07:25,11:25,1680,1234567'];
 export const fares: Scene = (demo) => {
   demo.at(FOUNDED - 2, () => {
     const rows = [
-      ...CONTRACT.map((fare) => `${fare},Contract,20 kg,Free change,${demo.date()},${demo.date(540)}`),
+      ...CONTRACT.map((fare) => `${fare},Contract,20 kg,Free change,${demo.date()},${demo.date(730)}`),
       ...SEASONAL.map((fare) => `${fare},Agency B,20 kg,,${demo.date()},${demo.date(150)}`),
     ];
     const body = Buffer.from([HEADINGS, ...rows].join('\n'));

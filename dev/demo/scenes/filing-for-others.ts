@@ -45,7 +45,7 @@ export const filingForOthers: Scene = (demo) => {
     colleague,
     { title: 'Chengdu hotel, paid by Lin', payeeId: employee.id },
     [hotel('Jinli Courtyard', 920)],
-    leader,
+    accountant,
   );
   demo.claim(
     0,
@@ -76,6 +76,14 @@ export const filingForOthers: Scene = (demo) => {
     },
     [train('Shanghai–Qingdao', 738), hotel('Zhanqiao Inn', 560), gifts('Tea sets × 2', 396)],
     cashier,
+  );
+
+  demo.at(0, () =>
+    demo.draft(
+      assistant,
+      { title: 'Xiamen tender support', applicantId: engineer.id, chargeToId: exporter.id, payeeId: employee.id },
+      [hotel('Gulang Bay Hotel', 680)],
+    ),
   );
 
   // Bank details that someone else typed wait for their owner's word.

@@ -8,6 +8,7 @@ import {
   recordExpense,
   upload,
   type Invoice,
+  type Person,
 } from '@defray/server/testing';
 import { FOUNDED, type Scene } from '../demo';
 
@@ -37,13 +38,13 @@ const asPdf = (invoice: Invoice) => pdfOf([digitalPrint(invoice)]);
 
 /** Expenses made of e-invoices. One of them was made out to a person, and its approver is told. */
 export const invoices: Scene = (demo) => {
-  const { admin, employee, leader } = demo.people;
+  const { admin, employee, engineer, accountant } = demo.people;
 
-  async function spend(type: string, changes: Partial<Invoice>, write: (invoice: Invoice) => Buffer, name: string) {
+  async function spend(buyer: Person, type: string, changes: Partial<Invoice>, write: (invoice: Invoice) => Buffer, name: string) {
     const invoice = { ...INVOICE, buyer: LEGAL_NAME, date: demo.date(-1), ...changes };
-    const file = await upload(employee, write(invoice), name);
-    const { currency } = await employee.getFileReading(on(file));
-    return recordExpense(employee, {
+    const file = await upload(buyer, write(invoice), name);
+    const { currency } = await buyer.getFileReading(on(file));
+    return recordExpense(buyer, {
       typeId: (await demo.typeNamed(type)).id,
       date: invoice.date,
       amount: invoice.total,
@@ -58,15 +59,15 @@ export const invoices: Scene = (demo) => {
   demo.at(FOUNDED - 1, () => admin.updateCompany({ body: { legalName: LEGAL_NAME, taxId: INVOICE.buyerTaxId } }));
   demo.file(
     2,
-    employee,
+    engineer,
     async () => {
       const lines = [
-        await spend('Hotel', {}, asPdf, '住宿发票.pdf'),
-        await spend('Meals', DINNER, digitalXml, '餐饮发票.xml'),
+        await spend(engineer, 'Hotel', {}, asPdf, '住宿发票.pdf'),
+        await spend(engineer, 'Meals', DINNER, digitalXml, '餐饮发票.xml'),
       ];
-      return employee.saveClaim({ body: { title: 'Sensor supplier audit', lineIds: lines.map(({ id }) => id) } });
+      return engineer.saveClaim({ body: { title: 'Sensor supplier audit', lineIds: lines.map(({ id }) => id) } });
     },
-    leader,
+    accountant,
   );
-  demo.at(3, () => spend('Office supplies', MANUAL, ciiXml, 'xrechnung.xml'));
+  demo.at(3, () => spend(employee, 'Office supplies', MANUAL, ciiXml, 'xrechnung.xml'));
 };

@@ -3,7 +3,7 @@ import { on } from '@defray/server/testing';
 import { FOUNDED, type Scene } from '../demo';
 import { hotel, meal, supplies, train } from '../purchases';
 
-/** The accountant exports every month, has yet to close the last one, and has a claim with tax to review. */
+/** The accountant has exported and closed all but the last month, and has a claim with tax to review. */
 export const journal: Scene = (demo) => {
   const { accountant, salesperson } = demo.people;
 
@@ -12,7 +12,7 @@ export const journal: Scene = (demo) => {
       await accountant.updateExpenseType(on(await demo.typeNamed(name), { taxDeductible: true }));
   });
 
-  for (const daysAgo of [125, 95, 65, 35])
+  for (const daysAgo of [215, 125, 65, 35])
     demo.at(daysAgo, async () => {
       const monthEnd = shiftDate(`${demo.date().slice(0, 7)}-01`, -1);
       const { entryCount } = await accountant.getJournalTotals({ query: { to: monthEnd } });

@@ -10,7 +10,7 @@ type Habit = 'thrifty' | 'in policy' | 'outside policy';
 
 /** Trips at every stage, with fares of every standing. */
 export const travelRequests: Scene = (demo) => {
-  const { employee, colleague, technician, salesperson, assistant, director, leader, admin } = demo.people;
+  const { employee, colleague, technician, salesperson, assistant, director, leader, accountant, admin } = demo.people;
   const projectNamed = async (name: string) => (await admin.listProjects()).items.find((one) => one.name === name)?.id;
 
   async function leg(from: string, to: string, inDays: number, habit: Habit, reason = '') {
@@ -128,7 +128,7 @@ export const travelRequests: Scene = (demo) => {
           }
         : [],
     );
-    demo.claim(2, employee, { travelRequestId: trip.id }, [...tickets, hotel('Nanshan Inn', 860), taxi(132)], leader);
+    demo.claim(2, employee, { travelRequestId: trip.id }, [...tickets, hotel('Nanshan Inn', 860), taxi(132)], accountant);
   });
 
   demo.at(40, async () => {

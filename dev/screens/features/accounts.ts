@@ -10,6 +10,7 @@ export const accounts: Screens = {
     prepare: ({ press, t }) => press(t('companies.create.title')),
   },
   'company-join': { as: 'employee', path: '/companies', prepare: ({ press, t }) => press(t('companies.join.title')) },
+  'company-account': { as: 'employee', path: '/account' },
   profile: { as: 'employee', path: '/profile' },
   'not-found': { as: 'employee', path: '/nowhere' },
 };

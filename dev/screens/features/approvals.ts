@@ -24,7 +24,7 @@ export const approvals: Screens = {
     path: '/inbox',
     prepare: ({ press, t }) => press(t('inbox.several.open_other').replace(/.*}}/, '').trim()),
   },
-  'approval-second-round': { as: 'leader', path: documentIn('inbox', 'Ningbo supplier audit') },
+  'approval-second-round': { as: 'leader', path: documentIn('inbox', 'Changzhou casting check') },
   'approval-lower': {
     as: 'leader',
     path: documentIn('inbox', 'Shenzhen Metro installation'),
@@ -32,7 +32,7 @@ export const approvals: Screens = {
   },
   'approval-lowered': { as: 'admin', path: documentIn('all', 'Kunshan commissioning') },
   'approval-supplement': {
-    as: 'employee',
+    as: 'engineer',
     path: documentIn('mine', 'Prototype parts'),
     prepare: amend('38.00', 'review.supplement'),
   },

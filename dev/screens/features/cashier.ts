@@ -18,7 +18,7 @@ export const cashier: Screens = {
   },
   'cashier-offset': {
     as: 'cashier',
-    path: documentIn('to_pay', 'Ningbo port survey'),
+    path: documentIn('to_pay', 'Beilun crane check'),
     prepare: pressing('documents.actions.pay.label'),
   },
   'cashier-advances': { as: 'cashier', path: '/cashier?tab=advances' },
@@ -32,6 +32,7 @@ export const cashier: Screens = {
   'cashier-history': { as: 'cashier', path: '/cashier/history' },
   'cashier-accounts': { as: 'cashier', path: '/cashier/accounts', prepare: ({ press }) => press('Bank of China') },
   'advance-new': { as: 'employee', path: '/advances/new' },
+  'advance-edit': { as: 'installer', path: documentIn('drafts', '苏州驻场两周', '/advances') },
   'advance-to-approve': { as: 'leader', path: documentIn('inbox', 'Test lab deposit') },
   'advance-statement': { as: 'cashier', path: partlyRepaid },
   'advance-repayment': { as: 'cashier', path: partlyRepaid, prepare: pressing('documents.actions.repay.label') },

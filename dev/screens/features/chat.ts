@@ -29,13 +29,18 @@ export const chat: Screens = {
     },
   },
   'notification-denied': {
-    as: 'leader',
+    // The browser stays denied, so no other picture is taken as this person.
+    as: 'technician',
     path: '/',
     async prepare({ page, t }) {
       await page.addInitScript(() => Object.defineProperty(Notification, 'permission', { value: 'denied' }));
       await page.reload();
       await page.getByText(t('notifications.offer.text')).waitFor();
     },
+  },
+  'notification-link': {
+    as: 'director',
+    path: async (person) => `/open?company=${(await person.listCompanies()).items[0]?.id}&next=/inbox`,
   },
   'notification-preferences': { as, path: preferences },
   'notification-topic': {

@@ -4,6 +4,9 @@ const toApprove = documentIn('inbox', 'Shenzhen Metro installation');
 
 export const claims: Screens = {
   home: { as: 'employee', path: '/' },
+  'home-leader': { as: 'leader', path: '/' },
+  'home-accountant': { as: 'accountant', path: '/' },
+  'home-admin': { as: 'admin', path: '/' },
   'home-cashier': { as: 'cashier', path: '/' },
   notifications: { as: 'leader', path: '/notifications' },
   'expense-new': { as: 'employee', path: '/expenses/new' },
@@ -12,6 +15,7 @@ export const claims: Screens = {
     path: async (person) =>
       `/expenses/${(await person.listLines()).items.find(({ currency }) => currency === 'USD')?.id}`,
   },
+  'claim-new': { as: 'leader', path: '/claims/new' },
   'claim-edit': { as: 'employee', path: documentIn('drafts', 'Hangzhou calibration', '/claims') },
   documents: { as: 'employee', path: '/documents' },
   'claim-rejected': { as: 'employee', path: documentIn('mine', 'Team dinner') },

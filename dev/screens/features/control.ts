@@ -31,7 +31,7 @@ export const control: Screens = {
     },
   },
   'budget-warning': { as: 'leader', path: documentIn('inbox', 'Hefei supplier audit'), prepare: budgets },
-  'budget-over': { as: 'leader', path: documentIn('inbox', 'Guangzhou expo set-up') },
+  'budget-over': { as: 'salesLeader', path: documentIn('inbox', 'Guangzhou expo set-up') },
   budgets: { as: 'admin', path: '/settings/budgets' },
   'budgets-import': { as: 'accountant', path: '/settings/import-budget-used' },
   standards: { as: 'admin', path: '/settings/standards' },

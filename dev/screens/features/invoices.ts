@@ -15,10 +15,10 @@ async function openPdf({ press }: Stage) {
 
 export const invoices: Screens = {
   'invoice-details': { as: 'admin', path: '/settings/invoices' },
-  'invoice-flags': { as: 'leader', path: flagged },
-  'invoice-card': { as: 'leader', path: flagged, prepare: openPdf },
+  'invoice-flags': { as: 'accountant', path: flagged },
+  'invoice-card': { as: 'accountant', path: flagged, prepare: openPdf },
   'invoice-page': {
-    as: 'leader',
+    as: 'accountant',
     path: flagged,
     async prepare(stage) {
       await openPdf(stage);

@@ -22,7 +22,7 @@ export const rates: Screens = {
   },
   'rates-missing': { as: 'accountant', path: '/', prepare: ({ press, t }) => press(t('rates.enterMissing')) },
   'rates-import': { as: 'accountant', path: '/settings/import-rates' },
-  'rates-flags': { as: 'leader', path: documentIn('inbox', 'Singapore distributor visit') },
+  'rates-flags': { as: 'salesLeader', path: documentIn('inbox', 'Singapore distributor visit') },
   'rates-expense': expenseIn('USD', 'employee'),
   'rates-expense-pending': expenseIn('THB', 'accountant'),
 };

@@ -17,6 +17,10 @@ export const travelRequests: Screens = {
   'trip-new': { as: 'employee', path: '/travel-requests/new' },
   'trip-edit': { as: 'employee', path: draft },
   'trip-flights': { as: 'employee', path: draft, prepare: compare },
+  'trip-flights-chosen': {
+    as: 'employee',
+    path: async (person) => `/flights?trip=${(await draft(person)).split('/').at(-1)}&leg=0`,
+  },
   'trip-flights-filter': { as: 'employee', path: draft, prepare: inCompare('compare.filter.title') },
   'trip-flights-quote': { as: 'employee', path: draft, prepare: inCompare('compare.quote.add') },
   'trip-to-approve': {
@@ -25,7 +29,7 @@ export const travelRequests: Screens = {
     prepare: ({ press, t }) => press(t('compare.review.check')),
   },
   'trip-multi-city': { as: 'leader', path: documentIn('inbox', 'Supplier audits') },
-  'trip-claim': { as: 'leader', path: documentIn('inbox', 'Shenzhen sensor trials') },
+  'trip-claim': { as: 'accountant', path: documentIn('inbox', 'Shenzhen sensor trials') },
   'trip-approved': {
     as: 'employee',
     path: documentIn('mine', 'Shenzhen sensor trials'),
