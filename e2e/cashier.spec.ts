@@ -28,6 +28,7 @@ test('an advance is asked for from its trip, and the trip’s claim proposes to 
   const { employee, leader, cashier } = staff;
   const trip = await approvedTrip(employee, [leader], { estCost: 2000 });
   const page = await open(employee, `/documents/${trip.id}`);
+  await press(page, 'More');
   await press(page, 'Request an advance');
   await fill(page, 'Amount (CNY)', '1,000');
   await press(page, 'Submit');

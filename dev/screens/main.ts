@@ -66,7 +66,8 @@ const founder = once(async () => {
 
 const screens = await Promise.all(
   Object.entries(SCREENS).map(async ([name, screen]) => {
-    const path = typeof screen.path === 'string' ? screen.path : await screen.path(await personOf(screen.as ?? 'admin'));
+    const path =
+      typeof screen.path === 'string' ? screen.path : await screen.path(await personOf(screen.as ?? 'admin'));
     return { ...screen, name, path, needsDemo: path !== screen.path, file: routeFileOf(path) };
   }),
 );

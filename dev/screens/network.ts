@@ -13,7 +13,12 @@ function refuse(route: Route) {
 
 /** Reading a photo keeps a core busy for seconds, and changes no picture. */
 async function skipPhotos(route: Route) {
-  const file = await route.fetch({ url: route.request().url().replace(/\/reading$/, '') });
+  const file = await route.fetch({
+    url: route
+      .request()
+      .url()
+      .replace(/\/reading$/, ''),
+  });
   const isPhoto = file.headers()['content-type']?.startsWith('image/');
   return isPhoto ? route.fulfill({ json: { ...blankReading('receipt'), pages: 1 } }) : route.continue();
 }

@@ -1,6 +1,18 @@
 import { on } from '@defray/server/testing';
 import type { Scene } from '../demo';
-import { banquet, because, course, flight, hotel, inCurrency, meal, phoneBill, supplies, taxi, train } from '../purchases';
+import {
+  banquet,
+  because,
+  course,
+  flight,
+  hotel,
+  inCurrency,
+  meal,
+  phoneBill,
+  supplies,
+  taxi,
+  train,
+} from '../purchases';
 
 /** Claims at every stage, so that something waits for each role. */
 export const claims: Scene = (demo) => {
@@ -29,13 +41,7 @@ export const claims: Scene = (demo) => {
     ],
     leader,
   );
-  demo.claim(
-    2,
-    installer,
-    { title: 'Pump station repair' },
-    [taxi(164), supplies('Cable ties, labels', 58.6)],
-    leader,
-  );
+  demo.claim(2, installer, { title: 'Pump station repair' }, [taxi(164), supplies('Cable ties, labels', 58.6)], leader);
   demo.claim(1, installer, { title: '上月话费' }, [phoneBill(158)], leader);
   demo.claim(3, engineer, { title: 'Soldering certificate' }, [course('One-day course', 980)], leader);
   demo.claim(0, salesperson, { title: '苏州客户晚宴' }, [banquet('平江食府', 1120)], salesLeader);

@@ -9,6 +9,7 @@ export const filingForOthers: Scene = (demo) => {
     director,
     employee,
     colleague,
+    engineer,
     technician,
     salesperson,
     exporter,

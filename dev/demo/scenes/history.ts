@@ -36,11 +36,16 @@ export const history: Scene = (demo) => {
   MONTHS.forEach(({ site, customer, abroad }, monthsAgo) => {
     const start = monthsAgo * 30;
     const more = (monthsAgo * 37) % 90;
-    demo.claim(start + 3, [installer, employee, engineer][monthsAgo % 3] ?? employee, { title: `${site} site survey` }, [
-      hotel(`${site} Riverside Inn`, 640 + 2 * more),
-      // Each receipt takes time to draw, so only the claims that a visitor is likely to open have several.
-      ...(monthsAgo < 4 ? [train(`Shanghai–${site}`, 286 + more), meal('Noodle Lane', 46.5 + more)] : []),
-    ]);
+    demo.claim(
+      start + 3,
+      [installer, employee, engineer][monthsAgo % 3] ?? employee,
+      { title: `${site} site survey` },
+      [
+        hotel(`${site} Riverside Inn`, 640 + 2 * more),
+        // Each receipt takes time to draw, so only the claims that a visitor is likely to open have several.
+        ...(monthsAgo < 4 ? [train(`Shanghai–${site}`, 286 + more), meal('Noodle Lane', 46.5 + more)] : []),
+      ],
+    );
     if (customer) {
       demo.claim(start + 4, salesperson, { title: `${customer}客户拜访` }, [
         flight(`上海–${customer}`, 1180 + 6 * more),

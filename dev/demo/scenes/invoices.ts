@@ -40,7 +40,13 @@ const asPdf = (invoice: Invoice) => pdfOf([digitalPrint(invoice)]);
 export const invoices: Scene = (demo) => {
   const { admin, employee, engineer, accountant } = demo.people;
 
-  async function spend(buyer: Person, type: string, changes: Partial<Invoice>, write: (invoice: Invoice) => Buffer, name: string) {
+  async function spend(
+    buyer: Person,
+    type: string,
+    changes: Partial<Invoice>,
+    write: (invoice: Invoice) => Buffer,
+    name: string,
+  ) {
     const invoice = { ...INVOICE, buyer: LEGAL_NAME, date: demo.date(-1), ...changes };
     const file = await upload(buyer, write(invoice), name);
     const { currency } = await buyer.getFileReading(on(file));

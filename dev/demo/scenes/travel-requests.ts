@@ -128,7 +128,13 @@ export const travelRequests: Scene = (demo) => {
           }
         : [],
     );
-    demo.claim(2, employee, { travelRequestId: trip.id }, [...tickets, hotel('Nanshan Inn', 860), taxi(132)], accountant);
+    demo.claim(
+      2,
+      employee,
+      { travelRequestId: trip.id },
+      [...tickets, hotel('Nanshan Inn', 860), taxi(132)],
+      accountant,
+    );
   });
 
   demo.at(40, async () => {

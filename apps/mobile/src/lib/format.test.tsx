@@ -46,6 +46,10 @@ test.each([
   ['age', ['2027-01-08T03:10:00Z'], '3 h', '3 小时'],
   ['age', ['2027-01-06T03:10:00Z'], '2 days', '2 天'],
 ])('%s of %j is %s', (name, dates, english, chinese) => {
-  expect(formatsIn('en')[name](...dates)).toBe(english);
-  expect(formatsIn('zh-CN')[name](...dates)).toBe(chinese);
+  expect(formatsIn('en')[name](...dates).replace(/\s/g, ' ')).toBe(english);
+  expect(formatsIn('zh-CN')[name](...dates).replace(/\s/g, ' ')).toBe(chinese);
+});
+
+test('a range may break between its dates, but not inside one', () => {
+  expect(formatsIn('en').dateRange('2027-01-30', '2027-02-02').split(' ')).toHaveLength(3);
 });

@@ -22,8 +22,9 @@ const daysAgo = (iso: string) => differenceInCalendarDays(new Date(), parseISO(i
 const isThisYear = (iso: string) => parseISO(iso).getFullYear() === new Date().getFullYear();
 
 function formatsFor(t: TFunction, language: string, home: string) {
+  // A date never breaks across lines.
   const print = (iso: string, pattern: string) =>
-    format(parseISO(iso), pattern, { locale: language === 'zh-CN' ? zhCN : enUS });
+    format(parseISO(iso), pattern, { locale: language === 'zh-CN' ? zhCN : enUS }).replaceAll(' ', '\u00a0');
   const shortDate = (iso: string) => print(iso, t(isThisYear(iso) ? 'format.dayMonth' : 'format.dayMonthYear'));
   const date = (iso: string) => (isThisYear(iso) ? print(iso, t('format.weekdayDayMonth')) : shortDate(iso));
   const time = (iso: string) => print(iso, 'HH:mm');

@@ -113,14 +113,14 @@ const KINDS = {
       zh: '已批准的出差及其已提交的报销单和对公付款，按出发日期',
     },
     amount: { en: 'Actual', zh: '实际费用' },
-    against: { en: 'Estimate', zh: '预计费用' },
+    against: { en: 'Estimate', zh: '预估费用' },
   },
   fares: {
     ...TRAVEL,
     title: { en: 'Fares', zh: '机票比价' },
     counts: {
       en: 'Flights chosen on approved trips, for all travellers, by first day',
-      zh: '已批准的出差所选航班，含全部出行人，按出发日期',
+      zh: '已批准的出差所选航班，含全部出差人，按出发日期',
     },
     amount: { en: 'Chosen', zh: '所选票价' },
     against: { en: 'Lowest', zh: '最低票价' },

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { StackedModal } from './stacked-modal';
 import { ToastHost } from './toast';
 
 /** Covers the whole window, tab bar and banners too, so it measures its own safe area and shows its own toasts. */
 export function FullScreen({ label, onClose, children }: { label: string; onClose: () => void; children: ReactNode }) {
   return (
-    <Modal
+    <StackedModal
       aria-label={label}
       onRequestClose={onClose}
       supportedOrientations={['portrait', 'landscape']}
@@ -19,6 +20,6 @@ export function FullScreen({ label, onClose, children }: { label: string; onClos
           <ToastHost />
         </SafeAreaProvider>
       </View>
-    </Modal>
+    </StackedModal>
   );
 }

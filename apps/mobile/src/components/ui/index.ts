@@ -7,6 +7,7 @@ export { Checkbox, CheckboxRow, RadioRow, SwitchRow } from './choice-rows';
 export { confirm } from './confirm';
 export { DateField, type DateFieldProps } from './date-field';
 export { FieldFrame, SearchField, SelectField, TextField, type TextFieldProps } from './field';
+export { FigureField } from './figure-field';
 export { FullScreen } from './full-screen';
 export { Icon, type IconName, IconTile } from './icon';
 export { Input } from './input';

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { cn } from 'tailwind-variants';
 import { SheetFooter, SheetHeader, type SheetProps } from './sheet-parts';
+import { StackedModal } from './stacked-modal';
 import { ToastHost } from './toast';
 
 export { FlashList as SheetAwareList } from '@shopify/flash-list';
@@ -17,7 +18,7 @@ export function Sheet({ open, onClose, title, subtitle, actions, footer, fill, c
 
   if (!open) return null;
   return (
-    <Modal transparent aria-label={title} onRequestClose={onClose}>
+    <StackedModal transparent aria-label={title} onRequestClose={onClose}>
       <View className="flex-1 items-center justify-end wide:justify-center">
         <div aria-hidden onClick={() => onClose()} className="absolute inset-0 bg-black/50" />
         <View
@@ -37,6 +38,6 @@ export function Sheet({ open, onClose, title, subtitle, actions, footer, fill, c
         </View>
         <ToastHost />
       </View>
-    </Modal>
+    </StackedModal>
   );
 }

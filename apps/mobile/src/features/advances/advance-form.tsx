@@ -11,9 +11,9 @@ import {
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput, View } from 'react-native';
-import { Banner, DateField } from '@/components/ui';
+import { Banner, DateField, FigureField, Text } from '@/components/ui';
 import { DraftScreen } from '@/features/documents/drafts/draft-screen';
-import { DraftTextField } from '@/features/documents/drafts/draft-text-field';
+import { DraftTextField, useDraftText } from '@/features/documents/drafts/draft-text-field';
 import { Fault, useFieldFault } from '@/features/documents/drafts/use-field-fault';
 import { useSubmitDraft } from '@/features/documents/drafts/use-submit-draft';
 import { PayoutSheet } from '@/features/documents/people/payout-sheet';
@@ -57,6 +57,7 @@ export function AdvanceForm({ draft, title }: { draft: AdvanceDraft; title: stri
   return (
     <DraftScreen draft={draft} title={title} caption={caption} submission={submission} onSubmit={submit}>
       <Fault value={submission.refusal}>
+        <AdvanceAmount draft={draft} onRefusal={setUnreadAmount} />
         <PeoplePanel
           kind="advance"
           chosen={fields}
@@ -71,7 +72,7 @@ export function AdvanceForm({ draft, title }: { draft: AdvanceDraft; title: stri
           trips={draft.trips}
           onChange={(travelRequestId) => update({ travelRequestId })}
         />
-        <AdvanceFields draft={draft} onRefusal={setUnreadAmount} />
+        <AdvanceFields draft={draft} />
         {trip && Number(amount) > Number(trip.estCost) && (
           <Banner tone="warning">{t('advances.aboveEstimate', { amount: money(trip.estCost) })}</Banner>
         )}
@@ -89,16 +90,15 @@ export function AdvanceForm({ draft, title }: { draft: AdvanceDraft; title: stri
   );
 }
 
-type AdvanceFieldsProps = {
+type AdvanceAmountProps = {
   draft: AdvanceDraft;
   /** What is typed and is no amount cannot be saved, so it has to block submitting. */
   onRefusal: (refusal: Refusal | undefined) => void;
 };
 
-function AdvanceFields({ draft: { fields, amount, trip, update }, onRefusal }: AdvanceFieldsProps) {
+function AdvanceAmount({ draft: { amount, update }, onRefusal }: AdvanceAmountProps) {
   const { t } = useTranslation();
   const { homeCurrency } = useCompany();
-  const { today } = useDirectory().actor;
 
   function read(typed: string) {
     const { amount = '0', refusal } = readAmount(typed, homeCurrency);
@@ -108,15 +108,25 @@ function AdvanceFields({ draft: { fields, amount, trip, update }, onRefusal }: A
   }
 
   return (
+    <FigureField
+      {...useFieldFault<TextInput>('amount')}
+      {...useDraftText(Number(amount) === 0 ? '' : amount, read)}
+      label={t('payments.amountIn', { currency: homeCurrency })}
+      placeholder={toDecimal(0, homeCurrency)}
+      currency={
+        <Text variant="large" tone="muted">
+          {homeCurrency}
+        </Text>
+      }
+    />
+  );
+}
+
+function AdvanceFields({ draft: { fields, trip, update } }: { draft: AdvanceDraft }) {
+  const { t } = useTranslation();
+  const { today } = useDirectory().actor;
+  return (
     <>
-      <DraftTextField
-        {...useFieldFault<TextInput>('amount')}
-        label={t('payments.amountIn', { currency: homeCurrency })}
-        placeholder={toDecimal(0, homeCurrency)}
-        inputMode="decimal"
-        value={Number(amount) === 0 ? '' : amount}
-        onChangeText={read}
-      />
       <DraftTextField
         {...useFieldFault<TextInput>('reason')}
         label={t('advances.reason')}

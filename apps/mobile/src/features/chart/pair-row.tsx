@@ -21,8 +21,8 @@ export function PairRow({ type, subject, ...row }: PairRowProps) {
       {...row}
       leading={<IconTile name={type.icon} tone={type.archived ? 'muted' : type.colour} />}
       title={
-        <View className="flex-row items-center gap-2">
-          <View className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <View className="shrink grow basis-[6.5rem]">
             <Text weight="semibold" numberOfLines={2}>
               {type.name}
             </Text>
@@ -30,14 +30,16 @@ export function PairRow({ type, subject, ...row }: PairRowProps) {
               {termsOf(type) || (asked ? t('chart.terms.asks', { label: asked.label }) : t('chart.terms.noLimit'))}
             </Text>
           </View>
-          <Icon name="link" tone="muted" size={14} />
-          <View className="flex-1">
-            <Text weight="semibold" tabular className="text-right">
-              {subject?.code}
-            </Text>
-            <Text variant="secondary" numberOfLines={2} className="text-right">
-              {subject?.name}
-            </Text>
+          <View className="shrink grow basis-[7.875rem] flex-row items-center gap-2">
+            <Icon name="link" tone="muted" size={14} />
+            <View className="flex-1">
+              <Text weight="semibold" tabular className="text-right">
+                {subject?.code}
+              </Text>
+              <Text variant="secondary" numberOfLines={2} className="text-right">
+                {subject?.name}
+              </Text>
+            </View>
           </View>
         </View>
       }

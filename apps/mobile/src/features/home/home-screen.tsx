@@ -31,6 +31,7 @@ import { Counts } from './counts';
 import { OpenWork } from './open-work';
 import { QuickCapture } from './quick-capture';
 import { SetupChecklist } from './setup-checklist';
+import { Shortcuts } from './shortcuts';
 import { useHome } from './use-home';
 
 const refreshAll = () => queryClient.refetchQueries({ type: 'active' });
@@ -64,6 +65,7 @@ export function HomeScreen() {
       {home && <Incoming {...home.incoming} />}
       {home && <Counts home={home} />}
       <QuickCapture />
+      <Shortcuts />
       <RefusedWork />
       <PolicyBanner />
       <MissingRates />

@@ -58,13 +58,19 @@ export function NotificationRow({ notification, unread, position }: Notification
     nameOf,
     currency: use(HomeCurrency),
   });
+  // Many notices share their sentence, so it is the document that tells them apart.
+  const [headline, ...details] = notification.document ? [lines[0], title, ...lines.slice(1)] : [title, ...lines];
 
   return (
     <Row
       position={position}
       leading={<IconTile name={icon} tone={settled ? 'muted' : tone} />}
-      title={<Text weight={unread ? 'semibold' : 'normal'}>{title}</Text>}
-      subtitle={lines.join('\n')}
+      title={<Text weight={unread ? 'semibold' : 'medium'}>{headline}</Text>}
+      subtitle={details.map((detail) => (
+        <Text key={detail} variant="secondary" numberOfLines={3}>
+          {detail}
+        </Text>
+      ))}
       value={<Text variant="secondary">{format.time(createdAt)}</Text>}
       badge={
         settled ? (

@@ -34,7 +34,6 @@ export function DocumentLayout({ document, notices, children }: DocumentLayoutPr
       <RoundNotice document={document} />
       <PeopleSummary document={document} />
       {children}
-      <BudgetPanel budgets={budgetsOf(document)} />
       {isPayable(document.kind) && <PaymentPanel document={document} />}
       {isPayable(document.kind) && <DocumentVouchers document={document} />}
       {document.timeline.length > 0 && (
@@ -44,6 +43,7 @@ export function DocumentLayout({ document, notices, children }: DocumentLayoutPr
           <PolicyLink version={document.policyVersion} />
         </>
       )}
+      <BudgetPanel budgets={budgetsOf(document)} />
     </View>
   );
 }

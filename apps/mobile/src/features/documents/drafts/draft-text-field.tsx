@@ -1,20 +1,19 @@
 import { useState } from 'react';
 import { TextField, type TextFieldProps } from '@/components/ui';
 
-type DraftTextFieldProps = Omit<TextFieldProps, 'onChangeText'> & {
-  /** Returns false for a text that it could not save, which then stays in the field. */
-  onChangeText: (text: string) => unknown;
-};
+/** Returns false for a text that it could not save, which then stays in the field. */
+type Save = (text: string) => unknown;
 
 /** The server tidies what is saved, which must not happen under the cursor. */
-export function DraftTextField({ value, onChangeText, ...field }: DraftTextFieldProps) {
+export function useDraftText(saved: string, save: Save) {
   const [typing, setTyping] = useState<{ text: string; isSaved: boolean }>();
-  return (
-    <TextField
-      {...field}
-      value={typing?.text ?? value}
-      onChangeText={(text) => setTyping({ text, isSaved: onChangeText(text) !== false })}
-      onBlur={() => typing?.isSaved && setTyping(undefined)}
-    />
-  );
+  return {
+    value: typing?.text ?? saved,
+    onChangeText: (text: string) => setTyping({ text, isSaved: save(text) !== false }),
+    onBlur: () => typing?.isSaved && setTyping(undefined),
+  };
+}
+
+export function DraftTextField({ value = '', onChangeText, ...field }: TextFieldProps & { onChangeText: Save }) {
+  return <TextField {...field} {...useDraftText(value, onChangeText)} />;
 }

@@ -1,4 +1,5 @@
 import { refusalOfPeople, type DocumentKind, type Member, type People } from '@defray/core';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Banner, IconTile, Panel, Row, Text, TextLink } from '@/components/ui';
@@ -26,7 +27,7 @@ export function PeoplePanel({ kind, chosen, people, onChange, payout, onChoosePa
   const errorText = useErrorText();
   const { myId, nameOf, leading, within } = useNames();
   const { actor, departmentOf, isReady } = useDirectory({});
-  const [isOpened, setOpened] = useState(false);
+  const [isOpened, setOpened] = useState(useLocalSearchParams().people === 'open');
   const [picking, setPicking] = useState<PersonField>();
   const [effects, setEffects] = useState<Effect[]>([]);
 
