@@ -13,7 +13,6 @@ export const filingForOthers: Scene = (demo) => {
     technician,
     salesperson,
     exporter,
-    leader,
     salesLeader,
     accountant,
     cashier,

@@ -33,6 +33,8 @@ test('today is the device’s day', () => {
   expect(today()).toBe('2027-01-07');
 });
 
+const spaced = (text) => text.replace(/\s/g, ' ');
+
 test.each([
   ['day', ['2027-01-07'], 'Today', '今天'],
   ['day', ['2027-01-06'], 'Yesterday', '昨天'],
@@ -46,8 +48,8 @@ test.each([
   ['age', ['2027-01-08T03:10:00Z'], '3 h', '3 小时'],
   ['age', ['2027-01-06T03:10:00Z'], '2 days', '2 天'],
 ])('%s of %j is %s', (name, dates, english, chinese) => {
-  expect(formatsIn('en')[name](...dates).replace(/\s/g, ' ')).toBe(english);
-  expect(formatsIn('zh-CN')[name](...dates).replace(/\s/g, ' ')).toBe(chinese);
+  expect(spaced(formatsIn('en')[name](...dates))).toBe(english);
+  expect(spaced(formatsIn('zh-CN')[name](...dates))).toBe(chinese);
 });
 
 test('a range may break between its dates, but not inside one', () => {

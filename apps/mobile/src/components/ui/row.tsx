@@ -1,10 +1,12 @@
-import type { ReactNode } from 'react';
+import { isValidElement, type ReactNode } from 'react';
 import { type AccessibilityProps, PixelRatio, Platform, Pressable, View } from 'react-native';
 import { tv } from 'tailwind-variants';
-import { Icon } from './icon';
+import { Avatar } from './avatar';
+import { Icon, IconTile } from './icon';
 import { Divider } from './panel';
 import { pressOnSpace } from './space-key';
 import { Text, type TextProps } from './text';
+import { useCramped } from './theme';
 
 export type RowPosition = 'only' | 'first' | 'middle' | 'last';
 
@@ -61,6 +63,8 @@ export type RowProps = Pick<AccessibilityProps, 'role' | 'aria-label' | 'aria-ch
 /** With less room than this for the title, as with large text or a long amount, the value moves under it. */
 const TITLE_ROOM = Platform.select({ native: { minWidth: 88 * Math.min(2, PixelRatio.getFontScale()) } });
 
+const isPicture = (node: ReactNode) => isValidElement(node) && (node.type === IconTile || node.type === Avatar);
+
 function Slot({ children, ...style }: TextProps) {
   if (children === '') return null;
   return typeof children === 'string' || typeof children === 'number' ? <Text {...style}>{children}</Text> : children;
@@ -75,16 +79,18 @@ export function Row({ control, ...props }: RowProps) {
     afterControl: Boolean(control),
     pressable: Boolean(onPress) && !press.disabled,
   });
+  // With very large text the words need all the room, and are not cut short.
+  const isCramped = useCramped();
   const content = (
     <>
-      {leading}
+      {isCramped && isPicture(leading) ? null : leading}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5">
         <View className="flex-1 web:min-w-[min(100%,5.5rem)]" style={TITLE_ROOM}>
           <Slot variant="secondary">{overline}</Slot>
-          <Slot weight="semibold" tone={press.disabled ? 'muted' : 'ink'} numberOfLines={2}>
+          <Slot weight="semibold" tone={press.disabled ? 'muted' : 'ink'} numberOfLines={isCramped ? undefined : 2}>
             {title}
           </Slot>
-          <Slot variant="secondary" numberOfLines={3}>
+          <Slot variant="secondary" numberOfLines={isCramped ? undefined : 3}>
             {subtitle}
           </Slot>
         </View>
@@ -93,7 +99,7 @@ export function Row({ control, ...props }: RowProps) {
             <Slot weight="semibold" tabular className="max-w-full text-right">
               {value}
             </Slot>
-            <Slot variant="secondary" numberOfLines={2} className="max-w-36 text-right">
+            <Slot variant="secondary" numberOfLines={2} className="max-w-[9rem] text-right">
               {badge}
             </Slot>
           </View>

@@ -2,7 +2,7 @@ import { Pressable, View } from 'react-native';
 import { cn } from 'tailwind-variants';
 import { pressOnSpace } from './space-key';
 import { Text } from './text';
-import { PRESSABLE } from './theme';
+import { PRESSABLE, useCramped } from './theme';
 
 type SegmentedProps<Value> = {
   label: string;
@@ -12,8 +12,9 @@ type SegmentedProps<Value> = {
 };
 
 export function Segmented<Value extends string>({ label, options, value, onChange }: SegmentedProps<Value>) {
+  const isCramped = useCramped();
   return (
-    <View role="tablist" aria-label={label} className="flex-row rounded-field bg-panel">
+    <View role="tablist" aria-label={label} className={cn('flex-row rounded-field bg-panel', isCramped && 'flex-wrap')}>
       {options.map((option) => {
         const selected = option.value === value;
         const choose = () => onChange(option.value);

@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import { Uniwind, useUniwind } from 'uniwind';
+import { useTextScale } from './text-scale';
 
 /** What a colour means: `accent` is the brand or done, `info` is waiting, `violet` only tells things apart. */
 export type Tone = 'muted' | 'accent' | 'info' | 'warning' | 'danger' | 'violet';
@@ -34,3 +35,6 @@ export function useColor(token: Ink | 'panel' | 'rule' | 'edge') {
 const WIDE_FROM = 900;
 
 export const useWide = () => useWindowDimensions().width >= WIDE_FROM;
+
+/** Whether the window holds less text than one of this width does at the usual size. */
+export const useCramped = (width = 280) => useWindowDimensions().width / useTextScale() < width;

@@ -1,9 +1,9 @@
 import { REPAYMENT_METHODS, type Advance, type RepaymentInput } from '@defray/core';
 import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
 import { FormSheet, useSheetForm } from '@/components/form/form-sheet';
+import { SideBySide } from '@/components/ui';
 import { useDirectory } from '@/features/members/use-directory';
 import { MethodField, PaidOnField, PayingAccountField, ReferenceField } from '@/features/payments/payment-fields';
 import { blankTerms, termsSchema } from '@/features/payments/payment-terms';
@@ -65,10 +65,10 @@ export function RepaymentSheet({ advance, ...options }: RepaymentSheetProps) {
       {values.method === 'transfer' && (
         <form.AppField name="payingAccountId">{() => <PayingAccountField label={t('payments.into')} />}</form.AppField>
       )}
-      <View className="flex-row gap-2.5">
+      <SideBySide>
         <form.AppField name="paidOn">{() => <PaidOnField />}</form.AppField>
         <form.AppField name="reference">{() => <ReferenceField />}</form.AppField>
-      </View>
+      </SideBySide>
     </FormSheet>
   );
 }

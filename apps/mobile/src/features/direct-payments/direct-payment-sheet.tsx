@@ -1,10 +1,9 @@
 import { fields, payMethod } from '@defray/core';
 import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
 import { FormSheet, useSheetForm } from '@/components/form/form-sheet';
-import { IconTile, namedOption, toast } from '@/components/ui';
+import { IconTile, namedOption, SideBySide, toast } from '@/components/ui';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
 import { FilesField, useUpload } from '@/features/files/files-field';
 import { useDirectory } from '@/features/members/use-directory';
@@ -85,15 +84,15 @@ export function DirectPaymentSheet({ onClose }: { onClose: () => void }) {
           />
         )}
       </form.AppField>
-      <View className="flex-row gap-2.5">
+      <SideBySide needs={360}>
         <form.AppField name="amount">
           {(field) => (
             <field.Text label={t('payments.amountIn', { currency })} inputMode="decimal" className="flex-1" />
           )}
         </form.AppField>
         <form.AppField name="paidAt">{() => <PaidOnField />}</form.AppField>
-      </View>
-      <View className="flex-row gap-2.5">
+      </SideBySide>
+      <SideBySide needs={360}>
         <form.AppField name="typeId">
           {(field) => (
             <field.Picker
@@ -116,9 +115,9 @@ export function DirectPaymentSheet({ onClose }: { onClose: () => void }) {
             />
           )}
         </form.AppField>
-      </View>
+      </SideBySide>
       {projects.length + trips.length > 0 && (
-        <View className="flex-row gap-2.5">
+        <SideBySide needs={360}>
           {projects.length > 0 && (
             <form.AppField name="projectId">
               {(field) => (
@@ -145,9 +144,9 @@ export function DirectPaymentSheet({ onClose }: { onClose: () => void }) {
               )}
             </form.AppField>
           )}
-        </View>
+        </SideBySide>
       )}
-      <View className="flex-row gap-2.5">
+      <SideBySide needs={360}>
         <form.AppField name="invoiceNo">{() => <InvoiceNoField className="flex-1" />}</form.AppField>
         {typeOf(values.typeId)?.taxDeductible && (
           <form.AppField name="taxAmount">
@@ -161,7 +160,7 @@ export function DirectPaymentSheet({ onClose }: { onClose: () => void }) {
             )}
           </form.AppField>
         )}
-      </View>
+      </SideBySide>
       <form.AppField name="receipts">{() => <FilesField label={t('vendors.addInvoice')} />}</form.AppField>
       <form.AppField name="method">{() => <MethodField />}</form.AppField>
       {values.method === 'transfer' && (

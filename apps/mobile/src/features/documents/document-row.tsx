@@ -3,8 +3,8 @@ import { compact, upperFirst } from 'es-toolkit';
 import { type Href, router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { Avatar, Badge, IconTile, Money, Row, type RowProps, Text } from '@/components/ui';
+import { View } from 'react-native';
+import { Avatar, Badge, IconTile, Money, Row, type RowProps, Text, useCramped } from '@/components/ui';
 import { ChatMark } from '@/features/chat/chat-marks';
 import { useFormat } from '@/lib/format';
 import { FlagBadge, StatusBadge, toneOfFlag } from './badges';
@@ -29,7 +29,7 @@ export const DocumentRow = memo(function DocumentRow({ document, purpose = 'foll
   const { t } = useTranslation();
   const format = useFormat();
   const { myId, nameOf, takers } = useNames();
-  const { width, fontScale } = useWindowDimensions();
+  const isCramped = useCramped(ROOM_FOR_PICTURE);
   const { kind, status, flags, filedById, applicantId, waitingOn, waitingRole, updatedAt } = document;
 
   const applicant = filedById === myId ? t('documents.row.for', { name: nameOf(applicantId) }) : nameOf(applicantId);
@@ -92,7 +92,7 @@ export const DocumentRow = memo(function DocumentRow({ document, purpose = 'foll
         </>
       }
       {...part}
-      {...(width / fontScale < ROOM_FOR_PICTURE && { leading: null })}
+      {...(isCramped && { leading: null })}
       {...row}
     />
   );

@@ -2,8 +2,7 @@ import { shiftDate, type FareSourceState, type SourceHealth } from '@defray/core
 import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Banner, Button, DateField, Sheet } from '@/components/ui';
+import { Banner, Button, DateField, Sheet, SideBySide } from '@/components/ui';
 import { PlaceField } from '@/features/places/place-field';
 import { useErrorText } from '@/lib/api';
 import { today, useFormat } from '@/lib/format';
@@ -39,10 +38,10 @@ export function SourceSheet({ source, onClose }: { source: FareSourceState; onCl
         />
       }
     >
-      <View className="flex-row gap-3">
+      <SideBySide>
         <PlaceField {...field('from')} className="flex-1" />
         <PlaceField {...field('to')} className="flex-1" />
-      </View>
+      </SideBySide>
       <DateField {...field('date')} />
       {check.error ? <Banner tone="danger">{errorText(check.error)}</Banner> : health && <Outcome health={health} />}
     </Sheet>

@@ -2,9 +2,9 @@ import { cabin, CABINS, convert, fields, flightNumber, toDecimal, toMinor } from
 import type { Flight, Quote, StoredFile } from '@defray/core';
 import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
 import { FormSheet, useSheetForm } from '@/components/form/form-sheet';
+import { SideBySide } from '@/components/ui';
 import { useFareTerms } from '@/features/places/use-fare-terms';
 import { useConversion } from '@/features/rates/use-conversion';
 import { useErrorText } from '@/lib/api';
@@ -111,7 +111,7 @@ export function QuoteSheet({ date, quote, flight, onSave, onRemove, onClose }: Q
         quote && { label: t('common.remove'), variant: 'danger', onPress: () => sheet.attempt(async () => onRemove()) }
       }
     >
-      <View className="flex-row gap-2.5">
+      <SideBySide>
         <form.AppField name="flightNo">
           {(field) => (
             <field.Text
@@ -128,11 +128,11 @@ export function QuoteSheet({ date, quote, flight, onSave, onRemove, onClose }: Q
             <field.Text label={t('compare.quote.time')} placeholder="08:00" inputMode="decimal" className="flex-2" />
           )}
         </form.AppField>
-      </View>
+      </SideBySide>
       <form.AppField name="platform">
         {(field) => <field.Text label={t('compare.quote.platform')} placeholder={t('compare.quote.platformHint')} />}
       </form.AppField>
-      <View className="flex-row gap-2.5">
+      <SideBySide>
         <form.AppField name="price">
           {(field) => (
             <field.Text
@@ -153,7 +153,7 @@ export function QuoteSheet({ date, quote, flight, onSave, onRemove, onClose }: Q
             />
           )}
         </form.AppField>
-      </View>
+      </SideBySide>
       <form.AppField name="cabin">
         {(field) => (
           <field.Picker

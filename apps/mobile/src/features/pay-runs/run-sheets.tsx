@@ -2,10 +2,9 @@ import { BANK_FILE_FORMATS, fields, type NewPayRun, type PaymentTerms, type PayR
 import { compact, groupBy, uniq } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
 import { FormSheet, useSheetForm } from '@/components/form/form-sheet';
-import { Avatar, Banner, Money, Note, Panel, Row, SectionHeader } from '@/components/ui';
+import { Avatar, Banner, Money, Note, Panel, Row, SectionHeader, SideBySide } from '@/components/ui';
 import { maskedAccount } from '@/features/documents/account-text';
 import { FilesField, useUpload } from '@/features/files/files-field';
 import { useDirectory } from '@/features/members/use-directory';
@@ -84,10 +83,10 @@ export function MarkPaidSheet({ asksAccount, send, onClose, ...content }: MarkPa
       {asksAccount && items.some(isTransfer) && (
         <form.AppField name="payingAccountId">{() => <PayingAccountField />}</form.AppField>
       )}
-      <View className="flex-row gap-2.5">
+      <SideBySide>
         <form.AppField name="paidOn">{() => <PaidOnField />}</form.AppField>
         <form.AppField name="reference">{() => <ReferenceField />}</form.AppField>
-      </View>
+      </SideBySide>
       <form.AppField name="proofs">{() => <FilesField label={t('payments.addProof')} />}</form.AppField>
       <ByPayee {...content} />
     </FormSheet>
@@ -128,14 +127,14 @@ export function BankFileSheet({ open, onClose, ...content }: BankFileSheetProps)
       submit={{ label: t('payRuns.download', { amount }) }}
     >
       <form.AppField name="payingAccountId">{() => <PayingAccountField />}</form.AppField>
-      <View className="flex-row gap-2.5">
+      <SideBySide>
         <form.AppField name="payOn">
           {(field) => <field.Date label={t('payRuns.payOn')} min={today} className="flex-1" />}
         </form.AppField>
         <form.AppField name="format">
           {(field) => <field.Picker label={t('payRuns.format')} options={file.options} className="flex-1" />}
         </form.AppField>
-      </View>
+      </SideBySide>
       {others > 0 && <Note>{t('payRuns.notInFile', { count: others })}</Note>}
       <ByPayee {...content} />
     </FormSheet>

@@ -4,7 +4,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FormSheet, useSheetForm } from '@/components/form/form-sheet';
-import { Avatar, IconButton, IconTile, Money, Panel, Row, Text, toast } from '@/components/ui';
+import { Avatar, IconButton, IconTile, Money, Panel, Row, SideBySide, Text, toast } from '@/components/ui';
 import { OffsetsField } from '@/features/advances/offsets-field';
 import { useAdvancesOf } from '@/features/advances/use-advances-of';
 import { useOffsetEntry } from '@/features/advances/use-offset-entry';
@@ -77,10 +77,10 @@ export function PaySheet({ document, send, onClose }: PaySheetProps) {
       {paysOut && values.method === 'transfer' && (
         <form.AppField name="payingAccountId">{() => <PayingAccountField />}</form.AppField>
       )}
-      <View className="flex-row gap-2.5">
+      <SideBySide>
         <form.AppField name="paidOn">{() => <PaidOnField />}</form.AppField>
         <form.AppField name="reference">{() => <ReferenceField />}</form.AppField>
-      </View>
+      </SideBySide>
       <form.AppField name="proofs">{() => <FilesField label={t('payments.addProof')} />}</form.AppField>
     </FormSheet>
   );

@@ -1,6 +1,6 @@
-import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import { cn } from 'tailwind-variants';
-import { Panel, Text } from '@/components/ui';
+import { Panel, Text, useTextScale } from '@/components/ui';
 import { openLines } from './open-lines';
 import { type ReportBodyProps, RowName } from './report-bars';
 import { useReportWords } from './use-report-words';
@@ -9,7 +9,7 @@ const DIGIT_WIDTH = 9.5;
 const NAME = 'w-36 grow flex-row items-center pl-3.5';
 
 export function ReportTable({ view, report, shown }: ReportBodyProps) {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useTextScale();
   const { nameOf, figureText } = useReportWords(view);
   const rows = view.text.tableOf({ ...report, rows: report.rows.slice(0, shown) }, view.currency);
   const columns = view.text.columns.map((column, index) => {

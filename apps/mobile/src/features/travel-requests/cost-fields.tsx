@@ -1,7 +1,7 @@
 import { faresTotal, toDecimal, type Refusal } from '@defray/core';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
-import { namedOption, PickerField } from '@/components/ui';
+import { namedOption, PickerField, SideBySide } from '@/components/ui';
 import { DraftTextField } from '@/features/documents/drafts/draft-text-field';
 import { useFieldFault } from '@/features/documents/drafts/use-field-fault';
 import { useDirectory } from '@/features/members/use-directory';
@@ -18,7 +18,7 @@ export function CostTargets({ draft: { fields, update }, chargeToId }: { draft: 
   const projects = useAll('listProjects').data?.filter(({ id, active }) => active || id === fields.projectId);
   const projectFault = useFieldFault<View>('projectId');
   return (
-    <View className="flex-row gap-2.5">
+    <SideBySide needs={360}>
       <PickerField
         {...useFieldFault<View>('deptId')}
         label={t('trips.department')}
@@ -46,7 +46,7 @@ export function CostTargets({ draft: { fields, update }, chargeToId }: { draft: 
           className="flex-1"
         />
       )}
-    </View>
+    </SideBySide>
   );
 }
 

@@ -2,8 +2,7 @@ import { TRIP_LIMITS, type Leg } from '@defray/core';
 import { pick } from 'es-toolkit';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, SectionHeader, Segmented, toast } from '@/components/ui';
+import { Button, SectionHeader, Segmented, SideBySide, toast } from '@/components/ui';
 import { useFormat } from '@/lib/format';
 import { asReturn, BLANK_LEG, faresLost, reroute, reshape, shapeOf, SHAPES, through, withLeg } from './itinerary';
 import type { Itinerary, Route } from './itinerary';
@@ -58,7 +57,7 @@ export function ItineraryFields({ draft }: { draft: TripDraft }) {
       {shape !== 'multi_city' && (
         <>
           <Cities index={0} leg={out} onChange={(route) => move(0, route)} wayBack={shape === 'return'} />
-          <View className="flex-row gap-2.5">
+          <SideBySide>
             <Day
               fields={['start', 'legs.0.date']}
               label={t('trips.leaves')}
@@ -76,7 +75,7 @@ export function ItineraryFields({ draft }: { draft: TripDraft }) {
             ) : (
               lastDay
             )}
-          </View>
+          </SideBySide>
         </>
       )}
       {legs.map((leg, index) => (
@@ -92,7 +91,7 @@ export function ItineraryFields({ draft }: { draft: TripDraft }) {
                 }
               />
               <Cities index={index} leg={leg} onChange={(route) => move(index, route)} />
-              <View className="flex-row gap-2.5">
+              <SideBySide>
                 <Day
                   fields={[
                     `legs.${index}.date`,
@@ -105,7 +104,7 @@ export function ItineraryFields({ draft }: { draft: TripDraft }) {
                   onChange={(date) => move(index, { date })}
                 />
                 {index === legs.length - 1 && leg.to !== out.from && lastDay}
-              </View>
+              </SideBySide>
             </>
           )}
           {(shape !== 'return' || index === 0 || Boolean(out.from && out.to)) && (

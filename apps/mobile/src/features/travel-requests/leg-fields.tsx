@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
-import { Badge, DateField, type DateFieldProps } from '@/components/ui';
+import { Badge, DateField, type DateFieldProps, SideBySide } from '@/components/ui';
 import { DraftTextField } from '@/features/documents/drafts/draft-text-field';
 import { useFieldFault } from '@/features/documents/drafts/use-field-fault';
 import { useFareText } from '@/features/flights/use-fare-text';
@@ -18,7 +18,7 @@ type CitiesProps = { index: number; leg: Leg; wayBack?: boolean; onChange: (rout
 export function Cities({ index, leg, wayBack, onChange }: CitiesProps) {
   const { t } = useTranslation();
   return (
-    <View className="flex-row gap-2.5">
+    <SideBySide>
       <PlaceField
         {...useFieldFault<View>(wayBack ? 'legs.1.to' : `legs.${index}.from`)}
         label={t('trips.from')}
@@ -33,7 +33,7 @@ export function Cities({ index, leg, wayBack, onChange }: CitiesProps) {
         onChange={(to) => onChange({ to })}
         className="flex-1"
       />
-    </View>
+    </SideBySide>
   );
 }
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
+import { type TextInput } from 'react-native';
 import { useBoundField } from '@/components/form';
-import { PickerField, TextField } from '@/components/ui';
+import { PickerField, SideBySide, TextField } from '@/components/ui';
 
 const THRESHOLDS = { never: null, always: '0', above: '' };
 type Rule = keyof typeof THRESHOLDS;
@@ -20,7 +20,7 @@ export function ProofField({ name }: { name: 'receiptAbove' | 'invoiceNoAbove' }
   // Kept apart from the value, or typing 0.50 would turn into "Always" at its first digit.
   const [rule, setRule] = useState(ruleOf(value));
   return (
-    <View className="flex-row gap-3">
+    <SideBySide>
       <PickerField
         label={t(`chart.settings.${name}`)}
         options={RULES.map((option) => ({ value: option, label: t(`chart.proof.${option}`) }))}
@@ -42,6 +42,6 @@ export function ProofField({ name }: { name: 'receiptAbove' | 'invoiceNoAbove' }
           className="flex-1"
         />
       )}
-    </View>
+    </SideBySide>
   );
 }

@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBoundField } from '@/components/form';
-import { Banner, PickerSheet, SelectField } from '@/components/ui';
+import { Banner, PickerSheet, SelectField, SideBySide } from '@/components/ui';
 import { ParentField } from '../parent-field';
 import { labelOf, nextCodeUnder, usualParentId } from '../subject-tree';
 import { optionOf } from '../subject-use';
@@ -30,7 +30,7 @@ export function SubjectFields(props: SubjectFieldsProps) {
           <form.AppField name="parentId" listeners={{ onChange: ({ value }) => suggestCode(value) }}>
             {() => <ParentField chart={chart} />}
           </form.AppField>
-          <View className="flex-row gap-3">
+          <SideBySide>
             <form.AppField name="code">
               {(field) => (
                 <field.Text
@@ -50,7 +50,7 @@ export function SubjectFields(props: SubjectFieldsProps) {
                 />
               )}
             </form.AppField>
-          </View>
+          </SideBySide>
         </>
       )}
     </>

@@ -2,7 +2,7 @@ import { ENTRIES } from '@defray/core';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner, Panel, SectionHeader } from '@/components/ui';
+import { Banner, Panel, SectionHeader, SideBySide } from '@/components/ui';
 import { pathOf, treeOf } from '@/features/departments/department-tree';
 import { useDirectory } from '@/features/members/use-directory';
 import { useCompany } from '@/lib/session';
@@ -72,7 +72,7 @@ function Amounts({ form, values: { entry } }: PartProps) {
         )}
       </form.AppField>
       {entry === 'quantity' && (
-        <View className="flex-row gap-3">
+        <SideBySide>
           <form.AppField name="unitRate">
             {(field) => <field.Text label={t('chart.settings.unitRate')} inputMode="decimal" className="flex-1" />}
           </form.AppField>
@@ -86,9 +86,9 @@ function Amounts({ form, values: { entry } }: PartProps) {
               />
             )}
           </form.AppField>
-        </View>
+        </SideBySide>
       )}
-      <View className="flex-row gap-3">
+      <SideBySide>
         <form.AppField name="perItemLimit">
           {(field) => (
             <field.Text
@@ -104,7 +104,7 @@ function Amounts({ form, values: { entry } }: PartProps) {
         <form.AppField name="perDayLimit">
           {(field) => <field.Text {...limit} label={t('chart.settings.perDayLimit')} />}
         </form.AppField>
-      </View>
+      </SideBySide>
     </>
   );
 }

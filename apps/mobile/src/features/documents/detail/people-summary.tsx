@@ -1,8 +1,8 @@
 import { type DocumentBase, isPayable } from '@defray/core';
 import { groupBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { Avatar, Panel, Row, Text } from '@/components/ui';
+import { View } from 'react-native';
+import { Avatar, Panel, Row, Text, useCramped, useTextScale } from '@/components/ui';
 import { useNames } from '../use-names';
 
 export const NAMED_PEOPLE = ['applicantId', 'chargeToId', 'payeeId'] as const;
@@ -12,7 +12,7 @@ const LONGEST_NAME_IN_A_COLUMN = 18;
 /** Side by side while they differ and fit, and otherwise a row for each person with all that they are. */
 export function PeopleSummary({ document }: { document: DocumentBase }) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useTextScale();
   const { nameOf, leading, within } = useNames();
   const { applicantId, filedById } = document;
 
@@ -22,7 +22,7 @@ export function PeopleSummary({ document }: { document: DocumentBase }) {
     return { id, differs, label: t(differs ? 'documents.flags.payee_differs' : `documents.people.${field}`) };
   });
   const people = Object.entries(groupBy(parts, ({ id }) => id));
-  const fit = parts.every(({ id }) => leading(id).length * fontScale <= LONGEST_NAME_IN_A_COLUMN);
+  const fit = !useCramped() && parts.every(({ id }) => leading(id).length * fontScale <= LONGEST_NAME_IN_A_COLUMN);
 
   return (
     <Panel>

@@ -121,12 +121,12 @@ function Entry({ icon, tone, title, when, notes, children }: EntryProps) {
         <Icon name={icon} tone={tone} size={15} />
       </View>
       <View className="flex-1 pt-1">
-        <View className="flex-row items-baseline gap-3">
-          <Text weight="semibold" className="min-w-0 flex-1">
+        <View className="flex-row flex-wrap items-baseline gap-x-3">
+          <Text weight="semibold" className="min-w-0 shrink grow basis-[8rem]">
             {title}
           </Text>
           {when ? (
-            <Text variant="secondary" className="max-w-[40%] text-right">
+            <Text variant="secondary" className="shrink">
               {when}
             </Text>
           ) : null}
