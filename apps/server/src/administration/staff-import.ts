@@ -1,4 +1,4 @@
-import { ADMINS, MAX_OPEN_INVITATIONS, type TableLanguage } from '@defray/core';
+import { ADMINS, MAX_OPEN_INVITATIONS, type Language } from '@defray/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { DepartmentsService } from '../departments/departments.service';
 import type { Terms } from '../invitations/invitation.entity';
@@ -14,7 +14,7 @@ import { cellsOf, StaffList } from './staff-list';
 import { Units } from './staff-lookups';
 import { Staffing } from './staffing';
 
-function examples(language: TableLanguage): StaffRow['values'][] {
+function examples(language: Language): StaffRow['values'][] {
   const word = (english: string, chinese: string) => nameIn(language, [english, chinese]);
   const leader = word('Alex Doe', '张三');
   return [

@@ -1,9 +1,9 @@
-import { chainFrom, withEmployee, type Directory, type Refusal, type Role } from '@defray/core';
+import { chainFrom, nameKeyOf, withEmployee, type Directory, type Refusal, type Role } from '@defray/core';
 import { compact } from 'es-toolkit';
 import type { InvitationEntity } from '../invitations/invitation.entity';
 import { compareRow, type PlannedRow } from '../platform/tables';
 import { readEmail, STAFF_COLUMNS, type StaffRow } from './staff-columns';
-import { keyOf, type Unit, type Units } from './staff-lookups';
+import type { Unit, Units } from './staff-lookups';
 
 /** A member, or someone who is invited. */
 export interface Person {
@@ -99,11 +99,11 @@ export class StaffList {
   private leaderFinder(listed: readonly StaffRow['values'][]) {
     const emailsByKey = new Map<string, Set<string>>();
     for (const { name, email } of [...this.people.values(), ...listed])
-      for (const key of compact([email, name && keyOf(name)]))
+      for (const key of compact([email, name && nameKeyOf(name)]))
         emailsByKey.set(key, (emailsByKey.get(key) ?? new Set<string>()).add(email));
 
     return (value: string): string | Refusal => {
-      const [email, another] = emailsByKey.get(readEmail(value) ?? keyOf(value)) ?? [];
+      const [email, another] = emailsByKey.get(readEmail(value) ?? nameKeyOf(value)) ?? [];
       if (email && !another) return email;
       return { code: another ? 'holder_ambiguous' : 'leader_unknown', field: 'leader', params: { value } };
     };

@@ -1,8 +1,5 @@
-import { chainFrom, type Department, type Grade, type Refusal } from '@defray/core';
+import { chainFrom, nameKeyOf, type Department, type Grade, type Refusal } from '@defray/core';
 import { compact } from 'es-toolkit';
-
-/** Unlike the importer's own folding this keeps signs, since grades "A" and "A+" differ. */
-export const keyOf = (name: string) => name.normalize('NFKC').toLowerCase().replace(/\s/g, '');
 
 /** A department or grade that the file names. It has no id until it has been created. */
 export interface Unit {
@@ -27,8 +24,8 @@ export class Units {
       const unit = { id, name, path: chain.map((each) => all.get(each)?.name).join(' / ') };
       this.byId.set(id, unit);
       if (archived) continue;
-      this.byPath.set(keyOf(unit.path), unit);
-      this.byName.set(keyOf(name), [...(this.byName.get(keyOf(name)) ?? []), unit]);
+      this.byPath.set(nameKeyOf(unit.path), unit);
+      this.byName.set(nameKeyOf(name), [...(this.byName.get(nameKeyOf(name)) ?? []), unit]);
     }
   }
 
@@ -38,24 +35,24 @@ export class Units {
 
   named(name: string, parent?: Unit): Unit {
     const path = parent ? `${parent.path} / ${name}` : name;
-    const known = this.byPath.get(keyOf(path));
+    const known = this.byPath.get(nameKeyOf(path));
     if (known) return known;
     const unit = { name, path, parent };
-    this.byPath.set(keyOf(path), unit);
+    this.byPath.set(nameKeyOf(path), unit);
     this.toCreate.push(unit);
     return unit;
   }
 
   /** By a path such as "Sales / North". Its first name may be that of any department, if only one has it. */
   at(value: string, field: string): Unit | Refusal | undefined {
-    const exact = this.byPath.get(keyOf(value));
+    const exact = this.byPath.get(nameKeyOf(value));
     if (exact) return exact;
-    const parts = this.byName.has(keyOf(value)) ? [value] : value.split(/[/\\>／]/).map((name) => name.trim());
+    const parts = this.byName.has(nameKeyOf(value)) ? [value] : value.split(/[/\\>／]/).map((name) => name.trim());
     const [first, ...below] = compact(parts);
     if (!first) return undefined;
     if (parts.some(({ length }) => length > MAX_NAME_LENGTH))
       return { code: 'cell_too_long', field, params: { value: value.slice(0, 40), limit: MAX_NAME_LENGTH } };
-    const [alike, another] = this.byPath.has(keyOf(first)) ? [] : (this.byName.get(keyOf(first)) ?? []);
+    const [alike, another] = this.byPath.has(nameKeyOf(first)) ? [] : (this.byName.get(nameKeyOf(first)) ?? []);
     if (another) return { code: 'opening_name_unclear', field, params: { value: first } };
     return below.reduce((parent, name) => this.named(name, parent), alike ?? this.named(first));
   }

@@ -53,7 +53,7 @@ export class BankAccountsService {
     enforce(refusalOfAccountNumber(details.number, field));
     const number = compactAccountNumber(details.number);
     return {
-      holder: details.holder || (directory.members.get(ownerId)?.displayName ?? ''),
+      holder: details.holder || directory.nameOf(ownerId),
       bank: details.bank ?? '',
       last4: number.slice(-4),
       sealedNumber: this.keys.seal(number),

@@ -1,6 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { BOOKKEEPERS, documentNumber, refusalOfAmount, resolvePeople, toDecimal, toMinor } from '@defray/core';
-import { personPosting, type Refusal, type TableLanguage } from '@defray/core';
+import {
+  BOOKKEEPERS,
+  documentNumber,
+  nameKeyOf,
+  refusalOfAmount,
+  resolvePeople,
+  toDecimal,
+  toMinor,
+  type Language,
+} from '@defray/core';
+import { personPosting, type Refusal } from '@defray/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { chunk, groupBy } from 'es-toolkit';
 import sql from 'sql-template-tag';
@@ -44,8 +53,7 @@ const OPENED_AT_ONCE = 500;
 type AdvanceValues = Values<typeof COLUMNS>;
 type Opening = Pick<PaidAdvance, 'applicantId' | 'amount' | 'paidAt' | 'title' | 'settleBy'>;
 
-const folded = (name: string) => name.normalize('NFKC').toLowerCase().replace(/\s/g, '');
-const keyOf = ({ applicantId, paidAt, title }: Opening) => `${applicantId} ${paidAt} ${folded(title)}`;
+const keyOf = ({ applicantId, paidAt, title }: Opening) => `${applicantId} ${paidAt} ${nameKeyOf(title)}`;
 
 function refusalOfRow({ company, today }: Caller, values: AdvanceValues, namesakes: number): Refusal | undefined {
   const about = { field: 'member', params: { value: values.member } };
@@ -79,7 +87,7 @@ export class AdvanceImport implements ImportDefinition<typeof COLUMNS>, OnModule
     this.imports.register(this);
   }
 
-  examples({ directory, userId, today }: Caller, language: TableLanguage): AdvanceValues[] {
+  examples({ directory, userId, today }: Caller, language: Language): AdvanceValues[] {
     const member = directory.members.get(userId)?.email ?? '';
     return [{ member, outstanding: '2000', paidAt: today, reason: nameIn(language, ['Petty cash', '备用金']) }];
   }
@@ -101,7 +109,7 @@ export class AdvanceImport implements ImportDefinition<typeof COLUMNS>, OnModule
   async plan(caller: Caller, given: TableRow<typeof COLUMNS>[]): Promise<ImportPlan> {
     const { company, directory } = caller;
     const names = [...directory.members.values()].flatMap((member) =>
-      [...new Set([member.email, member.displayName].map(folded))].map((name) => ({ name: `:${name}`, member })),
+      [...new Set([member.email, member.displayName].map(nameKeyOf))].map((name) => ({ name: `:${name}`, member })),
     );
     const byName = groupBy(names, ({ name }) => name);
     const paid = await this.db.rows<PaidAdvance>(sql`
@@ -112,7 +120,7 @@ export class AdvanceImport implements ImportDefinition<typeof COLUMNS>, OnModule
 
     const openings: Opening[] = [];
     const rows = await mapInSlices(given, ({ row, values }): PlannedRow => {
-      const namesakes = byName[`:${folded(values.member)}`] ?? [];
+      const namesakes = byName[`:${nameKeyOf(values.member)}`] ?? [];
       const refusal = refusalOfRow(caller, values, namesakes.length);
       const member = namesakes[0]?.member;
       if (refusal || !member) return { row, status: 'error', label: values.member, refusal };

@@ -3,9 +3,16 @@ import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { RevisionCache } from '../companies/revisions';
 import { Database } from '../platform/database/database';
+import { refuse } from '../platform/refused';
 import { ExpenseTypeEntity } from './expense-type.entity';
 
 export type Chart = ChartOf<ExpenseTypeEntity>;
+
+/** The type that a new cost may be booked to. */
+export function typeInUse({ types }: Chart, typeId: string): ExpenseTypeEntity {
+  const type = types.get(typeId) ?? refuse('type_unknown', { field: 'typeId' });
+  return type.archived ? refuse('type_archived', { field: 'typeId', params: { name: type.name } }) : type;
+}
 
 async function paidFrom(db: Database, companyId: string) {
   const accounts = await db.rows<{ subjectId: string }>(

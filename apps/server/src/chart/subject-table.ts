@@ -1,4 +1,4 @@
-import { chainFrom, type Refusal, type Subject, type TableLanguage } from '@defray/core';
+import { chainFrom, type Language, type Refusal, type Subject } from '@defray/core';
 import { compact } from 'es-toolkit';
 import { mapInSlices } from '../platform/slices';
 import { cell, compareRow, type Columns, type PlannedRow, type TableRow, type Values } from '../platform/tables';
@@ -46,7 +46,7 @@ export const SUBJECT_COLUMNS = {
 
 type Row = TableRow<typeof SUBJECT_COLUMNS>;
 
-export const SUBJECT_EXAMPLES: Record<TableLanguage, Row['values'][]> = {
+export const SUBJECT_EXAMPLES: Record<Language, Row['values'][]> = {
   en: [
     { code: '6400', name: 'Vehicle costs' },
     { code: '6410', name: 'Parking and tolls', parent: '6400', exportUnderParent: false },

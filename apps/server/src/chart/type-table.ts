@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { TYPE_DEFAULTS, TYPE_ICONS, type ExpenseType, type Refusal, type TableLanguage } from '@defray/core';
+import { TYPE_DEFAULTS, TYPE_ICONS, type ExpenseType, type Language, type Refusal } from '@defray/core';
 import { attempt, mapValues, pick, zipObject } from 'es-toolkit';
 import type { Revision } from '../platform/events/events';
 import type { Caller } from '../platform/http/caller';
@@ -66,7 +66,7 @@ export const TYPE_COLUMNS = {
 
 type Row = TableRow<typeof TYPE_COLUMNS>;
 
-export const TYPE_EXAMPLES: Record<TableLanguage, Row['values'][]> = {
+export const TYPE_EXAMPLES: Record<Language, Row['values'][]> = {
   en: [
     {
       name: 'Parking',

@@ -7,7 +7,7 @@ import { Revisions } from '../companies/revisions';
 import { Directories } from '../members/directories';
 import { Clock, HOUR_MS, MINUTE_MS } from '../platform/clock';
 import { Database } from '../platform/database/database';
-import type { Caller } from '../platform/http/caller';
+import type { Office } from '../platform/http/caller';
 import { BackgroundLoop } from '../platform/jobs/background-loop';
 import { Keys } from '../platform/keys';
 import { CrmLinkEntity } from './crm-link.entity';
@@ -96,7 +96,7 @@ export class CrmSync implements OnModuleInit, OnModuleDestroy {
     });
   }
 
-  private async store(office: Omit<Caller, 'userId'>, read: ReadDeal[]) {
+  private async store(office: Office, read: ReadDeal[]) {
     const { deals, reading } = earningsIn(read);
     const stored = await this.deals.all(office.companyId, 'link');
     const written = deals.filter((deal) => !isEqual(deal, stored.get(deal.id)));

@@ -44,7 +44,7 @@ export class DealImport implements OnModuleInit {
           amount: '48000',
           currency: company.homeCurrency,
           closedOn: today,
-          owner: directory.members.get(userId)?.displayName,
+          owner: directory.nameOf(userId),
         },
       ],
       lock: (caller) => this.directories.renew(caller),

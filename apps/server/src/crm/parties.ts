@@ -5,7 +5,7 @@ import sql, { empty, raw, type Sql } from 'sql-template-tag';
 import { Database } from '../platform/database/database';
 import { rowsOf } from '../platform/database/rows-of';
 import { Events } from '../platform/events/events';
-import type { Caller } from '../platform/http/caller';
+import type { Caller, Office } from '../platform/http/caller';
 import { enforce, refuse } from '../platform/refused';
 import { folded } from '../platform/tables/spellings';
 import { countedSource, type DealSource, type Party, type ReadDeal } from './deal';
@@ -51,7 +51,7 @@ export class Parties {
   }
 
   /** An owner is matched only when first seen, so that nobody comes by another's deals by changing their own name. */
-  async note({ companyId, directory }: Omit<Caller, 'userId'>, source: DealSource, deals: readonly ReadDeal[]) {
+  async note({ companyId, directory }: Office, source: DealSource, deals: readonly ReadDeal[]) {
     const findMember = memberFinder(directory);
     for (const role of ROLES) {
       const table = `crm_${role}s`;

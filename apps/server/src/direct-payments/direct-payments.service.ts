@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { dateIn, fields, FINANCE, hasAnyRole, invoiceKeyOf, paymentVoucher, refusalOfLineAmounts } from '@defray/core';
+import { dateIn, fields, invoiceKeyOf, paymentVoucher, refusalOfLineAmounts } from '@defray/core';
 import { toMinor, vendorKeyOf, type DirectPaymentChanges, type NewDirectPayment } from '@defray/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { pick } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import { BudgetChecks } from '../budgets/budget-checks';
-import { Charts } from '../chart/charts';
+import { Charts, typeInUse } from '../chart/charts';
 import { DocumentsService } from '../documents/documents.service';
 import { FilesService } from '../files/files.service';
 import { LedgerService } from '../ledger/ledger.service';
@@ -54,13 +54,7 @@ export class DirectPaymentsService implements OnModuleInit {
   ) {}
 
   onModuleInit() {
-    this.files.addHolder(async ({ companyId, userId, directory }, fileId) => {
-      if (!hasAnyRole(directory.rolesOf(userId), FINANCE)) return false;
-      const holders = await this.db.rows(sql`
-        SELECT id FROM direct_payments
-        WHERE company_id = ${companyId} AND receipts <> '[]' AND receipts @> ${JSON.stringify([{ id: fileId }])} LIMIT 1`);
-      return holders.length > 0;
-    });
+    this.files.addFinanceHolder('direct_payments', 'receipts');
   }
 
   async record(caller: Caller, input: NewDirectPayment): Promise<string> {
@@ -75,8 +69,7 @@ export class DirectPaymentsService implements OnModuleInit {
     const paidAt = dayOf(caller, input.paidAt);
 
     const chart = await this.charts.of(company);
-    const type = chart.types.get(typeId) ?? refuse('type_unknown', { field: 'typeId' });
-    if (type.archived) refuse('type_archived', { field: 'typeId', params: { name: type.name } });
+    const type = typeInUse(chart, typeId);
     enforce(caller.directory.refusalOfDepartment(deptId, 'deptId'));
     await this.checkLinks(caller, input);
     const described = await this.describe(caller, { id, vendor, invoiceNo: null, note: '', receipts: [] }, input);
@@ -172,8 +165,7 @@ export class DirectPaymentsService implements OnModuleInit {
   }
 
   private async checkLinks(caller: Caller, { projectId, travelRequestId }: NewDirectPayment) {
-    if (projectId && !(await this.projects.list(caller)).some(({ id, active }) => id === projectId && active))
-      refuse('project_unknown', { field: 'projectId' });
+    await this.projects.checkActive(caller, projectId);
     if (!travelRequestId) return;
     const trip = await this.documents.find(caller.companyId, travelRequestId);
     if (trip?.kind !== 'travel_request' || !trip.everApproved) refuse('trip_unknown', { field: 'travelRequestId' });

@@ -1,7 +1,6 @@
 import {
   actionsFor,
   FINANCE,
-  hasAnyRole,
   stepsOfRound,
   toDecimal,
   type DocumentBase,
@@ -62,7 +61,7 @@ export class DocumentViews {
       SELECT amount, method, paid_on, reference, paid_by_id, proofs FROM payments
       WHERE company_id = ${company.id} AND document_id = ${id} AND NOT reversed`);
     if (!payment) return null;
-    const proofs = hasAnyRole(directory.rolesOf(userId), FINANCE) ? payment.proofs : [];
+    const proofs = directory.hasAnyRole(userId, FINANCE) ? payment.proofs : [];
     return { ...payment, proofs, amount: toDecimal(payment.amount, company.homeCurrency) };
   }
 }

@@ -1,8 +1,8 @@
 import { subtle } from 'node:crypto';
-import { fileIdOf, type FileReading, type StoredFile } from '@defray/core';
+import { fileIdOf, FINANCE, type FileReading, type StoredFile } from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import { fileTypeFromBuffer } from 'file-type';
-import sql, { empty } from 'sql-template-tag';
+import sql, { empty, raw } from 'sql-template-tag';
 import { Clock } from '../platform/clock';
 import { Database } from '../platform/database/database';
 import { BlobStore } from '../platform/files/blob-store';
@@ -11,7 +11,7 @@ import { refuse } from '../platform/refused';
 import { FileReadings, READING_LEASE_MS } from './file-readings';
 import { FileEntity } from './file.entity';
 import { ReleasedFiles } from './released-files';
-import { storedFileOf } from './stored-file';
+import { holdsFile, storedFileOf } from './stored-file';
 
 /** Whether the caller may read some record that holds the file. */
 type Holder = (caller: Caller, fileId: string) => Promise<boolean>;
@@ -31,6 +31,17 @@ export class FilesService {
   /** A feature whose records hold files says here who may read them. */
   addHolder(holder: Holder): void {
     this.holders.push(holder);
+  }
+
+  /** For records that cashiers, accountants and admins may all read, and nobody else. */
+  addFinanceHolder(table: string, column: string): void {
+    this.addHolder(async ({ companyId, userId, directory }, fileId) => {
+      if (!directory.hasAnyRole(userId, FINANCE)) return false;
+      const holders = await this.db.rows(
+        sql`SELECT id FROM ${raw(table)} WHERE company_id = ${companyId} AND ${holdsFile(column, fileId)} LIMIT 1`,
+      );
+      return holders.length > 0;
+    });
   }
 
   /** Sending the same file to the same id again changes nothing. The bytes are safe on disk before the row exists. */

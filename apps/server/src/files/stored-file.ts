@@ -1,4 +1,5 @@
 import { filePathOf, fullInvoiceNo, invoiceFacts, invoiceKeyOf, type StoredFile } from '@defray/core';
+import sql, { raw } from 'sql-template-tag';
 import type { FileEntity } from './file.entity';
 
 export function storedFileOf({ id, name, mimeType, size, hash, reading }: FileEntity): StoredFile {
@@ -12,3 +13,7 @@ export function storedFileOf({ id, name, mimeType, size, hash, reading }: FileEn
     invoice: invoiceFacts.parse(reading),
   };
 }
+
+/** Whether a column of stored files has this one. The first test is what lets its partial index be used. */
+export const holdsFile = (column: string, id: string) =>
+  sql`${raw(column)} <> '[]' AND ${raw(column)} @> ${JSON.stringify([{ id }])}`;

@@ -28,7 +28,7 @@ interface Addressing {
 }
 
 export function invitationMail({ company, directory, userId }: Caller, { address = '', ...mail }: Addressing): Mail {
-  const actor = directory.members.get(userId)?.displayName ?? '';
+  const actor = directory.nameOf(userId);
   const text = (wording: Wording) =>
     say(mail.language, wording, { actor, address, company: company.name, days: INVITATION_DAYS });
   return {

@@ -16,7 +16,7 @@ type Expense = Pick<ExpenseLineEntity, 'subjectId' | 'merchant' | 'invoiceNo' | 
 const MAX_DETAILS_LENGTH = 16_000;
 
 function detailsOf({ directory }: Caller, expenses: Expense[]) {
-  const nameOf = (userId: string) => directory.members.get(userId)?.displayName ?? '';
+  const nameOf = (userId: string) => directory.nameOf(userId);
   const texts = expenses.map(({ merchant, invoiceNo, customValues }) =>
     compact([
       merchant,

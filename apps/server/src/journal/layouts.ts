@@ -1,4 +1,4 @@
-import type { JournalFileChoice, JournalLayout, TableLanguage, VoucherLine } from '@defray/core';
+import type { JournalFileChoice, JournalLayout, Language, VoucherLine } from '@defray/core';
 import type { Chart } from '../chart/charts';
 import { nameIn, tableOf, type ExportColumn, type Table } from '../platform/tables';
 
@@ -18,7 +18,7 @@ const debit = ({ amount }: Line) => (amount.startsWith('-') ? null : amount);
 const credit = ({ amount }: Line) => (amount.startsWith('-') ? amount.slice(1) : null);
 const blank = () => null;
 
-const generic = (language: TableLanguage): ExportColumn<Line>[] => {
+const generic = (language: Language): ExportColumn<Line>[] => {
   const heading = (english: string, chinese: string) => nameIn(language, [english, chinese]);
   return [
     [heading('Date', '日期'), (line) => line.date, 'date'],
@@ -85,7 +85,7 @@ const QUICKBOOKS: ExportColumn<Line>[] = [
   ['Credits', credit, 'decimal'],
 ];
 
-const LAYOUTS: Record<JournalLayout, (language: TableLanguage) => ExportColumn<Line>[]> = {
+const LAYOUTS: Record<JournalLayout, (language: Language) => ExportColumn<Line>[]> = {
   xlsx: generic,
   csv: generic,
   kingdee: () => KINGDEE,

@@ -3,12 +3,11 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import sql, { empty } from 'sql-template-tag';
 import { DocumentsService } from '../documents/documents.service';
 import { FilesService } from '../files/files.service';
+import { holdsFile } from '../files/stored-file';
 import { Database } from '../platform/database/database';
 import type { Caller } from '../platform/http/caller';
 import { refuse } from '../platform/refused';
 import type { ExpenseLineEntity } from './expense-line.entity';
-
-export const holdsFile = (id: string) => sql`receipts <> '[]' AND receipts @> ${JSON.stringify([{ id }])}`;
 
 /** Who may read or change an expense: those it belongs to, and those to whom its claim opens it. */
 @Injectable()
@@ -23,7 +22,7 @@ export class LineAccess implements OnModuleInit {
     this.files.addHolder(async (caller, id) => {
       const lines = await this.db.rows<ExpenseLineEntity>(sql`
         SELECT * FROM expense_lines
-        WHERE company_id = ${caller.companyId} AND ${holdsFile(id)}`);
+        WHERE company_id = ${caller.companyId} AND ${holdsFile('receipts', id)}`);
       for (const line of lines) if (await this.mayRead(caller, line)) return true;
       return false;
     });

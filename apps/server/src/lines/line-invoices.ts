@@ -4,12 +4,12 @@ import { difference, union, xor } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import { DocumentsService } from '../documents/documents.service';
 import { FileReadings } from '../files/file-readings';
+import { holdsFile } from '../files/stored-file';
 import { Database } from '../platform/database/database';
 import type { Caller, CallerCompany } from '../platform/http/caller';
 import { refuse, Refused } from '../platform/refused';
 import { ClaimLines } from './claim-lines';
 import { ExpenseLineEntity } from './expense-line.entity';
-import { holdsFile } from './line-access';
 import { presentLine } from './present-line';
 
 /** What follows for expenses from their invoices, outside the transaction that saves them. */
@@ -45,10 +45,10 @@ export class LineInvoices implements OnModuleInit {
 
   /** For expenses that were saved, and perhaps submitted, before their e-invoice had been read. */
   private async catchUp(companyId: string, file: StoredFile) {
-    const claimIds = sql`SELECT claim_id FROM expense_lines WHERE company_id = ${companyId} AND ${holdsFile(file.id)}`;
+    const claimIds = sql`SELECT claim_id FROM expense_lines WHERE company_id = ${companyId} AND ${holdsFile('receipts', file.id)}`;
     const lockClaims = () => this.documents.lockAll(companyId, sql`id IN (${claimIds})`);
     await lockClaims();
-    const lines = await this.claimLines.lockAll(companyId, holdsFile(file.id));
+    const lines = await this.claimLines.lockAll(companyId, holdsFile('receipts', file.id));
     if (lines.length === 0) return;
     for (const { id, receipts } of lines)
       await this.db.manager.update(

@@ -1,4 +1,4 @@
-import { fields, hasAnyRole } from '@defray/core';
+import { fields } from '@defray/core';
 import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
 import sql, { empty } from 'sql-template-tag';
 import { Tokens } from '../accounts/tokens';
@@ -35,7 +35,7 @@ export class AccessGuard implements CanActivate {
     if (another) refuse('company_required');
     const caller = await this.directories.callerOf(userId, company);
     request.caller = caller;
-    return access === 'member' || hasAnyRole(caller.directory.rolesOf(userId), access) || refuse('not_allowed');
+    return access === 'member' || caller.directory.hasAnyRole(userId, access) || refuse('not_allowed');
   }
 
   /** No row if the session has ended, and a row of nulls if its user is in no such company. */

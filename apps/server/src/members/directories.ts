@@ -5,7 +5,7 @@ import sql from 'sql-template-tag';
 import { RevisionCache, Revisions } from '../companies/revisions';
 import { Clock } from '../platform/clock';
 import { Database } from '../platform/database/database';
-import type { Caller, CallerCompany } from '../platform/http/caller';
+import type { Caller, CallerCompany, Office } from '../platform/http/caller';
 import { refuse } from '../platform/refused';
 
 /** Keeps `caller.directory` true to the database. */
@@ -38,8 +38,7 @@ export class Directories {
     return { userId, companyId: company.id, company, today, directory: await this.cache.of(company) };
   }
 
-  /** The company as any of its members would find it, for work that no request started. */
-  async officeOf(companyId: string): Promise<Omit<Caller, 'userId'>> {
+  async officeOf(companyId: string): Promise<Office> {
     const company = await this.db.row<CallerCompany>(sql`SELECT * FROM companies WHERE id = ${companyId}`);
     return omit(await this.callerOf('', company), ['userId']);
   }

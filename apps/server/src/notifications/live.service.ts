@@ -7,8 +7,9 @@ import { Directories } from '../members/directories';
 import { Database } from '../platform/database/database';
 import { Broadcast } from '../platform/events/broadcast';
 import type { CompanyEvent } from '../platform/events/event';
+import type { Office } from '../platform/http/caller';
 import { Streams, type Stream } from './streams';
-import { announcementOf, pushOf, type Office, type Reader, type Told } from './told';
+import { announcementOf, pushOf, type Reader, type Told } from './told';
 
 /** As many as fit one signal. */
 const IDS_AT_ONCE = 150;

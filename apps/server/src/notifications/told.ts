@@ -9,11 +9,8 @@ import {
   type TopicChoices,
   type WordedNotice,
 } from '@defray/core';
-import type { Caller } from '../platform/http/caller';
+import type { Office } from '../platform/http/caller';
 import type { NoticeDetails } from './recipients';
-
-/** A company as any of its members would find it. */
-export type Office = Omit<Caller, 'userId'>;
 
 export interface Told extends Pick<Notification, 'kind' | 'actorId' | 'personId'> {
   details: NoticeDetails;
@@ -40,7 +37,7 @@ export function unpack({ company }: Office, { kind, actorId, personId, details }
 
 export function announcementOf(office: Office, told: Told, { userId, language }: Reader): Announcement {
   const { company, directory } = office;
-  const nameOf = (id: string) => directory.members.get(id)?.displayName ?? '';
+  const nameOf = (id: string) => directory.nameOf(id);
   return {
     ...wordNotice(unpack(office, told), { userId, language, nameOf, currency: company.homeCurrency }),
     topic: NOTICE_KINDS[told.kind].topic,

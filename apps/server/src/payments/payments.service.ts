@@ -1,14 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import {
-  applyOffsets,
-  FINANCE,
-  hasAnyRole,
-  isInvolved,
-  paymentVoucher,
-  personPosting,
-  sumOf,
-  toDecimal,
-} from '@defray/core';
+import { applyOffsets, isInvolved, paymentVoucher, personPosting, sumOf, toDecimal } from '@defray/core';
 import type { Cost, PaymentTerms, PayMethod, Posting } from '@defray/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { groupBy, invariant } from 'es-toolkit';
@@ -65,13 +56,7 @@ export class PaymentsService implements OnModuleInit {
 
   /** A bank's slip shows whole account numbers, and a run's shows other people's, so proofs stay with finance. */
   onModuleInit() {
-    this.files.addHolder(async ({ companyId, userId, directory }, fileId) => {
-      if (!hasAnyRole(directory.rolesOf(userId), FINANCE)) return false;
-      const holders = await this.db.rows(sql`
-        SELECT id FROM payments
-        WHERE company_id = ${companyId} AND proofs <> '[]' AND proofs @> ${JSON.stringify([{ id: fileId }])} LIMIT 1`);
-      return holders.length > 0;
-    });
+    this.files.addFinanceHolder('payments', 'proofs');
   }
 
   /** What paying the document as it stands would post. */

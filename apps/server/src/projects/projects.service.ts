@@ -33,6 +33,11 @@ export class ProjectsService {
     return (await this.list(caller)).find((project) => project.id === id) ?? refuse('not_found');
   }
 
+  async checkActive(caller: Caller, projectId: string | null): Promise<void> {
+    if (projectId && !(await this.cache.of(caller.company)).some(({ id, active }) => id === projectId && active))
+      refuse('project_unknown', { field: 'projectId' });
+  }
+
   /** For any split that is stored. A draft's may be incomplete or name what is archived, but nothing unknown. */
   async checkEntries(caller: Caller, entries: readonly Allocation[]): Promise<void> {
     const field = 'allocations';

@@ -1,4 +1,4 @@
-import { BOOKKEEPERS, hasAnyRole, type Directory } from '@defray/core';
+import { BOOKKEEPERS, type Directory } from '@defray/core';
 import { groupBy } from 'es-toolkit';
 import type { Caller } from '../platform/http/caller';
 
@@ -19,7 +19,7 @@ export const departmentsUnder = (directory: Directory, isTop: (departmentId: str
  * Undefined for those who may report on everything.
  */
 export function reachOf({ userId, directory }: Caller) {
-  if (hasAnyRole(directory.rolesOf(userId), BOOKKEEPERS)) return undefined;
+  if (directory.hasAnyRole(userId, BOOKKEEPERS)) return undefined;
   const people = new Set([userId]);
   for (const leaderId of people) for (const id of teamsOf(directory)[leaderId] ?? []) people.add(id);
   return {

@@ -27,7 +27,7 @@ export class ReportNames {
     const labels = await this.cache.of(company);
     return (id, by) => {
       if (id === null || by === 'month') return { name: id?.slice(0, 7) ?? null };
-      return labels.get(id) ?? { name: directory.members.get(id)?.displayName ?? id };
+      return labels.get(id) ?? { name: directory.nameOf(id) || id };
     };
   }
 }

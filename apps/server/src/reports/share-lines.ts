@@ -1,4 +1,4 @@
-import { fields, FINANCE, hasAnyRole, mayRead, toDecimal } from '@defray/core';
+import { fields, FINANCE, mayRead, toDecimal } from '@defray/core';
 import type { DocumentState, Minor, Page, PageQuery, ReportLine } from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import { sumBy, uniq } from 'es-toolkit';
@@ -72,7 +72,7 @@ export class ShareLines {
       SELECT * FROM documents
       WHERE company_id = ${caller.companyId} AND id = ANY(${uniq(rows.map(({ recordId }) => recordId))})`);
     const readable = new Set(documents.filter((document) => mayRead(caller, document)).map(({ id }) => id));
-    const isFinance = hasAnyRole(caller.directory.rolesOf(caller.userId), FINANCE);
+    const isFinance = caller.directory.hasAnyRole(caller.userId, FINANCE);
     return ({ source, recordId }) => (source === 'vendor' ? isFinance : readable.has(recordId));
   }
 

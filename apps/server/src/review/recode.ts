@@ -1,7 +1,7 @@
 import { refusalOfLineAmounts, toDecimal, toMinor, type FieldChange, type Recoding } from '@defray/core';
-import type { Chart } from '../chart/charts';
+import { typeInUse, type Chart } from '../chart/charts';
 import type { ExpenseLineEntity } from '../lines/expense-line.entity';
-import { enforce, refuse } from '../platform/refused';
+import { enforce } from '../platform/refused';
 
 function codingOf({ typeId, subjectId, taxAmount, currency }: ExpenseLineEntity, { types, subjects }: Chart) {
   const subject = subjects.get(subjectId ?? '');
@@ -17,8 +17,7 @@ export function recode(line: ExpenseLineEntity, { typeId, taxAmount }: Recoding,
   const { currency } = line;
   const before = codingOf(line, chart);
   if (typeId && typeId !== line.typeId) {
-    const type = chart.types.get(typeId) ?? refuse('type_unknown', { field: 'typeId' });
-    if (type.archived) refuse('type_archived', { field: 'typeId', params: { name: type.name } });
+    const type = typeInUse(chart, typeId);
     Object.assign(line, { typeId, subjectId: type.subjectId, taxDeductible: type.taxDeductible });
   }
   if (taxAmount !== undefined) {

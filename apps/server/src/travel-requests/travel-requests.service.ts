@@ -149,7 +149,6 @@ export class TravelRequestsService implements KindHandler, OnModuleInit {
 
   private async checkTargets(caller: Caller, deptId: string | null, projectId: string | null) {
     if (deptId) enforce(caller.directory.refusalOfDepartment(deptId, 'deptId'));
-    if (projectId && !(await this.projects.list(caller)).some(({ id, active }) => id === projectId && active))
-      refuse('project_unknown', { field: 'projectId' });
+    await this.projects.checkActive(caller, projectId);
   }
 }

@@ -19,7 +19,7 @@ const factsOf = (values: Values, about: Omit<Fact, 'field' | 'value'> = WHOLE): 
 const namesIn =
   ({ directory }: Caller) =>
   (userId: string) =>
-    directory.members.get(userId)?.displayName ?? '';
+    directory.nameOf(userId);
 
 function factsOfLine(line: ExpenseLine, nameOf: (userId: string) => string, type = ''): Fact[] {
   const { amount, currency, date, merchant, invoiceNo, note, overReason } = line;

@@ -49,7 +49,7 @@ export function refusalOfFilingFor(actor: Actor, personId: string, field: string
   const refusal = directory.refusalOfMember(personId, field, { mayHaveLeft: isAccountant });
   if (refusal) return refusal;
   if (personId === userId || !company.delegatesOnly || isAccountant || isDelegateOf(actor, personId)) return undefined;
-  return { code: 'delegation_required', field, params: { name: directory.members.get(personId)?.displayName ?? '' } };
+  return { code: 'delegation_required', field, params: { name: directory.nameOf(personId) } };
 }
 
 /** Only a claim winds up what someone who has left spent. They take no new advance, and go on no trip. */

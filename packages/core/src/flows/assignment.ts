@@ -1,6 +1,6 @@
 import type { People } from '../documents/people';
 import type { Directory } from '../members/directory';
-import { hasAnyRole, type Role } from '../members/roles';
+import type { Role } from '../members/roles';
 import { chainFrom } from '../tree';
 import type { Step } from './contract';
 
@@ -31,7 +31,7 @@ export function assignRole(role: Role, parties: Parties, directory: Directory): 
 
 /** Whom a submitter may pick in a flexible flow. */
 export const mayBeChosen = (userId: string, parties: Parties, directory: Directory) =>
-  hasAnyRole(directory.rolesOf(userId), ['leader', 'accountant', 'admin']) && !isInvolved(userId, parties);
+  directory.hasAnyRole(userId, ['leader', 'accountant', 'admin']) && !isInvolved(userId, parties);
 
 const leadersAbove = (personId: string, directory: Directory) =>
   chainFrom(personId, (userId) => directory.leaderOf(userId)).slice(1);

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { uniqBy } from 'es-toolkit';
 import type { DocumentKind } from '../documents/kinds';
 import type { Actor, People } from '../documents/people';
 import type { Directory } from '../members/directory';
@@ -32,10 +33,13 @@ function confirmations(submitter: Actor, { kind, applicantId, chargeToId, payeeI
     { basis: 'payee', personId: payeeId, needed: accountTypedById !== null && accountTypedById !== payeeId },
     { basis: 'charge_to', personId: chargeToId, needed: submitter.company.confirmChargeTo },
   ] as const;
-  return candidates
-    .filter(({ needed, personId }) => needed && personId !== submitter.userId)
-    .filter(({ personId }, index, asked) => asked.findIndex((other) => other.personId === personId) === index)
-    .map(({ basis, personId }): StepRule => ({ kind: 'confirm', basis, personId, role: null }));
+  const asked = candidates.filter(({ needed, personId }) => needed && personId !== submitter.userId);
+  return uniqBy(asked, ({ personId }) => personId).map(({ basis, personId }): StepRule => ({
+    kind: 'confirm',
+    basis,
+    personId,
+    role: null,
+  }));
 }
 
 const approval = (basis: Step['basis'], personId: string | null, role: Step['role'] = null): StepRule => ({
@@ -76,7 +80,7 @@ export function refusalOfApprover(
   directory: Directory,
   field: string,
 ): Refusal | undefined {
-  const params = { name: directory.members.get(userId)?.displayName ?? '' };
+  const params = { name: directory.nameOf(userId) };
   return (
     directory.refusalOfMember(userId, field) ??
     (isInvolved(userId, parties) ? { code: 'approver_involved', field, params } : undefined)
@@ -92,7 +96,7 @@ export function refusalOfChoice(
   const field = 'approverIds';
   for (const userId of approverIds) {
     if (mayBeChosen(userId, parties, directory)) continue;
-    const params = { name: directory.members.get(userId)?.displayName ?? '' };
+    const params = { name: directory.nameOf(userId) };
     return refusalOfApprover(userId, parties, directory, field) ?? { code: 'approver_without_role', field, params };
   }
   const isOwed =

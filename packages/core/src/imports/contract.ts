@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { problem } from '../http/contract';
 import { bytes } from '../http/fields';
 import { defineRoutes } from '../http/route';
+import { LANGUAGE_CODES } from '../language';
 
 export const MAX_IMPORT_ROWS = 20_000;
 export const MAX_UNZIPPED_MB = 50;
@@ -26,8 +27,7 @@ export const TABLE_MIME_TYPES: Record<TableFormat, string> = {
   csv: 'text/csv',
 };
 
-export const tableLanguage = z.enum(['en', 'zh-CN']).default('en').describe('The language of the headings');
-export type TableLanguage = z.output<typeof tableLanguage>;
+export const tableLanguage = z.enum(LANGUAGE_CODES).default('en').describe('The language of the headings');
 
 /** In the order in which a preview lists them. */
 export const ROW_STATUSES = ['error', 'conflict', 'new', 'changed', 'removed', 'skipped', 'unchanged'] as const;

@@ -1,8 +1,6 @@
 import { countBy, sortBy, uniq, uniqBy } from 'es-toolkit/array';
+import { nameKeyOf } from '../name-key';
 import type { ExpenseLine, Habits } from './contract';
-
-/** The form in which merchants' names are compared. */
-export const merchantKeyOf = (merchant: string) => merchant.normalize('NFKC').toLowerCase().replace(/\s/g, '');
 
 /** What a person's expenses, newest first, say about their next one. */
 export function habitsOf(lines: readonly Pick<ExpenseLine, 'merchant' | 'typeId'>[]): Habits {
@@ -12,7 +10,7 @@ export function habitsOf(lines: readonly Pick<ExpenseLine, 'merchant' | 'typeId'
     typeIds: uniq(sortBy(typed, [({ typeId }) => -(uses[typeId] ?? 0)]).map(({ typeId }) => typeId)),
     merchants: uniqBy(
       typed.filter(({ merchant }) => merchant),
-      ({ merchant }) => merchantKeyOf(merchant),
+      ({ merchant }) => nameKeyOf(merchant),
     ),
   };
 }

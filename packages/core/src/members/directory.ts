@@ -3,7 +3,7 @@ import type { Department } from '../departments/contract';
 import type { Refusal } from '../refusals';
 import { chainFrom } from '../tree';
 import type { Member } from './contract';
-import type { Role } from './roles';
+import { hasAnyRole, type Role } from './roles';
 
 type Unit = Pick<Department, 'id' | 'parentId' | 'headUserId' | 'archived'>;
 type Grant = Pick<Delegation, 'ownerId' | 'delegateId' | 'endsOn'>;
@@ -33,6 +33,10 @@ export class Directory {
     return this.members.get(userId ?? '')?.status === 'active';
   }
 
+  nameOf(userId: string): string {
+    return this.members.get(userId)?.displayName ?? '';
+  }
+
   withEmail(email: string): Member | undefined {
     this.byEmail ??= new Map([...this.members.values()].map((member) => [member.email, member]));
     return email ? this.byEmail.get(email) : undefined;
@@ -41,6 +45,10 @@ export class Directory {
   rolesOf(userId: string): readonly Role[] {
     const member = this.members.get(userId);
     return member?.status === 'active' ? member.roles : [];
+  }
+
+  hasAnyRole(userId: string, wanted: readonly Role[]): boolean {
+    return hasAnyRole(this.rolesOf(userId), wanted);
   }
 
   holdersOf(role: Role): readonly string[] {

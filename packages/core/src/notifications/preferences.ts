@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { id, page, pageQuery, text, timestamp } from '../http/fields';
 import { defineRoutes } from '../http/route';
 import { LANGUAGE_CODES } from '../language';
+import { ADMINS } from '../members/roles';
 import { TOPICS, type Topic } from './kinds';
 
 /** The digits of a code that someone types. */
@@ -96,7 +97,7 @@ export const preferenceRoutes = defineRoutes({
     method: 'GET',
     path: '/deliveries',
     summary: 'List the email and SMS that could not be sent, newest first',
-    access: ['admin'],
+    access: ADMINS,
     query: pageQuery(200),
     reply: page(failedDelivery),
   },
@@ -104,6 +105,6 @@ export const preferenceRoutes = defineRoutes({
     method: 'POST',
     path: '/deliveries/retry',
     summary: 'Try the failed email and SMS again now, unless they are out of date',
-    access: ['admin'],
+    access: ADMINS,
   },
 });

@@ -1,6 +1,6 @@
 import { refusalOfFilingFor, type Actor } from '../documents/people';
 import type { Directory } from '../members/directory';
-import { BOOKKEEPERS, hasAnyRole } from '../members/roles';
+import { BOOKKEEPERS } from '../members/roles';
 
 export interface LimitPair<Amount> {
   perItemLimit: Amount | null;
@@ -27,7 +27,7 @@ export function standardFor<Type extends Standard<unknown>>(type: Type, userId: 
 /** Whose personal limits reach the actor, who may be recording an expense of `ownerId`. */
 export function limitsKnownTo(actor: Actor, ownerId?: string): string[] | 'everyone' {
   const { userId, directory, today } = actor;
-  if (hasAnyRole(directory.rolesOf(userId), BOOKKEEPERS)) return 'everyone';
+  if (directory.hasAnyRole(userId, BOOKKEEPERS)) return 'everyone';
   const filedFor = ownerId && !refusalOfFilingFor(actor, ownerId, 'ownerId') ? [ownerId] : [];
   return [userId, ...directory.ownersServedBy(userId, today), ...filedFor];
 }

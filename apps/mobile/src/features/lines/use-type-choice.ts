@@ -1,4 +1,4 @@
-import { mayUseType, merchantKeyOf } from '@defray/core';
+import { mayUseType, nameKeyOf } from '@defray/core';
 import { compact, uniq } from 'es-toolkit';
 import { useState } from 'react';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
@@ -24,7 +24,7 @@ export function useTypeChoice({ form }: Pick<ExpenseFormState, 'form'>, isNew: b
   const merchants = habits.merchants.flatMap(({ merchant, typeId }) =>
     offered.filter(({ id }) => id === typeId).map((type) => ({ merchant, type })),
   );
-  const known = (name: string) => merchants.find(({ merchant }) => merchantKeyOf(merchant) === merchantKeyOf(name));
+  const known = (name: string) => merchants.find(({ merchant }) => nameKeyOf(merchant) === nameKeyOf(name));
 
   function take(typeId: string) {
     const { values } = form.state;

@@ -7,8 +7,8 @@ import {
   shiftDate,
   toDecimal,
   toMinor,
+  type Language,
   type Places,
-  type TableLanguage,
 } from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import { attempt, isEqual, uniq } from 'es-toolkit';
@@ -125,7 +125,7 @@ export class FareImport implements ImportDefinition<FareColumns> {
     imports.register(this);
   }
 
-  examples({ company, today }: Caller, language: TableLanguage): FareValues[] {
+  examples({ company, today }: Caller, language: Language): FareValues[] {
     const [platform, refund] = language === 'en' ? ['Contract', 'Free change'] : ['协议价', '免费改签'];
     const terms = {
       platform,

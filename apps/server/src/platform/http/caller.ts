@@ -17,3 +17,6 @@ export interface Caller extends Actor {
   companyId: string;
   company: CallerCompany;
 }
+
+/** A company as any of its members would find it, for work that no request started. */
+export type Office = Omit<Caller, 'userId'>;

@@ -1,4 +1,4 @@
-import { fields, type RefusalCode, type TableLanguage } from '@defray/core';
+import { fields, type Language, type RefusalCode } from '@defray/core';
 import { compact, uniq } from 'es-toolkit';
 import { refuse } from '../refused';
 import type { RawCell } from './read-sheet';
@@ -9,7 +9,7 @@ import type { CellKind } from './write-table';
 /** The English name, the Chinese name, then any others that files use. */
 export type Names = readonly [english: string, chinese: string, ...others: string[]];
 
-export const nameIn = (language: TableLanguage, [english, chinese]: Names) => (language === 'en' ? english : chinese);
+export const nameIn = (language: Language, [english, chinese]: Names) => (language === 'en' ? english : chinese);
 
 /** How one file spells its values, as far as that is known. */
 export interface Conventions {
@@ -23,7 +23,7 @@ export interface Conventions {
 export interface CellType<Value> {
   kind: CellKind;
   read(raw: RawCell, conventions: Conventions): Value;
-  write(value: Value, language: TableLanguage): string;
+  write(value: Value, language: Language): string;
 }
 
 const refuseCell = (code: RefusalCode, text: string, params = {}) =>

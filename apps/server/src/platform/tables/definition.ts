@@ -1,4 +1,4 @@
-import type { ImportKind, Refusal, Role, RowStatus, TableLanguage } from '@defray/core';
+import type { ImportKind, Language, Refusal, Role, RowStatus } from '@defray/core';
 import Big from 'big.js';
 import { isEqual } from 'es-toolkit';
 import type { Caller } from '../http/caller';
@@ -52,7 +52,7 @@ export interface ImportDefinition<C extends Columns = Columns> {
   /** For files that are not laid out in these columns: turns one into a sheet that is. */
   readSheet?: typeof readSheet;
   /** The rows of the template. */
-  examples(caller: Caller, language: TableLanguage): Values<C>[];
+  examples(caller: Caller, language: Language): Values<C>[];
   /** Takes the lock under which a plan stays true until it is applied. */
   lock(caller: Caller): Promise<void>;
   /** Only reads. It is given the rows whose cells could all be read. */

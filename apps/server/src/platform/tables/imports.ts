@@ -1,4 +1,4 @@
-import { hasAnyRole, type ImportKind, type ImportPreview, type ImportReading, type TableDownload } from '@defray/core';
+import type { ImportKind, ImportPreview, ImportReading, TableDownload } from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import type { Caller } from '../http/caller';
 import type { Change } from '../http/changes';
@@ -57,6 +57,6 @@ export class Imports {
 
   private definitionFor({ directory, userId }: Caller, kind: ImportKind) {
     const definition = this.definitions.get(kind) ?? refuse('not_found');
-    return hasAnyRole(directory.rolesOf(userId), definition.roles) ? definition : refuse('not_allowed');
+    return directory.hasAnyRole(userId, definition.roles) ? definition : refuse('not_allowed');
   }
 }

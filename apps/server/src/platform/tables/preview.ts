@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
-import { describeRefusal, ROW_STATUSES } from '@defray/core';
-import type { ImportPreview, PreviewRow, Refusal, RowStatus, TableLanguage } from '@defray/core';
+import { describeRefusal, ROW_STATUSES, type Language } from '@defray/core';
+import type { ImportPreview, PreviewRow, Refusal, RowStatus } from '@defray/core';
 import { mapInSlices } from '../slices';
 import { nameIn } from './cells';
 import type { Columns, PlannedRow } from './definition';
@@ -14,7 +14,7 @@ export async function previewOf(
   columns: Columns,
   { headings, match, unreadable }: ReadTable,
   planned: PlannedRow[],
-  language: TableLanguage,
+  language: Language,
 ): Promise<ImportPreview> {
   const written = (column: string, value: unknown) =>
     value == null ? '' : (columns[column]?.cell.write(value, language) ?? String(value));
