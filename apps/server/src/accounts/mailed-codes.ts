@@ -21,7 +21,7 @@ const FOOTER = { en: 'If you did not ask for it, ignore this email.', zh: 'å¦‚é
 type Purpose = keyof typeof HEADINGS;
 
 const lifeMs = MAIL_CODE_MINUTES * MINUTE_MS;
-const purposeOf = (name: Purpose): CodePurpose => ({ name, lifeMs, form: 'digits', length: MAIL_CODE_LENGTH });
+const purposeOf = (name: Purpose): CodePurpose => ({ name, lifeMs, length: MAIL_CODE_LENGTH });
 
 /** Proof that someone reads the mail of an address. */
 @Injectable()

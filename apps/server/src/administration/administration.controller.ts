@@ -1,7 +1,8 @@
-import { Controller, StreamableFile } from '@nestjs/common';
+import { Controller } from '@nestjs/common';
 import { CompaniesService } from '../companies/companies.service';
 import { Attempts } from '../platform/http/attempts';
 import { Input, Serves, type Call, type Reply } from '../platform/http/call';
+import { zipFile } from '../platform/zip';
 import { AdministrationService } from './administration.service';
 import { Admission } from './admission';
 import { CompanyExport } from './company-export';
@@ -32,8 +33,7 @@ export class AdministrationController {
   @Serves('exportCompany')
   async export(@Input() { caller }: Call<'exportCompany'>): Reply<'exportCompany'> {
     await this.attempts.count({ [`export of ${caller.companyId}`]: 5 });
-    const zip = await this.exports.stream(caller);
-    return new StreamableFile(zip, { type: 'application/zip', disposition: 'attachment' });
+    return zipFile(await this.exports.stream(caller));
   }
 
   @Serves('deleteCompany')

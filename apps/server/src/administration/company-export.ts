@@ -9,6 +9,7 @@ import { noop } from 'es-toolkit';
 import sql, { raw, type Sql } from 'sql-template-tag';
 import type { FileEntity } from '../files/file.entity';
 import { Database } from '../platform/database/database';
+import { batchesOf, inSnapshot } from '../platform/database/snapshot';
 import { Events } from '../platform/events/events';
 import { BlobStore } from '../platform/files/blob-store';
 import type { Caller } from '../platform/http/caller';
@@ -91,8 +92,7 @@ export class CompanyExport {
       SELECT id, display_name, CASE WHEN NOT deleted THEN email END AS email
       FROM users JOIN members ON user_id = id WHERE company_id = ${companyId}) t`;
 
-    return this.db.transaction(async () => {
-      await this.db.rows(sql`SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY`);
+    return inSnapshot(this.db, async () => {
       const stored = await this.db.rows<Pick<FileEntity, 'id' | 'name' | 'hash'>>(
         sql`SELECT id, name, hash FROM files WHERE company_id = ${companyId}`,
       );
@@ -120,12 +120,8 @@ export class CompanyExport {
 
   private async *linesOf(rows: Sql) {
     const withoutSecrets = (field: string, value: unknown) => (SECRET_FIELD.test(field) ? undefined : value);
-    await this.db.rows(sql`DECLARE records NO SCROLL CURSOR FOR SELECT to_json(t) AS record FROM ${rows}`);
-    for (;;) {
-      const part = await this.db.rows<{ record: object }>(raw(`FETCH ${ROWS_AT_ONCE} records`));
-      if (part.length === 0) break;
-      yield part.map(({ record }) => `${JSON.stringify(record, withoutSecrets)}\n`).join('');
-    }
-    await this.db.rows(sql`CLOSE records`);
+    const query = sql`SELECT to_json(t) AS record FROM ${rows}`;
+    for await (const batch of batchesOf<{ record: object }>(this.db, query, ROWS_AT_ONCE))
+      yield batch.map(({ record }) => `${JSON.stringify(record, withoutSecrets)}\n`).join('');
   }
 }

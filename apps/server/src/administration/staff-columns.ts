@@ -1,17 +1,10 @@
 import { emailAddress, withEmployee, type Role } from '@defray/core';
 import { compact } from 'es-toolkit';
-import { refuse } from '../platform/refused';
 import { cell, type CellType, type Columns, type TableRow } from '../platform/tables';
 
 /** Also as a mail program copies it: `Lin Wu <lin@example.com>`, or with `mailto:`. */
 export const readEmail = (text: string) =>
   emailAddress.safeParse(text.normalize('NFKC').replace(/^[^<]*<|>\s*$|mailto:/gi, '')).data;
-
-const email: CellType<string> = {
-  kind: 'text',
-  read: ({ text }) => readEmail(text) ?? refuse('cell_not_email', { params: { value: text.slice(0, 40) } }),
-  write: String,
-};
 
 const role = cell.choice<Role>({
   employee: ['Employee', '员工', 'Staff', 'Member', '普通员工', '职员'],
@@ -38,7 +31,7 @@ export const STAFF_COLUMNS = {
   },
   email: {
     names: ['Email', '邮箱', 'Email address', 'Work email', 'Mail', '电子邮箱', '企业邮箱', '电子邮件', '邮件'],
-    cell: email,
+    cell: cell.spelled('cell_not_email', readEmail),
     required: true,
   },
   department: { names: ['Department', '部门', 'Dept', 'Team', '所属部门', '部门名称'], cell: cell.text(500) },

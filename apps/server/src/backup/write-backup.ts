@@ -13,6 +13,7 @@ import tar from 'tar-stream';
 import { version } from '../../../../package.json';
 import type { Database } from '../platform/database/database';
 import { schemaOf } from '../platform/database/migrate';
+import { batchesOf, inSnapshot } from '../platform/database/snapshot';
 import { openBlobStore } from '../platform/files/open-blob-store';
 import { loadSecret } from '../platform/keys';
 import type { Settings } from '../platform/settings';
@@ -28,21 +29,14 @@ const BULKY_TABLES = ['journal_batches', 'pay_runs'];
 type Add = (name: string, content: string | Buffer) => Promise<void>;
 
 async function addTable(db: Database, table: string, add: Add) {
-  const name = raw(pg.escapeIdentifier(table));
-  await db.rows(sql`DECLARE dump NO SCROLL CURSOR FOR SELECT whole_row::text FROM ${name} whole_row`);
-  for (let part = 0; ; part++) {
-    const rows = await db.rows<{ wholeRow: string }>(
-      raw(`FETCH ${BULKY_TABLES.includes(table) ? 1 : ROWS_AT_ONCE} dump`),
-    );
-    if (rows.length === 0) break;
-    await add(`tables/${table}/${part}.json`, JSON.stringify(rows.map(({ wholeRow }) => wholeRow)));
-  }
-  await db.rows(sql`CLOSE dump`);
+  const query = sql`SELECT whole_row::text FROM ${raw(pg.escapeIdentifier(table))} whole_row`;
+  let part = 0;
+  for await (const rows of batchesOf<{ wholeRow: string }>(db, query, BULKY_TABLES.includes(table) ? 1 : ROWS_AT_ONCE))
+    await add(`tables/${table}/${part++}.json`, JSON.stringify(rows.map(({ wholeRow }) => wholeRow)));
 }
 
 async function addAll(db: Database, settings: Settings, add: Add) {
-  const files = await db.transaction(async () => {
-    await db.rows(sql`SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY`);
+  const files = await inSnapshot(db, async () => {
     const about = { format: FORMAT, schema: await schemaOf(db), version, createdAt: new Date().toISOString() };
     await add('manifest.json', JSON.stringify({ ...about, secret: loadSecret(settings) } satisfies Manifest));
     const tables = await db.rows<{ tablename: string }>(

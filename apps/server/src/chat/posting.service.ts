@@ -18,10 +18,10 @@ import { Clock } from '../platform/clock';
 import { Database } from '../platform/database/database';
 import { rowsOf } from '../platform/database/rows-of';
 import { Events } from '../platform/events/events';
-import { MEGABYTE } from '../platform/http/bodies';
 import type { Call } from '../platform/http/call';
 import type { Caller } from '../platform/http/caller';
 import { onViolation, refuse } from '../platform/refused';
+import { MEGABYTE } from '../platform/sizes';
 import { ConfidentialCopies } from './confidential-copies';
 import type { Posted } from './thread-event';
 

@@ -1,8 +1,8 @@
 import { stat } from 'node:fs/promises';
 import { restore } from '../backup/restore';
 import { saveBackup } from '../backup/write-backup';
-import { MEGABYTE } from '../platform/http/bodies';
 import type { Settings } from '../platform/settings';
+import { MEGABYTE } from '../platform/sizes';
 import { StartupError } from '../platform/startup-error';
 import { operate } from './operator-port';
 

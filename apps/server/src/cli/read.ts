@@ -2,7 +2,9 @@ import { readFile, stat } from 'node:fs/promises';
 import { MAX_FILE_MB, toDecimal, type FileReading } from '@defray/core';
 import { compact, minBy } from 'es-toolkit';
 import { readAirShopping } from '../flights/ndc/response';
-import { looksLikeXml, readXml, Unreadable } from '../platform/xml';
+import { MEGABYTE } from '../platform/sizes';
+import { Unreadable } from '../platform/unreadable';
+import { looksLikeXml, readXml } from '../platform/xml';
 import { ReaderProcess } from '../readers/reader-process';
 
 function fareOffers(bytes: Buffer) {
@@ -27,7 +29,7 @@ function fieldsOf({ kind, invoiceNo, invoiceCode, date, currency, total, tax, se
 }
 
 async function read(file: string, reader: ReaderProcess): Promise<object> {
-  if ((await stat(file)).size > MAX_FILE_MB * 2 ** 20)
+  if ((await stat(file)).size > MAX_FILE_MB * MEGABYTE)
     throw new Unreadable(`The file is larger than ${MAX_FILE_MB} MB`);
   const bytes = await readFile(file);
   if (bytes.length === 0) throw new Unreadable('The file is empty');

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Company, Role } from '@defray/core';
 import { Injectable } from '@nestjs/common';
-import { isEmptyObject } from 'es-toolkit';
+import { isEmptyObject, pick } from 'es-toolkit';
 import sql, { empty } from 'sql-template-tag';
 import { Clock } from '../platform/clock';
 import { Database } from '../platform/database/database';
@@ -14,24 +14,12 @@ import { checkNewCurrency } from './home-currency';
 import { newInviteCode } from './invite-code';
 import { Revisions } from './revisions';
 
-function present(company: CompanyEntity & { roles: Role[] }): Company {
-  const { id, name, homeCurrency, timeZone, delegatesOnly, confirmChargeTo, roles } = company;
-  const inviteCode = roles.includes('admin') ? company.inviteCode : null;
-  return {
-    id,
-    name,
-    homeCurrency,
-    timeZone,
-    delegatesOnly,
-    confirmChargeTo,
-    cardAmounts: company.cardAmounts,
-    legalName: company.legalName,
-    taxId: company.taxId,
-    roles,
-    inviteCode,
-    createdAt: company.createdAt.toISOString(),
-  };
-}
+const present = (company: CompanyEntity & { roles: Role[] }): Company => ({
+  ...pick(company, ['id', 'name', 'homeCurrency', 'timeZone', 'legalName', 'taxId', 'roles']),
+  ...pick(company, ['delegatesOnly', 'confirmChargeTo', 'cardAmounts']),
+  inviteCode: company.roles.includes('admin') ? company.inviteCode : null,
+  createdAt: company.createdAt.toISOString(),
+});
 
 @Injectable()
 export class CompaniesService {

@@ -3,7 +3,7 @@ import { Inject, Injectable } from '@nestjs/common';
 import { uniqBy } from 'es-toolkit';
 import { SourceRefusal } from '../platform/download';
 import { SETTINGS, type Settings } from '../platform/settings';
-import { Unreadable } from '../platform/xml';
+import { Unreadable } from '../platform/unreadable';
 import type { ReadDeal } from './deal';
 import { CrmFault, type CrmSource } from './sources/crm-source';
 import { espocrm } from './sources/espocrm';

@@ -9,7 +9,7 @@ import { Database } from '../platform/database/database';
 import { BlobStore } from '../platform/files/blob-store';
 import { Jobs } from '../platform/jobs/jobs';
 import { refuse } from '../platform/refused';
-import { Unreadable } from '../platform/xml';
+import { Unreadable } from '../platform/unreadable';
 import { ReaderProcess } from '../readers/reader-process';
 import { FileEntity } from './file.entity';
 import { storedFileOf } from './stored-file';

@@ -14,7 +14,7 @@ import { SmsSender } from '../platform/sms/sms-sender';
 
 const MOST_DEVICES = 10;
 const CODE_MINUTES = 10;
-const PHONE_CODE: CodePurpose = { name: 'phone', form: 'digits', lifeMs: CODE_MINUTES * MINUTE_MS };
+const PHONE_CODE: CodePurpose = { name: 'phone', lifeMs: CODE_MINUTES * MINUTE_MS };
 const CODE_TEXT = {
   en: '{{code}} is your Defray code. It works for {{minutes}} minutes.',
   zh: '【Defray】验证码 {{code}}，{{minutes}} 分钟内有效。',

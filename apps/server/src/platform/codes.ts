@@ -1,4 +1,4 @@
-import { randomBytes, randomInt } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 import { CODE_LENGTH } from '@defray/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import sql from 'sql-template-tag';
@@ -15,14 +15,11 @@ const ISSUES_AN_HOUR = 5;
 export interface CodePurpose {
   name: string;
   lifeMs: number;
-  /** Digits are for typing, a token is for a link. */
-  form: 'digits' | 'token';
   /** How many digits. */
   length?: number;
 }
 
-const randomCode = ({ form, length = CODE_LENGTH }: CodePurpose) =>
-  form === 'token' ? randomBytes(24).toString('base64url') : String(randomInt(10 ** length)).padStart(length, '0');
+const randomCode = ({ length = CODE_LENGTH }: CodePurpose) => String(randomInt(10 ** length)).padStart(length, '0');
 
 /** Random codes that expire, allow few tries and work once. A holder has one for each purpose: the newest. */
 @Injectable()

@@ -1,4 +1,6 @@
-import { MAX_XML_MB, Unreadable } from './xml';
+import { MEGABYTE } from './sizes';
+import { Unreadable } from './unreadable';
+import { MAX_XML_MB } from './xml';
 
 /** A source said no. Its message holds neither the address nor a credential, so that admins may see it. */
 export class SourceRefusal extends Error {}
@@ -19,7 +21,7 @@ export async function download(
   let size = 0;
   for await (const chunk of response.body ?? []) {
     size += chunk.length;
-    if (size > MAX_XML_MB * 2 ** 20) throw new Unreadable(`The reply is larger than ${MAX_XML_MB} MB`);
+    if (size > MAX_XML_MB * MEGABYTE) throw new Unreadable(`The reply is larger than ${MAX_XML_MB} MB`);
     chunks.push(chunk);
   }
   return Buffer.concat(chunks);

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { MAX_XML_MB, readXml, Unreadable } from './xml';
+import { Unreadable } from './unreadable';
+import { MAX_XML_MB, readXml } from './xml';
 
 test('finds elements and attributes by their local names, and leaves values as text', () => {
   const root = readXml(

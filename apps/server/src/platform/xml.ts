@@ -1,19 +1,10 @@
-import type { UnreadReason } from '@defray/core';
 import { XMLParser } from 'fast-xml-parser';
 import { SyntaxValidator } from 'fast-xml-validator';
+import { MEGABYTE } from './sizes';
+import { Unreadable } from './unreadable';
 
 export const MAX_XML_MB = 10;
 const MAX_DEPTH = 60;
-
-/** A file or a reply that is not what it should be. Its message says why, and is safe to show. */
-export class Unreadable extends Error {
-  readonly reason: UnreadReason;
-
-  constructor(message: string, { reason = 'damaged', ...options }: ErrorOptions & { reason?: UnreadReason } = {}) {
-    super(message, options);
-    this.reason = reason;
-  }
-}
 
 type Node = Record<string, unknown>;
 
@@ -77,7 +68,7 @@ const DECLARED_ENCODING = /^<\?xml[^>]+encoding=["'](gbk|gb2312|gb18030|iso-8859
 
 /** A DOCTYPE is refused, so no entity is ever defined, let alone fetched. */
 export function parseXml(bytes: Uint8Array): Node {
-  if (bytes.length > MAX_XML_MB * 2 ** 20)
+  if (bytes.length > MAX_XML_MB * MEGABYTE)
     throw new Unreadable(`The XML is larger than ${MAX_XML_MB} MB`, { reason: 'too_large' });
   const encoding = DECLARED_ENCODING.exec(String.fromCharCode(...bytes.subarray(0, 100)))?.[1];
   const text = new TextDecoder(encoding).decode(bytes).trim();

@@ -1,5 +1,6 @@
 import type { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
+import { StreamableFile } from '@nestjs/common';
 import { ZipFile } from 'yazl';
 
 export interface ZipEntry {
@@ -33,3 +34,7 @@ export function zipOf(entries: AsyncIterable<ZipEntry> | Iterable<ZipEntry>): Re
   fill().catch(fail);
   return output;
 }
+
+/** The reply of a route that sends a ZIP file. */
+export const zipFile = (zip: Readable) =>
+  new StreamableFile(zip, { type: 'application/zip', disposition: 'attachment' });

@@ -1,6 +1,5 @@
 import { isCurrency } from '@defray/core';
-import { refuse } from '../platform/refused';
-import type { CellType } from '../platform/tables';
+import { cell } from '../platform/tables';
 
 /** The PBOC gives these as yuan for 100 units… */
 const PBOC_DIRECT = {
@@ -45,8 +44,4 @@ export function currencyNamed(text: string): string | undefined {
   return isCurrency(name) ? name : CHINESE_NAMES.get(name);
 }
 
-export const currencyCell: CellType<string> = {
-  kind: 'text',
-  read: ({ text }) => currencyNamed(text) ?? refuse('cell_not_currency', { params: { value: text.slice(0, 40) } }),
-  write: String,
-};
+export const currencyCell = cell.spelled('cell_not_currency', currencyNamed);

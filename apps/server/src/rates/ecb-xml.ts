@@ -1,7 +1,7 @@
 import { isCurrency, type Rate } from '@defray/core';
 import { readXmlAside } from '../platform/processes/parsing';
 import { mapInSlices } from '../platform/slices';
-import { Unreadable } from '../platform/xml';
+import { Unreadable } from '../platform/unreadable';
 
 /** The ECB's reference rates: units of each currency for one euro. Currencies that no longer exist are left out. */
 export async function readEcbXml(bytes: Uint8Array): Promise<Rate[]> {

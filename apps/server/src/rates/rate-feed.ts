@@ -13,7 +13,7 @@ import type { CallerCompany } from '../platform/http/caller';
 import { BackgroundLoop } from '../platform/jobs/background-loop';
 import { loadFactory } from '../platform/load-factory';
 import { SETTINGS, type Settings } from '../platform/settings';
-import { Unreadable } from '../platform/xml';
+import { Unreadable } from '../platform/unreadable';
 import { readEcbXml } from './ecb-xml';
 import { nameOf, RatesService } from './rates.service';
 

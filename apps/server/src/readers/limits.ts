@@ -1,5 +1,5 @@
 import { READING_LIMITS } from '@defray/core';
-import { Unreadable } from '../platform/xml';
+import { Unreadable } from '../platform/unreadable';
 
 export function checkPages(count: number): void {
   if (count > READING_LIMITS.pages)

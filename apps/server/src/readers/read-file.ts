@@ -1,6 +1,7 @@
 import type { FileReading } from '@defray/core';
 import { fileTypeFromBuffer } from 'file-type';
-import { looksLikeXml, readXml, Unreadable } from '../platform/xml';
+import { Unreadable } from '../platform/unreadable';
+import { looksLikeXml, readXml } from '../platform/xml';
 import { readingOf, type Findings } from './findings';
 import { readInvoiceXml } from './invoices/invoice-xml';
 

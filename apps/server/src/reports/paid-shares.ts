@@ -5,12 +5,13 @@ import sql, { raw } from 'sql-template-tag';
 import { HOUR_MS } from '../platform/clock';
 import { Database } from '../platform/database/database';
 import { BackgroundLoop } from '../platform/jobs/background-loop';
+import { MEGABYTE } from '../platform/sizes';
 import type { Selection } from './selection';
 import { bytesOf, KEY_COLUMNS, ShareColumns, type Block, type ShareBatch } from './share-columns';
 
 const BLOCK_SHARES = 5000;
 /** About two million shares. Beyond it the companies that reported longest ago are dropped. */
-const MOST_BYTES = 80 * 2 ** 20;
+const MOST_BYTES = 80 * MEGABYTE;
 
 const rowsByValue = (column: string) => `(
   SELECT json_agg(pair) FROM (SELECT json_build_array(${column}, array_agg(place)) AS pair FROM shares GROUP BY ${column}) pairs)`;

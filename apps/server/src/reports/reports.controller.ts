@@ -1,8 +1,8 @@
 import { settledQuery } from '@defray/core';
-import { Controller, StreamableFile } from '@nestjs/common';
+import { Controller } from '@nestjs/common';
 import { Input, Serves, type Call, type Reply } from '../platform/http/call';
 import { tableFile } from '../platform/tables';
-import { zipOf } from '../platform/zip';
+import { zipFile, zipOf } from '../platform/zip';
 import { Archive } from './archive';
 import { ReportFiles } from './report-files';
 import { ReportsService } from './reports.service';
@@ -37,7 +37,6 @@ export class ReportsController {
 
   @Serves('downloadArchive')
   async download(@Input() { caller, query }: Call<'downloadArchive'>): Reply<'downloadArchive'> {
-    const zip = zipOf(this.archive.entries(caller, query));
-    return new StreamableFile(zip, { type: 'application/zip', disposition: 'attachment' });
+    return zipFile(zipOf(this.archive.entries(caller, query)));
   }
 }

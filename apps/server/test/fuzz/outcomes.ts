@@ -1,7 +1,7 @@
 import { inspect } from 'node:util';
 import type { Problem } from '@defray/core';
 import { withTimeout } from 'es-toolkit';
-import { Unreadable } from '../../src/platform/xml';
+import { Unreadable } from '../../src/platform/unreadable';
 
 /** Above the longest that the server gives to any one file. */
 const LIMIT_MS = 100_000;

@@ -1,14 +1,7 @@
-import { readOperator, type RefusalCode } from '@defray/core';
-import { refuse } from '../../platform/refused';
+import { readOperator } from '@defray/core';
 import { cell, type CellType, type Columns } from '../../platform/tables';
 import { currencyCell } from '../../rates/currency-names';
 import { readWeekdays } from './weekdays';
-
-const spelled = (code: RefusalCode, read: (text: string) => string | undefined): CellType<string> => ({
-  kind: 'text',
-  read: ({ text }) => read(text) ?? refuse(code, { params: { value: text.slice(0, 40) } }),
-  write: String,
-});
 
 /** A time, with `+1` where the flight lands on the next day. */
 const arrival: CellType<string> = {
@@ -92,14 +85,14 @@ export const FARE_COLUMNS = {
   },
   weekdays: {
     names: ['Weekdays', '班期', 'Days', 'Days of week', '星期'],
-    cell: spelled('fare_weekdays', readWeekdays),
+    cell: cell.spelled('fare_weekdays', readWeekdays),
   },
   baggage: { names: ['Baggage', '行李', 'Baggage allowance', '行李额', '托运行李'], cell: cell.text(200) },
   refund: { names: ['Refund terms', '退改规则', 'Refund', '退改签', '退改'], cell: cell.text(200) },
   stops: { names: ['Stops', '经停次数', '经停'], cell: stops },
   operatedBy: {
     names: ['Operated by', '实际承运', 'Operating flight', '实际承运航班'],
-    cell: spelled('fare_flight_number', readOperator),
+    cell: cell.spelled('fare_flight_number', readOperator),
   },
   carrier: { names: ['Airline', '航空公司', 'Carrier', '航司'], cell: cell.text(100) },
   date: { names: ['Date', '航班日期', 'Flight date', 'Departure date', '日期', '出发日期'], cell: cell.date },

@@ -2,7 +2,7 @@ import { attempt } from 'es-toolkit';
 import { download, SourceRefusal } from '../../platform/download';
 import type { HttpEndpoint, NdcEndpoint } from '../../platform/fare-endpoints';
 import { readXmlAside } from '../../platform/processes/parsing';
-import { Unreadable } from '../../platform/xml';
+import { Unreadable } from '../../platform/unreadable';
 import { airShoppingRequest } from '../ndc/request';
 import { readAirShopping, recordsOf } from '../ndc/response';
 import type { FareSource, SearchFares } from './fare-source';

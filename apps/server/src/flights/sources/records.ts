@@ -17,7 +17,7 @@ import {
 } from '@defray/core';
 import { compact, sumBy } from 'es-toolkit';
 import { z } from 'zod';
-import { Unreadable } from '../../platform/xml';
+import { Unreadable } from '../../platform/unreadable';
 import type { FareRequest } from './fare-source';
 
 const MAX_OFFERS = 10_000;

@@ -6,7 +6,7 @@ import { LRUCache } from 'lru-cache';
 import { Clock } from '../../platform/clock';
 import { SourceRefusal } from '../../platform/download';
 import { SETTINGS, type Settings } from '../../platform/settings';
-import { Unreadable } from '../../platform/xml';
+import { Unreadable } from '../../platform/unreadable';
 import type { FareRequest, FareSource } from './fare-source';
 import { readRecords } from './records';
 

@@ -1,8 +1,7 @@
 import { api, fields, MAX_FILE_MB, type Route } from '@defray/core';
 import type { FastifyInstance } from 'fastify';
 import { refuse } from '../refused';
-
-export const MEGABYTE = 1024 * 1024;
+import { MEGABYTE } from '../sizes';
 
 /** A route's contract says whether its body is JSON or a file, whatever the Content-Type claims. */
 export function readBodiesAsBytes(server: FastifyInstance): void {

@@ -5,7 +5,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { databaseOutageOf } from '../database/outages';
 import { Outage } from '../outage';
 import { Refused } from '../refused';
-import { MEGABYTE } from './bodies';
+import { MEGABYTE } from '../sizes';
 import type { GuardedRequest } from './call';
 
 function refusalFor(error: Error & { statusCode?: number }, request: FastifyRequest): Refusal {

@@ -1,5 +1,7 @@
 import { constants, getPriority, setPriority } from 'node:os';
 import { isMainThread, Worker, workerData } from 'node:worker_threads';
+import { MEGABYTE } from '../sizes';
+import { Unreadable } from '../unreadable';
 import type { Answer, Request, Tasks } from './task-process';
 
 const WATCH_MS = 100;
@@ -7,7 +9,7 @@ const WATCH_MS = 100;
 type Load = () => Promise<{ TASKS: Tasks }>;
 
 async function answer(load: Load, { task, input }: Request): Promise<Answer<unknown>> {
-  const [{ TASKS }, { Unreadable }] = await Promise.all([load(), import('../xml')]);
+  const { TASKS } = await load();
   try {
     return { result: await TASKS[task]?.(...(input as never[])) };
   } catch (error) {
@@ -29,7 +31,7 @@ export function serveTasks(program: string, load: Load): void {
   } else {
     // A thread of its own keeps watch, since the main one may be deep in a file that never ends.
     setInterval(() => {
-      if (process.memoryUsage.rss() > workerData.maxMb * 2 ** 20 || process.ppid !== workerData.parent)
+      if (process.memoryUsage.rss() > workerData.maxMb * MEGABYTE || process.ppid !== workerData.parent)
         process.kill(process.pid, 'SIGKILL');
     }, WATCH_MS);
   }

@@ -1,7 +1,7 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import type { UnreadReason } from '@defray/core';
-import { Unreadable } from '../xml';
+import { Unreadable } from '../unreadable';
 
 export type Tasks = Record<string, (...input: never[]) => Promise<unknown>>;
 

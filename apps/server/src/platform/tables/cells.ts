@@ -45,10 +45,18 @@ function choice<const Value extends string>(choices: Record<Value, Names>): Cell
   };
 }
 
+/** Text that `read` brings into its one spelling. What it cannot is refused with `code`. */
+const spelled = (code: RefusalCode, read: (text: string) => string | undefined): CellType<string> => ({
+  kind: 'text',
+  read: ({ text }) => read(text) ?? refuseCell(code, text),
+  write: String,
+});
+
 const yesOrNo = choice({ yes: ['Yes', '是', 'y', 'true', '1', '有'], no: ['No', '否', 'n', 'false', '0', '无'] });
 
 export const cell = {
   choice,
+  spelled,
 
   /** Keeps leading zeros. */
   text(limit: number): CellType<string> {
@@ -81,11 +89,7 @@ export const cell = {
     write: String,
   } as CellType<string>,
 
-  time: {
-    kind: 'text',
-    read: ({ text }) => readTime(text) ?? refuseCell('cell_not_time', text),
-    write: String,
-  } as CellType<string>,
+  time: spelled('cell_not_time', readTime),
 
   yesNo: {
     kind: 'text',

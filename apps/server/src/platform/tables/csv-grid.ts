@@ -1,7 +1,7 @@
 import chardet from 'chardet';
 import { CsvError, parse } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
-import { Unreadable } from '../xml';
+import { Unreadable } from '../unreadable';
 import { FORMULA_LIKE } from './formulas';
 import { boundedGrid, HEADINGS_WITHIN_ROWS, MAX_LINES, tidied, tooLarge, type Grid } from './grid';
 

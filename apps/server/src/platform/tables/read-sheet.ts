@@ -3,7 +3,7 @@ import { maxBy } from 'es-toolkit';
 import { tableParser } from '../processes/parsing';
 import { enforce, refuse, Refused } from '../refused';
 import { mapInSlices } from '../slices';
-import { Unreadable } from '../xml';
+import { Unreadable } from '../unreadable';
 import { HEADINGS_WITHIN_ROWS, type Grid, type GridCell } from './grid';
 
 export interface RawCell {

@@ -3,9 +3,10 @@ import Big from 'big.js';
 import { sumBy } from 'es-toolkit';
 import { unzipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
+import { MEGABYTE } from '../sizes';
 import { boundedGrid, tidied, type Grid, type GridCell } from './grid';
 
-const MAX_BYTES = MAX_UNZIPPED_MB * 2 ** 20;
+const MAX_BYTES = MAX_UNZIPPED_MB * MEGABYTE;
 const BYTES_PER_CELL = 8;
 const TOO_LARGE: Grid[] = [{ rows: [], refusal: { code: 'import_too_large', params: { limitMb: MAX_UNZIPPED_MB } } }];
 

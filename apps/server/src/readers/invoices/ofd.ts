@@ -1,7 +1,9 @@
 import { READING_LIMITS } from '@defray/core';
 import { attempt, pickBy } from 'es-toolkit';
 import { unzipSync } from 'fflate';
-import { readXml, Unreadable, type XmlElement } from '../../platform/xml';
+import { MEGABYTE } from '../../platform/sizes';
+import { Unreadable } from '../../platform/unreadable';
+import { readXml, type XmlElement } from '../../platform/xml';
 import type { Findings } from '../findings';
 import { checkPages, tooLargeUnzipped } from '../limits';
 import { readReceipt } from '../receipts/receipt';
@@ -16,7 +18,7 @@ const ENCRYPTED_FLAG = { byte: 6, bit: 1 };
 function xmlPartsOf(bytes: Uint8Array) {
   if ((bytes[ENCRYPTED_FLAG.byte] ?? 0) & ENCRYPTED_FLAG.bit)
     throw new Unreadable('The file is locked with a password', { reason: 'encrypted' });
-  let room = READING_LIMITS.unzippedMb * 2 ** 20;
+  let room = READING_LIMITS.unzippedMb * MEGABYTE;
   const parts = unzipSync(bytes, {
     filter: ({ name, originalSize }) => {
       room -= originalSize;

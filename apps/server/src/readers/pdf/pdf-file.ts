@@ -1,6 +1,7 @@
 import { READING_LIMITS } from '@defray/core';
 import { range } from 'es-toolkit';
-import { Unreadable } from '../../platform/xml';
+import { MEGABYTE } from '../../platform/sizes';
+import { Unreadable } from '../../platform/unreadable';
 import { tooLargeUnzipped } from '../limits';
 import type { Placed } from '../text-rows';
 import { borrow, copyOf, memory, pdfium } from './pdfium';
@@ -59,7 +60,7 @@ export class PdfFile {
   }
 
   attachments(named: RegExp): Buffer[] {
-    let room = READING_LIMITS.unzippedMb * 2 ** 20;
+    let room = READING_LIMITS.unzippedMb * MEGABYTE;
     return range(pdfium.FPDFDoc_GetAttachmentCount(this.document)).flatMap((index) => {
       const attachment = pdfium.FPDFDoc_GetAttachment(this.document, index);
       const nameSize = pdfium.FPDFAttachment_GetName(attachment, 0, 0);

@@ -1,6 +1,6 @@
 import { READING_LIMITS } from '@defray/core';
 import sharp, { type Sharp } from 'sharp';
-import { Unreadable } from '../../platform/xml';
+import { Unreadable } from '../../platform/unreadable';
 
 const WORKING_PIXELS = 5_000_000;
 
