@@ -25,6 +25,7 @@ import { journalRoutes } from './journal/contract';
 import { lineRoutes } from './lines/contract';
 import { memberRoutes } from './members/contract';
 import { notificationRoutes } from './notifications/contract';
+import { deliveryRoutes } from './notifications/deliveries';
 import { payRunRoutes } from './pay-runs/contract';
 import { paymentRoutes } from './payments/contract';
 import { policyRoutes } from './policy/contract';
@@ -53,6 +54,7 @@ export const api = {
   ...companyRoutes,
   ...crmRoutes,
   ...delegationRoutes,
+  ...deliveryRoutes,
   ...departmentRoutes,
   ...directPaymentRoutes,
   ...documentRoutes,

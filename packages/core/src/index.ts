@@ -77,6 +77,7 @@ export * from './money/split';
 export * from './money/typed-amount';
 export * from './name-key';
 export * from './notifications/contract';
+export * from './notifications/deliveries';
 export * from './notifications/kinds';
 export * from './notifications/live';
 export * from './notifications/notices';

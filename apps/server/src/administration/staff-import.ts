@@ -11,7 +11,7 @@ import { Imports, nameIn } from '../platform/tables';
 import { GradesService } from '../standards/grades.service';
 import { STAFF_COLUMNS, type StaffRow } from './staff-columns';
 import { cellsOf, StaffList } from './staff-list';
-import { Units } from './staff-lookups';
+import { Units } from './units';
 import { Staffing } from './staffing';
 
 function examples(language: Language): StaffRow['values'][] {

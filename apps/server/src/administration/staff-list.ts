@@ -3,7 +3,7 @@ import { compact } from 'es-toolkit';
 import type { InvitationEntity } from '../invitations/invitation.entity';
 import { compareRow, type PlannedRow } from '../platform/tables';
 import { readEmail, STAFF_COLUMNS, type StaffRow } from './staff-columns';
-import type { Unit, Units } from './staff-lookups';
+import type { Unit, Units } from './units';
 
 /** A member, or someone who is invited. */
 export interface Person {

@@ -5,7 +5,7 @@ import sql, { raw } from 'sql-template-tag';
 import { readHomeAmount } from '../companies/home-amount';
 import { Database } from '../platform/database/database';
 import { columnOf, rowsOf } from '../platform/database/rows-of';
-import { Events, type Revision } from '../platform/events/events';
+import { Events, type BeforeAndAfter } from '../platform/events/events';
 import type { Caller } from '../platform/http/caller';
 import { enforce, onViolation } from '../platform/refused';
 import type { ExpenseTypeEntity } from './expense-type.entity';
@@ -51,7 +51,7 @@ export class ChartStore {
     return new Set(rows.map(({ subjectId }) => subjectId));
   }
 
-  async writeSubjects(caller: Caller, revisions: readonly Revision<Subject>[]): Promise<void> {
+  async writeSubjects(caller: Caller, revisions: readonly BeforeAndAfter<Subject>[]): Promise<void> {
     const rows = revisions.map(({ after }) => ({ ...after, companyId: caller.companyId }));
     await this.upsert('subjects', rows).catch(
       onViolation({ subjects_code: { code: 'subject_code_taken', field: 'code' } }),
@@ -59,7 +59,7 @@ export class ChartStore {
     await this.events.recordChanges(caller, 'subject', revisions);
   }
 
-  async writeTypes(caller: Caller, revisions: readonly Revision<ExpenseType>[]): Promise<void> {
+  async writeTypes(caller: Caller, revisions: readonly BeforeAndAfter<ExpenseType>[]): Promise<void> {
     const read = revisions.map(({ before, after }) => ({ before, row: readType(caller, after) }));
     await this.upsert(
       'expense_types',

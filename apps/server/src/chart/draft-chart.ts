@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { parentCodesOf, SET_ASIDE, SUBJECT_DEFAULTS, type Refusal, type Subject } from '@defray/core';
 import { compact, isEqual } from 'es-toolkit';
-import type { Revision } from '../platform/events/events';
+import type { BeforeAndAfter } from '../platform/events/events';
 import type { Chart } from './charts';
 
 /** What a spreadsheet makes of a code that looks like a number: `0410` becomes `410`, and `5602.10` `5602.1`. */
@@ -63,7 +63,7 @@ export class DraftChart {
     return refusal;
   }
 
-  revisions(): Revision<Subject>[] {
+  revisions(): BeforeAndAfter<Subject>[] {
     return [...this.chart.subjects.values()]
       .map((after) => ({ before: this.stored.subjects.get(after.id) ?? null, after }))
       .filter(({ before, after }) => !isEqual(before, after));

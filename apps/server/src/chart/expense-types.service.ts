@@ -5,7 +5,7 @@ import { difference, pick } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import { Directories } from '../members/directories';
 import { Database } from '../platform/database/database';
-import type { Revision } from '../platform/events/events';
+import type { BeforeAndAfter } from '../platform/events/events';
 import type { Caller } from '../platform/http/caller';
 import { enforce, refuse } from '../platform/refused';
 import { ChartStore } from './chart-store';
@@ -81,7 +81,7 @@ export class ExpenseTypesService {
   }
 
   /** A swap names the holder that its author saw, so a subject that has changed hands since is refused. */
-  private async pair(caller: Caller, { before, after }: Revision<ExpenseType>, swapWith?: string) {
+  private async pair(caller: Caller, { before, after }: BeforeAndAfter<ExpenseType>, swapWith?: string) {
     const revisions = [{ before, after }];
     if (after.subjectId !== before?.subjectId) {
       const chart = await this.charts.of(caller.company);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { TYPE_DEFAULTS, TYPE_ICONS, type ExpenseType, type Language, type Refusal } from '@defray/core';
 import { attempt, mapValues, pick, zipObject } from 'es-toolkit';
-import type { Revision } from '../platform/events/events';
+import type { BeforeAndAfter } from '../platform/events/events';
 import type { Caller } from '../platform/http/caller';
 import { Refused } from '../platform/refused';
 import { mapInSlices } from '../platform/slices';
@@ -146,7 +146,7 @@ export async function planTypes(caller: Caller, draft: DraftChart, rows: Row[]) 
     return refusal && { ...refusal, field: 'code' };
   }
 
-  const revisions: Revision<ExpenseType>[] = [];
+  const revisions: BeforeAndAfter<ExpenseType>[] = [];
   const planned = await mapInSlices(entries, (entry): PlannedRow => {
     const { row, before, after } = entry;
     const values = typeValues(chart, after);

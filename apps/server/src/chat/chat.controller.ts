@@ -3,21 +3,21 @@ import { Controller } from '@nestjs/common';
 import { DocumentsService } from '../documents/documents.service';
 import { Database } from '../platform/database/database';
 import { Input, Serves, type Call, type Reply } from '../platform/http/call';
-import { PostingService, type Draft } from './posting.service';
-import { ReadingService } from './reading.service';
+import { MessageSender, type Draft } from './message-sender';
+import { MessageReader } from './message-reader';
 
 @Controller()
 export class ChatController {
   constructor(
     private readonly db: Database,
     private readonly documents: DocumentsService,
-    private readonly posting: PostingService,
-    private readonly reading: ReadingService,
+    private readonly sender: MessageSender,
+    private readonly reader: MessageReader,
   ) {}
 
   @Serves('listMessages')
   list(@Input() { caller, params, query }: Call<'listMessages'>): Reply<'listMessages'> {
-    return this.reading.list(caller, params.id, query);
+    return this.reader.list(caller, params.id, query);
   }
 
   @Serves('listParticipants')
@@ -27,32 +27,32 @@ export class ChatController {
 
   @Serves('postMessage')
   async post(@Input() call: Call<'postMessage'>): Reply<'postMessage'> {
-    return this.send(call, await this.posting.draft(call.caller, call.body));
+    return this.send(call, await this.sender.draft(call.caller, call.body));
   }
 
   @Serves('postConfidentialImage')
   async postConfidentialImage(@Input() call: Call<'postConfidentialImage'>): Reply<'postConfidentialImage'> {
     await this.documents.read(call.caller, call.params.id);
-    return this.send(call, await this.posting.draftConfidentialImage(call.query, call.body));
+    return this.send(call, await this.sender.draftConfidentialImage(call.query, call.body));
   }
 
   @Serves('readThread')
   async readThread(@Input() { caller, params, body }: Call<'readThread'>): Reply<'readThread'> {
-    await this.db.transaction(() => this.reading.markRead(caller, params.id, body.upTo));
+    await this.db.transaction(() => this.reader.markRead(caller, params.id, body.upTo));
   }
 
   /** Takes no notice of an Idempotency-Key: a confidential message is never replayed. */
   @Serves('readMessage')
   read(@Input() { caller, params }: Call<'readMessage'>): Reply<'readMessage'> {
-    return this.db.transaction(() => this.reading.read(caller, params.id));
+    return this.db.transaction(() => this.reader.read(caller, params.id));
   }
 
   private async send(
     { caller, params, change }: Pick<Call<'postMessage'>, 'caller' | 'params' | 'change'>,
     draft: Draft,
   ) {
-    const post = () => this.posting.post(caller, params.id, draft);
+    const post = () => this.sender.post(caller, params.id, draft);
     // An id already makes a repeat harmless. A stored Idempotency-Key would keep a hash of the text after it has burned.
-    return this.reading.get(caller, await (draft.id ? this.db.transaction(post) : change(post)));
+    return this.reader.get(caller, await (draft.id ? this.db.transaction(post) : change(post)));
   }
 }

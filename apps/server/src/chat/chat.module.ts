@@ -3,12 +3,12 @@ import { DocumentsModule } from '../documents/documents.module';
 import { FilesModule } from '../files/files.module';
 import { ChatController } from './chat.controller';
 import { ConfidentialCopies } from './confidential-copies';
-import { PostingService } from './posting.service';
-import { ReadingService } from './reading.service';
+import { MessageSender } from './message-sender';
+import { MessageReader } from './message-reader';
 
 @Module({
   imports: [DocumentsModule, FilesModule],
   controllers: [ChatController],
-  providers: [ConfidentialCopies, PostingService, ReadingService],
+  providers: [ConfidentialCopies, MessageSender, MessageReader],
 })
 export class ChatModule {}

@@ -121,7 +121,7 @@ export class ClaimsService implements KindHandler {
   }
 
   async moved(caller: Caller, claim: DocumentEntity): Promise<void> {
-    if (claim.status === 'approved') await this.shares.advance(claim, { stage: 'approved' });
+    if (claim.status === 'approved') await this.shares.restage(claim, { stage: 'approved' });
     if (claim.status === 'draft') {
       await this.lines.thaw(claim);
       await this.repricing.catchUp(caller, sql`claim_id = ${claim.id}`);

@@ -14,6 +14,9 @@ import { checkNewCurrency } from './home-currency';
 import { newInviteCode } from './invite-code';
 import { Revisions } from './revisions';
 
+/** Runs in the transaction that gives a company another home currency. */
+type CurrencyFollower = (company: Caller['company']) => Promise<void>;
+
 const present = (company: CompanyEntity & { roles: Role[] }): Company => ({
   ...pick(company, ['id', 'name', 'homeCurrency', 'timeZone', 'legalName', 'taxId', 'roles']),
   ...pick(company, ['delegatesOnly', 'confirmChargeTo', 'cardAmounts']),
@@ -23,8 +26,7 @@ const present = (company: CompanyEntity & { roles: Role[] }): Company => ({
 
 @Injectable()
 export class CompaniesService {
-  /** They run in the transaction that gives a company another home currency. */
-  readonly currencyFollowers: ((company: Caller['company']) => Promise<void>)[] = [];
+  private readonly currencyFollowers: CurrencyFollower[] = [];
 
   constructor(
     private readonly db: Database,
@@ -32,6 +34,10 @@ export class CompaniesService {
     private readonly events: Events,
     private readonly revisions: Revisions,
   ) {}
+
+  addCurrencyFollower(follower: CurrencyFollower): void {
+    this.currencyFollowers.push(follower);
+  }
 
   async listFor(userId: string, onlyId?: string): Promise<Company[]> {
     const companies = await this.db.rows<CompanyEntity & { roles: Role[] }>(sql`

@@ -15,7 +15,7 @@ import { loadFactory } from '../platform/load-factory';
 import { SETTINGS, type Settings } from '../platform/settings';
 import { Unreadable } from '../platform/unreadable';
 import { readEcbXml } from './ecb-xml';
-import { nameOf, RatesService } from './rates.service';
+import { rateKeyOf, RatesService } from './rates.service';
 
 type ReadRates = (signal: AbortSignal) => Promise<unknown>;
 
@@ -71,7 +71,7 @@ export class RateFeed implements OnApplicationBootstrap, OnModuleDestroy {
     await this.db.transaction(async () => {
       const { since } = await this.db.row<{ since: string | null }>(sql`
         WITH stored AS (
-          INSERT INTO feed_rates SELECT * FROM ${rowsOf('feed_rates', uniqBy(data, nameOf))}
+          INSERT INTO feed_rates SELECT * FROM ${rowsOf('feed_rates', uniqBy(data, rateKeyOf))}
           ON CONFLICT ("from", "to", date) DO UPDATE SET rate = excluded.rate WHERE feed_rates.rate <> excluded.rate
           RETURNING date
         ) SELECT min(date) AS since FROM stored`);

@@ -1,5 +1,5 @@
 import { BOOKKEEPERS, refusalOfRate, roundRate, type Rate } from '@defray/core';
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
 import Big from 'big.js';
 import { uniq } from 'es-toolkit';
 import { Revisions } from '../companies/revisions';
@@ -10,7 +10,7 @@ import { cell, compareRow, Imports } from '../platform/tables';
 import type { Columns, ImportDefinition, ImportPlan, PlannedRow, TableRow, Values } from '../platform/tables';
 import { readRateSheet } from './bank-tables';
 import { currencyCell } from './currency-names';
-import { nameOf, RatesService } from './rates.service';
+import { rateKeyOf, RatesService } from './rates.service';
 
 const COLUMNS = {
   date: {
@@ -48,19 +48,21 @@ type RateColumns = typeof COLUMNS;
 
 /** Adds and corrects rates, and never removes one. */
 @Injectable()
-export class RateImport implements ImportDefinition<RateColumns> {
+export class RateImport implements ImportDefinition<RateColumns>, OnModuleInit {
   readonly kind = 'rates';
   readonly roles = BOOKKEEPERS;
   readonly columns = COLUMNS;
   readonly readSheet = readRateSheet;
 
   constructor(
-    imports: Imports,
+    private readonly imports: Imports,
     private readonly events: Events,
     private readonly revisions: Revisions,
     private readonly rates: RatesService,
-  ) {
-    imports.register(this);
+  ) {}
+
+  onModuleInit() {
+    this.imports.register(this);
   }
 
   /** The rate is left empty, so that a template that was never filled in cannot be imported. */
@@ -80,7 +82,7 @@ export class RateImport implements ImportDefinition<RateColumns> {
 
   async plan(caller: Caller, given: TableRow<RateColumns>[]): Promise<ImportPlan> {
     const entered = await this.rates.entered(caller, uniq(given.map(({ values }) => values.date)));
-    const stored = new Map(entered.map((rate) => [nameOf(rate), rate]));
+    const stored = new Map(entered.map((rate) => [rateKeyOf(rate), rate]));
     const seen = new Map<string, { row: number; rate: string }>();
     const changed: Rate[] = [];
 
@@ -91,13 +93,13 @@ export class RateImport implements ImportDefinition<RateColumns> {
       const refusal = refusalOfRate(rate);
       if (refusal) return { ...words, status: 'error', refusal };
 
-      const earlier = seen.get(nameOf(rate));
+      const earlier = seen.get(rateKeyOf(rate));
       if (earlier) {
         const status = earlier.rate === rate.rate ? 'skipped' : 'conflict';
         return { ...words, status, refusal: { code: 'rate_repeated', params: { row: earlier.row } } };
       }
-      seen.set(nameOf(rate), { row, rate: rate.rate });
-      const compared = compareRow(COLUMNS, stored.get(nameOf(rate)), rate);
+      seen.set(rateKeyOf(rate), { row, rate: rate.rate });
+      const compared = compareRow(COLUMNS, stored.get(rateKeyOf(rate)), rate);
       if (compared.status !== 'unchanged') changed.push(rate);
       return { ...words, ...compared };
     });

@@ -26,7 +26,7 @@ type Follower = (caller: Caller, since: string) => Promise<void>;
 
 type RateKey = Omit<Rate, 'rate'>;
 
-export const nameOf = ({ from, to, date }: RateKey) => `${from}/${to} ${date}`;
+export const rateKeyOf = ({ from, to, date }: RateKey) => `${from}/${to} ${date}`;
 
 /** Hops along the key from pair to pair, so that years of daily rates cost no more than one day's. */
 const latestOfEachPair = (table: Sql, date: string) => sql`
@@ -43,7 +43,7 @@ const latestOfEachPair = (table: Sql, date: string) => sql`
   ) latest`;
 
 /** The feed counts only where it is newer than the company's own rates. */
-function pick(known: CurrentRate[], from: string, to: string, date: string): CurrentRate | undefined {
+function pickCurrent(known: CurrentRate[], from: string, to: string, date: string): CurrentRate | undefined {
   const own = known.filter(({ fromFeed }) => !fromFeed);
   const [entered, newest] = [own, known].map((table) => pickRate(table, from, to, date));
   if (entered && entered.date === newest?.date) return { ...entered, fromFeed: false };
@@ -69,14 +69,14 @@ export class RatesService {
   }
 
   async find(companyId: string, from: string, to: string, date: string): Promise<Rate | undefined> {
-    const found = pick(from === to ? [] : await this.knownOn(companyId, date), from, to, date);
+    const found = pickCurrent(from === to ? [] : await this.knownOn(companyId, date), from, to, date);
     return found && { from, to, date: found.date, rate: found.rate };
   }
 
   async current({ companyId, company: { homeCurrency }, today }: Caller): Promise<CurrentRate[]> {
     const known = await this.knownOn(companyId, today);
     const foreign = uniq(known.flatMap(({ from, to }) => [from, to])).filter((code) => code !== homeCurrency);
-    return compact(foreign.sort().map((from) => pick(known, from, homeCurrency, today)));
+    return compact(foreign.sort().map((from) => pickCurrent(known, from, homeCurrency, today)));
   }
 
   async list(
@@ -110,18 +110,18 @@ export class RatesService {
     enforce(refusalOfRate(rate));
     await this.revisions.renew(caller.company);
     const before = await this.db.manager.findOneBy(RateEntity, { companyId: caller.companyId, ...key });
-    await this.events.recordChange<Rate>(caller, 'rate', nameOf(key), before, rate);
+    await this.events.recordChange<Rate>(caller, 'rate', rateKeyOf(key), before, rate);
     await this.store(caller, [rate]);
-    return nameOf(key);
+    return rateKeyOf(key);
   }
 
   async remove(caller: Caller, key: RateKey): Promise<string> {
     await this.revisions.renew(caller.company);
     const before = await this.view(caller, key);
     await this.db.manager.delete(RateEntity, { companyId: caller.companyId, ...key });
-    await this.events.append(caller, { subject: 'rate', subjectId: nameOf(key), type: 'removed', before });
+    await this.events.append(caller, { subject: 'rate', subjectId: rateKeyOf(key), type: 'removed', before });
     await this.tellFollowers(caller, key.date);
-    return nameOf(key);
+    return rateKeyOf(key);
   }
 
   /** The company's revision has been renewed. */

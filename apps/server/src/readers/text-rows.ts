@@ -10,7 +10,7 @@ export interface Placed {
 }
 
 /** Top to bottom, each left to right, in whatever order the pieces were drawn or found. */
-export function rowsOf<Piece extends Placed>(pieces: readonly Piece[]): Piece[][] {
+export function textRowsOf<Piece extends Placed>(pieces: readonly Piece[]): Piece[][] {
   const rows: Piece[][] = [];
   for (const piece of sortBy(pieces, ['y'])) {
     const row = rows.at(-1);

@@ -12,8 +12,8 @@ import { WorkflowModule } from '../workflow/workflow.module';
 import { Reallocator } from './reallocate';
 import { ReviewController } from './review.controller';
 import { ReviewService } from './review.service';
-import { SettlingController } from './settling.controller';
-import { SettlingService } from './settling.service';
+import { LineAmendmentsController } from './line-amendments.controller';
+import { LineAmendments } from './line-amendments';
 
 @Module({
   imports: [
@@ -28,7 +28,7 @@ import { SettlingService } from './settling.service';
     PaymentsModule,
     WorkflowModule,
   ],
-  controllers: [ReviewController, SettlingController],
-  providers: [Reallocator, ReviewService, SettlingService],
+  controllers: [ReviewController, LineAmendmentsController],
+  providers: [Reallocator, ReviewService, LineAmendments],
 })
 export class ReviewModule {}

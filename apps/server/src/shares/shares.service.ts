@@ -63,7 +63,7 @@ export class SharesService {
   }
 
   /** Moves a record's unpaid shares to another stage. */
-  advance(record: RecordKey, stage: Stage): Promise<Share[]> {
+  restage(record: RecordKey, stage: Stage): Promise<Share[]> {
     return this.write(record.companyId, [record.id], restaged(stage));
   }
 

@@ -1,9 +1,8 @@
 import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
-import { id, page, pageQuery, text, timestamp } from '../http/fields';
+import { text } from '../http/fields';
 import { defineRoutes } from '../http/route';
 import { LANGUAGE_CODES } from '../language';
-import { ADMINS } from '../members/roles';
 import { TOPICS, type Topic } from './kinds';
 
 /** The digits of a code that someone types. */
@@ -38,17 +37,6 @@ const preferences = z.object({
   available: z.object({ email: z.boolean(), sms: z.boolean() }).describe('What this server is set up to send'),
 });
 export type Preferences = z.infer<typeof preferences>;
-
-const failedDelivery = z.object({
-  id,
-  channel: z.enum(['email', 'sms']),
-  userId: id.nullable(),
-  attempts: z.int(),
-  error: z.string(),
-  createdAt: timestamp,
-  nextTryAt: timestamp.nullable().describe('Null once it has been given up'),
-});
-export type FailedDelivery = z.infer<typeof failedDelivery>;
 
 export const preferenceRoutes = defineRoutes({
   getPreferences: {
@@ -92,19 +80,5 @@ export const preferenceRoutes = defineRoutes({
     summary: 'Store the push token of one of the caller’s devices',
     access: 'user',
     body: z.object({ token: text(1000).min(1) }),
-  },
-  listFailedDeliveries: {
-    method: 'GET',
-    path: '/deliveries',
-    summary: 'List the email and SMS that could not be sent, newest first',
-    access: ADMINS,
-    query: pageQuery(200),
-    reply: page(failedDelivery),
-  },
-  retryDeliveries: {
-    method: 'POST',
-    path: '/deliveries/retry',
-    summary: 'Try the failed email and SMS again now, unless they are out of date',
-    access: ADMINS,
   },
 });

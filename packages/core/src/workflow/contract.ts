@@ -11,10 +11,10 @@ const documentDetail = z.discriminatedUnion('kind', [claim, travelRequest, advan
 export type DocumentDetail = z.infer<typeof documentDetail>;
 
 const comment = text(2000);
-const seen = z.object({ version: version.optional().describe('The version that the user saw') });
-export const withReason = seen.extend({ comment: comment.min(1) });
+export const seenVersion = z.object({ version: version.optional().describe('The version that the user saw') });
+export const withReason = seenVersion.extend({ comment: comment.min(1) });
 
-const submission = seen.extend({
+const submission = seenVersion.extend({
   approverIds: z
     .array(id)
     .max(MAX_FLOW_STEPS)
@@ -22,17 +22,17 @@ const submission = seen.extend({
     .describe('In order, for a flexible flow. By default those picked for the last round'),
 });
 
-const reassignment = seen.extend({
+const reassignment = seenVersion.extend({
   approverId: id,
   order: z.int().optional().describe('Which step. The next approval by default'),
   comment: comment.optional(),
 });
 export type Reassignment = z.output<typeof reassignment>;
 
-const payment = paymentTerms.extend({ ...seen.shape, ...offsetFields.shape });
+const payment = paymentTerms.extend({ ...seenVersion.shape, ...offsetFields.shape });
 export type PaymentInput = z.output<typeof payment>;
 
-const action = <Body extends z.ZodType>(name: string, summary: string, body: Body) =>
+export const documentAction = <Body extends z.ZodType>(name: string, summary: string, body: Body) =>
   ({
     method: 'POST',
     path: `/documents/:id/${name}`,
@@ -42,8 +42,6 @@ const action = <Body extends z.ZodType>(name: string, summary: string, body: Bod
     body,
     reply: documentDetail,
   }) as const;
-
-export { action as documentAction, seen as seenVersion };
 
 export const workflowRoutes = defineRoutes({
   getDocument: {
@@ -61,16 +59,28 @@ export const workflowRoutes = defineRoutes({
     access: 'member',
     params: byId,
   },
-  submitDocument: action('submit', 'Submit a draft, which starts a round of steps', submission),
-  withdrawDocument: action('withdraw', 'Take a document back before any approver has decided', seen),
-  discardDocument: action('discard', 'Close a draft that was submitted before, and free its expenses', seen),
-  confirmDocument: action('confirm', 'Confirm what someone else filed', seen),
-  objectToDocument: action('object', 'Object to being named, which returns the document to draft', withReason),
-  approveDocument: action('approve', 'Approve the current step', seen.extend({ comment: comment.optional() })),
-  rejectDocument: action('reject', 'Reject the current step, which returns the document to draft', withReason),
-  reassignStep: action('reassign', 'As an admin, give a step that is still open to another member', reassignment),
-  sendBackDocument: action('send-back', 'Return an approved document to draft', withReason),
-  cancelDocument: action('cancel', 'Cancel an approved trip, which closes its unpaid advances', seen),
-  finishDocument: action('finish', 'Mark an approved trip finished', seen),
-  payDocument: action('pay', 'Record the payment and post it to the ledger', payment),
+  submitDocument: documentAction('submit', 'Submit a draft, which starts a round of steps', submission),
+  withdrawDocument: documentAction('withdraw', 'Take a document back before any approver has decided', seenVersion),
+  discardDocument: documentAction(
+    'discard',
+    'Close a draft that was submitted before, and free its expenses',
+    seenVersion,
+  ),
+  confirmDocument: documentAction('confirm', 'Confirm what someone else filed', seenVersion),
+  objectToDocument: documentAction('object', 'Object to being named, which returns the document to draft', withReason),
+  approveDocument: documentAction(
+    'approve',
+    'Approve the current step',
+    seenVersion.extend({ comment: comment.optional() }),
+  ),
+  rejectDocument: documentAction('reject', 'Reject the current step, which returns the document to draft', withReason),
+  reassignStep: documentAction(
+    'reassign',
+    'As an admin, give a step that is still open to another member',
+    reassignment,
+  ),
+  sendBackDocument: documentAction('send-back', 'Return an approved document to draft', withReason),
+  cancelDocument: documentAction('cancel', 'Cancel an approved trip, which closes its unpaid advances', seenVersion),
+  finishDocument: documentAction('finish', 'Mark an approved trip finished', seenVersion),
+  payDocument: documentAction('pay', 'Record the payment and post it to the ledger', payment),
 });

@@ -10,7 +10,7 @@ import {
   type Language,
   type Places,
 } from '@defray/core';
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { attempt, isEqual, uniq } from 'es-toolkit';
 import { Revisions } from '../../companies/revisions';
 import type { Caller } from '../../platform/http/caller';
@@ -112,17 +112,19 @@ const wordsOf = ({ flightNo, from, to, platform, price, currency }: FareValues) 
 
 /** A file replaces the fares of the platforms that it names, so that each agency can send a sheet of its own. */
 @Injectable()
-export class FareImport implements ImportDefinition<FareColumns> {
+export class FareImport implements ImportDefinition<FareColumns>, OnModuleInit {
   readonly kind = 'fares';
   readonly roles = ADMINS;
   readonly columns = FARE_COLUMNS;
 
   constructor(
-    imports: Imports,
+    private readonly imports: Imports,
     private readonly revisions: Revisions,
     private readonly sheet: FareSheet,
-  ) {
-    imports.register(this);
+  ) {}
+
+  onModuleInit() {
+    this.imports.register(this);
   }
 
   examples({ company, today }: Caller, language: Language): FareValues[] {

@@ -16,7 +16,7 @@ type NewEvent = Pick<CompanyEvent, 'subject' | 'subjectId' | 'type'> &
   Partial<Pick<CompanyEvent, 'before' | 'after' | 'detail'>>;
 
 /** A setting before and after a change. A new one has no before. */
-export interface Revision<Value> {
+export interface BeforeAndAfter<Value> {
   before: Value | null;
   after: Value;
 }
@@ -24,7 +24,7 @@ export interface Revision<Value> {
 function eventsOf<Value extends object>(
   subject: EventSubject,
   subjectId: string,
-  { before, after }: Revision<Value>,
+  { before, after }: BeforeAndAfter<Value>,
 ): NewEvent[] {
   if (!before) return [{ subject, subjectId, type: 'created', after }];
   const changed = (Object.keys(after) as (keyof Value)[]).filter((key) => !isEqual(before[key], after[key]));
@@ -56,7 +56,11 @@ export class Events {
     return this.appendAll(author, eventsOf(subject, subjectId, { before, after }));
   }
 
-  recordChanges(author: Author, subject: EventSubject, revisions: readonly Revision<{ id: string }>[]): Promise<void> {
+  recordChanges(
+    author: Author,
+    subject: EventSubject,
+    revisions: readonly BeforeAndAfter<{ id: string }>[],
+  ): Promise<void> {
     return this.appendAll(
       author,
       revisions.flatMap((revision) => eventsOf(subject, revision.after.id, revision)),

@@ -7,7 +7,7 @@ import { readXml, type XmlElement } from '../../platform/xml';
 import type { Findings } from '../findings';
 import { checkPages, tooLargeUnzipped } from '../limits';
 import { readReceipt } from '../receipts/receipt';
-import { rowsOf, textOf } from '../text-rows';
+import { textRowsOf, textOf } from '../text-rows';
 import { ofdFields } from './chinese';
 import { readChinesePrint } from './chinese-print';
 import { readAttachments } from './invoice-xml';
@@ -69,7 +69,7 @@ export function readOfd(bytes: Uint8Array): Findings | undefined {
   const labels = parts(/\/Tpls?\//i)
     .slice(0, 1)
     .flatMap(piecesOf);
-  const rows = pages.flatMap((pieces, index) => rowsOf(index === 0 ? [...labels, ...pieces] : pieces));
+  const rows = pages.flatMap((pieces, index) => textRowsOf(index === 0 ? [...labels, ...pieces] : pieces));
   const tagged = readTags(parts(/\/Tags\//i), new Map(pages.flat().map(({ id, text }) => [id, text])));
   const invoice = { ...readChinesePrint(rows), ...pickBy(tagged, Boolean) };
   return invoice.invoiceNo ? invoice : { ...readReceipt(rows), note: rows.map(textOf).join('\n') };

@@ -3,7 +3,7 @@ import type { Findings } from '../findings';
 import { readChinesePrint } from '../invoices/chinese-print';
 import { readAttachments } from '../invoices/invoice-xml';
 import { checkPages } from '../limits';
-import { rowsOf } from '../text-rows';
+import { textRowsOf } from '../text-rows';
 import { PdfFile } from './pdf-file';
 
 const INVOICE_ATTACHMENT = /^(factur-x|zugferd-invoice|xrechnung)\.xml$/i;
@@ -13,7 +13,7 @@ const MIN_ROWS = 3;
 async function findingsIn(pdf: PdfFile): Promise<Findings> {
   const attached = readAttachments(pdf.attachments(INVOICE_ATTACHMENT)) ?? readAttachments(pdf.attachments(/\.xml$/i));
   if (attached) return attached;
-  const rows = range(pdf.pages).flatMap((page) => rowsOf(pdf.words(page)));
+  const rows = range(pdf.pages).flatMap((page) => textRowsOf(pdf.words(page)));
   const printed = readChinesePrint(rows);
   if (printed.invoiceNo && printed.date && printed.total) return printed;
   const { readPicture } = await import('../photo/read-picture');

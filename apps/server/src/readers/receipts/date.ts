@@ -40,7 +40,7 @@ function dateOnLine(line: string, monthFirst: boolean | undefined) {
 }
 
 /** The date printed most often, counting double beside a label or a time. */
-export function dateIn(lines: string[]): { date: string; isCertain: boolean } | undefined {
+export function printedDateIn(lines: string[]): { date: string; isCertain: boolean } | undefined {
   const monthFirst = isMonthFirst(lines.join('\n'));
   const found = lines.flatMap((line) => {
     const date = OTHER_DAY.test(line) ? null : dateOnLine(line, monthFirst);

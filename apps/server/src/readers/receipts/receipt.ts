@@ -1,6 +1,6 @@
 import type { Findings } from '../findings';
 import { textOf, type Placed } from '../text-rows';
-import { dateIn } from './date';
+import { printedDateIn } from './date';
 import { totalIn } from './total';
 
 const HEAD_ROWS = 8;
@@ -48,7 +48,7 @@ export function readReceipt(rows: Placed[][]): Findings {
   const lines = rows.map(textOf);
   return {
     kind: 'receipt',
-    date: dateIn(lines)?.date,
+    date: printedDateIn(lines)?.date,
     total: totalIn(lines)?.total,
     currency: currencyIn(lines.join('\n')),
     seller: merchantIn(lines),

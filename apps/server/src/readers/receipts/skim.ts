@@ -1,7 +1,7 @@
 import { partition, range } from 'es-toolkit';
 import type { PrintedPage } from '../photo/ocr';
 import { textOf } from '../text-rows';
-import { dateIn } from './date';
+import { printedDateIn } from './date';
 import { totalIn } from './total';
 
 const HEADING_ROWS = 5;
@@ -17,5 +17,5 @@ export async function skim({ isSentence, read, rows }: PrintedPage): Promise<voi
   for (const row of [...others, ...sentences]) if (!totalIn(lines())?.isCertain) await read(row);
   const distance = (row: number) => Math.min(Math.abs(row - USUAL_DATE_ROW), all.length - row + 2);
   for (const row of all.toSorted((one, other) => distance(one) - distance(other)))
-    if (!dateIn(lines())?.isCertain) await read(row);
+    if (!printedDateIn(lines())?.isCertain) await read(row);
 }

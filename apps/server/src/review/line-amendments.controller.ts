@@ -6,46 +6,46 @@ import type { ExpenseLineEntity } from '../lines/expense-line.entity';
 import { Input, Serves, type Call, type Reply } from '../platform/http/call';
 import { refuse } from '../platform/refused';
 import { ReviewService } from './review.service';
-import { SettlingService } from './settling.service';
+import { LineAmendments } from './line-amendments';
 
-type SettlingCall = Pick<Call<'strikeLine'>, 'caller' | 'params' | 'change'> & {
+type AmendmentCall = Pick<Call<'strikeLine'>, 'caller' | 'params' | 'change'> & {
   body: { version?: number; comment?: string };
 };
 
 @Controller()
-export class SettlingController {
+export class LineAmendmentsController {
   constructor(
     private readonly documents: DocumentsService,
     private readonly claims: ClaimsService,
     private readonly review: ReviewService,
-    private readonly settling: SettlingService,
+    private readonly amendments: LineAmendments,
   ) {}
 
   @Serves('supplementLine')
   supplement(@Input() call: Call<'supplementLine'>) {
-    return this.settle('supplement', 'supplemented', call, (line) =>
-      this.settling.supplement(call.caller, line, call.body),
+    return this.amend('supplement', 'supplemented', call, (line) =>
+      this.amendments.supplement(call.caller, line, call.body),
     );
   }
 
   @Serves('lowerLine')
   lower(@Input() call: Call<'lowerLine'>) {
-    return this.settle('lower', 'lowered', call, (line, lines) =>
-      this.settling.lower(call.caller, line, lines, call.body),
+    return this.amend('lower', 'lowered', call, (line, lines) =>
+      this.amendments.lower(call.caller, line, lines, call.body),
     );
   }
 
   @Serves('strikeLine')
   strike(@Input() call: Call<'strikeLine'>) {
-    return this.settle('lower', 'struck', call, (line, lines) =>
-      this.settling.strike(call.caller, line, lines, call.body.comment),
+    return this.amend('lower', 'struck', call, (line, lines) =>
+      this.amendments.strike(call.caller, line, lines, call.body.comment),
     );
   }
 
-  private async settle(
+  private async amend(
     action: Amendment,
     type: TimelineEntry['type'],
-    { caller, params: { id, lineId }, body: { version, comment }, change }: SettlingCall,
+    { caller, params: { id, lineId }, body: { version, comment }, change }: AmendmentCall,
     edit: (line: ExpenseLineEntity, lines: ExpenseLineEntity[]) => Promise<FieldChange[]>,
   ): Reply<'strikeLine'> {
     await change(() =>

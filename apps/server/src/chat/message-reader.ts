@@ -15,7 +15,7 @@ import { ConfidentialCopies } from './confidential-copies';
 import { presentMessage, selectMessages, type MessageRow } from './message-row';
 
 @Injectable()
-export class ReadingService implements OnModuleInit {
+export class MessageReader implements OnModuleInit {
   constructor(
     private readonly db: Database,
     private readonly events: Events,

@@ -42,7 +42,7 @@ function formOf({ sealed, question, text }: Draft): Posted['form'] {
 }
 
 @Injectable()
-export class PostingService {
+export class MessageSender {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,

@@ -25,7 +25,7 @@ function cutOf({ userId }: Caller, line: ExpenseLineEntity, to: string | null, r
 
 /** What the two sides may change about an expense in approval, so that a small matter needs no new round. */
 @Injectable()
-export class SettlingService {
+export class LineAmendments {
   constructor(
     private readonly charts: Charts,
     private readonly files: FilesService,
