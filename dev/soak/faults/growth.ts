@@ -1,10 +1,13 @@
 import { execFileSync } from 'node:child_process';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { approveAll, on, recordExpense, staffedCompany } from '@defray/server/testing';
 import { median, range } from 'es-toolkit';
 import type { Soak } from '../soak';
 import { withCappedServer } from './capped-server';
 
 const MESSAGES_PER_LINE = 10;
+/** Either database notices within a minute that a table has grown. People take longer than that to fill one. */
+const STATISTICS_MS = 65_000;
 
 async function timed(work: () => Promise<unknown>, times = 1) {
   const durations = [];
@@ -25,10 +28,14 @@ export const growth: Soak = {
       const { employee, leader, accountant, cashier } = await staffedCompany(url);
       const typeId = (await employee.listExpenseTypes()).items[0]?.id;
 
-      async function measure(lines: number): Promise<Record<string, number>> {
+      async function record(lines: number) {
         const lineIds: string[] = [];
         for (const line of range(lines))
           lineIds.push((await recordExpense(employee, { typeId, merchant: `Shop ${line} of ${lines}` })).id);
+        return lineIds;
+      }
+
+      async function measure(lineIds: string[]): Promise<Record<string, number>> {
         const claim = await employee.saveClaim();
         const post = () => employee.postMessage(on(claim, { text: 'Is this the hotel?' }));
         const onTheClaim = {
@@ -40,7 +47,7 @@ export const growth: Soak = {
           ),
           'pay, ms': await timed(() => cashier.payDocument(on(claim))),
         };
-        await timed(post, lines * MESSAGES_PER_LINE);
+        await timed(post, lineIds.length * MESSAGES_PER_LINE);
         return {
           ...onTheClaim,
           'post a message, ms': await timed(post, 9),
@@ -49,8 +56,10 @@ export const growth: Soak = {
         };
       }
 
-      await measure(1);
-      const [small, large] = [await measure(Math.ceil(count / 10)), await measure(count)];
+      const [few, many] = [await record(Math.ceil(count / 10)), await record(count)];
+      await sleep(STATISTICS_MS);
+      await measure(await record(1));
+      const [small, large] = [await measure(few), await measure(many)];
       return Object.fromEntries(Object.keys(small).map((name) => [name, `${small[name]} → ${large[name]}`]));
     }),
 };

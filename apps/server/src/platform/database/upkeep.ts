@@ -1,6 +1,6 @@
 import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
-import sql from 'sql-template-tag';
-import { HOUR_MS } from '../clock';
+import sql, { raw } from 'sql-template-tag';
+import { HOUR_MS, MINUTE_MS } from '../clock';
 import { Jobs } from '../jobs/jobs';
 import { Keys, SECRET_FILE } from '../keys';
 import { SETTINGS, type Settings } from '../settings';
@@ -29,6 +29,15 @@ export class Upkeep implements OnModuleInit {
       await this.db.rows(sql`VACUUM ANALYZE`);
       await this.db.rows(sql`CHECKPOINT`);
     });
+    this.jobs.every('analyze', MINUTE_MS, () => this.analyzeGrown());
+  }
+
+  /** A plan that was made for a nearly empty table is kept until the table is analyzed, however slow it has become. */
+  private async analyzeGrown() {
+    const grown = await this.db.rows<{ name: string }>(sql`
+      SELECT oid::regclass::text AS name FROM pg_class
+      WHERE relkind = 'r' AND relnamespace = 'public'::regnamespace AND pg_relation_size(oid) / 8192 > 2 * relpages + 1`);
+    for (const { name } of grown) await this.db.rows(raw(`ANALYZE ${name}`));
   }
 
   /** Under another secret the server would start, and fail only when a cashier opened a bank account. */
