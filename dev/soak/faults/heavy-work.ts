@@ -78,6 +78,8 @@ export const heavyWork: Soak = {
       await measure('read a photo', async () => {
         const params = await upload(admin, photo);
         while ((await admin.getFileReading({ params })).kind === 'pending') await sleep(100);
+        const { kind, reason } = await admin.getFileReading({ params });
+        figures['the photo'] = reason ?? kind;
       });
       return figures;
     }),

@@ -8,7 +8,7 @@ import type { Problem } from '@defray/core';
 const WRITERS = 4;
 const ADVANCE = 1_000_000;
 const RETRY_MS = 100;
-/** A server that has not answered by then has not recovered by itself. */
+/** A server that has not answered a call this long after it started has not recovered by itself. */
 const PATIENCE_MS = 180_000;
 
 /**
@@ -27,8 +27,11 @@ export async function startWriteLoad(address: () => Promise<string>) {
 
   async function answered<Reply>(person: Person, call: (options: CallOptions) => Promise<Reply>): Promise<Reply> {
     const options = { headers: { 'Idempotency-Key': randomUUID() } };
-    for (const deadline = Date.now() + PATIENCE_MS; Date.now() < deadline; await sleep(RETRY_MS)) {
-      person.url = await address();
+    let tried = '';
+    for (let deadline = Date.now() + PATIENCE_MS; Date.now() < deadline; await sleep(RETRY_MS)) {
+      const url = await address();
+      if (url !== tried) deadline = Date.now() + PATIENCE_MS;
+      person.url = tried = url;
       try {
         const reply = await call(options);
         tally('answered');
