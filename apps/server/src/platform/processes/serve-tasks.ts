@@ -25,7 +25,8 @@ export function serveTasks(program: string, load: Load): void {
   if (isMainThread) {
     // Requests come first on a busy machine.
     setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
-    new Worker(new URL(program), { workerData: { maxMb: Number(process.argv[2]), parent: process.ppid } });
+    // The server names itself, since it may have been killed before this line runs.
+    new Worker(new URL(program), { workerData: { maxMb: Number(process.argv[2]), parent: Number(process.argv[3]) } });
     process.on('disconnect', () => process.kill(process.pid, 'SIGKILL'));
     process.on('message', async (request: Request) => process.send?.(await answer(load, request)));
   } else {

@@ -63,7 +63,7 @@ export class TaskProcess<Offered extends Tasks> {
     this.checkOpen();
     const { seconds, memoryMb } = this.limits;
     if (!this.child?.connected)
-      this.child = fork(this.program, [String(memoryMb)], {
+      this.child = fork(this.program, [String(memoryMb), String(process.pid)], {
         serialization: 'advanced',
         execArgv: [],
         stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
