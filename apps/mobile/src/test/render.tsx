@@ -1,4 +1,4 @@
-import { notifyManager, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { UiProvider } from '@/components/ui';
 import { HomeCurrency } from '@/lib/format';
@@ -6,8 +6,6 @@ import { queryClient } from '@/lib/query';
 
 // A module is compiled at its first use, which on a cold cache can fall within a wait.
 configure({ asyncUtilTimeout: 15_000 });
-// Replies arrive by themselves, and not only while a test waits for one.
-notifyManager.setNotifyFunction((notify) => act(notify));
 
 export function Providers({ children }) {
   return (

@@ -1,3 +1,4 @@
+import './timers';
 import '@/lib/i18n';
 
 jest.mock('expo-router', () => require('./fake-router'));

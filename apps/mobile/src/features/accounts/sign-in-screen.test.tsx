@@ -8,7 +8,7 @@ import { MainLayout } from '@/features/shell/main-layout';
 import { setServerAddress } from '@/lib/api';
 import { useSession } from '@/lib/session';
 import { answer, COMPANY, ME, refusal, requests, requestsTo, signInAs } from '@/test/fake-server';
-import { Providers } from '@/test/render';
+import { press, Providers } from '@/test/render';
 import { ResetPasswordScreen } from './reset-password-screen';
 import { SignInScreen, SignUpScreen } from './sign-in-screen';
 
@@ -82,7 +82,6 @@ test('wrong credentials are said, and what was typed stays', async () => {
   expect(screen.getByLabelText('Server address')).toHaveDisplayValue('expenses.example.com');
 });
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 test('an invite link names its server, which is used only once the user has signed out and agreed', async () => {
