@@ -4,7 +4,7 @@ import { createServer } from 'node:http';
 import { dateIn } from '@defray/core';
 import { uniq } from 'es-toolkit';
 import sql from 'sql-template-tag';
-import { afterAll, describe, expect, test, vi } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
 import {
   approveAll,
   foundCompany,
@@ -16,6 +16,7 @@ import {
   staffedCompany,
   submitClaim,
 } from '../../test';
+import { eventually, pushesOf } from '../../test/live';
 import { startMailServer } from '../../test/mail-server';
 import { startServer } from '../../test/server';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../platform/clock';
@@ -45,8 +46,6 @@ const second = DATABASE_URL ? await startServer({ ...settings, DATABASE_URL, DEF
 const servers = uniq([server, second]);
 
 const advance = (ms) => servers.forEach(({ clock }) => clock.advance(ms));
-const eventually = (check) => vi.waitFor(check, { timeout: 15_000 });
-const pushesOf = ({ events }) => events.filter(({ type }) => type === 'push');
 const smsTo = (phone) => sms.sent.filter(({ to }) => to === phone);
 
 async function settle() {
@@ -65,58 +64,6 @@ async function addPhone(person) {
   await person.verifyPhone({ body: { code } });
   return phone;
 }
-
-describe('the event stream', () => {
-  test('tells those who may read a document, on any server, and pushes in their language', async () => {
-    const { company, employee, leader, cashier, admin } = await staffedCompany(server.url);
-    await leader.updatePreferences({ body: { language: 'zh-CN' } });
-    await settle();
-    const [toLeader, toCashier, toAdmin] = await Promise.all(
-      [leader, cashier, admin].map((person) => openStream({ ...person, url: second.url })),
-    );
-
-    const { id } = await submitClaim(employee, { title: 'Trade fair' });
-    const changed = { type: 'changed', companyId: company.id, subject: 'document', id };
-    await eventually(() => expect(toAdmin.events).toEqual([{ type: 'ready' }, changed]));
-    await eventually(() =>
-      expect(pushesOf(toLeader)).toMatchObject([
-        {
-          companyId: company.id,
-          title: 'Lin Wu的单据等待你审批',
-          body: 'Trade fair · ¥100.00',
-          path: `/documents/${id}`,
-        },
-      ]),
-    );
-    expect(toCashier.events).toEqual([{ type: 'ready' }]);
-  });
-
-  test('says no more to a member who was removed, and ends with its session', async () => {
-    const { employee, leader, accountant, admin } = await staffedCompany(server.url);
-    const [toLeader, toAccountant, toAdmin] = await Promise.all(
-      [leader, accountant, admin].map((person) => openStream(person)),
-    );
-    await admin.removeMember({ params: { userId: accountant.id } });
-    await leader.signOut();
-    const { id } = await submitClaim(employee);
-
-    await eventually(() => expect(toAdmin.events).toContainEqual(expect.objectContaining({ id })));
-    await eventually(() => expect(toLeader.isOpen()).toBe(false));
-    expect(JSON.stringify([toLeader.events, toAccountant.events])).not.toContain(id);
-  });
-
-  test.runIf(DATABASE_URL)('closes when its server stops hearing the others, and hears them again', async () => {
-    const { employee, leader } = await staffedCompany(server.url);
-    const cut = await openStream({ ...leader, url: second.url });
-    await server.db.rows(
-      sql`SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND query LIKE 'LISTEN%'`,
-    );
-    await eventually(() => expect(cut.isOpen()).toBe(false));
-    const again = await openStream({ ...leader, url: second.url });
-    await submitClaim(employee);
-    await eventually(() => expect(pushesOf(again)).toHaveLength(1));
-  });
-});
 
 test('a request clears for everyone once anyone has acted', async () => {
   const { employee, leader, accountant, hire } = await staffedCompany(server.url);
