@@ -1,5 +1,5 @@
 export { cachedDocument, linesOf } from './cache-replies';
-export type { AdvanceFields, ClaimFields, Draft, DraftPayee, DraftPeople, States, TripFields } from './kinds';
+export type { AdvanceFields, ClaimFields, DraftPayee, DraftPeople, States, TripFields } from './kinds';
 export { isGone, isOnlyOnDevice, recordsOf, useQueue, useRecords } from './queues';
 export type { QueuedRecord, Records } from './record-store';
 export { useDeviceDrafts } from './use-device-drafts';
