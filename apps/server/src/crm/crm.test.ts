@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
-import { foundCompany, on, opportunity, signUp, startCrm } from '../../test';
+import { foundCompany, opportunity, signUp, startCrm } from '../../test';
 import { dealsFile, earned, salesRows } from '../../test/sales';
 import { startServer } from '../../test/server';
 import { HOUR_MS } from '../platform/clock';

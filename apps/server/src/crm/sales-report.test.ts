@@ -1,4 +1,3 @@
-import sql from 'sql-template-tag';
 import { describe, expect, test } from 'vitest';
 import { approveAll, foundCompany, on, signUp, staffedCompany, submitClaim } from '../../test';
 import { dealsFile, earned, sales, salesRows } from '../../test/sales';

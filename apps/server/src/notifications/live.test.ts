@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { describe, expect, test } from 'vitest';
-import { on, openStream, staffedCompany, submitClaim } from '../../test';
+import { openStream, staffedCompany, submitClaim } from '../../test';
 import { eventually, pushesOf } from '../../test/live';
 import { startServer } from '../../test/server';
 

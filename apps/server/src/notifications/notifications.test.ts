@@ -3,7 +3,6 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { dateIn } from '@defray/core';
 import { uniq } from 'es-toolkit';
-import sql from 'sql-template-tag';
 import { afterAll, describe, expect, test } from 'vitest';
 import {
   approveAll,

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { inputOfLeg } from '@defray/core';
-import sql from 'sql-template-tag';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { draftTrip, legWith, on } from '../../test';
 import { staffedCompany, submitTrip } from '../../test';
