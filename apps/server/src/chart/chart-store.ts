@@ -4,7 +4,7 @@ import Big from 'big.js';
 import sql, { raw } from 'sql-template-tag';
 import { readHomeAmount } from '../companies/home-amount';
 import { Database } from '../platform/database/database';
-import { columnOf, rowsOf } from '../platform/database/rows-of';
+import { columnOf, copiedFrom, rowsOf } from '../platform/database/rows-of';
 import { Events, type BeforeAndAfter } from '../platform/events/events';
 import type { Caller } from '../platform/http/caller';
 import { enforce, onViolation } from '../platform/refused';
@@ -81,10 +81,10 @@ export class ChartStore {
   /** One statement, at whose end the database checks one to one, so that rows can trade subjects or controls. */
   private async upsert(table: string, rows: readonly object[]) {
     if (!rows[0]) return;
-    const columns = Object.keys(rows[0]).map((property) => `"${columnOf(property)}"`);
-    const names = raw(columns.join());
+    const properties = Object.keys(rows[0]);
+    const names = raw(properties.map((property) => `"${columnOf(property)}"`).join());
     await this.db.rows(sql`
       INSERT INTO ${raw(table)} (${names}) SELECT ${names} FROM ${rowsOf(table, rows)}
-      ON CONFLICT (company_id, id) DO UPDATE SET (${names}) = (${raw(columns.map((name) => `excluded.${name}`).join())})`);
+      ON CONFLICT (company_id, id) DO UPDATE SET ${copiedFrom('excluded', properties)}`);
   }
 }

@@ -1,7 +1,7 @@
 import { MAX_CRM_DEALS, type CrmConnection, type CrmFailure, type Refusal } from '@defray/core';
 import { Inject, Injectable } from '@nestjs/common';
 import { uniqBy } from 'es-toolkit';
-import { SourceRefusal } from '../platform/download';
+import { failureCodeOf, SourceRefusal } from '../platform/download';
 import { SETTINGS, type Settings } from '../platform/settings';
 import { Unreadable } from '../platform/unreadable';
 import type { ReadDeal } from './deal';
@@ -23,8 +23,7 @@ function failureOf(error: unknown): CrmFailure {
   if (error instanceof Unreadable) return { cause: 'malformed', detail: error.message };
   if (error instanceof SourceRefusal)
     return { cause: STATUSES.find(([status]) => status.test(error.message))?.[1] ?? 'failed', detail: error.message };
-  // Any other message could hold the key, so only a code such as ECONNREFUSED is passed on.
-  return { cause: 'unreachable', detail: (error as { cause?: { code?: string } }).cause?.code ?? null };
+  return { cause: 'unreachable', detail: failureCodeOf(error) ?? null };
 }
 
 /** The only way to a CRM. */

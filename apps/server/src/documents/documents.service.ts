@@ -1,10 +1,10 @@
 import { mayRead, type DocumentKind, type Thread } from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import { chunk, pick, uniq } from 'es-toolkit';
-import sql, { empty, raw, type Sql } from 'sql-template-tag';
+import sql, { empty, type Sql } from 'sql-template-tag';
 import { Clock } from '../platform/clock';
 import { Database } from '../platform/database/database';
-import { columnOf, rowsOf } from '../platform/database/rows-of';
+import { copiedFrom, rowsOf } from '../platform/database/rows-of';
 import type { Caller } from '../platform/http/caller';
 import { onViolation, refuse } from '../platform/refused';
 import { DocumentEntity, type DocumentChanges } from './document.entity';
@@ -89,7 +89,7 @@ export class DocumentsService {
       pick(Object.assign(document, changes, { version: document.version + 1, updatedAt }), ['id', ...properties]),
     );
     await this.db.rows(sql`
-      UPDATE documents d SET ${raw(properties.map((name) => `${columnOf(name)} = new.${columnOf(name)}`).join())}
+      UPDATE documents d SET ${copiedFrom('new', properties)}
       FROM ${rowsOf('documents', rows)} new
       WHERE d.company_id = ${first.document.companyId} AND d.id = new.id AND d.id = ANY(${rows.map(({ id }) => id)})`);
   }

@@ -12,11 +12,11 @@ import {
 } from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import { groupBy, pick } from 'es-toolkit';
-import sql, { raw } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import { Charts } from '../chart/charts';
 import type { ExpenseTypeEntity } from '../chart/expense-type.entity';
 import { Database } from '../platform/database/database';
-import { columnOf, rowsOf } from '../platform/database/rows-of';
+import { copiedFrom, rowsOf } from '../platform/database/rows-of';
 import type { Caller } from '../platform/http/caller';
 import { RatesService } from '../rates/rates.service';
 import type { ExpenseLineEntity } from './expense-line.entity';
@@ -39,7 +39,7 @@ const WORKED_OUT = [
   ] as const),
   ...(['amount', 'taxAmount', 'currency', 'quantity', 'unit', 'unitRate', 'days', 'customValues'] as const),
 ];
-const SET_WORKED_OUT = raw(WORKED_OUT.map((property) => `${columnOf(property)} = new.${columnOf(property)}`).join());
+const SET_WORKED_OUT = copiedFrom('new', WORKED_OUT);
 
 const allowanceOf = ({ ownerId, typeId }: Spend) => `${ownerId} ${typeId}`;
 

@@ -5,6 +5,9 @@ import { MAX_XML_MB } from './xml';
 /** A source said no. Its message holds neither the address nor a credential, so that admins may see it. */
 export class SourceRefusal extends Error {}
 
+/** A code such as ECONNREFUSED. The error's own message could hold an address or a key. */
+export const failureCodeOf = (error: unknown) => (error as { cause?: { code?: string } } | undefined)?.cause?.code;
+
 /** The reply of a server that the settings name. */
 export async function download(
   url: URL | string,

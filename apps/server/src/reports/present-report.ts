@@ -1,8 +1,8 @@
 import { REPORTS, shiftDate, toDecimal, type Directory, type Minor, type Report, type ReportQuery } from '@defray/core';
 import { groupBy, sumBy } from 'es-toolkit';
 import type { Caller } from '../platform/http/caller';
+import { monthEndOf, monthOf } from './months';
 import type { Labeller } from './report-names';
-import { monthEndOf, monthOf } from './selection';
 import type { Sum } from './share-sums';
 
 type Row = Sum & { against: Minor; depth?: number };

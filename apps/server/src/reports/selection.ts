@@ -3,6 +3,7 @@ import type { Grouping, LinesQuery, ReportLine, ReportQuery } from '@defray/core
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import { columnOf } from '../platform/database/rows-of';
 import type { Caller } from '../platform/http/caller';
+import { monthEndOf } from './months';
 import { departmentsUnder, reachOf } from './reach';
 
 export const ALL_TIME = { from: '1970-01-01', to: '2199-12-31' };
@@ -24,11 +25,6 @@ export interface Selection {
 
 export const columnFor = (grouping: Grouping, { personAs }: ReportQuery) =>
   columnOf(`${grouping === 'person' ? personAs : grouping}Id`);
-
-export const monthOf = (date: string) => `${date.slice(0, 7)}-01`;
-
-export const monthEndOf = (date: string) =>
-  new Date(Date.UTC(Number(date.slice(0, 4)), Number(date.slice(5, 7)), 0)).toISOString().slice(0, 10);
 
 export function spanOf({ from = ALL_TIME.from, to = ALL_TIME.to, by, row }: LinesQuery) {
   if (by !== 'month' || !row) return { from, to };

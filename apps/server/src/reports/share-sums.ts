@@ -3,8 +3,9 @@ import { Injectable } from '@nestjs/common';
 import sql, { empty, raw } from 'sql-template-tag';
 import { Database } from '../platform/database/database';
 import { DIMENSIONS, NO_KEY } from '../shares/monthly-totals';
+import { monthEndOf, monthOf } from './months';
 import { PaidShares } from './paid-shares';
-import { columnFor, monthEndOf, monthOf, sharesIn, type Selection } from './selection';
+import { columnFor, sharesIn, type Selection } from './selection';
 
 /** A part of a row's figures. For a month, `id` is any of its days. */
 export interface Sum {

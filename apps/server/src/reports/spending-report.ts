@@ -1,16 +1,13 @@
 import type { LinesQuery, PageQuery, ReportQuery } from '@defray/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import type { Caller } from '../platform/http/caller';
+import { monthAt, monthNumberOf } from './months';
 import { presentReport } from './present-report';
 import { ReportNames } from './report-names';
 import { ReportsService, type ReportSource } from './reports.service';
 import { selectionOf } from './selection';
 import { ShareLines } from './share-lines';
 import { ShareSums, type Sum } from './share-sums';
-
-const monthNumberOf = (date: string) => Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7)) - 1;
-
-const monthAt = (number: number) => `${Math.floor(number / 12)}-${String((number % 12) + 1).padStart(2, '0')}-01`;
 
 /** The reports that are sums of cost shares. */
 @Injectable()

@@ -5,6 +5,7 @@ import type { DocumentEntity } from '../documents/document.entity';
 import { DocumentsService } from '../documents/documents.service';
 import { Clock, HOUR_MS } from '../platform/clock';
 import { Database } from '../platform/database/database';
+import { copiedFrom } from '../platform/database/rows-of';
 import { Jobs } from '../platform/jobs/jobs';
 import { SharesService, type Share } from '../shares/shares.service';
 
@@ -92,7 +93,7 @@ export class TripShares implements OnModuleInit {
         SELECT ${sumOfChoices(sql`choice #>> '{offer,homePrice}'`)} AS chosen,
           ${sumOfChoices(sql`choice ->> 'aboveLowest'`)} AS above_lowest) fares
       WHERE company_id = ${trip.companyId} AND id = ${trip.id}
-      ON CONFLICT (company_id, id) DO UPDATE SET ${raw(FIGURES.map((name) => `${name} = excluded.${name}`).join())}
+      ON CONFLICT (company_id, id) DO UPDATE SET ${copiedFrom('excluded', FIGURES)}
       RETURNING department_id, project_id, spent`);
   }
 

@@ -4,7 +4,7 @@ import { Inject, Injectable, Logger } from '@nestjs/common';
 import { sumBy } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import { Clock } from '../../platform/clock';
-import { SourceRefusal } from '../../platform/download';
+import { failureCodeOf, SourceRefusal } from '../../platform/download';
 import { SETTINGS, type Settings } from '../../platform/settings';
 import { Unreadable } from '../../platform/unreadable';
 import type { FareRequest, FareSource } from './fare-source';
@@ -86,8 +86,7 @@ export class SourceAnswers {
       if (signal.aborted) return answer('timed_out', null);
       if (error instanceof Unreadable) return answer('malformed', error.message);
       if (error instanceof SourceRefusal) return answer('failed', error.message);
-      // Any other message could hold an address or a key, so admins get only a code such as ECONNREFUSED.
-      const code = (error as { cause?: { code?: string } } | undefined)?.cause?.code;
+      const code = failureCodeOf(error);
       this.logger.warn(`${source.name} failed: ${code ?? String(error)}`);
       return answer('failed', code ? String(code) : null);
     }
