@@ -1,5 +1,5 @@
 import { dateIn, shiftDate } from '@defray/core';
-import { draftTrip, on, recordExpense, staffedCompany } from '@defray/server/testing';
+import { approvedTrip, draftTrip, on, recordExpense, staffedCompany } from '@defray/server/testing';
 import type { Page } from '@playwright/test';
 import { drawReceipt } from '../dev/receipt';
 import { launch, scratchFolder } from '../dev/servers';
@@ -168,4 +168,13 @@ test('a double tap on Choose takes one leg’s fare only', async ({ staff, open 
   await button(page, 'Choose').dblclick({ delay: 80 });
   await expect(button(page, 'Choose')).toBeEnabled();
   await expectShown(page, 'Leg 2 of 2');
+});
+
+test('Claim all links the trip within which the expenses fall', async ({ staff: { employee, leader }, open }) => {
+  const trip = await approvedTrip(employee, [leader]);
+  await recordExpense(employee, { date: trip.start ?? '' });
+  const page = await open(employee);
+  await press(page, 'Claim all');
+  await expectShown(page, `${trip.number}`);
+  expect(await employee.getDocument(on(await submit(page)))).toMatchObject({ travelRequestId: trip.id });
 });

@@ -15,6 +15,14 @@ export function isOutsideTrip(
   return date > trip.end || (date < trip.start && !TICKET_ICONS.includes(type?.icon));
 }
 
+/** The trip during which all of the expenses fall, if there is just one. */
+export function tripCovering(lines: readonly Pick<ExpenseLine, 'date'>[], trips: readonly TripSummary[]) {
+  const covering = trips.filter(
+    ({ start, end }) => start && end && lines.every(({ date }) => date >= start && date <= end),
+  );
+  return lines.length > 0 && covering.length === 1 ? covering[0] : undefined;
+}
+
 /** How far a trip's spending, with a draft's total added, is above its estimate. With no estimate there is no check. */
 export function aboveEstimate(
   { actual, estCost }: Pick<TripSummary, 'actual' | 'estCost'>,

@@ -1,11 +1,11 @@
-import { belongsToTrip, isOnTrip, MAX_CLAIM_LINES } from '@defray/core';
+import { belongsToTrip, isOnTrip, MAX_CLAIM_LINES, tripCovering } from '@defray/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDraftInAddress, useNewDraftId } from '@/features/documents/drafts/draft-gate';
 import { useUsualPayMethod } from '@/features/documents/people/use-usual-pay-method';
 import { useUnfiledLines } from '@/features/lines/use-lines';
-import { useRoute } from '@/lib/query';
+import { useAll, useRoute } from '@/lib/query';
 import { useMe } from '@/lib/session';
 import { ClaimEditor } from './claim-screen';
 import { useClaimDraft } from './use-claim-draft';
@@ -27,21 +27,21 @@ export function NewClaimScreen() {
     traveller ??
     (offered.find(({ ownerId }) => ownerId === me.id) ?? offered[0])?.ownerId ??
     me.id;
+  const lines = offered.filter(({ ownerId }) => ownerId === applicantId).slice(0, MAX_CLAIM_LINES);
+  const trips = useAll('listTravelRequests', { query: { applicantId } }, { enabled: params.lines === 'all' }).data;
+  const claimed = trip ?? tripCovering(lines, trips ?? []);
   const start = {
     title: '',
     applicantId,
-    travelRequestId: trip?.id ?? null,
-    chargeToId: trip && trip.chargeToId !== applicantId ? trip.chargeToId : null,
+    travelRequestId: claimed?.id ?? null,
+    chargeToId: claimed && claimed.chargeToId !== applicantId ? claimed.chargeToId : null,
     payeeId: null,
     payMethod: useUsualPayMethod(applicantId).payMethod,
     payeeAccount: null,
     allocationMode: null,
     allocations: [],
     offsets: [],
-    lineIds: offered
-      .filter(({ ownerId }) => ownerId === applicantId)
-      .slice(0, MAX_CLAIM_LINES)
-      .map((line) => line.id),
+    lineIds: lines.map((line) => line.id),
   };
   const draft = useClaimDraft(id, isNamed ? undefined : start);
   useDraftInAddress(draft);
