@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { readReceipt } from './receipt';
+import { totalIn } from './total';
 
 const read = (print: string) =>
   readReceipt(print.split('|').map((text, y) => [{ text, y, left: 0, right: 1, height: 1 }]));
@@ -44,3 +45,7 @@ test.each([
   ['欢迎光临好又多超市|销售小票', '好又多超市'],
   ['RECEIPT|Tel: 555 0100', undefined],
 ])('the merchant of %s is %s', (print, seller) => expect(read(print).seller).toBe(seller));
+
+test.each(['TOTAL JPY 4200', 'Total KRW: 4,200', 'Total ₩4,200'])('“%s” is read without decimals', (line) => {
+  expect(totalIn(['Dinner', line])?.total).toBe('4200.00');
+});

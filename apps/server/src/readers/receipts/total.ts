@@ -24,8 +24,8 @@ interface Row {
 }
 
 const WITH_CENTS = /(?<!\d[.,/:-]?)(\d{1,3}(?:[,.']\d{3})+|\d{1,7}|) ?[.,] ?(\d\d)(?![\d%]|[./:-]\d| %)/g;
-/** Yuan and yen are often printed whole. */
-const WHOLE = /(?:¥|\p{Script=Han}:?) ?(\d{1,3}(?:,\d{3})+|\d{1,6})(?:\.(\d))? ?元?$/gu;
+/** Yuan, yen and won are often printed whole. */
+const WHOLE = /(?:[¥₩]|(?:JPY|KRW|\p{Script=Han}):?) ?(\d{1,3}(?:,\d{3})+|\d{1,6})(?:\.(\d))? ?元?$/gu;
 
 function amountsIn(line: string) {
   const found = [...line.matchAll(WITH_CENTS)].filter(([, units]) => units || /change|round/i.test(line));
