@@ -21,7 +21,8 @@ export function useNames() {
     /** Those who can take a step: the reader if they are among them, else their role, else their names. */
     takers(userIds: readonly string[], role: Role | null) {
       if (userIds.includes(actor.userId)) return t('documents.you');
-      if (role) return t(`documents.anyOf.${role}`);
+      const isOnlyLeader = role === 'leader' && userIds.length === 1;
+      if (role && !isOnlyLeader) return t(`documents.anyOf.${role}`);
       if (userIds.length <= MOST_NAMES) return format.list(userIds.map(nameOf));
       return t('documents.andOthers', { name: nameOf(userIds[0]), count: userIds.length - 1 });
     },

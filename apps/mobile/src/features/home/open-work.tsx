@@ -12,26 +12,41 @@ const MORE_LINES = 20;
 
 /** Expenses are on the device, so they show even when `home` could not be read. */
 export function OpenWork({ home }: { home: Home | undefined }) {
-  const { t } = useTranslation();
   const { lines, isLoading } = useUnfiledLines();
   const accepted = lines.filter(({ refusal }) => !refusal);
   const documents = home?.inProgress ?? [];
 
-  if (home && !home.setup && !isLoading && lines.length + documents.length === 0) {
-    return (
-      <EmptyState
-        icon="receipt-text"
-        title={t('home.empty')}
-        message={t('home.emptyHint')}
-        action={{ label: t('home.addExpense'), onPress: () => router.push('/expenses/new') }}
-      />
-    );
-  }
+  if (home && !home.setup && !isLoading && lines.length + documents.length === 0) return <NothingOpen home={home} />;
   return (
     <>
       {accepted.length > 0 && <Unclaimed lines={accepted} />}
       {documents.length > 0 && <InProgress documents={documents} />}
     </>
+  );
+}
+
+const DUTIES = [
+  { name: 'toApprove', icon: 'stamp', href: '/inbox' },
+  { name: 'toPay', icon: 'wallet', href: '/cashier' },
+] as const;
+
+/** With nothing of their own under way, the main action is what others wait for. */
+function NothingOpen({ home }: { home: Home }) {
+  const { t } = useTranslation();
+  const duty = DUTIES.find(({ name }) => home[name] > 0);
+  return duty ? (
+    <EmptyState
+      icon={duty.icon}
+      title={t(`home.waits.${duty.name}`, { count: home[duty.name] })}
+      action={{ label: t(`home.open.${duty.name}`), onPress: () => router.navigate(duty.href) }}
+    />
+  ) : (
+    <EmptyState
+      icon="receipt-text"
+      title={t('home.empty')}
+      message={t('home.emptyHint')}
+      action={{ label: t('home.addExpense'), onPress: () => router.push('/expenses/new') }}
+    />
   );
 }
 

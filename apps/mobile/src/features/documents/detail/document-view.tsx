@@ -64,7 +64,7 @@ export function DocumentView({ id, back, ...exits }: DocumentViewProps) {
       // The notice of what changed is at the top, so a new one starts the page from there.
       key={outdated?.version}
       title={data.title || kind}
-      subtitle={data.number ?? kind}
+      subtitle={data.number ? `${kind} · ${data.number}` : kind}
       back={back}
       width="full"
       actions={
