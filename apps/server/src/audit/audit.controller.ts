@@ -25,7 +25,7 @@ export class AuditController {
       SELECT id, at, actor_id, subject, subject_id, type, before, after, ${KNOWN} AS known FROM events e
       WHERE company_id = ${caller.companyId} AND id < ${lastId} AND subject NOT IN ('document', 'thread', 'reminder')
         AND subject = ANY(${topic ? AUDIT_SUBJECTS[topic] : Object.values(AUDIT_SUBJECTS).flat()})
-        AND type NOT IN ('missing', 'overrun') ${actorId ? sql`AND actor_id = ${actorId}` : empty}
+        AND type NOT IN ('missing', 'fed', 'overrun') ${actorId ? sql`AND actor_id = ${actorId}` : empty}
       ORDER BY id DESC LIMIT ${limit + 1}`);
     return pageOf(
       rows.map((row) => ({ ...row, at: row.at.toISOString() })),

@@ -9,6 +9,7 @@ import { HOUR_MS, MINUTE_MS } from '../platform/clock';
 import { Database } from '../platform/database/database';
 import { rowsOf } from '../platform/database/rows-of';
 import { download } from '../platform/download';
+import { Events } from '../platform/events/events';
 import type { CallerCompany } from '../platform/http/caller';
 import { BackgroundLoop } from '../platform/jobs/background-loop';
 import { loadFactory } from '../platform/load-factory';
@@ -40,6 +41,7 @@ export class RateFeed implements OnApplicationBootstrap, OnModuleDestroy {
   constructor(
     @Inject(SETTINGS) private readonly settings: Settings,
     private readonly db: Database,
+    private readonly events: Events,
     private readonly revisions: Revisions,
     private readonly directories: Directories,
     private readonly rates: RatesService,
@@ -79,7 +81,7 @@ export class RateFeed implements OnApplicationBootstrap, OnModuleDestroy {
     });
   }
 
-  /** Repricing leaves no trace of who did it, so any admin serves as the caller. */
+  /** The event only refreshes open screens and is in no log, so any admin serves as the caller. */
   private async reprice(since: string) {
     const companies = await this.db.rows<CallerCompany & { userId: string }>(sql`
       SELECT DISTINCT ON (c.id) c.*, m.user_id FROM companies c
@@ -92,7 +94,9 @@ export class RateFeed implements OnApplicationBootstrap, OnModuleDestroy {
       ) ORDER BY c.id`);
     for (const { userId, ...company } of companies) {
       await this.revisions.hold(company);
-      await this.rates.tellFollowers(await this.directories.callerOf(userId, company), since);
+      const caller = await this.directories.callerOf(userId, company);
+      await this.rates.tellFollowers(caller, since);
+      await this.events.append(caller, { subject: 'rate', subjectId: company.id, type: 'fed' });
     }
   }
 }
