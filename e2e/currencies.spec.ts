@@ -7,7 +7,7 @@ test('acceptance check 4: USD 100 at the stubbed 7.20 shows 720.00 with the rate
   const page = await open(staff.employee, '/expenses/new');
   await fill(page, 'Amount', '100');
   await pick(page, 'CNY', 'USD');
-  await expectShown(page, /¥720\.00 at 7\.20 · rate of \d+ \w{3}/);
+  await expectShown(page, /¥720\.00 at 7\.20 · rate of \d+\s\w{3}/);
   for (const typed of ['1,234.50', '1.234,50', '１２３４．５']) {
     await fill(page, 'Amount', '');
     await fill(page, 'Amount', typed);
