@@ -16,8 +16,8 @@ import type { Settings } from './platform/settings';
 
 export interface AppOptions {
   clock?: Clock;
-  /** Keeps the embedded database in memory instead of the data folder. */
-  inMemory?: boolean;
+  /** Keeps the embedded database in memory instead of the data folder: a new one, or a copy of this image. */
+  inMemory?: boolean | Blob;
   /** The exported web app. Without it, only the API is served. */
   webRoot?: string;
 }

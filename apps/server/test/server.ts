@@ -1,6 +1,8 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { PGlite } from '@electric-sql/pglite';
+import { once } from 'es-toolkit';
 import { afterAll, expect } from 'vitest';
 import { Clock, createApp, listen, readSettings } from '../src';
 import { Database } from '../src/platform/database/database';
@@ -20,6 +22,10 @@ class MovableClock extends Clock {
   }
 }
 
+/** Making a database takes seconds, and copying one does not. This one stays open, so that its compiled code is shared. */
+const original = once(() => PGlite.create());
+const emptyDatabase = once(async () => (await original()).dumpDataDir('none'));
+
 /** A real server for one test file. When the file ends, whatever its tests did must have kept every invariant. */
 export async function startServer(environment: Record<string, string> = {}) {
   const folder = await mkdtemp(join(tmpdir(), 'defray-'));
@@ -32,7 +38,7 @@ export async function startServer(environment: Record<string, string> = {}) {
     ...environment,
   });
   const clock = new MovableClock();
-  const app = await createApp(settings, { clock, inMemory: !database });
+  const app = await createApp(settings, { clock, inMemory: !database && (await emptyDatabase()) });
   const url = await listen(app, settings);
 
   const expectInvariants = async () =>

@@ -14,13 +14,10 @@ const yearOf = ({ today }: Caller, { from, to }: ReportQuery) => Number((from ??
 
 function summed([first, ...others]: readonly BudgetUse[], currency: string): BudgetUse | undefined {
   if (!first) return undefined;
-  const sums = mapValues(pick(first, ['budget', 'opening', 'paid', 'approved', 'pending', 'used']), (_, part) =>
-    sumBy([first, ...others], (use) => toMinor(use[part], currency)),
-  );
-  return {
-    ...standingOf({ ...first, name: '', budget: sums.budget }, sums.used, currency),
-    ...mapValues(sums, (amount) => toDecimal(amount, currency)),
-  };
+  const parts = pick(first, ['budget', 'opening', 'paid', 'approved', 'pending', 'used']);
+  const sums = mapValues(parts, (_, part) => sumBy([first, ...others], (use) => toMinor(use[part], currency)));
+  const amounts = mapValues(sums, (amount) => toDecimal(amount, currency));
+  return { ...standingOf({ ...first, name: '', budget: sums.budget }, sums.used, currency), ...amounts };
 }
 
 @Injectable()

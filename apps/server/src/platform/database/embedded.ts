@@ -7,9 +7,9 @@ import { Outage } from '../outage';
 export type WorkerRequest = Uint8Array | 'reset' | 'close';
 type Thread = Awaited<ReturnType<typeof startThread>>;
 
-async function startThread(folder: string | undefined) {
+async function startThread(folder: string | undefined, image?: Blob) {
   const worker = new Worker(new URL('./embedded-worker.mjs', import.meta.url), {
-    workerData: { folder },
+    workerData: { folder, image },
     execArgv: [],
   });
   const life = new AbortController();
@@ -69,8 +69,8 @@ class WorkerSocket extends Duplex {
  * Starts PostgreSQL in a worker thread, so that a long query stalls no request. With no folder it lives in memory.
  * PostgreSQL stops when it cannot write its log. The next connection then starts it again, and it recovers from that log.
  */
-export async function startEmbedded(folder: string | undefined) {
-  let latest = startThread(folder);
+export async function startEmbedded(folder: string | undefined, image?: Blob) {
+  let latest = startThread(folder, image);
   await latest;
   const restart = () => startThread(folder);
   const running = () =>

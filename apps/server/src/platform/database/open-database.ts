@@ -29,7 +29,7 @@ class SnakeCaseColumns extends DefaultNamingStrategy {
   }
 }
 
-async function connectionTo({ DATABASE_URL, DEFRAY_DATA_DIR }: Settings, inMemory: boolean) {
+async function connectionTo({ DATABASE_URL, DEFRAY_DATA_DIR }: Settings, inMemory: boolean | Blob) {
   if (DATABASE_URL && !inMemory)
     return {
       options: {
@@ -41,7 +41,8 @@ async function connectionTo({ DATABASE_URL, DEFRAY_DATA_DIR }: Settings, inMemor
     };
 
   const unlock = await lockDataFolder(DEFRAY_DATA_DIR);
-  const embedded = await startEmbedded(inMemory ? undefined : join(DEFRAY_DATA_DIR, 'database'));
+  const image = inMemory instanceof Blob ? inMemory : undefined;
+  const embedded = await startEmbedded(inMemory ? undefined : join(DEFRAY_DATA_DIR, 'database'), image);
   return {
     // It has one connection, so the timeout is how long a request may wait for its turn.
     options: {
@@ -57,7 +58,7 @@ async function connectionTo({ DATABASE_URL, DEFRAY_DATA_DIR }: Settings, inMemor
 
 interface Opening extends Partial<Upgrade> {
   entities?: DataSourceOptions['entities'];
-  inMemory?: boolean;
+  inMemory?: boolean | Blob;
 }
 
 export async function openDatabase(
