@@ -5,7 +5,8 @@ import { anonymous, type Person } from '@defray/server/testing';
 import type { BrowserContext, BrowserContextOptions, LaunchOptions, Page, Request } from '@playwright/test';
 
 // The headless shell draws no toolbar, which costs the whole browser a second for each window.
-const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+const HEADLESS_SHELL = 'chromium-headless-shell';
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const QUIET_MS = 400;
 
 export const SIZES = {
@@ -13,10 +14,9 @@ export const SIZES = {
   desktop: { viewport: { width: 1360, height: 860 }, isMobile: false, hasTouch: false },
 } satisfies Record<string, BrowserContextOptions>;
 
-export function launchOptions(): LaunchOptions {
-  const onPath = (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap((folder) => CHROMIUM_NAMES.map((name) => join(folder, name)));
+export function launchOptions({ showsNotifications = false } = {}): LaunchOptions {
+  const names = showsNotifications ? CHROMIUM_NAMES : [HEADLESS_SHELL, ...CHROMIUM_NAMES];
+  const onPath = (process.env.PATH ?? '').split(delimiter).flatMap((folder) => names.map((name) => join(folder, name)));
   const executablePath = process.env.CHROMIUM_PATH || onPath.find(existsSync);
   if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
   return {

@@ -5,6 +5,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { Banner } from './banner';
 import { SectionHeader } from './panel';
 import { rowPosition, type RowPosition } from './row';
+import { ListCell } from './list-cell';
 import { SheetAwareList } from './sheet';
 import { ErrorState, SkeletonRows } from './states';
 import { useColor } from './theme';
@@ -71,6 +72,7 @@ export function List<Item>(props: ListProps<Item>) {
   return (
     <View className="-mx-4 flex-1">
       <SheetAwareList
+        CellRendererComponent={ListCell}
         ref={list}
         data={cells}
         keyExtractor={(cell) => cell.key}
