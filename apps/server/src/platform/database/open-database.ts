@@ -6,6 +6,7 @@ import type { Settings } from '../settings';
 import { StartupError } from '../startup-error';
 import { Database } from './database';
 import { startEmbedded } from './embedded';
+import { HangWatch } from './hang-watch';
 import { migrate, type Upgrade } from './migrate';
 import { MIGRATIONS } from './migrations';
 import { OutageReportingPool } from './outages';
@@ -30,15 +31,18 @@ class SnakeCaseColumns extends DefaultNamingStrategy {
 }
 
 async function connectionTo({ DATABASE_URL, DEFRAY_DATA_DIR }: Settings, inMemory: boolean | Blob) {
-  if (DATABASE_URL && !inMemory)
+  if (DATABASE_URL && !inMemory) {
+    const watch = new HangWatch(DATABASE_URL);
     return {
       options: {
         url: DATABASE_URL,
         connectTimeoutMS: 10_000,
         extra: { idleTimeoutMillis: IDLE_MS, keepAlive: true, keepAliveInitialDelayMillis: 30_000 },
       },
-      stop: undefined,
+      watch,
+      stop: async () => watch.stop(),
     };
+  }
 
   const unlock = await lockDataFolder(DEFRAY_DATA_DIR);
   const image = inMemory instanceof Blob ? inMemory : undefined;
@@ -65,7 +69,7 @@ export async function openDatabase(
   settings: Settings,
   { entities, inMemory = false, schema = MIGRATIONS.length, beforeUpgrade }: Opening,
 ): Promise<Database> {
-  const { options, stop } = await connectionTo(settings, inMemory);
+  const { options, watch, stop } = await connectionTo(settings, inMemory);
   const source = new DataSource({
     type: 'postgres',
     driver: { Pool: OutageReportingPool },
@@ -77,8 +81,11 @@ export async function openDatabase(
     extra: {
       ...options.extra,
       Client: PreparingClient,
-      // Compiling a statement takes half a second, which none of ours wins back.
-      onConnect: (client: pg.ClientBase) => client.query('SET jit = off'),
+      onConnect: (client: PreparingClient) => {
+        watch?.add(client);
+        // Compiling a statement takes half a second, which none of ours wins back.
+        return client.query('SET jit = off');
+      },
     },
   });
   const close = async () => {

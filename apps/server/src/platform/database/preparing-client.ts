@@ -20,6 +20,8 @@ function nameOf(text: string, values: unknown[]) {
 
 /** Prepares what TypeORM sends. For the short statements of a request, planning costs more than running. */
 export class PreparingClient extends pg.Client {
+  /** When the statement that is under way was sent. */
+  askedAt?: number;
   private previous: Promise<unknown> = Promise.resolve();
 
   constructor(config?: pg.ClientConfig) {
@@ -45,8 +47,13 @@ export class PreparingClient extends pg.Client {
 
   /** With a callback, since the promise that `pg` would make keeps each result in memory until a full collection. */
   private send(statement: pg.QueryConfig) {
+    this.askedAt = performance.now();
     return new Promise<pg.QueryResult>((resolve, reject) =>
-      super.query(statement, (error, result) => (error ? reject(error) : resolve(result))),
+      super.query(statement, (error, result) => {
+        this.askedAt = undefined;
+        if (error) reject(error);
+        else resolve(result);
+      }),
     );
   }
 }
