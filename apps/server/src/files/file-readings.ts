@@ -19,6 +19,8 @@ export const READING_LEASE_MS = 2 * MINUTE_MS;
 /** Less than the app waits for a reply. */
 const WAIT_MS = 8000;
 const BATCH_SIZE = 50;
+/** A limit of time or memory may have been hit because the machine was busy. */
+const RETRY_AFTER_MS = [2 * MINUTE_MS, 15 * MINUTE_MS];
 
 /** Runs in a transaction, at least once for each e-invoice. */
 type Follower = (companyId: string, file: StoredFile) => Promise<void>;
@@ -26,6 +28,8 @@ type Follower = (companyId: string, file: StoredFile) => Promise<void>;
 const PENDING = blankReading('pending');
 
 const isPhoto = ({ mimeType }: FileEntity) => mimeType.startsWith('image/');
+
+const hitLimit = ({ reason }: Pick<FileReading, 'reason'>) => reason === 'too_demanding';
 
 const ifUnreadable =
   <Result>(instead: (error: Unreadable) => Result) =>
@@ -68,7 +72,9 @@ export class FileReadings implements OnModuleInit, OnModuleDestroy {
   check(file: FileEntity): void {
     void this.once('check', file, async () => {
       const mayBeInvoice =
-        !isPhoto(file) || (await this.photos.hasInvoiceCode(() => this.bytesOf(file)).catch(ifUnreadable(() => false)));
+        file.reading !== null ||
+        !isPhoto(file) ||
+        (await this.photos.hasInvoiceCode(() => this.bytesOf(file)).catch(ifUnreadable(hitLimit)));
       if (mayBeInvoice) return this.read(file);
       await this.db.manager.update(FileEntity, pick(file, ['companyId', 'id']), { readDueAt: null });
       return PENDING;
@@ -77,7 +83,9 @@ export class FileReadings implements OnModuleInit, OnModuleDestroy {
 
   async of(file: FileEntity): Promise<FileReading> {
     if (file.reading && !file.readDueAt) return file.reading;
-    return Promise.race([this.read(file), delay(WAIT_MS, PENDING, { ref: false })]);
+    const waited = delay(WAIT_MS, PENDING, { ref: false });
+    // Asking does not bring the next try forward, or one busy spell would use them all up.
+    return file.reading?.tries ? waited : Promise.race([this.read(file), waited]);
   }
 
   async page(file: FileEntity, page: number): Promise<Buffer> {
@@ -108,10 +116,21 @@ export class FileReadings implements OnModuleInit, OnModuleDestroy {
 
   private read(file: FileEntity) {
     return this.once('read', file, async () => {
+      if (file.reading && !file.reading.tries) return this.keep(file, file.reading);
       const reader = isPhoto(file) ? this.photos : this.documents;
       const asUnread = ifUnreadable(({ reason }) => blankReading('unread', reason));
-      return this.keep(file, file.reading ?? (await reader.read(() => this.bytesOf(file)).catch(asUnread)));
+      const reading = await reader.read(() => this.bytesOf(file)).catch(asUnread);
+      const tries = (file.reading?.tries ?? 0) + 1;
+      const pauseMs = RETRY_AFTER_MS[tries - 1];
+      return hitLimit(reading) && pauseMs ? this.postpone(file, tries, pauseMs) : this.keep(file, reading);
     });
+  }
+
+  private async postpone({ companyId, id }: FileEntity, tries: number, pauseMs: number) {
+    await this.db.rows(sql`
+      UPDATE files SET reading = ${JSON.stringify({ ...PENDING, tries })}, read_due_at = ${this.clock.after(pauseMs)}
+      WHERE company_id = ${companyId} AND id = ${id} AND (reading IS NULL OR (reading ->> 'tries')::int < ${tries})`);
+    return PENDING;
   }
 
   /**

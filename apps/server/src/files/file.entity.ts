@@ -11,7 +11,8 @@ export class FileEntity extends CompanyRecord {
   @Column('integer') size!: number;
   @Column('uuid') uploadedById!: string;
   @Column('timestamptz') createdAt!: Date;
-  @Column('jsonb', { nullable: true }) reading!: FileReading | null;
+  /** A pending one counts the tries that hit a limit of time or memory. */
+  @Column('jsonb', { nullable: true }) reading!: (FileReading & { tries?: number }) | null;
   /** When to try again, until the reading has reached every record that holds the file. */
   @Column('timestamptz', { nullable: true }) readDueAt!: Date | null;
 }

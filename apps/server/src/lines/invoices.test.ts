@@ -5,10 +5,12 @@ import {
   anonymous,
   digitalPrint,
   digitalXml,
+  foundCompany,
   INVOICE,
   on,
   pdfOf,
   recordExpense,
+  signUp,
   staffedCompany,
   submitClaim,
   ublXml,
@@ -16,7 +18,10 @@ import {
 } from '../../test';
 import { startServer } from '../../test/server';
 import { FileReadings, READING_LEASE_MS } from '../files/file-readings';
+import { MINUTE_MS } from '../platform/clock';
 import { Jobs } from '../platform/jobs/jobs';
+import { Unreadable } from '../platform/unreadable';
+import { ReaderProcess } from '../readers/reader-process';
 
 const server = await startServer();
 const { admin, employee, leader, hire } = await staffedCompany(server.url);
@@ -129,4 +134,27 @@ test('a used number names its claim only to those who may read it, and offers an
 
   const file = digitalXml(invoice({ number: 'A108' }));
   expect(await flagsOf([file], { invoiceNo: 'a108 (City Cabs)' })).toEqual(['shared_invoice_no']);
+});
+
+test.each([
+  [2, { kind: 'e_invoice', total: '424.00' }],
+  [3, { kind: 'unread', reason: 'too_demanding' }],
+])('a file gets three tries: after hitting a limit %i times it is %o', async (times, reading) => {
+  const read = vi.spyOn(ReaderProcess.prototype, 'read');
+  onTestFinished(() => read.mockRestore());
+  for (let time = 0; time < times; time++)
+    read.mockRejectedValueOnce(new Unreadable('Too slow', { reason: 'too_demanding' }));
+  const { id } = await upload((await foundCompany(await signUp(server.url, 'Ada'))).admin, digitalXml(invoice()));
+  const stored = () => expect.poll(() => server.db.row(sql`SELECT * FROM files WHERE id = ${id}`), { timeout: 20_000 });
+
+  for (const [tries, minutes] of [
+    [1, 2],
+    [2, 15],
+  ]) {
+    await stored().toMatchObject({ reading: { kind: 'pending', tries } });
+    server.clock.advance(minutes * MINUTE_MS);
+    await server.app.get(Jobs).runDue();
+  }
+  await stored().toMatchObject({ reading, readDueAt: null });
+  expect(read).toHaveBeenCalledTimes(3);
 });
