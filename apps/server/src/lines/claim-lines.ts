@@ -63,10 +63,10 @@ export class ClaimLines {
     const lines = await this.of(draft);
     for (const line of lines) {
       await this.appraisal.follow(caller, line, types.get(line.typeId ?? ''));
-      if (line.rate === null) Object.assign(line, await this.appraisal.priceOf(caller, line));
       line.subjectId = types.get(line.typeId ?? '')?.subjectId ?? null;
       line.taxDeductible = types.get(line.typeId ?? '')?.taxDeductible ?? false;
     }
+    await this.appraisal.price(caller, lines);
     return { lines, changes: await this.sumUp(caller, draft, lines) };
   }
 

@@ -66,6 +66,16 @@ export class LineAppraisal {
     return priceAt(found, line, company.homeCurrency);
   }
 
+  /** Prices lines from the rate table as it is now. */
+  async price({ company }: Caller, lines: readonly ExpenseLineEntity[]): Promise<void> {
+    const find = this.rates.finder(company.id);
+    for (const line of lines)
+      Object.assign(
+        line,
+        priceAt(await find(line.currency, company.homeCurrency, line.date), line, company.homeCurrency),
+      );
+  }
+
   /** Brings an expense in step with its type as it is now. A quantity that has grown too dear is asked for again. */
   async follow(caller: Caller, line: ExpenseLineEntity, type: ExpenseTypeEntity | undefined): Promise<void> {
     const { homeCurrency } = caller.company;

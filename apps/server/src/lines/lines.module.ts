@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { ChartModule } from '../chart/chart.module';
+import { CompaniesModule } from '../companies/companies.module';
 import { DocumentsModule } from '../documents/documents.module';
 import { FilesModule } from '../files/files.module';
 import { ProjectsModule } from '../projects/projects.module';
@@ -13,7 +14,7 @@ import { LinesService } from './lines.service';
 import { Repricing } from './repricing';
 
 @Module({
-  imports: [ProjectsModule, FilesModule, ChartModule, RatesModule, DocumentsModule],
+  imports: [CompaniesModule, ProjectsModule, FilesModule, ChartModule, RatesModule, DocumentsModule],
   controllers: [LinesController],
   providers: [ClaimLines, LineAccess, LineAppraisal, LineInvoices, LinesService, Repricing],
   exports: [ClaimLines, Repricing],

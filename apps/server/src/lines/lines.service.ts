@@ -16,6 +16,7 @@ import { isEqual, omitBy } from 'es-toolkit';
 import sql, { empty } from 'sql-template-tag';
 import { z } from 'zod';
 import { Charts } from '../chart/charts';
+import { Revisions } from '../companies/revisions';
 import { FilesService } from '../files/files.service';
 import { Clock } from '../platform/clock';
 import { Database } from '../platform/database/database';
@@ -50,6 +51,7 @@ export class LinesService {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
+    private readonly revisions: Revisions,
     private readonly projects: ProjectsService,
     private readonly charts: Charts,
     private readonly files: FilesService,
@@ -89,6 +91,9 @@ export class LinesService {
 
   async save(caller: Caller, id: string, input: LineInput): Promise<string> {
     const { companyId, userId } = caller;
+    // A rate that is being changed cannot see this expense yet, so the two take turns.
+    const mayBeForeign = input.currency ? input.currency !== caller.company.homeCurrency : Boolean(input.version);
+    if (mayBeForeign) await this.revisions.hold(caller.company);
     const { line: before, draft } = await this.access.lock(caller, id);
     const entered = await this.readInput(caller, input, before);
     if (before && isEqual(before, { ...before, ...entered })) return id;

@@ -3,7 +3,6 @@ import { Inject, Injectable, type OnApplicationBootstrap, type OnModuleDestroy }
 import { uniqBy } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import { z } from 'zod';
-import { Revisions } from '../companies/revisions';
 import { Directories } from '../members/directories';
 import { HOUR_MS, MINUTE_MS } from '../platform/clock';
 import { Database } from '../platform/database/database';
@@ -42,7 +41,6 @@ export class RateFeed implements OnApplicationBootstrap, OnModuleDestroy {
     @Inject(SETTINGS) private readonly settings: Settings,
     private readonly db: Database,
     private readonly events: Events,
-    private readonly revisions: Revisions,
     private readonly directories: Directories,
     private readonly rates: RatesService,
   ) {}
@@ -83,6 +81,8 @@ export class RateFeed implements OnApplicationBootstrap, OnModuleDestroy {
 
   /** The event only refreshes open screens and is in no log, so any admin serves as the caller. */
   private async reprice(since: string) {
+    // Waits for the expenses and claims that are being priced at the old rates, which the search would miss.
+    await this.db.rows(sql`SELECT id FROM companies ORDER BY id FOR NO KEY UPDATE`);
     const companies = await this.db.rows<CallerCompany & { userId: string }>(sql`
       SELECT DISTINCT ON (c.id) c.*, m.user_id FROM companies c
       JOIN members m ON m.company_id = c.id AND m.status = 'active' AND 'admin' = ANY(m.roles)
@@ -93,7 +93,6 @@ export class RateFeed implements OnApplicationBootstrap, OnModuleDestroy {
         SELECT FROM deals WHERE company_id = c.id AND closed_on >= ${since} AND currency <> c.home_currency
       ) ORDER BY c.id`);
     for (const { userId, ...company } of companies) {
-      await this.revisions.hold(company);
       const caller = await this.directories.callerOf(userId, company);
       await this.rates.tellFollowers(caller, since);
       await this.events.append(caller, { subject: 'rate', subjectId: company.id, type: 'fed' });

@@ -9,7 +9,7 @@ import {
   type Rate,
 } from '@defray/core';
 import { Injectable } from '@nestjs/common';
-import { compact, uniq } from 'es-toolkit';
+import { compact, memoize, uniq } from 'es-toolkit';
 import sql, { empty, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 import { Revisions } from '../companies/revisions';
@@ -68,9 +68,17 @@ export class RatesService {
     for (const follow of this.followers) await follow(caller, since);
   }
 
-  async find(companyId: string, from: string, to: string, date: string): Promise<Rate | undefined> {
-    const found = pickCurrent(from === to ? [] : await this.knownOn(companyId, date), from, to, date);
-    return found && { from, to, date: found.date, rate: found.rate };
+  find(companyId: string, from: string, to: string, date: string): Promise<Rate | undefined> {
+    return this.finder(companyId)(from, to, date);
+  }
+
+  /** As `find`, for many lookups in a row. It reads each day's rates once. */
+  finder(companyId: string) {
+    const knownOn = memoize((date: string) => this.knownOn(companyId, date));
+    return async (from: string, to: string, date: string): Promise<Rate | undefined> => {
+      const found = pickCurrent(from === to ? [] : await knownOn(date), from, to, date);
+      return found && { from, to, date: found.date, rate: found.rate };
+    };
   }
 
   async current({ companyId, company: { homeCurrency }, today }: Caller): Promise<CurrentRate[]> {

@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { shiftDate } from '@defray/core';
 import { range } from 'es-toolkit';
 import { zipSync } from 'fflate';
+import sql from 'sql-template-tag';
 import { afterAll, describe, expect, test } from 'vitest';
 import {
   approveAll,
@@ -209,5 +210,26 @@ describe('importing rates', () => {
     const { counts, rows } = await (await adminIn()).previewImport({ query, body });
     expect(counts).toMatchObject({ new: 20_000, skipped: 1, error: 0 });
     expect(rows.at(-1)).toMatchObject({ row: 2, problems: [{ code: 'rates_too_old' }] });
+  });
+});
+
+describe('a rate that changes', () => {
+  const dollars = { amount: '10', currency: 'USD', date: DAY };
+
+  test('reaches the expenses that are saved at the same instant', async () => {
+    const admin = await adminIn();
+    for (const rate of ['7.1', '7.2', '7.3', '7.4', '7.5']) {
+      const save = () => range(4).map(() => recordExpense(admin, dollars));
+      await Promise.all([...save(), admin.saveRate({ body: { from: 'USD', date: DAY, rate } }), ...save()]);
+      expect(new Set((await admin.listLines()).items.map((line) => line.rate))).toEqual(new Set([rate]));
+    }
+  });
+
+  test('is the one that submitting freezes, whatever the expense held', async () => {
+    const admin = await adminIn();
+    await admin.saveRate({ body: { from: 'USD', date: DAY, rate: '7.0123' } });
+    const draft = await draftClaim(admin, { payMethod: 'cash', lineIds: [(await recordExpense(admin, dollars)).id] });
+    await server.db.rows(sql`UPDATE rates SET rate = 8 WHERE rate = 7.0123`);
+    expect(await admin.submitDocument(on(draft))).toMatchObject({ amount: '80.00', lines: [{ rate: '8' }] });
   });
 });
