@@ -51,8 +51,6 @@ export const REFUSALS = {
   company_has_members: [422, 'Only a company’s last member can delete it'],
   company_name_differs: [422, 'Type the company’s name as it is shown'],
   currency_fixed: [422, 'The home currency cannot change once anything has been submitted or paid'],
-  currency_has_drafts: [422, 'Expenses or drafts are saved in {{currency}}. Delete them first'],
-  currency_has_amounts: [422, '{{currency}} has other decimal places. Clear the budgets, limits and thresholds first'],
   last_admin: [422, 'The company needs at least one admin'],
   member_unknown: [422, 'This person is not a member of the company'],
   member_left: [422, '{{name}} has left the company'],

@@ -8,7 +8,9 @@ import { DocumentsModule } from '../documents/documents.module';
 import { FilesModule } from '../files/files.module';
 import { FlowsModule } from '../flows/flows.module';
 import { InvitationsModule } from '../invitations/invitations.module';
+import { LinesModule } from '../lines/lines.module';
 import { MembersModule } from '../members/members.module';
+import { RatesModule } from '../rates/rates.module';
 import { StandardsModule } from '../standards/standards.module';
 import { WorkflowModule } from '../workflow/workflow.module';
 import { AdministrationController } from './administration.controller';
@@ -16,6 +18,7 @@ import { AdministrationService } from './administration.service';
 import { Admission } from './admission';
 import { AdmissionController } from './admission.controller';
 import { CompanyExport } from './company-export';
+import { CurrencyChange } from './currency-change';
 import { Departures } from './departures';
 import { Overviews } from './overviews';
 import { StaffImport } from './staff-import';
@@ -33,12 +36,23 @@ import { StaffingController } from './staffing.controller';
     FilesModule,
     FlowsModule,
     InvitationsModule,
+    LinesModule,
     MembersModule,
+    RatesModule,
     StandardsModule,
     WorkflowModule,
   ],
   controllers: [AdministrationController, AdmissionController, StaffingController],
-  providers: [AdministrationService, Admission, CompanyExport, Departures, Overviews, StaffImport, Staffing],
+  providers: [
+    AdministrationService,
+    Admission,
+    CompanyExport,
+    CurrencyChange,
+    Departures,
+    Overviews,
+    StaffImport,
+    Staffing,
+  ],
   exports: [Departures],
 })
 export class AdministrationModule {}

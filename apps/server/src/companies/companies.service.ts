@@ -10,12 +10,12 @@ import type { Call } from '../platform/http/call';
 import type { Caller } from '../platform/http/caller';
 import { refuse } from '../platform/refused';
 import { CompanyEntity } from './company.entity';
-import { checkNewCurrency } from './home-currency';
+import { isCurrencyFixed } from './home-currency';
 import { newInviteCode } from './invite-code';
 import { Revisions } from './revisions';
 
-/** Runs in the transaction that gives a company another home currency. */
-type CurrencyFollower = (company: Caller['company']) => Promise<void>;
+/** Runs in the transaction that gives a company another home currency, which `caller` already has. */
+type CurrencyFollower = (caller: Caller, from: string) => Promise<void>;
 
 const present = (company: CompanyEntity & { roles: Role[] }): Company => ({
   ...pick(company, ['id', 'name', 'homeCurrency', 'timeZone', 'legalName', 'taxId', 'roles']),
@@ -76,8 +76,10 @@ export class CompaniesService {
     if (isEmptyObject(changes)) return company.id;
     await this.revisions.renew(company);
     if (changes.homeCurrency && changes.homeCurrency !== company.homeCurrency) {
-      await checkNewCurrency(this.db, company, changes.homeCurrency);
-      for (const follow of this.currencyFollowers) await follow({ ...company, homeCurrency: changes.homeCurrency });
+      const { fixed } = await this.db.row<{ fixed: boolean }>(sql`SELECT ${isCurrencyFixed(company.id)} AS fixed`);
+      if (fixed) refuse('currency_fixed', { field: 'homeCurrency' });
+      const after = { ...caller, company: { ...company, homeCurrency: changes.homeCurrency } };
+      for (const follow of this.currencyFollowers) await follow(after, company.homeCurrency);
     }
     await this.db.manager.update(CompanyEntity, { id: company.id }, changes);
     await this.events.recordChange(caller, 'company', company.id, company, changes);

@@ -26,7 +26,7 @@ export class DealStore implements OnModuleInit {
     this.rates.addFollower(({ company }, since) =>
       this.reprice(company, sql`closed_on >= ${since} AND currency <> ${company.homeCurrency}`),
     );
-    this.companies.addCurrencyFollower((company) => this.reprice(company, sql`true`));
+    this.companies.addCurrencyFollower(({ company }) => this.reprice(company, sql`true`));
   }
 
   async all(companyId: string, source: DealSource): Promise<Map<string, Deal>> {

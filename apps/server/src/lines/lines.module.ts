@@ -17,6 +17,6 @@ import { Repricing } from './repricing';
   imports: [CompaniesModule, ProjectsModule, FilesModule, ChartModule, RatesModule, DocumentsModule],
   controllers: [LinesController],
   providers: [ClaimLines, LineAccess, LineAppraisal, LineInvoices, LinesService, Repricing],
-  exports: [ClaimLines, Repricing],
+  exports: [ClaimLines, LineAppraisal, Repricing],
 })
 export class LinesModule {}

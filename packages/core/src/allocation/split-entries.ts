@@ -105,3 +105,10 @@ export function switched(total: Minor, entries: Entries, currency: string): Allo
     ? short
     : inPlaces(Math.max(String(Math.abs(total)).length - 1, 4));
 }
+
+/** A split that holds in any currency. While its total is unknown, its amounts are taken to be the whole. */
+export function inRatios(total: Minor, entries: Allocation[], currency: string): Allocation[] {
+  if (isByRatio(entries)) return entries;
+  if (total === 0) return entriesByWeight(entries, sizesOf(total, entries, currency).map(Math.abs));
+  return switched(total, entries, currency).map((entry) => ({ ...entry, amount: '0' }));
+}

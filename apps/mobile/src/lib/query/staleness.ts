@@ -10,7 +10,7 @@ export const ALSO_STALE: Partial<Record<Entity, Entity[]>> = {
   advances: ['documents', 'home', ...MONEY_VIEWS],
   'bank-accounts': ['documents', 'home'],
   claims: DOCUMENT_VIEWS,
-  companies: ['home'],
+  companies: [...DOCUMENT_VIEWS, 'budgets', 'departments', 'expense-types', 'projects', 'rates'],
   crm: ['reports'],
   delegations: DOCUMENT_VIEWS,
   departments: ['budgets', 'members', 'documents', 'reports'],

@@ -50,8 +50,6 @@ export default {
   company_has_members: '只有公司的最后一名成员才能删除公司',
   company_name_differs: '请按显示的内容输入公司名称',
   currency_fixed: '已有单据提交或付款，本位币不能再更改',
-  currency_has_drafts: '已有以 {{currency}} 保存的费用或草稿，请先删除',
-  currency_has_amounts: '{{currency}} 的小数位数不同，请先清空预算、标准和金额门槛',
   last_admin: '公司至少需要一名管理员',
   member_unknown: '此人不是公司成员',
   member_left: '{{name}}已离开公司',
