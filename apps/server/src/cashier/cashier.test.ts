@@ -240,3 +240,11 @@ test('open advances are imported once, without approval or export, and settle li
   expect((await cashier.listAdvances()).total).toBe('1300.50');
   expect((await cashier.reversePayment(on(leaders, because))).status).toBe('closed');
 });
+
+test('a pay run takes up to 1,000 documents', async () => {
+  const { cashier } = await staffedCompany(server.url);
+  const create = (length: number) =>
+    cashier.createPayRun(runOf(...Array.from({ length }, () => ({ id: randomUUID() }))));
+  await expect(create(1001)).rejects.toMatchObject({ code: 'malformed', field: 'items' });
+  await refused(create(1000), 'not_found');
+});

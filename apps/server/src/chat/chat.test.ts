@@ -6,6 +6,7 @@ import sql, { raw } from 'sql-template-tag';
 import { describe, expect, test, vi } from 'vitest';
 import { draftClaim, on, openStream, recordExpense, signIn, staffedCompany, submitClaim } from '../../test';
 import { startServer } from '../../test/server';
+import { MEGABYTE } from '../platform/sizes';
 
 const server = await startServer();
 const staff = await staffedCompany(server.url);
@@ -171,9 +172,15 @@ describe('a confidential message', () => {
       burned: true,
     });
     expect(await server.db.rows(sql`SELECT id FROM files`)).toEqual(files);
+  });
 
-    const huge = Buffer.concat([picture, Buffer.alloc(5 * 2 ** 20)]);
-    await expect(leader.postConfidentialImage({ params: claim, body: huge })).rejects.toMatchObject({ status: 413 });
+  test('an image may have 5 MB, and not a byte more', async () => {
+    const claim = await submitClaim(employee);
+    const post = (size: number) =>
+      leader.postConfidentialImage({ params: claim, body: Buffer.concat([picture], size) });
+    await expect(post(5 * MEGABYTE + 1)).rejects.toMatchObject({ status: 413, code: 'too_large' });
+    const { id } = await post(5 * MEGABYTE);
+    expect((await leader.listMessages(on(claim))).items).toMatchObject([{ id }]);
   });
 
   test('a reader who leaves counts as having read it', async () => {

@@ -244,3 +244,23 @@ test('a link syncs by itself when it is due', async () => {
     expect(await server.db.rows(sql`SELECT id FROM deals WHERE company_id = ${admin.companyId}`)).toHaveLength(deals);
   }
 });
+
+test('a CRM with more than 100,000 deals is refused, and the deals from before stay', async () => {
+  const admin = await newAdmin();
+  const serve = (count: number) => {
+    const deals = range(count).map((id) => ({
+      id,
+      name: 'Gauges',
+      status: 'won',
+      amount: '10',
+      currency: 'CNY',
+      closedOn: '2026-03-04',
+    }));
+    crm.answer = async () => [200, { deals }];
+  };
+  serve(1);
+  await admin.saveCrmLink({ body: { ...espocrm, kind: 'feed' } });
+  serve(100_001);
+  expect((await admin.syncCrm()).link.result).toMatchObject({ cause: 'too_many' });
+  expect((await salesRows(admin, 'person')).map(([, won]) => won)).toEqual(['10.00']);
+});
