@@ -92,7 +92,7 @@ export function EntriesTab() {
         }
         empty={<EmptyState icon="book-open" title={t(`journal.${emptiness}`)} message={t('journal.howEntriesCome')} />}
         error={entries.error ? errorText(entries.error) : undefined}
-        onRefresh={() => Promise.all([entries.refetch(), refetch()])}
+        onRefresh={() => Promise.all([entries.restart(), refetch()])}
         onEndReached={entries.loadMore}
         loadingMore={entries.isFetchingNextPage}
       />

@@ -2,7 +2,7 @@ import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { answer, requestsTo, signInAs } from '@/test/fake-server';
 import { Providers } from '@/test/render';
-import { queryClient, useAll, useChange, useRoute } from '.';
+import { queryClient, useAll, useChange, useListProps, usePages, useRoute } from '.';
 import { cacheStorage } from './cache-storage';
 import { persistOptions } from './persistence';
 
@@ -17,6 +17,22 @@ test('a whole list follows its cursors', async () => {
   );
   const projects = mounted(() => useAll('listProjects').data);
   await waitFor(() => expect(projects.current).toEqual(['a', 'b']));
+});
+
+test('a list grows by large pages, and pulling it down reads only the first', async () => {
+  answer('listDocuments', ({ query: { cursor = '', limit = 'default' } }) => ({
+    items: [String(limit)],
+    nextCursor: `${cursor}x`,
+  }));
+  const list = mounted(() => useListProps(usePages('listDocuments', { query: { box: 'all' } })));
+  for (const length of [1, 2]) {
+    await waitFor(() => expect(list.current.items).toHaveLength(length));
+    act(() => list.current.onEndReached());
+  }
+  await waitFor(() => expect(list.current.items).toEqual(['default', '200', '200']));
+  await act(() => list.current.onRefresh());
+  await waitFor(() => expect(list.current.items).toEqual(['default']));
+  expect(requestsTo('listDocuments')).toHaveLength(4);
 });
 
 test('a change keeps its key until the server answers, then caches the reply and refreshes what is stale', async () => {

@@ -1,11 +1,12 @@
-import type { Page } from '@defray/core';
+import type { Page, PageQuery } from '@defray/core';
 import { keepPreviousData, useInfiniteQuery, useMutation, useQuery, type InfiniteData } from '@tanstack/react-query';
 import { isEqual } from 'es-toolkit';
 import { useRef } from 'react';
 import { isPassing, type ApiError } from '../api';
 import { newId } from '../ids';
 import { useSession } from '../session';
-import { noteChange } from './query-client';
+import { firstPageOf } from './persistence';
+import { noteChange, queryClient } from './query-client';
 import { call, queryKey } from './routes';
 import type { ChangeName, Item, ListName, ReadName, Reply, Request } from './routes';
 
@@ -33,9 +34,9 @@ function readPage<Name extends ListName>(
   name: Name,
   request: { query?: unknown } = {},
   companyId?: string,
-  cursor?: string,
+  page?: Partial<PageQuery>,
 ) {
-  const query = { ...(request.query as object | undefined), cursor };
+  const query = { ...(request.query as object | undefined), ...page };
   return call(name, { ...request, query }, { companyId }) as Promise<Page<Item<Name>>>;
 }
 
@@ -57,7 +58,7 @@ export function useAll<Name extends ListName>(name: Name, ...[request, options]:
       const items: Item<Name>[] = [];
       let cursor: string | undefined;
       do {
-        const page = await readPage(name, request, companyId, cursor);
+        const page = await readPage(name, request, companyId, { cursor });
         items.push(...page.items);
         cursor = page.nextCursor ?? undefined;
       } while (cursor);
@@ -67,14 +68,19 @@ export function useAll<Name extends ListName>(name: Name, ...[request, options]:
   });
 }
 
+/** A list that goes stale reads its pages again one by one, so those after the first are as large as they may be. */
+const LATER_PAGE_ROWS = 200;
+
 const itemsOf = <Row>({ pages }: InfiniteData<Page<Row>>) => pages.flatMap(({ items }) => items);
 
 /** A list that grows as it is scrolled. `data` is the items so far. */
 export function usePages<Name extends ListName>(name: Name, ...[request, options]: ReadArguments<Name>) {
   const companyId = useCompanyId();
+  const key = queryKey(companyId, name, request, 'pages');
   const query = useInfiniteQuery<Page<Item<Name>>, ApiError, Item<Name>[], readonly unknown[], string>({
-    queryKey: queryKey(companyId, name, request, 'pages'),
-    queryFn: ({ pageParam }) => readPage(name, request, companyId, pageParam || undefined),
+    queryKey: key,
+    queryFn: ({ pageParam }) =>
+      readPage(name, request, companyId, pageParam ? { cursor: pageParam, limit: LATER_PAGE_ROWS } : {}),
     initialPageParam: '',
     getNextPageParam: ({ nextCursor }) => nextCursor,
     select: itemsOf,
@@ -83,7 +89,12 @@ export function usePages<Name extends ListName>(name: Name, ...[request, options
   const loadMore = () => {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
   };
-  return { ...query, loadMore };
+  /** For a list that shows its top, where the pages below can load again when they are reached. */
+  const restart = () => {
+    queryClient.setQueryData(key, (data) => data && firstPageOf(data));
+    return query.refetch();
+  };
+  return { ...query, loadMore, restart };
 }
 
 /** A change that waits for the server's answer. It is never queued: offline, it fails with "Connect to continue". */

@@ -17,7 +17,7 @@ function withoutAccountNumbers(_key: string, value: unknown) {
 }
 
 /** A list starts from its top again, so the pages that were scrolled to are not kept. */
-function firstPageOf(data: unknown) {
+export function firstPageOf(data: unknown) {
   const { pages, pageParams } = data as InfiniteData<unknown>;
   return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
 }

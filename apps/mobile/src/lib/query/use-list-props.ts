@@ -4,17 +4,18 @@ type Source<Data> = {
   data?: Data;
   error: unknown;
   refetch: () => unknown;
+  restart?: () => unknown;
   loadMore?: () => void;
   isFetchingNextPage?: boolean;
 };
 
 /** The props of a `List` that shows what `useAll`, `usePages` or `useRoute` loads. */
-export function useListProps<Data>({ data, error, refetch, loadMore, isFetchingNextPage }: Source<Data>) {
+export function useListProps<Data>({ data, error, refetch, restart, loadMore, isFetchingNextPage }: Source<Data>) {
   const errorText = useErrorText();
   return {
     items: data,
     error: error ? errorText(error) : undefined,
-    onRefresh: refetch,
+    onRefresh: restart ?? refetch,
     onEndReached: loadMore,
     loadingMore: isFetchingNextPage,
   };
