@@ -1,6 +1,7 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { api, DOCUMENT_KINDS, REPORT_NAMES } from '@defray/core';
+import { router } from 'expo-router';
 import { act, renderRouter, screen } from 'expo-router/testing-library';
 import { queryClient } from '@/lib/query';
 import { useSession } from '@/lib/session';
@@ -69,4 +70,24 @@ test.each(addresses)('%s shows its content', async (initialUrl) => {
   expect(texts.filter(({ text }) => /undefined|NaN|\{\{|^\w+(\.[a-z]\w+)+$|^This did not load/.test(text))).toEqual([]);
   expect(screen.queryAllByText('There is no page at this address')).toHaveLength(initialUrl === '/+not-found' ? 1 : 0);
   expect(complaints.mock.calls.splice(0)).toEqual([]);
+});
+
+test.each([
+  ['/notifications', ['/notifications', '/']],
+  [`/open?company=${SAMPLE_ID}&next=/notifications`, ['/notifications', '/']],
+  [`/open?company=${SAMPLE_ID}`, ['/']],
+])('going back after a start at %s ends at Home', async (initialUrl, path) => {
+  answerEveryCall();
+  await signInAs({ ...ME, id: SAMPLE_ID }, sampleOf(api.listCompanies.reply).items[0]);
+  const { getPathname } = renderRouter(APP, { initialUrl });
+  await settle();
+  await settle();
+
+  const visited = [getPathname()];
+  while (router.canGoBack() && visited.length < 5) {
+    act(() => router.back());
+    await settle();
+    visited.push(getPathname());
+  }
+  expect(visited).toEqual(path);
 });

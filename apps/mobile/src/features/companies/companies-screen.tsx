@@ -7,6 +7,7 @@ import { Pending } from '@/components/pending';
 import { Badge, Chip, EmptyState, IconTile, Panel, Row, Screen } from '@/components/ui';
 import { WelcomeFrame } from '@/features/accounts/welcome';
 import { useRoleNames } from '@/features/members/use-role-names';
+import { ABOVE_HOME } from '@/features/shell/anchor';
 import { useNextAddress } from '@/features/shell/detour';
 import { useFormat } from '@/lib/format';
 import { useAll } from '@/lib/query';
@@ -23,7 +24,7 @@ export function CompaniesScreen() {
 
   function enter(company: Company) {
     switchCompany(company);
-    router.dismissTo(params.next ?? '/');
+    router.dismissTo(params.next ?? '/', ABOVE_HOME);
   }
 
   if (!user) return <Redirect href={{ pathname: '/sign-in', params }} />;

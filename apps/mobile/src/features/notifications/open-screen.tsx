@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pending } from '@/components/pending';
 import { Screen } from '@/components/ui';
+import { ABOVE_HOME } from '@/features/shell/anchor';
 import { Detour, useNextAddress } from '@/features/shell/detour';
 import { useAll } from '@/lib/query';
 import { switchCompany, useSession } from '@/lib/session';
@@ -22,7 +23,7 @@ function Opening() {
   useEffect(() => {
     if (!company) return;
     switchCompany(company);
-    router.dismissTo(next);
+    router.dismissTo(next, ABOVE_HOME);
   }, [company, next]);
 
   if (data && !company && !isFetching) return <Redirect href="/companies" />;
