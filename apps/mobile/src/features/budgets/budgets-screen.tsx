@@ -7,13 +7,13 @@ import { FormSheet, useSheetForm } from '@/components/form/form-sheet';
 import { IconButton, List, NoMatch, Note, Row, Screen, SearchField } from '@/components/ui';
 import { useTargets } from '@/features/allocation/use-targets';
 import { pathOf, treeOf } from '@/features/departments/department-tree';
-import { useBudget } from '@/features/departments/use-budget';
 import { ImportScreen } from '@/features/imports/import-screen';
 import { RoleGate } from '@/features/settings/role-gate';
 import { useFormat } from '@/lib/format';
 import { useAll, useChange, useListProps } from '@/lib/query';
 import { search } from '@/lib/search';
 import { useCompany } from '@/lib/session';
+import { useOptionalAmount } from '@/lib/use-optional-amount';
 import { LevelBadge } from './budget-panel';
 
 type Holder = Target & { name: string; path?: string; budget: string | null };
@@ -94,7 +94,7 @@ function Budgets() {
 
 function BudgetSheet({ holder, onClose }: { holder: Holder; onClose: () => void }) {
   const { t } = useTranslation();
-  const { schema, currency, input } = useBudget();
+  const { schema, currency, input } = useOptionalAmount();
   const updateDepartment = useChange('updateDepartment');
   const updateProject = useChange('updateProject');
   const params = { id: holder.targetId };

@@ -9,8 +9,8 @@ import { MemberField } from '@/features/members/member-picker';
 import { useDirectory } from '@/features/members/use-directory';
 import { useChange } from '@/lib/query';
 import { toastError } from '@/lib/toast-error';
+import { useOptionalAmount } from '@/lib/use-optional-amount';
 import { pathOf, possibleParents } from './department-tree';
-import { useBudget } from './use-budget';
 
 const fields = api.createDepartment.body
   .pick({ name: true, headUserId: true })
@@ -19,7 +19,7 @@ const fields = api.createDepartment.body
 export function DepartmentSheet({ department, onClose }: { department?: Department; onClose: () => void }) {
   const { t } = useTranslation();
   const { departments } = useDirectory();
-  const budget = useBudget();
+  const budget = useOptionalAmount();
   const create = useChange('createDepartment');
   const update = useChange('updateDepartment');
   const archive = useChange('updateDepartment');

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormSheet, useSheetForm } from '@/components/form/form-sheet';
 import { Panel, RadioRow } from '@/components/ui';
-import { useBudget } from '@/features/departments/use-budget';
 import { BoundMember } from '@/features/members/member-picker';
+import { useOptionalAmount } from '@/lib/use-optional-amount';
 
 const TAKERS = ['leader', 'cost_owners', 'role', 'member'] as const;
 
@@ -20,7 +20,7 @@ type StepSheetProps = {
 
 export function StepSheet({ order, step, onDone, onRemove, onClose }: StepSheetProps) {
   const { t } = useTranslation();
-  const threshold = useBudget();
+  const threshold = useOptionalAmount();
   const schema = z
     .object({ by: z.enum(TAKERS), role: z.enum(STEP_ROLES), userId: z.string(), above: threshold.schema })
     .refine(({ by, userId }) => by !== 'member' || userId !== '', { path: ['userId'], error: 'flows.memberRequired' })

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { FormSheet, useSheetForm } from '@/components/form/form-sheet';
 import { Panel } from '@/components/ui';
 import { useAccounts } from '@/features/crm/use-accounts';
-import { useBudget } from '@/features/departments/use-budget';
 import { useChange } from '@/lib/query';
+import { useOptionalAmount } from '@/lib/use-optional-amount';
 
 export function ProjectSheet({ project, onClose }: { project?: Project; onClose: () => void }) {
   const { t } = useTranslation();
-  const budget = useBudget();
+  const budget = useOptionalAmount();
   const { data: accounts = [], nameOf } = useAccounts();
   const optionOf = (id: string) => ({ value: id, label: nameOf(id) });
   const create = useChange('createProject');

@@ -2,15 +2,15 @@ import type { ExpenseType } from '@defray/core';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormSheet, useSheetForm } from '@/components/form/form-sheet';
-import { useBudget } from '@/features/departments/use-budget';
 import { useFormat } from '@/lib/format';
 import { useChange } from '@/lib/query';
+import { useOptionalAmount } from '@/lib/use-optional-amount';
 import { type Column, LIMITS, limitsIn } from './columns';
 
 export function LimitSheet({ column, type, onClose }: { column: Column; type: ExpenseType; onClose: () => void }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { schema, currency } = useBudget();
+  const { schema, currency } = useOptionalAmount();
   const update = useChange('updateExpenseType');
   const { own, inherited } = limitsIn(column, type);
   const sheet = useSheetForm({

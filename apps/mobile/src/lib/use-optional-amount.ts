@@ -4,8 +4,8 @@ import { useErrorText } from '@/lib/api';
 import { useCompany } from '@/lib/session';
 import { readAmount } from '@/lib/typed-amount';
 
-/** A budget in a form: an amount in the home currency as people type it, or nothing for no budget. */
-export function useBudget() {
+/** A budget, limit or threshold in a form: an amount in the home currency as people type it, or nothing. */
+export function useOptionalAmount() {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const { homeCurrency: currency } = useCompany();
