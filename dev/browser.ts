@@ -1,6 +1,5 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
-import { api } from '@defray/core';
 import { anonymous, type Person } from '@defray/server/testing';
 import type { BrowserContext, BrowserContextOptions, LaunchOptions, Page, Request } from '@playwright/test';
 
@@ -8,6 +7,7 @@ import type { BrowserContext, BrowserContextOptions, LaunchOptions, Page, Reques
 const HEADLESS_SHELL = 'chromium-headless-shell';
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const QUIET_MS = 400;
+const BUSY_LIMIT_MS = 15_000;
 
 export const SIZES = {
   phone: { viewport: { width: 390, height: 844 }, isMobile: true, hasTouch: true },
@@ -57,13 +57,17 @@ export function watchRequests(page: Page, quietMs: number): () => Promise<void> 
   const busy = new Set<Request>();
   let lastAt: number;
   const end = (request: Request) => busy.delete(request) && (lastAt = Date.now());
-  page.on('request', (request) => request.url().endsWith(api.streamEvents.path) || busy.add(request));
-  page.on('requestfinished', end).on('requestfailed', end);
+  page.on('request', (request) => busy.add(request));
+  // The event stream never finishes, nor does a reply whose body nobody reads.
+  page.on('response', (response) => end(response.request())).on('requestfailed', end);
   // A request that a reload cuts off never reports its end.
   page.on('domcontentloaded', () => busy.clear());
   return async () => {
-    lastAt = Date.now();
-    while (busy.size > 0 || Date.now() - lastAt < quietMs) await page.waitForTimeout(50);
+    const deadline = (lastAt = Date.now()) + BUSY_LIMIT_MS;
+    while (busy.size > 0 || Date.now() - lastAt < quietMs) {
+      if (Date.now() > deadline) throw new Error(`The page stays busy: ${[...busy].map((one) => one.url()).join()}`);
+      await page.waitForTimeout(50);
+    }
   };
 }
 

@@ -45,10 +45,7 @@ await fillDemo(FILLED, edition.digest('hex'));
 const folder = scratchFolder();
 cpSync(FILLED, folder, { recursive: true });
 
-const [{ url, stop }, browser] = await Promise.all([
-  launch({ ...STUB_SETTINGS, DEFRAY_DATA_DIR: folder }),
-  chromium.launch(launchOptions()),
-]);
+const { url, stop } = await launch({ ...STUB_SETTINGS, DEFRAY_DATA_DIR: folder });
 
 function report(subject: string, faults: string[]) {
   console.log([`${faults.length > 0 ? 'FAULT' : 'ok   '} ${subject}`, ...faults].join('\n        '));
@@ -96,6 +93,7 @@ for (const setting of settings) {
   }
 }
 
+const browser = await chromium.launch(launchOptions());
 // The lanes share one queue, with the longest sittings first so that they end together.
 const queue = orderBy(sittings, [({ subjects }) => subjects.length], ['desc']).values();
 await Promise.all(
