@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Person } from '@defray/server/testing';
 import type { Browser, Page } from '@playwright/test';
+import { memoize } from 'es-toolkit';
 import { get } from 'es-toolkit/compat';
 import { resources } from '../../apps/mobile/src/translations';
 import { signedInState, watchForErrors, watchRequests } from '../browser';
@@ -25,6 +26,8 @@ export interface Sitting extends Setting {
   tall: boolean;
   subjects: Subject[];
 }
+
+const sessionOf = memoize(signedInState);
 
 const stageOf = (page: Page, language: Sitting['language']): Stage => ({
   page,
@@ -54,14 +57,17 @@ async function openWindow(browser: Browser, sitting: Sitting, findings: Set<stri
     ...(tall && { viewport: { ...WINDOWS[size].viewport, height: TALL } }),
     deviceScaleFactor: size === 'phone' ? 2 : 1,
     locale: LOCALES[language],
-    permissions: ['notifications'],
     reducedMotion: 'reduce',
     serviceWorkers: 'block',
-    storageState: person && (await signedInState(person)),
+    storageState: person && (await sessionOf(person)),
   });
   const callsFail = state === 'error' || state === 'offline';
   await watchForErrors(context, (error) => (callsFail && error.startsWith('Failed to load')) || findings.add(error));
   await arrangeNetwork(context, state);
+  // Headless Chromium says "denied" whatever it was granted.
+  await context.addInitScript(() =>
+    Object.defineProperty(Notification, 'permission', { value: 'granted', configurable: true }),
+  );
   const page = await context.newPage();
   page.setDefaultTimeout(15_000);
   if (text === '200%')
@@ -70,9 +76,15 @@ async function openWindow(browser: Browser, sitting: Sitting, findings: Set<stri
   const stored = () => page.evaluate(() => JSON.stringify(Object.entries(localStorage).sort()));
   let storedAtFirst: string | undefined;
 
-  async function settle() {
-    await page.evaluate(() => new Promise((done) => requestIdleCallback(done, { timeout: 2000 })));
-    await whenQuiet();
+  const whenDrawn = () => page.evaluate(() => new Promise((done) => requestIdleCallback(done, { timeout: 2000 })));
+  const settle = () => whenDrawn().then(whenQuiet);
+
+  async function moveTo(address: string) {
+    await page.evaluate((next) => {
+      history.replaceState(null, '', next);
+      dispatchEvent(new PopStateEvent('popstate'));
+    }, address);
+    await whenDrawn();
   }
 
   return {
@@ -82,11 +94,13 @@ async function openWindow(browser: Browser, sitting: Sitting, findings: Set<stri
     async show(path: string) {
       const address = `${url}/app${path}`;
       if (storedAtFirst === undefined) await page.goto(address);
-      else
-        await page.evaluate((next) => {
-          history.replaceState(null, '', next);
-          dispatchEvent(new PopStateEvent('popstate'));
-        }, address);
+      else {
+        // A screen that is shown twice running would keep what was done to it.
+        if (page.url() === address) await moveTo(`${url}/app/elsewhere`);
+        await moveTo(address);
+        // A form that was left half filled asks whether to discard it.
+        await page.keyboard.press('Escape');
+      }
       await page.getByRole('heading').first().waitFor();
       await settle();
       storedAtFirst ??= await stored();

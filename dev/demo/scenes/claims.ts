@@ -22,6 +22,8 @@ export const claims: Scene = (demo) => {
   demo.at(0, () => demo.spend(employee, taxi(86.5)));
   demo.at(1, () => demo.spend(employee, meal('Old Town Dumplings', 54)));
   demo.at(1, () => demo.spend(employee, inCurrency('USD', course('Online workshop', 100))));
+  demo.at(1, () => demo.spend(accountant, supplies('Voucher binders', 96)));
+  demo.at(2, () => demo.spend(cashier, taxi(31)));
   demo.at(2, () =>
     demo.draft(employee, { title: 'Hangzhou calibration' }, [
       train('Shanghai–Hangzhou', 146),

@@ -14,6 +14,9 @@ export const calendarDate = (moment: Date) => format(moment, 'yyyy-MM-dd');
 
 export const today = () => calendarDate(new Date());
 
+/** Keeps a date or a name on one line, unless it is too long for a narrow one. */
+export const unbroken = (text: string) => (text.length > 18 ? text : text.replaceAll(' ', '\u00a0'));
+
 /** The open company's currency. Amounts in it take the short symbol. */
 export const HomeCurrency = createContext('');
 
@@ -22,9 +25,8 @@ const daysAgo = (iso: string) => differenceInCalendarDays(new Date(), parseISO(i
 const isThisYear = (iso: string) => parseISO(iso).getFullYear() === new Date().getFullYear();
 
 function formatsFor(t: TFunction, language: string, home: string) {
-  // A date never breaks across lines.
   const print = (iso: string, pattern: string) =>
-    format(parseISO(iso), pattern, { locale: language === 'zh-CN' ? zhCN : enUS }).replaceAll(' ', '\u00a0');
+    unbroken(format(parseISO(iso), pattern, { locale: language === 'zh-CN' ? zhCN : enUS }));
   const shortDate = (iso: string) => print(iso, t(isThisYear(iso) ? 'format.dayMonth' : 'format.dayMonthYear'));
   const date = (iso: string) => (isThisYear(iso) ? print(iso, t('format.weekdayDayMonth')) : shortDate(iso));
   const time = (iso: string) => print(iso, 'HH:mm');

@@ -87,7 +87,7 @@ export function Row({ control, ...props }: RowProps) {
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5">
         <View className="flex-1 web:min-w-[min(100%,5.5rem)]" style={TITLE_ROOM}>
           <Slot variant="secondary">{overline}</Slot>
-          <Slot weight="semibold" tone={press.disabled ? 'muted' : 'ink'} numberOfLines={isCramped ? undefined : 2}>
+          <Slot weight="semibold" tone={press.disabled ? 'muted' : 'ink'} numberOfLines={isCramped ? undefined : 3}>
             {title}
           </Slot>
           <Slot variant="secondary" numberOfLines={isCramped ? undefined : 3}>

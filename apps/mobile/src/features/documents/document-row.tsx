@@ -52,7 +52,7 @@ export const DocumentRow = memo(function DocumentRow({ document, purpose = 'foll
       subtitle: (
         <>
           <Facts facts={[compact([tripDays, whose]).join(' · '), filer, whereabouts]} />
-          <View className="flex-row flex-wrap gap-x-2">
+          <View className="flex-row flex-wrap gap-x-4">
             {telling.map((flag) => (
               <Text key={flag} variant="secondary" weight="semibold" tone={toneOfFlag(flag)}>
                 {t(`documents.flags.${flag}`)}

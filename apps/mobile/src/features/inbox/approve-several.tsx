@@ -16,7 +16,9 @@ export function useApproveSeveral(documents: readonly DocumentRow[] = []) {
   const { t } = useTranslation();
   const [seen, setSeen] = useState<DocumentRow[]>();
   const plain = documents
-    .filter(({ status, flags }) => status === 'in_approval' && concernsAmong(flags).length === 0)
+    .filter(
+      ({ status, flags, chat }) => status === 'in_approval' && !chat?.askedById && concernsAmong(flags).length === 0,
+    )
     .slice(0, MOST_AT_ONCE);
   return {
     button: plain.length > 1 && (

@@ -4,7 +4,7 @@ import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, type IconName, IconTile, Row, type RowPosition, Text, type Tone } from '@/components/ui';
 import { useNames } from '@/features/documents/use-names';
-import { HomeCurrency, useFormat } from '@/lib/format';
+import { HomeCurrency, unbroken, useFormat } from '@/lib/format';
 import { useLanguage } from '@/lib/preferences';
 
 type Look = { icon: IconName; tone: Tone };
@@ -55,11 +55,13 @@ export function NotificationRow({ notification, unread, position }: Notification
   const { title, lines, path } = wordNotice(notification, {
     userId: myId,
     language,
-    nameOf,
+    nameOf: (userId) => unbroken(nameOf(userId)),
     currency: use(HomeCurrency),
   });
   // Many notices share their sentence, so it is the document that tells them apart.
-  const [headline, ...details] = notification.document ? [lines[0], title, ...lines.slice(1)] : [title, ...lines];
+  const [headline, ...details] = notification.document
+    ? [lines[0]?.replace(/ · (?!.* · )/, unbroken), title, ...lines.slice(1)]
+    : [title, ...lines];
 
   return (
     <Row
