@@ -103,6 +103,8 @@ async function openWindow(browser: Browser, sitting: Sitting, findings: Set<stri
       }
       await page.getByRole('heading').first().waitFor();
       await settle();
+      const skeleton = page.getByRole('progressbar', { name: stageOf(page, language).t('common.loading') });
+      await skeleton.first().waitFor({ state: 'hidden' });
       storedAtFirst ??= await stored();
     },
     /** Whether the app has kept something, such as a half-filled form, that the next picture would show. */

@@ -15,6 +15,7 @@ export interface Stage {
 export interface Screen {
   /** Signed out if nobody is named. */
   as?: PartName;
+  /** A function for a record of the demo, which an empty company does not have. */
   path: string | ((person: Person) => Promise<string>);
   prepare?: (stage: Stage) => Promise<unknown>;
 }

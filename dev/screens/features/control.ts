@@ -43,7 +43,7 @@ export const control: Screens = {
   },
   'standards-mine': { as: 'leader', path: '/policy', prepare: tab('standards.mine') },
   'policy-sheet': { as: 'admin', path: '/expenses/new', prepare: ({ press, t }) => press(t('policy.short')) },
-  'policy-earlier': { as: 'employee', path: '/policy/1' },
+  'policy-earlier': { as: 'employee', path: async () => '/policy/1' },
   'policy-editor': { as: 'admin', path: '/settings/policy' },
   'policy-versions': { as: 'admin', path: '/settings/policy', prepare: tab('policy.tabs.versions') },
 };

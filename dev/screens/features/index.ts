@@ -18,12 +18,13 @@ import { settings } from './settings';
 import { travelRequests } from './travel-requests';
 
 export const SCREENS: Screens = {
+  // First, so that a route is known by its plainest screen.
+  ...claims,
   ...accounts,
   ...approvals,
   ...chart,
   ...cashier,
   ...chat,
-  ...claims,
   ...control,
   ...crm,
   ...fareSources,

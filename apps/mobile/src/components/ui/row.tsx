@@ -29,6 +29,7 @@ const row = tv({
       last: { frame: 'rounded-b-panel bg-panel' },
       bare: { frame: 'rounded-field' },
     },
+    cramped: { true: { line: 'flex-wrap justify-end', body: 'min-w-[70%]' } },
     afterControl: { true: { body: 'pl-0.5' } },
     selected: { true: { line: 'bg-rule/60' } },
     pressable: { true: { body: 'active:bg-rule web:hover:bg-rule/40' } },
@@ -73,14 +74,15 @@ function Slot({ children, ...style }: TextProps) {
 export function Row({ control, ...props }: RowProps) {
   const { leading, overline, title, subtitle, value, badge, trailing, chevron, selected, position, onPress, ...press } =
     props;
+  // With very large text the words need all the room, and are not cut short.
+  const isCramped = useCramped();
   const { frame, line, body } = row({
     position,
     selected,
+    cramped: isCramped,
     afterControl: Boolean(control),
     pressable: Boolean(onPress) && !press.disabled,
   });
-  // With very large text the words need all the room, and are not cut short.
-  const isCramped = useCramped();
   const content = (
     <>
       {isCramped && isPicture(leading) ? null : leading}

@@ -7,7 +7,9 @@ import { cn } from 'tailwind-variants';
 import { IconButton } from './button';
 import { AboveKeyboard, KeyboardRoom, ScrollArea } from './keyboard';
 import { PageTitle } from './page-title';
+import { FooterRow } from './side-by-side';
 import { Text } from './text';
+import { useCramped } from './theme';
 
 /** Goes back, or to `parent` when a reload or a link left nothing to go back to. */
 export function goBack(parent: Href = '/') {
@@ -82,9 +84,9 @@ export function Screen({
           <View className="border-t border-rule bg-page" style={{ paddingBottom: insets.bottom }}>
             <View
               onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-              className={cn(column, 'flex-row items-center gap-2.5 py-3')}
+              className={cn(column, 'py-3')}
             >
-              {footer}
+              <FooterRow>{footer}</FooterRow>
             </View>
           </View>
         </Pinned>
@@ -96,8 +98,9 @@ export function Screen({
 function Header({ title, subtitle, back, close, actions }: ScreenProps) {
   const { t } = useTranslation();
   const parent = back ?? close;
+  const isCramped = useCramped();
   return (
-    <View className="min-h-17 flex-row items-center gap-1 py-3 wide:pt-5">
+    <View className={cn('min-h-17 flex-row items-center gap-x-1 py-3 wide:pt-5', isCramped && 'flex-wrap justify-end')}>
       {parent !== undefined && (
         <IconButton
           icon={back ? 'chevron-left' : 'x'}
@@ -106,7 +109,7 @@ function Header({ title, subtitle, back, close, actions }: ScreenProps) {
           className="-ml-3"
         />
       )}
-      <View className="flex-1">
+      <View className={cn('flex-1', isCramped && 'min-w-[55%]')}>
         <Text role="heading" aria-level={1} variant="title" numberOfLines={2}>
           {title}
         </Text>

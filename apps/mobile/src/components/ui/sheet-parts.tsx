@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from './button';
+import { FooterRow } from './side-by-side';
 import { Text } from './text';
 
 export type SheetProps = {
@@ -40,5 +41,9 @@ export function SheetHeader({ title, subtitle, actions, onClose }: SheetHeaderPr
 }
 
 export function SheetFooter({ children }: { children: ReactNode }) {
-  return <View className="flex-row items-center gap-2.5 border-t border-rule px-4 py-3">{children}</View>;
+  return (
+    <View className="border-t border-rule px-4 py-3">
+      <FooterRow>{children}</FooterRow>
+    </View>
+  );
 }

@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useCramped } from './theme';
 
@@ -10,4 +10,11 @@ export function SideBySide({ needs, children }: { needs?: number; children: Reac
       {Children.map(children, (child) => (child ? <View className="flex-row">{child}</View> : null))}
     </View>
   );
+}
+
+/** A footer's buttons, which large text puts on a line each. */
+export function FooterRow({ children }: PropsWithChildren) {
+  if (!useCramped()) return <View className="flex-row items-center gap-2.5">{children}</View>;
+  const isFragment = isValidElement<PropsWithChildren>(children) && children.type === Fragment;
+  return <SideBySide>{isFragment ? children.props.children : children}</SideBySide>;
 }

@@ -43,7 +43,7 @@ export function EmptyState({ icon, title, message, action, tone = 'accent' }: Em
         {title}
       </Text>
       {message ? (
-        <Text role={tone === 'danger' ? 'alert' : undefined} tone="muted" className="text-center">
+        <Text role={tone === 'danger' ? 'alert' : undefined} tone="muted" className="max-w-full text-center">
           {message}
         </Text>
       ) : null}

@@ -14,7 +14,7 @@ type DayStripProps = {
   onDate: (date: string) => void;
 };
 
-/** The day and its two neighbours, each with its lowest price. */
+/** The day and its two neighbours, each with its lowest price. Three in a row leave text little room to grow. */
 export function DayStrip({ query, cabin, lowest, onDate }: DayStripProps) {
   const format = useFormat();
   const { money } = useFareText();
@@ -39,10 +39,21 @@ export function DayStrip({ query, cabin, lowest, onDate }: DayStripProps) {
               PRESSABLE,
             )}
           >
-            <Text variant="secondary" tone={selected ? 'page' : 'muted'} className="text-center">
+            <Text
+              variant="secondary"
+              tone={selected ? 'page' : 'muted'}
+              maxFontSizeMultiplier={1.2}
+              className="web:text-[length:min(0.8125rem,4.6vw)]"
+            >
               {format.date(date)}
             </Text>
-            <Text weight="semibold" tabular tone={selected ? 'page' : tone}>
+            <Text
+              weight="semibold"
+              tabular
+              tone={selected ? 'page' : tone}
+              maxFontSizeMultiplier={1.4}
+              className="web:text-[length:min(0.9375rem,6.5vw)]"
+            >
               {price ? money(price) : '–'}
             </Text>
           </Pressable>

@@ -46,7 +46,7 @@ export function PolicyInput({ value, onChange }: { value: string; onChange: (tex
           onChange(text);
         }}
         onSelectionChange={({ nativeEvent }) => void (selection.current = nativeEvent.selection)}
-        className="h-72 grow rounded-field border border-edge p-3 leading-6 focus:border-ink web:resize-none"
+        className="h-72 grow rounded-field border border-edge p-3 leading-[1.5rem] focus:border-ink web:resize-none"
       />
     </>
   );

@@ -2,9 +2,9 @@ import type { ExpenseType } from '@defray/core';
 import { partition } from 'es-toolkit';
 import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio, Platform, Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import { cn } from 'tailwind-variants';
-import { Icon, Text } from '@/components/ui';
+import { Icon, Text, useTextScale } from '@/components/ui';
 import { useTypeText } from '@/features/chart/use-type-text';
 import { type Column, LIMITS, limitsIn } from './columns';
 
@@ -18,10 +18,6 @@ type StandardsTableProps = {
   onWiden: () => void;
 };
 
-// The names stay put while the limits scroll, so each row's height is fixed. On the web it grows with the text by itself.
-const heightOf = (points: number) =>
-  Platform.select({ native: { height: points * Math.max(1, PixelRatio.getFontScale()) } });
-
 const limitKinds = (type: ExpenseType) =>
   LIMITS.filter(([field]) =>
     [type, ...Object.values(type.gradeLimits), ...Object.values(type.personLimits)].some(
@@ -32,18 +28,17 @@ const limitKinds = (type: ExpenseType) =>
 /** The heading row, if it has no type. */
 function Line({ type, children }: { type?: ExpenseType; children?: ReactNode }) {
   const isTall = type && limitKinds(type) > 1;
+  // The names stay put while the limits scroll, so each row's height is fixed.
+  const height = (isTall ? 88 : 52) * Math.max(1, useTextScale());
   return (
-    <View
-      className={cn('flex-row', isTall ? 'h-22' : 'h-13', type && 'border-t border-rule')}
-      style={heightOf(isTall ? 88 : 52)}
-    >
+    <View className={cn('flex-row', type && 'border-t border-rule')} style={{ height }}>
       {children}
     </View>
   );
 }
 
 function Cell({ label, onPress, children }: { label: string; onPress?: () => void; children: ReactNode }) {
-  const look = 'w-24 grow justify-center pl-3 wide:w-36';
+  const look = 'w-[6rem] grow justify-center pl-3 wide:w-[9rem]';
   if (!onPress) return <View className={look}>{children}</View>;
   return (
     <Pressable
@@ -64,7 +59,7 @@ export function StandardsTable({ types, columns, onCell, onGrade, scroller, onWi
   const rows = partition(types, ({ id }) => limitedIds.includes(id)).flat();
   return (
     <View className="flex-row overflow-hidden rounded-panel bg-panel">
-      <View className="w-[29%] max-w-56 border-r border-rule">
+      <View className="w-[29%] max-w-56 min-w-[4.25rem] border-r border-rule">
         <Line>
           <Text variant="secondary" weight="semibold" className="self-center px-3">
             {t('documents.line.type')}

@@ -24,7 +24,7 @@ export function DraftFooter({ caption, amount, fault, isSubmitting, onSubmit }: 
       {fault ? <Banner tone="danger">{fault}</Banner> : null}
       <View className="flex-row items-center gap-2.5">
         <View className="flex-1">
-          <Text variant="secondary" numberOfLines={1}>
+          <Text variant="secondary" numberOfLines={2}>
             {caption}
           </Text>
           <Money amount={amount} variant={amount.length > 9 ? 'large' : 'title'} />
