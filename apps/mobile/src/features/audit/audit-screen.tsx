@@ -74,6 +74,7 @@ function AuditLog() {
       <List
         items={chart && isReady ? entries.data : undefined}
         keyOf={({ id }) => String(id)}
+        tabIndex={0}
         sectionOf={({ at }) => format.day(at)}
         renderItem={(entry, position) => (
           <Row
