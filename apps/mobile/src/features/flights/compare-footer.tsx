@@ -35,7 +35,7 @@ export function CompareFooter({ choice, total, held, onChoose }: CompareFooterPr
         )}
       </View>
       <Button
-        label={t('common.choose')}
+        label={t('compare.choose')}
         disabled={!choice || held}
         onPress={() => choice && onChoose(choice)}
         className="min-w-[34%] wide:min-w-40"

@@ -48,7 +48,7 @@ export function SettleSheet({ leg, choice, onSettle, onClose }: SettleSheetProps
       {...sheet}
       title={t(choice ? 'compare.reason.title' : 'compare.estimate.enter')}
       subtitle={choice ? undefined : t('compare.estimate.intro')}
-      submit={choice ? { label: t('common.choose') } : undefined}
+      submit={choice ? { label: t('compare.choose') } : undefined}
       other={
         !choice && (leg.choice ?? leg.estimate) ? { label: t('compare.estimate.none'), onPress: clear } : undefined
       }
