@@ -28,7 +28,9 @@ export function Panel({ children, padded, className, ...props }: PanelProps) {
 /** Its negative margins take back a screen's gaps, so that the action keeps a full-size target. */
 export function SectionHeader({ title, action, className }: { title: string; action?: Action; className?: string }) {
   return (
-    <View className={cn('-mt-1.5 -mb-3 min-h-11 flex-row flex-wrap items-center gap-x-3 px-0.5', className)}>
+    <View
+      className={cn('-mt-1.5 -mb-3 min-h-11 flex-row flex-wrap content-center items-center gap-x-3 px-0.5', className)}
+    >
       <Text role="heading" aria-level={2} variant="secondary" weight="semibold" className="shrink grow basis-[7rem]">
         {title}
       </Text>

@@ -100,7 +100,12 @@ function Header({ title, subtitle, back, close, actions }: ScreenProps) {
   const parent = back ?? close;
   const isCramped = useCramped();
   return (
-    <View className={cn('min-h-17 flex-row items-center gap-x-1 py-3 wide:pt-5', isCramped && 'flex-wrap justify-end')}>
+    <View
+      className={cn(
+        'min-h-17 flex-row items-center gap-x-1 py-3 wide:pt-5',
+        isCramped && 'flex-wrap content-center justify-end',
+      )}
+    >
       {parent !== undefined && (
         <IconButton
           icon={back ? 'chevron-left' : 'x'}

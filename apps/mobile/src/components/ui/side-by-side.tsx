@@ -7,7 +7,9 @@ export function SideBySide({ needs, children }: { needs?: number; children: Reac
   if (!useCramped(needs)) return <View className="flex-row gap-2.5">{children}</View>;
   return (
     <View className="gap-3">
-      {Children.map(children, (child) => (child ? <View className="flex-row">{child}</View> : null))}
+      {Children.map(children, (child) =>
+        child ? <View className="flex-row items-center gap-2.5">{child}</View> : null,
+      )}
     </View>
   );
 }
