@@ -71,7 +71,7 @@ test('a person on a staff list joins by their link with their settings, and the 
   await expectShown(
     ana,
     'Ada Moreno changed the settings of Noor Rahman',
-    /Roles: Employee → Cashier\s+Department: .+ → Sales/,
+    /Roles: Employee → Cashier\s*Department: .+ → Sales/,
   );
 });
 

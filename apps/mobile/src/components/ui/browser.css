@@ -49,3 +49,9 @@ input::-webkit-calendar-picker-indicator {
 .font-bold {
   font-weight: 700;
 }
+
+/* A covered screen keeps its size. A list of rows without height would draw them all, and fetch every page. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

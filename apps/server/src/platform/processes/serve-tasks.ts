@@ -27,7 +27,7 @@ export function serveTasks(program: string, load: Load): void {
     setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
     // The server names itself, since it may have been killed before this line runs.
     new Worker(new URL(program), { workerData: { maxMb: Number(process.argv[2]), parent: Number(process.argv[3]) } });
-    process.on('disconnect', () => process.kill(process.pid, 'SIGKILL'));
+    for (const lost of ['disconnect', 'error']) process.on(lost, () => process.kill(process.pid, 'SIGKILL'));
     process.on('message', async (request: Request) => process.send?.(await answer(load, request)));
   } else {
     // A thread of its own keeps watch, since the main one may be deep in a file that never ends.
