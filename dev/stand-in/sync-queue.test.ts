@@ -32,6 +32,7 @@ vi.mock('react-native-mmkv', () => {
 });
 vi.mock('../../apps/mobile/src/lib/session/secrets', () => import('../../apps/mobile/src/lib/session/secrets.web'));
 vi.mock('react-native', () => ({ Platform: { OS: 'android' } }));
+vi.mock('expo-constants', () => ({ default: {} }));
 vi.mock('expo-crypto', () => ({ getRandomValues: (bytes) => randomFillSync(bytes) }));
 vi.mock('@react-native-community/netinfo', () => ({ default: {} }));
 

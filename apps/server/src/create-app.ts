@@ -11,6 +11,7 @@ import { openDatabase } from './platform/database/open-database';
 import { readBodiesAsBytes, screenBodies } from './platform/http/bodies';
 import { logOptions, nestLoggerOver, sendRequestIds } from './platform/http/logging';
 import { sendSecurityHeaders, serveWebApp } from './platform/http/web-app';
+import { sendProblem } from './platform/http/problem.filter';
 import { PlatformModule } from './platform/platform.module';
 import type { Settings } from './platform/settings';
 
@@ -30,6 +31,7 @@ export async function createApp(
   const adapter = new FastifyAdapter({
     ...logOptions(settings),
     trustProxy: settings.DEFRAY_TRUST_PROXY,
+    frameworkErrors: sendProblem,
     skipMiddie: true,
     forceCloseConnections: 'idle',
   });

@@ -33,26 +33,30 @@ const LOGGED_AS: Partial<Record<Refusal['code'], 'warn' | 'info'>> = {
   not_allowed: 'info',
 };
 
+/** Also for an address that the router cannot read, which never reaches Nest. */
+export function sendProblem(error: Error, request: GuardedRequest, reply: FastifyReply): void {
+  const refusal = refusalFor(error, request);
+  const level = LOGGED_AS[refusal.code];
+  if (level)
+    request.log[level](
+      { code: refusal.code, address: request.ip, userId: request.caller?.userId },
+      `${request.method} ${request.routeOptions.url}`,
+    );
+  const [status] = REFUSALS[refusal.code];
+  const problem: Problem = {
+    type: 'about:blank',
+    title: STATUS_CODES[status] ?? '',
+    status,
+    detail: describeRefusal(refusal),
+    ...refusal,
+  };
+  reply.status(status).type('application/problem+json').send(problem);
+}
+
 @Catch()
 export class ProblemFilter implements ExceptionFilter {
   catch(error: Error, host: ArgumentsHost) {
     const http = host.switchToHttp();
-    const request = http.getRequest<GuardedRequest>();
-    const refusal = refusalFor(error, request);
-    const level = LOGGED_AS[refusal.code];
-    if (level)
-      request.log[level](
-        { code: refusal.code, address: request.ip, userId: request.caller?.userId },
-        `${request.method} ${request.routeOptions.url}`,
-      );
-    const [status] = REFUSALS[refusal.code];
-    const problem: Problem = {
-      type: 'about:blank',
-      title: STATUS_CODES[status] ?? '',
-      status,
-      detail: describeRefusal(refusal),
-      ...refusal,
-    };
-    http.getResponse<FastifyReply>().status(status).type('application/problem+json').send(problem);
+    sendProblem(error, http.getRequest(), http.getResponse());
   }
 }

@@ -1,26 +1,15 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { existsSync, writeFileSync } from 'node:fs';
-import { createServer, type AddressInfo } from 'node:net';
+import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { signUp } from '@defray/server/testing';
-import { launch, scratchFolder } from '../dev/servers';
-import { expect, test } from './support/test';
+import { freePort, launch, scratchFolder } from '../../dev/servers';
+import { expect, test } from '../support/test';
 
 const FAKE_CENTRE = '/usr/lib/kannel/test/fakesmsc';
 const children: ChildProcess[] = [];
 
-test.skip(!existsSync(FAKE_CENTRE) && !process.env.CI, 'Needs Debian’s kannel and kannel-extras');
 test.afterEach(() => children.splice(0).forEach((child) => child.kill('SIGKILL')));
-
-async function freePort() {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  server.close();
-  return port;
-}
 
 /** Starts a program and waits for a line of its log. Gives a way to read the log. */
 async function start(program: string, words: string[], isReady: RegExp) {
