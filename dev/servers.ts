@@ -20,6 +20,8 @@ export const ISOLATED: Environment = {
   DEFRAY_S3_URL: '',
   DEFRAY_BACKUP_DIR: '',
   DEFRAY_BACKUPS_KEPT: '0',
+  // Playwright sets this, and Node warns if the shell has NO_COLOR.
+  FORCE_COLOR: undefined,
   SMTP_URL: '',
   DEFRAY_SMS_URL: '',
 };

@@ -49,7 +49,8 @@ test('a phone signs in at the address typed, and returns to the link that was op
 
   fireEvent.press(await screen.findByText(COMPANY.name));
   await screen.findByText('The document');
-  expect(screen).toHavePathnameWithParams('/documents/42?from=mail');
+  // The router adds `initial` when it puts Home underneath.
+  expect(screen).toHavePathnameWithParams('/documents/42?from=mail&initial=false');
   const [{ body }, { baseURL }] = signIn.mock.lastCall;
   expect([baseURL, body.email]).toEqual(['https://expenses.example.com', 'lin@example.com']);
 });
