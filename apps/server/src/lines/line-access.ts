@@ -1,6 +1,6 @@
 import { mayHandleLine, mayRead, refusalOfAction } from '@defray/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import sql, { empty } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import { DocumentsService } from '../documents/documents.service';
 import { FilesService } from '../files/files.service';
 import { holdsFile } from '../files/stored-file';
@@ -36,23 +36,18 @@ export class LineAccess implements OnModuleInit {
 
   /** Locks an expense that the caller may change, after the draft that it is on. Neither, if the id is new. */
   async lock(caller: Caller, id: string) {
-    const seen = await this.find(caller, id);
-    if (!seen) return {};
-    const draft = seen.claimId ? await this.documents.find(caller.companyId, seen.claimId, { lock: true }) : undefined;
-    const line = await this.find(caller, id, sql`FOR NO KEY UPDATE`);
+    const fromLine = sql`FROM expense_lines WHERE company_id = ${caller.companyId} AND id = ${id}`;
+    const [unlocked] = await this.db.rows<Pick<ExpenseLineEntity, 'claimId'>>(sql`SELECT claim_id ${fromLine}`);
+    if (!unlocked) return {};
+    const { claimId } = unlocked;
+    const draft = claimId ? await this.documents.find(caller.companyId, claimId, { lock: true }) : undefined;
+    const [line] = await this.db.rows<ExpenseLineEntity>(sql`SELECT * ${fromLine} FOR NO KEY UPDATE`);
 
     if (!line || !(await this.mayRead(caller, line))) refuse('not_found');
-    if (line.claimId !== seen.claimId) refuse('stale_version');
+    if (line.claimId !== claimId) refuse('stale_version');
     if (draft && draft.status !== 'draft') refuse('line_locked');
     if (draft && !mayHandleLine(caller, line) && refusalOfAction('edit', caller, draft)) refuse('not_allowed');
     return { line, draft };
-  }
-
-  private async find({ companyId }: Caller, id: string, lock = empty) {
-    const [line] = await this.db.rows<ExpenseLineEntity>(
-      sql`SELECT * FROM expense_lines WHERE company_id = ${companyId} AND id = ${id} ${lock}`,
-    );
-    return line;
   }
 
   private async mayRead(caller: Caller, line: ExpenseLineEntity) {

@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { truncate } from 'es-toolkit/compat';
 import sql from 'sql-template-tag';
 import { Database } from '../platform/database/database';
+import { equalsAny } from '../platform/database/equals-any';
 import { Mailer } from '../platform/mail/mailer';
 import { SmsSender } from '../platform/sms/sms-sender';
 import type { Announcement, Reader } from './told';
@@ -37,7 +38,7 @@ export class Outreach {
 
   contactsOf(userIds: readonly string[]): Promise<Contact[]> {
     return this.db.rows(
-      sql`SELECT id AS user_id, language, topics, email, phone FROM users WHERE id = ANY(${userIds})`,
+      sql`SELECT id AS user_id, language, topics, email, phone FROM users WHERE ${equalsAny(sql`id`, userIds)}`,
     );
   }
 

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { GROUPING_WORDS, NO_ROW, PERSON_ROLES, PERSON_WORDS, REPORTS, reportText, STAGE_WORDS } from '@defray/core';
 import type { Language, LinesQuery, ReportLine, ReportText } from '@defray/core';
 import { Injectable } from '@nestjs/common';
@@ -111,7 +112,8 @@ export class ReportFiles {
         yield tableOf(columns, page.items).rows;
       }
     }
-    return { ...tableOf(columns, first.items), moreRows: moreRows(), notes };
+    // The stream reads ahead, so the next page is queried while the current one is serialized.
+    return { ...tableOf(columns, first.items), moreRows: Readable.from(moreRows()), notes };
   }
 
   private async describe(caller: Caller, query: Query) {

@@ -89,7 +89,9 @@ export class ShareLines {
       if (onDay !== 0) dates.push(date);
       if (date !== lastDay) found += onDay ?? 0;
     }
-    return sql`AND paid_on = ANY(${dates})`;
+    if (dates.length === 0) return sql`AND false`;
+    // An ordered index scan applies ANY only as a filter, so without BETWEEN it would read every earlier day.
+    return sql`AND paid_on BETWEEN ${dates.at(-1)} AND ${dates[0]} AND paid_on = ANY(${dates})`;
   }
 
   private read({ measure }: Selection, shares: Sql, day: Sql, count: number) {

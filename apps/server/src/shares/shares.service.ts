@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { groupBy, invariant } from 'es-toolkit';
 import sql, { raw, type Sql } from 'sql-template-tag';
 import { Database } from '../platform/database/database';
+import { equalsAny } from '../platform/database/equals-any';
 import { rowsOf } from '../platform/database/rows-of';
 import { monthlyTotalsOf, TOTALS_KEY } from './monthly-totals';
 
@@ -97,7 +98,8 @@ export class SharesService {
   private write(companyId: string, recordIds: readonly string[], shares: Sql) {
     return this.db.rows<Share & { recordId: string }>(sql`
       WITH removed AS (
-        DELETE FROM cost_shares WHERE company_id = ${companyId} AND record_id = ANY(${recordIds}) AND stage <> 'paid'
+        DELETE FROM cost_shares
+        WHERE company_id = ${companyId} AND ${equalsAny(sql`record_id`, recordIds)} AND stage <> 'paid'
         RETURNING *
       ), added AS (
         INSERT INTO cost_shares (company_id, record_id, stage, paid_on, ${SHARE_COLUMNS})

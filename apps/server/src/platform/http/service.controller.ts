@@ -1,4 +1,4 @@
-import { Controller } from '@nestjs/common';
+import { Controller, StreamableFile } from '@nestjs/common';
 import { once } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import { Database } from '../database/database';
@@ -8,7 +8,8 @@ import { describeApi } from './open-api';
 
 @Controller()
 export class ServiceController {
-  private readonly description = once(describeApi);
+  /** The route is public, and serializing the description blocks the event loop for tens of milliseconds. */
+  private readonly serializeDescription = once(() => Buffer.from(JSON.stringify(describeApi())));
 
   constructor(private readonly db: Database) {}
 
@@ -19,7 +20,7 @@ export class ServiceController {
   }
 
   @Serves('getOpenApi')
-  async openApi(): Reply<'getOpenApi'> {
-    return this.description();
+  getOpenApi(): StreamableFile {
+    return new StreamableFile(this.serializeDescription(), { type: 'application/json; charset=utf-8' });
   }
 }
