@@ -73,7 +73,7 @@ type ClaimLineProps = {
   onTakeOff: (line: DeviceLine) => void;
 };
 
-// Each letter that is typed in the claim makes its expenses anew, and there may be hundreds.
+// Every keystroke re-renders the form, which may have hundreds of rows. Unsynced lines and remarks are new objects each time.
 const ClaimLine = memo(function ClaimLine({ line, remark, applicantId, onOpen, onTakeOff }: ClaimLineProps) {
   const { t } = useTranslation();
   const row = useLineRowProps(line, applicantId, remark);

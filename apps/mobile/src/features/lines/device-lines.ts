@@ -22,8 +22,10 @@ export function layOver(serverLines: readonly ExpenseLine[], records: Records): 
   for (const claim of recordsOf(records, 'claim')) {
     const listed = new Set(isGone(claim) ? [] : claim.state.fields.lineIds);
     for (const line of lines.values()) {
-      if (listed.has(line.id)) lines.set(line.id, { ...line, claimId: claim.id });
-      else if (line.claimId === claim.id) lines.set(line.id, { ...line, claimId: null });
+      // An unchanged line keeps its identity, so that its memoized row is skipped without a deep comparison.
+      const isOnClaim = line.claimId === claim.id;
+      if (listed.has(line.id) && !isOnClaim) lines.set(line.id, { ...line, claimId: claim.id });
+      if (!listed.has(line.id) && isOnClaim) lines.set(line.id, { ...line, claimId: null });
     }
   }
   return lines;
