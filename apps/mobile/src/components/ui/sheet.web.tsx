@@ -9,12 +9,13 @@ export { FlashList as SheetAwareList } from '@shopify/flash-list';
 export { TextInput as SheetAwareInput } from 'react-native';
 
 /** `Modal` traps the focus, gives it back on closing, and closes on Escape. */
-export function Sheet({ open, onClose, title, subtitle, actions, footer, fill, children }: SheetProps) {
+export function Sheet({ open, onClose, title, subtitle, actions, footer, fill, held, children }: SheetProps) {
+  // `popstate` fires after the navigation, too late for a held sheet to ask for confirmation.
   useEffect(() => {
-    if (!open) return;
+    if (!open || held) return;
     window.addEventListener('popstate', onClose);
     return () => window.removeEventListener('popstate', onClose);
-  }, [open, onClose]);
+  }, [open, held, onClose]);
 
   if (!open) return null;
   return (
