@@ -127,6 +127,19 @@ test('the inbox is worked by keyboard, and the rest is approved at once', async 
   await expectShown(page, 'You rejected it: “A receipt, ok?”', 'Title: Third → Third again');
 });
 
+test('batch approval excludes a claim with an unanswered question', async ({ staff, open }) => {
+  const { leader, employee } = staff;
+  await submitUnflagged(employee, 'First', '10');
+  const questionedClaim = await submitUnflagged(employee, 'Second', '20');
+  await submitUnflagged(employee, 'Third', '40');
+  await leader.postMessage(on(questionedClaim, { text: 'Who was this for?', question: true }));
+
+  const page = await open(leader, '/inbox');
+  await press(page, 'Approve 2 without flags');
+
+  await expect(sheet(page).getByRole('checkbox')).toHaveText([/^First/, /^Third/]);
+});
+
 test('every flag is counted on the row and explained at the top of the claim', async ({ staff, open }) => {
   const { admin, leader, cashier, employee, typeNamed } = staff;
   await admin.updateCompany({ body: { cardAmounts: true } });

@@ -38,10 +38,12 @@ export async function addExpense(page: Page, expense: Expense) {
 export const namePerson = (page: Page, part: 'Applicant' | 'Charge to' | 'Payee', name: string, search = name) =>
   pick(page, new RegExp(`${part} ·`), name, search);
 
-/** Submits the open draft, and gives its address in the app. */
+/** Submits the open draft, and returns its id and its path in the app. */
 export async function submit(page: Page) {
   await press(page, 'Submit');
   await expect(button(page, 'Withdraw')).toBeVisible();
+  // The router updates the URL after it has rendered the screen.
+  await expect(page).toHaveURL(/\/documents\/[\da-f-]{36}/);
   const id = new URL(page.url()).pathname.split('/').at(-1) ?? '';
   return { id, path: `/documents/${id}` };
 }

@@ -42,7 +42,12 @@ export async function withCluster(use: (settings: Environment) => Promise<void>)
     await once(store, 'spawn');
     const bucket = `http://127.0.0.1:${ports['s3.port']}/receipts`;
     const client = new AwsClient({ service: 's3', accessKeyId, secretAccessKey, retries: 0 });
-    await expect(async () => expect((await client.fetch(bucket, { method: 'PUT' })).status).toBe(200)).toPass();
+    const putUntilAccepted = (url: string, body?: string) =>
+      expect(async () => expect((await client.fetch(url, { method: 'PUT', body })).status).toBe(200)).toPass();
+    await putUntilAccepted(bucket);
+    // SeaweedFS stores its first object at once, then blocks writes for about 15 seconds while it creates volumes.
+    await putUntilAccepted(`${bucket}/readiness-probe-1`, 'probe');
+    await putUntilAccepted(`${bucket}/readiness-probe-2`, 'probe');
     await use({
       DATABASE_URL: database.url,
       DEFRAY_S3_URL: bucket,

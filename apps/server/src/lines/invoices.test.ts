@@ -158,3 +158,12 @@ test.each([
   await stored().toMatchObject({ reading, readDueAt: null });
   expect(read).toHaveBeenCalledTimes(3);
 });
+
+test('requesting a page image returns 503 while the file has not been read', async () => {
+  const read = vi.spyOn(ReaderProcess.prototype, 'read').mockRejectedValue(new Error('The reader process exited'));
+  onTestFinished(() => read.mockRestore());
+  const { admin: uploader } = await foundCompany(await signUp(server.url, 'Ada'));
+  const file = await upload(uploader, pdfOf([digitalPrint(invoice())]));
+
+  await expect(uploader.downloadFilePage(on(file))).rejects.toMatchObject({ status: 503, code: 'file_being_read' });
+});
