@@ -27,6 +27,7 @@ export default defineConfig({
     setupFiles: 'packages/core/test/seed.ts',
     // West of UTC, where a calendar date that passes through a Date slips back a day.
     env: { TZ: 'America/Los_Angeles' },
+    execArgv: ['--expose-gc'],
     isolate: false,
     maxWorkers: 2,
     testTimeout: 60_000,

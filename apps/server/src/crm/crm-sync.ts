@@ -10,14 +10,15 @@ import { Database } from '../platform/database/database';
 import type { Office } from '../platform/http/caller';
 import { BackgroundLoop } from '../platform/jobs/background-loop';
 import { Keys } from '../platform/keys';
+import { runWithTimeout } from '../platform/run-with-timeout';
 import { CrmLinkEntity } from './crm-link.entity';
 import { CrmReader } from './crm-reader';
 import { earningsIn, type ReadDeal } from './deal';
 import { DealStore } from './deal-store';
 import { Parties } from './parties';
 
-const DEADLINE_MS = 5 * MINUTE_MS;
-const LEASE_MS = 2 * DEADLINE_MS;
+const SYNC_TIMEOUT_MS = 5 * MINUTE_MS;
+const LEASE_MS = 2 * SYNC_TIMEOUT_MS;
 
 type Claimed = CrmLinkEntity & { runId: string };
 
@@ -72,10 +73,8 @@ export class CrmSync implements OnModuleInit, OnModuleDestroy {
 
   private async sync({ companyId, runId, kind, url, sealedKey, everyHours }: Claimed) {
     const key = sealedKey ? this.keys.unseal(sealedKey) : undefined;
-    const deadline = new AbortController();
-    const timer = setTimeout(() => deadline.abort(), DEADLINE_MS);
-    const read = await this.reader.read({ kind, url, key }, AbortSignal.any([this.stopping.signal, deadline.signal]));
-    clearTimeout(timer);
+    const readCrm = (signal: AbortSignal) => this.reader.read({ kind, url, key }, signal);
+    const read = await runWithTimeout(readCrm, SYNC_TIMEOUT_MS, this.stopping.signal);
 
     const finish = (changes: Partial<CrmLinkEntity>) =>
       this.db.manager.update(CrmLinkEntity, { companyId, runId }, { runId: null, ...changes });

@@ -12,6 +12,7 @@ import { Events } from '../platform/events/events';
 import type { CallerCompany } from '../platform/http/caller';
 import { BackgroundLoop } from '../platform/jobs/background-loop';
 import { loadFactory } from '../platform/load-factory';
+import { runWithTimeout } from '../platform/run-with-timeout';
 import { SETTINGS, type Settings } from '../platform/settings';
 import { Unreadable } from '../platform/unreadable';
 import { readEcbXml } from './ecb-xml';
@@ -64,8 +65,8 @@ export class RateFeed implements OnApplicationBootstrap, OnModuleDestroy {
   }
 
   private async readAndStore() {
-    const signal = AbortSignal.any([this.stopping.signal, AbortSignal.timeout(MINUTE_MS)]);
-    const { data, error } = fedRates.safeParse(await this.read?.(signal));
+    const response = await runWithTimeout(async (signal) => this.read?.(signal), MINUTE_MS, this.stopping.signal);
+    const { data, error } = fedRates.safeParse(response);
     if (error) throw new Unreadable(`The feed was not read: ${error.issues[0]?.message}`);
 
     await this.db.transaction(async () => {

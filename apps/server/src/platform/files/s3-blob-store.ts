@@ -1,10 +1,22 @@
 import { Readable } from 'node:stream';
 import { AwsClient } from 'aws4fetch';
+import { retry } from 'es-toolkit';
 import type { Settings } from '../settings';
 import type { BlobStore } from './blob-store';
 
-/** Less than the app waits for a reply. */
-const DEADLINE_MS = 12_000;
+/** Covers all retries, and is shorter than the app's request timeout. */
+const TIMEOUT_MS = 12_000;
+
+class S3Error extends Error {
+  constructor(
+    readonly status: number,
+    responseBody: string,
+  ) {
+    super(`S3 responded with status ${status} ${/<Code>(\w+)/.exec(responseBody)?.[1] ?? ''}`);
+  }
+}
+
+const isRetryable = (error: unknown) => error instanceof S3Error && (error.status >= 500 || error.status === 429);
 
 export class S3BlobStore implements BlobStore {
   private readonly client: AwsClient;
@@ -12,37 +24,45 @@ export class S3BlobStore implements BlobStore {
   constructor(
     private readonly bucketUrl: string,
     { DEFRAY_S3_ACCESS_KEY: accessKeyId, DEFRAY_S3_SECRET_KEY: secretAccessKey, DEFRAY_S3_REGION: region }: Settings,
+    private readonly timeoutMs = TIMEOUT_MS,
   ) {
-    this.client = new AwsClient({ service: 's3', accessKeyId, secretAccessKey, region, retries: 3 });
+    this.client = new AwsClient({ service: 's3', accessKeyId, secretAccessKey, region });
   }
 
   async put(hash: string, bytes: Buffer) {
-    // The store checks what it received against this hash.
-    await this.ask(hash, { method: 'PUT', body: new Uint8Array(bytes), headers: { 'X-Amz-Content-Sha256': hash } });
+    // S3 verifies the received bytes against this hash.
+    const headers = { 'X-Amz-Content-Sha256': hash };
+    await this.sendWithRetries(hash, { method: 'PUT', body: new Uint8Array(bytes), headers });
   }
 
   async has(hash: string) {
-    return (await this.ask(hash, { method: 'HEAD' })).ok;
+    return (await this.sendWithRetries(hash, { method: 'HEAD' })).ok;
   }
 
-  /** Read whole, so that the deadline does not cut off a slow phone. */
+  /** Buffers the whole blob, so that the timeout does not abort a download to a slow phone. */
   async read(hash: string) {
-    return Readable.from(Buffer.from(await (await this.ask(hash, { method: 'GET' })).arrayBuffer()));
+    const response = await this.sendWithRetries(hash, { method: 'GET' });
+    return Readable.from(Buffer.from(await response.arrayBuffer()));
   }
 
   async remove(hash: string) {
-    await this.ask(hash, { method: 'DELETE' });
+    await this.sendWithRetries(hash, { method: 'DELETE' });
   }
 
-  private async ask(hash: string, request: RequestInit) {
-    const response = await this.client.fetch(`${this.bucketUrl}/${hash}`, {
-      ...request,
-      redirect: 'error',
-      signal: AbortSignal.timeout(DEADLINE_MS),
+  private sendWithRetries(hash: string, init: RequestInit) {
+    const signal = AbortSignal.timeout(this.timeoutMs);
+    return retry(() => this.sendRequest(hash, init, signal), {
+      retries: 3,
+      delay: (attempt) => 50 * 2 ** attempt,
+      shouldRetry: isRetryable,
     });
-    if (response.ok || (response.status === 404 && request.method === 'HEAD')) return response;
-    throw new Error(
-      `The file store answered ${response.status} ${/<Code>(\w+)/.exec(await response.text())?.[1] ?? ''}`,
-    );
+  }
+
+  private async sendRequest(hash: string, init: RequestInit, signal: AbortSignal) {
+    const request = await this.client.sign(`${this.bucketUrl}/${hash}`, init);
+    // With `client.fetch` or `redirect: 'error'`, Node 20 ignores `signal` after a garbage collection.
+    const response = await fetch(request, { signal, redirect: 'manual' });
+    if (response.ok || (response.status === 404 && init.method === 'HEAD')) return response;
+    throw new S3Error(response.status, await response.text());
   }
 }
