@@ -52,7 +52,9 @@ function formatsFor(t: TFunction, language: string, home: string) {
       if (from === to) return shortDate(from);
       if (from.slice(0, 4) !== to.slice(0, 4))
         return [from, to].map((iso) => print(iso, t('format.dayMonthYear'))).join(' – ');
-      if (from.slice(0, 7) !== to.slice(0, 7) || !isThisYear(from)) return `${shortDate(from)} – ${shortDate(to)}`;
+      if (!isThisYear(from))
+        return `${print(from, t('format.otherYearRangeStart'))} – ${print(to, t('format.otherYearRangeEnd'))}`;
+      if (from.slice(0, 7) !== to.slice(0, 7)) return `${shortDate(from)} – ${shortDate(to)}`;
       return `${print(from, t('format.rangeStart'))}–${print(to, t('format.rangeEnd'))}`;
     },
     /** "Today 09:12", "Thu 09:12" within a week, and "6 Jan 09:12" beyond it */
