@@ -148,7 +148,11 @@ export class AdvanceImport implements ImportDefinition<typeof COLUMNS>, OnModule
       return { ...words, status: 'new' };
     });
     const apply = async () => {
-      for (const batch of chunk(openings, OPENED_AT_ONCE)) await this.open(caller, batch);
+      for (const [batchIndex, batch] of chunk(openings, OPENED_AT_ONCE).entries()) {
+        // Without statistics, as on a new installation, each foreign key check scans all of the company's documents.
+        if (batchIndex === 1) await this.db.rows(sql`ANALYZE (SKIP_LOCKED) documents`);
+        await this.open(caller, batch);
+      }
     };
     return { rows, apply };
   }

@@ -1,6 +1,6 @@
 import { mayRead, type DocumentKind, type Thread } from '@defray/core';
 import { Injectable } from '@nestjs/common';
-import { chunk, pick, uniq } from 'es-toolkit';
+import { pick, uniq } from 'es-toolkit';
 import sql, { empty, type Sql } from 'sql-template-tag';
 import { Clock } from '../platform/clock';
 import { Database } from '../platform/database/database';
@@ -8,9 +8,6 @@ import { copiedFrom, rowsOf } from '../platform/database/rows-of';
 import type { Caller } from '../platform/http/caller';
 import { onViolation, refuse } from '../platform/refused';
 import { DocumentEntity, type DocumentChanges } from './document.entity';
-
-/** A statement takes only so many parameters. */
-const ROWS_PER_INSERT = 400;
 
 /** A document that the caller may not read looks like one that does not exist. */
 export const readableBy = (caller: Caller, document: DocumentEntity | undefined) =>
@@ -96,7 +93,7 @@ export class DocumentsService {
 
   async insertAll(documents: readonly DocumentEntity[]): Promise<void> {
     for (const document of documents) document.version = 1;
-    for (const some of chunk(documents, ROWS_PER_INSERT)) await this.db.manager.insert(DocumentEntity, some);
+    await this.db.rows(sql`INSERT INTO documents SELECT * FROM ${rowsOf('documents', documents)}`);
   }
 
   /** Talking about a locked document makes no new version of it, so nobody's decision goes stale. */
