@@ -1,5 +1,6 @@
 import {
   convert,
+  fields,
   faresOf,
   loadPlaces,
   lowestFare,
@@ -61,9 +62,11 @@ export class FlightsService {
   }
 
   neighbouringDays(caller: Caller, { cabin, ...query }: FlightQuery & { cabin?: Cabin }) {
+    const validDates = [-1, 0, 1]
+      .map((dayOffset) => shiftDate(query.date, dayOffset))
+      .filter((date) => fields.calendarDate.safeParse(date).success);
     return Promise.all(
-      [-1, 0, 1].map(async (days) => {
-        const date = shiftDate(query.date, days);
+      validDates.map(async (date) => {
         const { items } = await this.search(caller, { ...query, date });
         const lowest = lowestFare(items, ({ offer }) => !cabin || offer.cabin === cabin);
         return { date, lowest: lowest?.offer.homePrice ?? null };

@@ -165,6 +165,11 @@ test('gives the lowest price of the neighbouring days, in one cabin if asked', a
   expect((await lowest('business')).map((day) => day.lowest)).toEqual([null, '3400.50', null]);
 });
 
+test('omits a neighbouring day that is outside the supported date range', async () => {
+  const { items } = await employee.getNeighbouringDays({ query: { ...query, date: '1970-01-01' } });
+  expect(items.map(({ date }) => date)).toEqual(['1970-01-01', '1970-01-02']);
+});
+
 test('a company asks no endpoint until its admin says so, and never one kept for another company', async () => {
   const { admin: other } = await foundCompany(await signUp(server.url, 'Other'));
   expect(await other.searchFlights({ query })).toEqual({ items: [], sources: [] });

@@ -97,6 +97,11 @@ describe('HTTP', () => {
     },
   );
 
+  test('a URL over the header size limit returns 431', async () => {
+    const response = await fetch(`${server.url}/documents?search=${'x'.repeat(17_000)}`);
+    expect(response.status).toBe(431);
+  });
+
   test('the OpenAPI description has every route', async () => {
     const { paths } = await (await fetch(`${server.url}/openapi.json`)).json();
     const operations = Object.values<object>(paths).flatMap(Object.values);

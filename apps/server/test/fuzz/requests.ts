@@ -1,5 +1,5 @@
 import { api, fields, type Route } from '@defray/core';
-import { memoize, sortBy } from 'es-toolkit';
+import { isPlainObject, memoize, sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import { approvedClaim, paidAdvance } from '../advances';
 import { draftClaim, on, recordExpense, submitClaim } from '../claims';
@@ -49,7 +49,9 @@ function requestFor(route: Route, values: Values, dice: Dice) {
     return `${collection}/${encodeURIComponent(Buffer.from(text).toString()) || '%ff'}`;
   });
   const body = route.body === fields.bytes ? Buffer.from(String(dice.pick(AWKWARD_VALUES))) : make(route.body);
-  return { path, query: { ...(make(route.query) as object) }, body };
+  const query = make(route.query);
+  // A query string can only encode an object. Spreading a string would send one parameter per character.
+  return { path, query: isPlainObject(query) ? query : {}, body };
 }
 
 /** Calls every route of the table `times` times in a new company. */
