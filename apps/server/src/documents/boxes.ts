@@ -40,6 +40,11 @@ function overseen(caller: Caller): Sql {
 
 const DECISIONS = sql`('confirmed', 'objected', 'approved', 'rejected')`;
 
+/** Written as `e.id = (SELECT max(id) …)`, the planner would estimate one row and join whole tables despite the LIMIT. */
+const IS_LATEST_DECISION = sql`(
+  SELECT max(id) = e.id FROM events
+  WHERE company_id = e.company_id AND subject_id = e.subject_id AND actor_id = e.actor_id AND type IN ${DECISIONS})`;
+
 export const BOX_QUERIES: Record<Box, (caller: Caller) => BoxQuery> = {
   drafts: (caller) => byCreation(sql`d.status = 'draft' AND ${authored(caller)}`),
   mine: (caller) => byCreation(sql`(d.applicant_id = ${caller.userId} OR ${travels(caller)})`),
@@ -53,9 +58,7 @@ export const BOX_QUERIES: Record<Box, (caller: Caller) => BoxQuery> = {
   to_pay: (caller) => waiting(caller, sql`d.status = 'approved'`),
   history: ({ userId }) => ({
     join: sql`JOIN events e ON e.company_id = d.company_id AND e.subject_id::uuid = d.id`,
-    where: sql`e.actor_id = ${userId} AND e.subject = 'document' AND e.type IN ${DECISIONS} AND e.id = (
-      SELECT max(id) FROM events
-      WHERE company_id = d.company_id AND subject_id = e.subject_id AND actor_id = e.actor_id AND type IN ${DECISIONS})`,
+    where: sql`e.actor_id = ${userId} AND e.subject = 'document' AND e.type IN ${DECISIONS} AND ${IS_LATEST_DECISION}`,
     sortAt: sql`e.at`,
     among: (ids) => sql`e.subject_id = ANY(${ids})`,
   }),
