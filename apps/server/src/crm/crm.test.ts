@@ -82,6 +82,15 @@ describe('a deals file', () => {
     expect(await earned(admin)).toBe('0.00');
   });
 
+  test.each(['TBD', '#DIV/0!', 'about 500'])('quotes the invalid amount %s as it was written', async (amount) => {
+    const admin = await newAdmin();
+    const file = dealsFile('ID,Deal,Stage,Amount,Close date', `1,A,Won,${amount},2026-03-04`);
+
+    const { rows } = await admin.previewImport(file);
+
+    expect(rows[0].problems).toMatchObject([{ code: 'cell_not_number', params: { value: amount } }]);
+  });
+
   test('names what it cannot be sure of', async () => {
     const admin = await newAdmin();
     const heading = 'ID,Deal,Stage,Amount,Close date';

@@ -2,6 +2,7 @@ import { CURRENCIES, currencySymbol } from '@defray/core';
 import { compact, dropRightWhile } from 'es-toolkit';
 import { refuse } from '../platform/refused';
 import { cell, type CellType, type Columns } from '../platform/tables';
+import { numberMeanings } from '../platform/tables/spellings';
 import { readSheet, type Sheet } from '../platform/tables/read-sheet';
 import { currencyCell, currencyNamed } from '../rates/currency-names';
 
@@ -24,7 +25,10 @@ const markedAmount: CellType<string> = {
   ...cell.decimal(),
   read(raw, conventions) {
     const text = raw.text.normalize('NFKC').toUpperCase();
-    const figure = cell.decimal().read({ ...raw, text: text.replace(CURRENCY_MARK, '') }, conventions);
+    const unmarkedText = text.replace(CURRENCY_MARK, '');
+    const isNumeric = Object.values(numberMeanings(unmarkedText)).some(Boolean);
+    // A non-numeric cell is passed on unchanged, so that the error quotes the original text.
+    const figure = cell.decimal().read(isNumeric ? { ...raw, text: unmarkedText } : raw, conventions);
     return compact([figure, CURRENCY_MARK.exec(text)?.[0]]).join(' ');
   },
 };
