@@ -2,7 +2,7 @@ import { BOOKKEEPERS, hasAnyRole, peopleServedBy, type Box } from '@defray/core'
 import sql, { type Sql } from 'sql-template-tag';
 import type { Caller } from '../platform/http/caller';
 
-/** A list of documents, as a condition on `documents d`. `DocumentLists` still checks read access to each row. */
+/** A list of documents, as a condition on `documents d`. Each row is still checked with `mayRead`. */
 export interface BoxQuery {
   where: Sql;
   sortAt: Sql;

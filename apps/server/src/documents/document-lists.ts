@@ -1,6 +1,6 @@
 import { concernsAmong, fields, FLAG_NAMES, mayRead, type DocumentRow, type Page } from '@defray/core';
 import { Injectable } from '@nestjs/common';
-import { compact, without } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import sql, { empty, join, raw, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
 import { contains } from '../platform/database/contains';
@@ -14,20 +14,13 @@ import { PayeeAccounts } from './payee-accounts';
 import { LISTED, presentRow, type ListedDocument } from './present-row';
 
 const CURSOR = z.tuple([fields.timestamp, fields.id]);
-const COLUMNS_EXCEPT_STEPS = join(without(LISTED, 'steps').map((property) => raw(`d.${columnOf(property)}`)));
+const COLUMNS = raw(LISTED.map((property) => `d.${columnOf(property)}`).join());
 const PEOPLE = [sql`d.filed_by_id`, sql`d.applicant_id`, sql`d.charge_to_id`, sql`d.payee_id`];
 const FEW = 2000;
 
 /** With the flags that `presentRow` works out. */
 const HAS_CONCERN = sql`(d.flags && ${concernsAmong(FLAG_NAMES)} OR d.payee_id <> d.applicant_id
   OR (d.round > 1 AND d.status = 'in_approval'))`;
-
-/** `steps` is the widest column and only `mayRead` uses it, which a document that waits on the caller always passes. */
-const selectColumns = ({ userId }: Caller) =>
-  sql`${COLUMNS_EXCEPT_STEPS}, CASE WHEN ${userId} = ANY(d.waiting_on) THEN '[]' ELSE d.steps END AS steps`;
-
-const isReadable = (caller: Caller, document: ListedDocument) =>
-  document.waitingOn.includes(caller.userId) || mayRead(caller, document);
 
 function matching({ directory }: Caller, search: string) {
   const wanted = search.toLowerCase();
@@ -77,11 +70,11 @@ export class DocumentLists {
           ? await this.narrowed(caller, box.among, filters)
           : [sql`d.id = ANY(ARRAY(${firstOf(sql`d.id`, filters)}))`];
     const rows = await this.db.rows<ListedDocument & { sortAt: Date }>(
-      firstOf(sql`${selectColumns(caller)}, ${box.sortAt} AS sort_at`, filtered),
+      firstOf(sql`${COLUMNS}, ${box.sortAt} AS sort_at`, filtered),
     );
 
     const { items, nextCursor } = pageOf(rows, limit, ({ sortAt, id }) => [sortAt, id]);
-    const readable = items.filter((document) => isReadable(caller, document));
+    const readable = items.filter((document) => mayRead(caller, document));
     const marks = await this.payeeAccounts.marksFor(caller, readable);
     return { items: readable.map((document) => presentRow(caller, document, marks.get(document.id))), nextCursor };
   }
