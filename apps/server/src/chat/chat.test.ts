@@ -159,7 +159,7 @@ describe('a confidential message', () => {
 
   test('an image goes only to the readers picked, and never becomes a stored file', async () => {
     const claim = await leader.approveDocument(on(await submitClaim(employee)));
-    const files = await server.db.rows(sql`SELECT id FROM files`);
+    const files = await server.db.rows(sql`SELECT id FROM files ORDER BY id`);
     const sent = await leader.postConfidentialImage({
       params: claim,
       query: { readerIds: accountant.id },
@@ -171,7 +171,7 @@ describe('a confidential message', () => {
       imageData: `data:image/png;base64,${picture.toString('base64')}`,
       burned: true,
     });
-    expect(await server.db.rows(sql`SELECT id FROM files`)).toEqual(files);
+    expect(await server.db.rows(sql`SELECT id FROM files ORDER BY id`)).toEqual(files);
   });
 
   test('an image may have 5 MB, and not a byte more', async () => {
