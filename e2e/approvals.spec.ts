@@ -127,6 +127,19 @@ test('the inbox is worked by keyboard, and the rest is approved at once', async 
   await expectShown(page, 'You rejected it: “A receipt, ok?”', 'Title: Third → Third again');
 });
 
+test('searching the wide inbox opens the first match instead of the previous document', async ({ staff, open }) => {
+  await submitUnflagged(staff.employee, 'First', '10');
+  await submitUnflagged(staff.employee, 'Second', '20');
+  const page = await open(staff.leader, '/inbox', DESKTOP);
+  await expect(page.getByRole('heading', { name: 'First' })).toBeVisible();
+
+  await page.getByRole('searchbox').fill('Second');
+
+  await expect(page.getByRole('heading', { name: 'Second' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'First' })).toBeHidden();
+  await expect(page.getByRole('searchbox')).toBeFocused();
+});
+
 test('batch approval excludes a claim with an unanswered question', async ({ staff, open }) => {
   const { leader, employee } = staff;
   await submitUnflagged(employee, 'First', '10');

@@ -7,12 +7,12 @@ import { SearchField } from '@/components/ui';
 const TYPING_PAUSE_MS = 200;
 const LONGEST_SEARCH = 100;
 
-/** The field keeps what is typed, and the address follows after a pause. */
+/** Debounces the typed text into the URL. It also clears `open`, since the results may not include that document. */
 export function DocumentSearch({ search }: { search: string }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState<string>();
   const publish = useMemo(
-    () => debounce((text: string) => router.setParams({ search: text || undefined }), TYPING_PAUSE_MS),
+    () => debounce((text: string) => router.setParams({ search: text || undefined, open: undefined }), TYPING_PAUSE_MS),
     [],
   );
   useEffect(() => publish.cancel, [publish]);
