@@ -10,7 +10,7 @@ export { TextInput as SheetAwareInput } from 'react-native';
 
 /** `Modal` traps the focus, gives it back on closing, and closes on Escape. */
 export function Sheet({ open, onClose, title, subtitle, actions, footer, fill, held, children }: SheetProps) {
-  // `popstate` fires after the navigation, too late for a held sheet to ask for confirmation.
+  // For a navigation that `StackedModal` could not cancel. It is too late for a held sheet to ask for confirmation.
   useEffect(() => {
     if (!open || held) return;
     window.addEventListener('popstate', onClose);
