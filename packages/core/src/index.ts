@@ -74,6 +74,7 @@ export * from './money/format-money';
 export * from './money/money';
 export * from './money/split';
 export * from './money/typed-amount';
+export * from './fold-text';
 export * from './name-key';
 export * from './notifications/contract';
 export * from './notifications/deliveries';

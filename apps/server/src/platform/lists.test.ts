@@ -114,6 +114,24 @@ test('the history has each document once, by its last decision, and is searched 
   }
 });
 
+test.each([
+  { title: 'Zürich fair', search: 'zurich' },
+  { title: 'Zurich fair', search: 'Zürich' },
+  { title: 'İstanbul', search: 'istanbul' },
+  { title: 'Đà Nẵng', search: 'da nang' },
+  { title: 'Hauptstraße', search: 'Straße' },
+  { title: 'Москва', search: 'МОСКВА' },
+  { title: '差旅（上海）', search: '(上海)' },
+  { title: '서울 출장', search: '서울' },
+  { title: 'Café [a-z]^\\.:', search: '[a-z]^\\.:' },
+])('searching documents for $search finds only $title', async ({ title, search }) => {
+  const { employee } = await staffedCompany(server.url);
+  await draftClaim(employee, { title });
+  await draftClaim(employee, { title: 'Malmö' });
+
+  expect((await employee.listDocuments({ query: { search } })).items).toMatchObject([{ title }]);
+});
+
 test('the payment history is searched by party, reference, amount and reason', async () => {
   const office = await staffedCompany(server.url);
   const { cashier, employee, typeNamed } = office;
