@@ -4,6 +4,7 @@ export * from './claims';
 export * from './company';
 export * from './crm';
 export * from './invoices';
+export * from './mail-server';
 export * from './pdf';
 export * from './person';
 export * from './trips';

@@ -2,7 +2,6 @@ import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import PostalMime, { type Email } from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
-import { afterAll } from 'vitest';
 
 /** A real SMTP server on loopback, which can be taken down and brought back. It refuses any `nobody@` address. */
 export async function startMailServer() {
@@ -29,7 +28,6 @@ export async function startMailServer() {
 
   const stop = () => new Promise<void>((closed) => server?.close(closed));
   await start();
-  afterAll(stop);
   return {
     url: `smtp://127.0.0.1:${port}`,
     start,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
 import { anonymous, foundCompany, on, signIn, signUp, type Person } from '../../test';
 import { startMailServer } from '../../test/mail-server';
 import { startServer } from '../../test/server';
@@ -7,6 +7,7 @@ import { DAY_MS, MINUTE_MS } from '../platform/clock';
 import { Deliveries } from '../platform/deliveries/deliveries';
 
 const mail = await startMailServer();
+afterAll(mail.stop);
 const server = await startServer({
   SMTP_URL: mail.url,
   DEFRAY_PUBLIC_URL: 'https://expenses.example.com',

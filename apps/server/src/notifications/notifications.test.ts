@@ -24,6 +24,7 @@ import { Jobs } from '../platform/jobs/jobs';
 import { Reminders } from './reminders';
 
 const mail = await startMailServer();
+afterAll(mail.stop);
 const sms = { status: 202, sent: [] };
 const gateway = createServer(({ url }, response) => {
   const fields = Object.fromEntries(new URL(url, 'http://gateway').searchParams);
