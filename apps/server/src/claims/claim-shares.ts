@@ -1,4 +1,5 @@
-import { allocate, deductibleTaxOf, defaultBearer, splitBy, type Bearer, type TripSummary } from '@defray/core';
+import { allocate, applyChargeTo, deductibleTaxOf, defaultBearer, splitBy } from '@defray/core';
+import type { Bearer, TripSummary } from '@defray/core';
 import { pick } from 'es-toolkit';
 import type { DocumentEntity } from '../documents/document.entity';
 import type { ExpenseLineEntity } from '../lines/expense-line.entity';
@@ -6,8 +7,11 @@ import type { Caller } from '../platform/http/caller';
 import type { Share } from '../shares/shares.service';
 
 /** A draft follows its people and its trip. A submitted claim stays where it was, whoever moves department. */
-export const fallbackOf = ({ directory }: Caller, claim: DocumentEntity, trip?: TripSummary | null): Bearer =>
-  (claim.status !== 'draft' && claim.defaultBearer) || defaultBearer(directory, claim.chargeToId, trip);
+export function fallbackOf({ directory }: Caller, claim: DocumentEntity, trip?: TripSummary | null): Bearer {
+  if (claim.status !== 'draft' && claim.defaultBearer) return claim.defaultBearer;
+  const chosenChargeToId = claim.chargeToByHand ? claim.chargeToId : null;
+  return defaultBearer(directory, claim.chargeToId, trip && applyChargeTo(trip, chosenChargeToId));
+}
 
 export function sharesOf(caller: Caller, claim: DocumentEntity, lines: ExpenseLineEntity[], fallback: Bearer): Share[] {
   const { homeCurrency } = caller.company;

@@ -78,6 +78,19 @@ describe('an approved trip', () => {
     expect(await omar.getDocument(on(trip))).toMatchObject({ actual: '1260.00', linked: [{ id: draft.id }] });
   });
 
+  test('a claim that is charged to another person goes to that person’s department, under the same project', async () => {
+    const trip = await approvedTrip(employee, [leader], { projectId: atlas.id });
+    const claim = await submitClaim(employee, { travelRequestId: trip.id, chargeToId: omar.id });
+    expect(claim).toMatchObject({ defaultBearer: { departmentId: sales.id, projectId: atlas.id } });
+  });
+
+  test('the claim of a traveller from another department goes to the trip’s department', async () => {
+    const { id: deptId } = await admin.createDepartment({ body: { name: 'Service' } });
+    const trip = await approvedTrip(employee, [leader], { deptId, travellerIds: [employee.id, omar.id] });
+    const claim = await draftClaim(omar, { travelRequestId: trip.id });
+    expect(claim.defaultBearer.departmentId).toBe(deptId);
+  });
+
   test('with a claim beyond draft it cannot return to draft, nor be cancelled until that is paid', async () => {
     const trip = await approvedTrip(employee, [leader], { chargeToId: omar.id });
     const claim = await submitClaim(employee, { travelRequestId: trip.id });

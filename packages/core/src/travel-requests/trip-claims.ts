@@ -32,3 +32,16 @@ export function aboveEstimate(
   const estimate = toMinor(estCost, homeCurrency);
   return estimate && Math.max(0, toMinor(actual, homeCurrency) + toMinor(drafted, homeCurrency) - estimate);
 }
+
+/**
+ * The trip as its claim inherits it. A `chargeToId` that is set on the claim and differs from the trip's clears
+ * `deptId`, so that the cost defaults to that person's department. The project is kept.
+ */
+export function applyChargeTo(trip: TripSummary, chargeToId: string | null): TripSummary {
+  const isOverridden = chargeToId !== null && chargeToId !== trip.chargeToId;
+  return isOverridden ? { ...trip, deptId: null } : trip;
+}
+
+/** The `chargeToId` that a claim of `applicantId` takes from its trip. Null follows the applicant. */
+export const getInheritedChargeToId = (trip: Pick<TripSummary, 'chargeToId'>, applicantId: string) =>
+  trip.chargeToId === applicantId ? null : trip.chargeToId;

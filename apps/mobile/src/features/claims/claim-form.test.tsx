@@ -1,6 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router, useLocalSearchParams } from 'expo-router';
+import { aDepartment } from '@/test/documents';
 import { fakeCompany, fakeFiling, lineWith } from '@/test/fake-filing';
 import { answer, ME, requestsTo, signInAs } from '@/test/fake-server';
 import { renderInApp } from '@/test/render';
@@ -74,6 +75,42 @@ test('a payee who was chosen by hand stays, and the applicant is asked to confir
   await choose(/^Applicant/, /Omar Haddad/);
   expect(await screen.findByText(/The money still goes to you\./)).toBeOnTheScreen();
   expect(screen.getByText(/^Omar Haddad confirms that the money goes to you\./)).toBeOnTheScreen();
+});
+
+describe('linking a trip', () => {
+  const TRIP = {
+    id: 'fair',
+    number: 'TR-2027-0001',
+    status: 'approved',
+    purpose: 'Trade fair',
+    applicantId: ME.id,
+    chargeToId: 'omar',
+    travellerIds: [ME.id],
+    deptId: 'export',
+    estCost: '0',
+    actual: '0',
+    fares: [],
+  };
+
+  beforeEach(() => {
+    answer('listDepartments', [aDepartment('sales', 'Sales'), aDepartment('export', 'Export')]);
+    answer('listTravelRequests', [TRIP]);
+  });
+
+  test('takes the trip’s charge-to person and department', async () => {
+    await open();
+    await choose(/Link a trip/, /Trade fair/);
+    expect(await screen.findByText(/charged to Omar Haddad \(Export\)/)).toBeOnTheScreen();
+  });
+
+  test('keeps a charge-to person that the user chose, with that person’s department', async () => {
+    await open();
+    await press('Change');
+    await choose(/^Charge to/, /Ana Silva/);
+    await choose(/Link a trip/, /Trade fair/);
+    await screen.findByText(/TR-2027-0001 · estimate/);
+    expect(screen.getByText(/charged to Ana Silva \(Sales\)/)).toBeOnTheScreen();
+  });
 });
 
 test('submit asks how to pay, stops at a total that the user has not seen, and then goes through', async () => {

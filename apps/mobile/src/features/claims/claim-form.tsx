@@ -79,7 +79,7 @@ export function ClaimForm({ draft, title }: { draft: ClaimDraft; title: string }
         trip={trip}
         trips={draft.trips}
         spends={amount}
-        onChange={(travelRequestId) => draft.update({ travelRequestId })}
+        onChange={draft.linkTrip}
       />
       <DraftTextField
         label={t('claims.title')}

@@ -1,4 +1,4 @@
-import { belongsToTrip, isOnTrip, MAX_CLAIM_LINES, tripCovering } from '@defray/core';
+import { belongsToTrip, getInheritedChargeToId, isOnTrip, MAX_CLAIM_LINES, tripCovering } from '@defray/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,7 +34,7 @@ export function NewClaimScreen() {
     title: '',
     applicantId,
     travelRequestId: claimed?.id ?? null,
-    chargeToId: claimed && claimed.chargeToId !== applicantId ? claimed.chargeToId : null,
+    chargeToId: claimed ? getInheritedChargeToId(claimed, applicantId) : null,
     payeeId: null,
     payMethod: useUsualPayMethod(applicantId).payMethod,
     payeeAccount: null,

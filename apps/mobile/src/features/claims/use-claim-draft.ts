@@ -1,4 +1,5 @@
-import { claimTotal, suggestTitle, toDecimal, type Claim, type ExpenseLine } from '@defray/core';
+import { applyChargeTo, claimTotal, getInheritedChargeToId, suggestTitle, toDecimal } from '@defray/core';
+import type { Claim, ExpenseLine } from '@defray/core';
 import { compact, difference, omit, sortBy, union } from 'es-toolkit';
 import type { SplitChanges } from '@/features/allocation/claim-split';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
@@ -38,13 +39,14 @@ export function useClaimDraft(claimId: string | null, start?: ClaimFields) {
     { enabled: fields !== undefined },
   );
 
-  function contentOf({ lineIds = [], travelRequestId }: Partial<ClaimFields>, added: readonly ExpenseLine[] = []) {
+  function contentOf(claim: Partial<ClaimFields>, added: readonly ExpenseLine[] = []) {
+    const { lineIds = [], travelRequestId, chargeToId = null } = claim;
     const trip = compact([...trips, document?.trip]).find((linkable) => linkable.id === travelRequestId);
     const found = lineIds.map((lineId) => added.find((line) => line.id === lineId) ?? known.linesById.get(lineId));
     const lines = sortBy(compact(found), ['date', 'id']);
     return {
       lines,
-      trip,
+      trip: trip && applyChargeTo(trip, chargeToId),
       amount: toDecimal(claimTotal(lines, homeCurrency), homeCurrency),
       suggestedTitle: trip?.purpose ?? suggestTitle(lines, typesById),
     };
@@ -59,6 +61,16 @@ export function useClaimDraft(claimId: string | null, start?: ClaimFields) {
     draft.save({ fields: next, amount, title: next.title || suggestedTitle });
   }
 
+  /** Also takes the trip's charge-to person, unless the user has chosen another. */
+  function linkTrip(travelRequestId: string | null) {
+    change((current) => {
+      const { trip } = contentOf({ travelRequestId });
+      const isInherited = current.chargeToId === null || current.chargeToId === contentOf(current).trip?.chargeToId;
+      if (!trip || !isInherited) return { travelRequestId };
+      return { travelRequestId, chargeToId: getInheritedChargeToId(trip, current.applicantId) };
+    });
+  }
+
   function ensureSaved() {
     if (!readStored()) change(() => ({}));
   }
@@ -68,6 +80,7 @@ export function useClaimDraft(claimId: string | null, start?: ClaimFields) {
     ...contentOf(fields ?? {}),
     known,
     trips,
+    linkTrip,
     ensureSaved,
     sendAccount: useSendAccount('updateClaim', id, ensureSaved),
     update: (changes: Partial<ClaimFields>) => change(() => changes),
