@@ -186,9 +186,11 @@ export const REFUSALS = {
   line_of_another: [422, 'Every expense on a claim must be the applicant’s'],
 
   purpose_required: [422, 'Say what the trip is for'],
+  origin_required: [422, 'Choose where you leave from'],
   destination_required: [422, 'Choose where the trip goes'],
   leg_goes_nowhere: [422, 'Choose a different city from the one you leave'],
   leg_out_of_order: [422, 'Legs follow one another, within the trip’s dates'],
+  flights_overlap: [422, '{{flightNo}} leaves before the previous flight lands'],
   trip_dates_required: [422, 'Choose the trip’s dates'],
   trip_ends_early: [422, 'A trip cannot end before it starts'],
   fare_gone: [422, 'The chosen fare is no longer on offer. Choose the flight again'],

@@ -108,11 +108,26 @@ describe('the draft', () => {
     [{ purpose: '' }, refusal('purpose_required', 'purpose')],
     [{ cities: [] }, refusal('destination_required')],
     [{ cities: ['Wuxi', 'Wuxi'] }, refusal('leg_goes_nowhere', 'legs.0.to')],
+    [{ legs: [{ ...OUT, from: '' }, BACK] }, refusal('origin_required', 'legs.0.from')],
     [{ end: null }, refusal('trip_dates_required', 'end')],
     [{ end: '2031-03-03' }, refusal('trip_ends_early', 'end')],
     [{ legs: [BACK, OUT] }, refusal('leg_out_of_order', 'legs.1.date')],
   ])('%j saves, and blocks submitting', async (fields, expected) => {
     await expect(employee.submitDocument(on(await draftTrip(employee, fields)))).rejects.toMatchObject(expected);
+  });
+
+  test('a flight that departs before the previous one arrives blocks submitting', async () => {
+    const laterLeg = await legWith(employee, { ...BACK, date: OUT.date }, 'CA1502', 'X');
+    const earlierLeg = await legWith(employee, OUT, 'CA1501', 'Y');
+    await expect(submitTrip(employee, { legs: [laterLeg, earlierLeg] })).rejects.toMatchObject(
+      refusal('flights_overlap', 'legs.1.date'),
+    );
+  });
+
+  test('two flights on one day are accepted in departure order', async () => {
+    const earlierLeg = await legWith(employee, OUT, 'CA1501', 'Y');
+    const laterLeg = await legWith(employee, { ...BACK, date: OUT.date }, 'CA1502', 'X');
+    expect(await submitTrip(employee, { legs: [earlierLeg, laterLeg] })).toMatchObject({ status: 'in_approval' });
   });
 
   test.each([

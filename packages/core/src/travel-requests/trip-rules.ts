@@ -1,4 +1,5 @@
 import type { Flag } from '../documents/flags';
+import type { Flight } from '../flights/contract';
 import type { Directory } from '../members/directory';
 import { sumOf, toMinor, type Minor } from '../money/money';
 import type { Refusal } from '../refusals';
@@ -30,10 +31,24 @@ export function fareFlags(legs: readonly Leg[], homeCurrency: string): Flag[] {
   return flags.length === 0 && allLowest ? ['lowest_fare'] : flags;
 }
 
+/**
+ * The arrival time of the flight chosen for the leg before `legIndex`. Undefined unless that leg ends where this one
+ * starts, because airport times compare only within one time zone.
+ */
+export function getPreviousArrival(legs: readonly Leg[], legIndex: number): string | undefined {
+  const previous = legs[legIndex - 1];
+  if (previous?.to !== legs[legIndex]?.from) return undefined;
+  return previous?.choice?.flight.arrive ?? undefined;
+}
+
+export const departsBeforeArrival = (flight: Pick<Flight, 'depart'>, arrival: string | undefined) =>
+  arrival !== undefined && flight.depart < arrival;
+
 function* faultsOf({ purpose, start, end, legs, travellerIds }: TripPlan, directory: Directory): Generator<Refusal> {
   if (!purpose.trim()) yield { code: 'purpose_required', field: 'purpose' };
   if (legs.length === 0) yield { code: 'destination_required', field: 'cities' };
   for (const [index, { from, to }] of legs.entries()) {
+    if (!from && legs.length > 1) yield { code: 'origin_required', field: `legs.${index}.from` };
     if (!to) yield { code: 'destination_required', field: `legs.${index}.to` };
     if (from === to) yield { code: 'leg_goes_nowhere', field: `legs.${index}.to` };
   }
@@ -44,6 +59,8 @@ function* faultsOf({ purpose, start, end, legs, travellerIds }: TripPlan, direct
   for (const [index, { date, choice, reason, estimate }] of legs.entries()) {
     if (date && (date < reached || date > end)) yield { code: 'leg_out_of_order', field: `legs.${index}.date` };
     reached = date ?? reached;
+    if (choice && departsBeforeArrival(choice.flight, getPreviousArrival(legs, index)))
+      yield { code: 'flights_overlap', field: `legs.${index}.date`, params: { flightNo: choice.flight.flightNo } };
     if (choice?.offer.homePrice === null && estimate === null)
       yield { code: 'fare_estimate_required', field: `legs.${index}.estimate` };
     if (choice?.breaches.length && !reason.trim())

@@ -19,13 +19,13 @@ const FLIGHTS = [
   flight('CA1885', '19:00', 4200, { cabin: 'business' }),
 ];
 
-function open(items, sources) {
+function open(items, sources, props = {}) {
   const onSettle = jest.fn();
   answer('searchFlights', () => ({ items, sources }));
   answer('getNeighbouringDays', () => ({ items: [] }));
   answer('getFarePolicy', () => DEFAULT_FARE_POLICY);
   const leg = { from: 'BJS', to: 'SHA', date: DATE, quotes: [], choice: null, reason: '', estimate: null };
-  renderInApp(<FlightCompare leg={leg} about={[]} back="/" totalWith={() => 0} onSettle={onSettle} />);
+  renderInApp(<FlightCompare leg={leg} about={[]} back="/" totalWith={() => 0} onSettle={onSettle} {...props} />);
   return onSettle;
 }
 
@@ -61,6 +61,18 @@ test('the cheapest fare on the screen is selected, and never one that a filter h
   await press('Direct');
   await press('Choose');
   expect(onSettle.mock.lastCall).toMatchObject([{ choice: { offer: { id: 'CA1501' } } }]);
+});
+
+test('the default selection skips flights that depart before the previous leg arrives', async () => {
+  open(FLIGHTS.slice(0, 2), [source('answered')], { previousArrival: `${DATE}T08:30` });
+  expect(await screen.findByText('MU5152 · ¥1,890')).toBeOnTheScreen();
+});
+
+test('a flight that departs before the previous leg arrives cannot be chosen', async () => {
+  open(FLIGHTS, [source('answered')], { previousArrival: `${DATE}T08:30` });
+  await press(/CA1501/);
+  expect(screen.getByText('Leaves before the previous flight lands')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Choose' })).toBeDisabled();
 });
 
 test('a fare outside the policy is chosen only with a reason', async () => {

@@ -1,4 +1,12 @@
-import { findFare, FLIGHT_ORDERS, judgeFare, lowestFare, rankFlights, TRIP_LIMITS } from '@defray/core';
+import {
+  departsBeforeArrival,
+  findFare,
+  FLIGHT_ORDERS,
+  judgeFare,
+  lowestFare,
+  rankFlights,
+  TRIP_LIMITS,
+} from '@defray/core';
 import type { FareChoice, FlightOrder, Leg, Minor, Quote } from '@defray/core';
 import { compact, pick } from 'es-toolkit';
 import type { Href } from 'expo-router';
@@ -26,6 +34,8 @@ type FlightCompareProps = {
   back: Href;
   /** Choose waits, so that a second tap that was meant for the leg before takes no fare. */
   held?: boolean;
+  /** Arrival time of the previous leg. A flight that departs earlier cannot be chosen. */
+  previousArrival?: string;
   totalWith: (choice: FareChoice | null) => Minor;
   onDate: (date: string) => void;
   onChange: (changes: Pick<Leg, 'quotes' | 'choice'>) => void;
@@ -34,7 +44,8 @@ type FlightCompareProps = {
 
 type OpenSheet = { name: 'filter' } | { name: 'quote'; quote?: Quote } | { name: 'settle'; choice: FareChoice | null };
 
-export function FlightCompare({ leg, about, back, held, totalWith, onDate, onChange, onSettle }: FlightCompareProps) {
+export function FlightCompare(props: FlightCompareProps) {
+  const { leg, about, back, held, previousArrival, totalWith, onDate, onChange, onSettle } = props;
   const { t } = useTranslation();
   const { homeCurrency } = useCompany();
   const { routeOf } = useFareText();
@@ -50,8 +61,9 @@ export function FlightCompare({ leg, about, back, held, totalWith, onDate, onCha
   const { cabin, mostStops, dayParts, carriers } = filter;
   const flights = rankFlights(filterFlights(items, filter), order);
   const lowestPrice = lowestFare(filterFlights(items, { ...NO_FILTER, cabin }))?.offer.homePrice;
+  const reachableFlights = flights.filter((flight) => !departsBeforeArrival(flight, previousArrival));
   // Only a fare that is on the screen can be chosen, and the cheapest of them is the one to beat.
-  const selectedId = (findFare(flights, pickedId ?? '') ?? lowestFare(flights))?.offer.id;
+  const selectedId = (findFare(flights, pickedId ?? '') ?? lowestFare(reachableFlights))?.offer.id;
   const selected = selectedId === undefined ? undefined : choose(selectedId);
 
   /** Quotes are part of the comparison, so a choice that was made before is judged again. */
@@ -115,6 +127,7 @@ export function FlightCompare({ leg, about, back, held, totalWith, onDate, onCha
           <CompareFooter
             choice={selected}
             held={held}
+            previousArrival={previousArrival}
             total={totalWith(selected ?? null)}
             onChoose={(choice) =>
               choice.breaches.length > 0

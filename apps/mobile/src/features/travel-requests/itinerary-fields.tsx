@@ -4,7 +4,7 @@ import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, SectionHeader, Segmented, SideBySide, toast } from '@/components/ui';
 import { useFormat } from '@/lib/format';
-import { asReturn, BLANK_LEG, faresLost, reroute, reshape, shapeOf, SHAPES, through, withLeg } from './itinerary';
+import { asReturn, BLANK_LEG, faresLost, rerouteLeg, reshape, shapeOf, SHAPES, through } from './itinerary';
 import type { Itinerary, Route } from './itinerary';
 import { Cities, Day, LegFare } from './leg-fields';
 import type { TripDraft } from './use-trip-draft';
@@ -28,7 +28,7 @@ export function ItineraryFields({ draft }: { draft: TripDraft }) {
   }
 
   function move(index: number, route: Partial<Route>) {
-    const moved = withLeg(trip, index, (leg) => reroute(leg, route));
+    const moved = rerouteLeg(trip, index, route);
     change(shape === 'return' ? asReturn(moved) : moved);
   }
 
@@ -56,7 +56,7 @@ export function ItineraryFields({ draft }: { draft: TripDraft }) {
       />
       {shape !== 'multi_city' && (
         <>
-          <Cities index={0} leg={out} onChange={(route) => move(0, route)} wayBack={shape === 'return'} />
+          <Cities index={0} leg={out} onChange={(route) => move(0, route)} />
           <SideBySide>
             <Day
               fields={['start', 'legs.0.date']}

@@ -43,6 +43,21 @@ export const withLeg = (trip: Itinerary, index: number, change: (leg: Leg) => Le
     trip,
   );
 
+/** Changes the route of the leg at `legIndex`. If the next leg started at its destination, that leg follows. */
+export function rerouteLeg(trip: Itinerary, legIndex: number, changes: Partial<Route>): Itinerary {
+  const rerouted = withLeg(trip, legIndex, (leg) => reroute(leg, changes));
+  const isConnected = trip.legs[legIndex + 1]?.from === trip.legs[legIndex]?.to;
+  if (changes.to === undefined || !isConnected) return rerouted;
+  return withLeg(rerouted, legIndex + 1, (leg) => reroute(leg, { from: changes.to }));
+}
+
+/** The date that Flight compare opens on: the leg's own, but not before the previous leg's. */
+export function getSearchDate({ legs, end }: Itinerary, legIndex: number): string | null {
+  const date = legs[legIndex]?.date ?? end;
+  const previousDate = legs[legIndex - 1]?.date;
+  return date && previousDate && date < previousDate ? previousDate : date;
+}
+
 /** The way back follows the way out. */
 export function asReturn(trip: Itinerary): Itinerary {
   const [out = BLANK_LEG, ...later] = trip.legs;

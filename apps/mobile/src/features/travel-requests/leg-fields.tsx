@@ -13,14 +13,14 @@ import { withLeg, type Route } from './itinerary';
 import { LegRow } from './leg-row';
 import type { TripDraft } from './use-trip-draft';
 
-type CitiesProps = { index: number; leg: Leg; wayBack?: boolean; onChange: (route: Partial<Route>) => void };
+type CitiesProps = { index: number; leg: Leg; onChange: (route: Partial<Route>) => void };
 
-export function Cities({ index, leg, wayBack, onChange }: CitiesProps) {
+export function Cities({ index, leg, onChange }: CitiesProps) {
   const { t } = useTranslation();
   return (
     <SideBySide>
       <PlaceField
-        {...useFieldFault<View>(wayBack ? 'legs.1.to' : `legs.${index}.from`)}
+        {...useFieldFault<View>(`legs.${index}.from`)}
         label={t('trips.from')}
         value={leg.from}
         onChange={(from) => onChange({ from })}

@@ -1,4 +1,4 @@
-import { faresTotal, fields as contractFields, type Leg } from '@defray/core';
+import { faresTotal, fields as contractFields, getPreviousArrival, type Leg } from '@defray/core';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,7 @@ import { DraftGate } from '@/features/documents/drafts/draft-gate';
 import { FlightCompare } from '@/features/flights/flight-compare';
 import { useFormat } from '@/lib/format';
 import { useCompany } from '@/lib/session';
-import { withLeg } from './itinerary';
+import { getSearchDate, withLeg } from './itinerary';
 import { useTripDraft, type TripDraft } from './use-trip-draft';
 
 /** Flight compare for a draft trip, one leg after another. */
@@ -33,7 +33,7 @@ function LegFlights({ draft: { id, fields: trip, update } }: { draft: TripDraft 
   const [hasJustMoved, setJustMoved] = useState(false);
   const index = Number(params.leg ?? 0);
   const leg = trip.legs[index];
-  const date = contractFields.calendarDate.safeParse(params.date).data ?? leg?.date ?? trip.end;
+  const date = contractFields.calendarDate.safeParse(params.date).data ?? getSearchDate(trip, index);
   const form = `/travel-requests/${id}` as const;
   if (!leg?.from || !leg.to || !date) return <Redirect href={form} />;
 
@@ -59,6 +59,7 @@ function LegFlights({ draft: { id, fields: trip, update } }: { draft: TripDraft 
       ]}
       back={form}
       held={hasJustMoved}
+      previousArrival={getPreviousArrival(trip.legs, index)}
       totalWith={(choice) => faresTotal({ ...trip, ...changed({ choice }) }, homeCurrency)}
       onDate={(day) => router.setParams({ date: day })}
       onChange={(changes) => update(changed(changes))}

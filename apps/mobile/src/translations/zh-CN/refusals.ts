@@ -173,9 +173,11 @@ export default {
   line_of_another: '报销单中的费用必须都属于申请人',
 
   purpose_required: '请填写出差事由',
+  origin_required: '请选择出发城市',
   destination_required: '请选择到达城市',
   leg_goes_nowhere: '到达城市不能与出发城市相同',
   leg_out_of_order: '各程日期须按先后排列，并在出差日期之内',
+  flights_overlap: '{{flightNo}} 起飞时，上一程航班还未到达',
   trip_dates_required: '请选择出差日期',
   trip_ends_early: '结束日期不能早于出发日期',
   fare_gone: '所选票价已不可订，请重新选择航班',
