@@ -26,15 +26,16 @@ interface Figures extends Record<'inbox' | 'toPay' | 'drafts' | 'incoming', Tall
   hasUnreadChat: boolean;
   bankAccount: boolean;
   firstClaim: boolean;
-  firstPayment: boolean;
+  /** The first payment is usually the admin's trial claim, so the checklist stays until the second. */
+  hasSecondPayment: boolean;
 }
 
-function setupOf({ userId, directory }: Caller, { bankAccount, firstClaim, firstPayment }: Figures): Home['setup'] {
+function setupOf({ userId, directory }: Caller, { bankAccount, firstClaim, hasSecondPayment }: Figures): Home['setup'] {
   const rolesAssigned = (['leader', 'accountant', 'cashier'] as const).some(
     (role) => directory.holdersOf(role).length > 0,
   );
   const setup = { invited: directory.members.size > 1, rolesAssigned, bankAccount, firstClaim };
-  return directory.actsAs(userId, 'admin') && !firstPayment && Object.values(setup).includes(false) ? setup : null;
+  return directory.actsAs(userId, 'admin') && !hasSecondPayment && Object.values(setup).includes(false) ? setup : null;
 }
 
 @Injectable()
@@ -64,8 +65,8 @@ export class HomeService {
           AS unread_notifications,
         (SELECT count(*) > 0 FROM documents d WHERE d.company_id = ${companyId} AND ${isUnread}) AS has_unread_chat,
         EXISTS (SELECT FROM bank_accounts WHERE company_id = ${companyId} AND user_id = ${userId}) AS bank_account,
-        EXISTS (SELECT FROM documents WHERE company_id = ${companyId} AND round > 0) AS first_claim,
-        EXISTS (SELECT FROM payments WHERE company_id = ${companyId}) AS first_payment`),
+        EXISTS (SELECT FROM documents WHERE company_id = ${companyId} AND kind = 'claim' AND round > 0) AS first_claim,
+        EXISTS (SELECT FROM payments WHERE company_id = ${companyId} OFFSET 1) AS has_second_payment`),
       this.lists.page(
         caller,
         { where: sql`${concernsCaller(caller)} AND ${isOpen} AND NOT ${isPastTrip}`, sortAt: sql`d.submitted_at` },
