@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { cn } from 'tailwind-variants';
 import { Icon, PRESSABLE, Text } from '@/components/ui';
-import { usePages } from '@/lib/query';
-import { useDeviceDrafts } from '@/lib/sync';
+import { useMyDrafts } from './use-home';
 
 const TILES = [
   { name: 'toApprove', icon: 'stamp', tone: 'info', href: '/inbox' },
@@ -13,17 +12,9 @@ const TILES = [
   { name: 'drafts', icon: 'pencil-line', tone: 'warning', href: '/documents?box=drafts' },
 ] as const;
 
-const DRAFTS = { box: 'drafts' } as const;
-
-/** Drafts written on this device, less those deleted on it, that the server has yet to hear of. */
-function useUnsentDraftCount() {
-  const { data: known } = usePages('listDocuments', { query: DRAFTS });
-  return (useDeviceDrafts(known, DRAFTS)?.length ?? 0) - (known?.length ?? 0);
-}
-
 export function Counts({ home }: { home: Home }) {
   const { t } = useTranslation();
-  const counts = { ...home, drafts: Math.max(0, home.drafts + useUnsentDraftCount()) };
+  const counts = { ...home, drafts: Math.max(0, home.drafts + useMyDrafts().unsyncedCount) };
   return (
     <View className="flex-row flex-wrap gap-2">
       {TILES.map(({ name, icon, tone, href }) => (
