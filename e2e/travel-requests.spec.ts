@@ -129,6 +129,7 @@ test('a return trip is planned for a colleague, leg by leg, and a moved leg lose
   const page = await open(staff.employee, '/travel-requests/new');
   await press(page, 'Change');
   await namePerson(page, 'Applicant', 'Omar Haddad');
+  await expectShown(page, 'Omar Haddad’s expense, charged to Omar Haddad (General).');
   await fill(page, 'Purpose', 'Chengdu handover');
   await pick(page, /^From/, /^Beijing PEK, PKX/, 'bj');
   await pick(page, /^To/, /^Chengdu \w{3}, \w{3}/, 'chengdu');

@@ -3,12 +3,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router, useLocalSearchParams } from 'expo-router';
 import { aDepartment } from '@/test/documents';
 import { fakeCompany, fakeFiling, lineWith } from '@/test/fake-filing';
-import { answer, ME, requestsTo, signInAs } from '@/test/fake-server';
+import { answer, COMPANY, ME, requestsTo, signInAs } from '@/test/fake-server';
 import { renderInApp } from '@/test/render';
 import { usePreferences } from '@/lib/preferences';
 import { NewClaimScreen } from './new-claim-screen';
-
-useLocalSearchParams.mockReturnValue({ lines: 'all' });
 
 async function open() {
   renderInApp(<NewClaimScreen />);
@@ -32,6 +30,7 @@ let server;
 
 beforeEach(async () => {
   jest.useFakeTimers();
+  useLocalSearchParams.mockReturnValue({ lines: 'all' });
   usePreferences.setState({ recent: {} });
   onlineManager.setOnline(true);
   await signInAs();
@@ -75,6 +74,35 @@ test('a payee who was chosen by hand stays, and the applicant is asked to confir
   await choose(/^Applicant/, /Omar Haddad/);
   expect(await screen.findByText(/The money still goes to you\./)).toBeOnTheScreen();
   expect(screen.getByText(/^Omar Haddad confirms that the money goes to you\./)).toBeOnTheScreen();
+});
+
+describe('adding expenses to a colleague’s claim', () => {
+  async function openAddSheet() {
+    useLocalSearchParams.mockReturnValue({ applicantId: 'omar' });
+    renderInApp(<NewClaimScreen />);
+    await press(/not claimed yet/);
+  }
+
+  test('offers the user’s own expenses, to be moved to the applicant', async () => {
+    await openAddSheet();
+    await press('Add all');
+    expect(await screen.findByText(/Move it to Omar Haddad\?/)).toBeOnTheScreen();
+  });
+
+  test('Add all leaves out the user’s own expenses when the applicant has some', async () => {
+    server.lines.set('b', lineWith({ ownerId: 'omar' }));
+    await openAddSheet();
+    await press('Add all');
+    await waitFor(() => expect([...server.claims.values()]).toMatchObject([{ lineIds: ['b'] }]));
+  });
+});
+
+test('the applicant picker says why colleagues are missing when only delegates may file', async () => {
+  await signInAs(ME, { ...COMPANY, delegatesOnly: true });
+  await open();
+  await press('Change');
+  await press(/^Applicant/);
+  expect(await screen.findByText(/only for colleagues who made you their delegate/)).toBeOnTheScreen();
 });
 
 describe('linking a trip', () => {

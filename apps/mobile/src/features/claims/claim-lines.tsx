@@ -7,6 +7,7 @@ import type { DeviceLine } from '@/features/lines/device-lines';
 import { useLineRowProps, type LineRemark } from '@/features/lines/line-row';
 import { useUnfiledLines } from '@/features/lines/use-lines';
 import { useTripRemarks } from '@/features/travel-requests/use-trip-remarks';
+import { useMe } from '@/lib/session';
 import { AddLinesSheet } from './add-lines-sheet';
 import { StrayLines } from './stray-lines';
 import type { ClaimDraft } from './use-claim-draft';
@@ -15,13 +16,15 @@ const ROWS_A_FRAME = 10;
 
 export function ClaimLines({ draft }: { draft: ClaimDraft }) {
   const { t } = useTranslation();
+  const me = useMe();
   const [isAdding, setAdding] = useState(false);
   const { id, fields, lines } = draft;
   const remarks = useTripRemarks(lines, draft.trip);
   const presses = useLinePresses(draft);
   const drawn = useGrowingCount(lines.length);
+  // The user's own expenses are offered too: `StrayLines` moves them to the applicant once they are added.
   const addable = useUnfiledLines().lines.filter(
-    (line) => line.ownerId === fields.applicantId && !fields.lineIds.includes(line.id),
+    (line) => [fields.applicantId, me.id].includes(line.ownerId) && !fields.lineIds.includes(line.id),
   );
 
   function recordNew() {
@@ -59,7 +62,13 @@ export function ClaimLines({ draft }: { draft: ClaimDraft }) {
         )}
       </Panel>
       {isAdding && (
-        <AddLinesSheet lines={addable} onAdd={draft.addLines} onNew={recordNew} onClose={() => setAdding(false)} />
+        <AddLinesSheet
+          applicantId={fields.applicantId}
+          lines={addable}
+          onAdd={draft.addLines}
+          onNew={recordNew}
+          onClose={() => setAdding(false)}
+        />
       )}
     </>
   );

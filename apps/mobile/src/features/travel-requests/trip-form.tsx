@@ -3,12 +3,14 @@ import { isEqual } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput, View } from 'react-native';
+import { useTargetNames } from '@/features/allocation/use-target-names';
 import { DraftBudgets } from '@/features/budgets/draft-budgets';
 import { DraftScreen } from '@/features/documents/drafts/draft-screen';
 import { DraftTextField } from '@/features/documents/drafts/draft-text-field';
 import { Fault, useFieldFault } from '@/features/documents/drafts/use-field-fault';
 import { useSubmitDraft } from '@/features/documents/drafts/use-submit-draft';
 import { PeoplePanel } from '@/features/documents/people/people-panel';
+import { PeopleSentence } from '@/features/documents/people/people-sentence';
 import { RoutePreview } from '@/features/documents/people/route-preview';
 import { MemberField } from '@/features/members/member-picker';
 import { useDirectory } from '@/features/members/use-directory';
@@ -24,6 +26,7 @@ export function TripForm({ draft, title }: { draft: TripDraft; title: string }) 
   const { t } = useTranslation();
   const { actor, directory, isReady } = useDirectory();
   const usualOrigin = useUsualOrigin();
+  const getTargetNames = useTargetNames();
   const submission = useSubmitDraft(id);
   const [unreadCosts, setUnreadCosts] = useState<Refusal>();
   const people = resolvePeople(document?.filedById ?? actor.userId, fields);
@@ -60,6 +63,10 @@ export function TripForm({ draft, title }: { draft: TripDraft; title: string }) 
         <CostTargets draft={draft} chargeToId={people.chargeToId} />
         <OtherCosts draft={draft} onRefusal={setUnreadCosts} />
         <DraftBudgets charges={[charge]} />
+        <PeopleSentence
+          people={people}
+          targets={getTargetNames({ deptId: charge.departmentId, projectId: charge.projectId })}
+        />
         <RoutePreview kind="travel_request" people={people} amount={amount} departmentIds={[fields.deptId]} />
       </Fault>
     </DraftScreen>

@@ -1,4 +1,4 @@
-import { refusalOfPeople, type DocumentKind, type Member, type People } from '@defray/core';
+import { refusalOfFilingFor, refusalOfPeople, type DocumentKind, type Member, type People } from '@defray/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +26,7 @@ export function PeoplePanel({ kind, chosen, people, onChange, payout, onChoosePa
   const { t } = useTranslation();
   const errorText = useErrorText();
   const { myId, nameOf, leading, within } = useNames();
-  const { actor, departmentOf, isReady } = useDirectory({});
+  const { actor, members, departmentOf, isReady } = useDirectory({});
   const [isOpened, setOpened] = useState(useLocalSearchParams().people === 'open');
   const [picking, setPicking] = useState<PersonField>();
   const [effects, setEffects] = useState<Effect[]>([]);
@@ -59,6 +59,9 @@ export function PeoplePanel({ kind, chosen, people, onChange, payout, onChoosePa
   const alone = { filedById: myId, applicantId: myId, chargeToId: myId, payeeId: myId };
   const mayBe = (field: PersonField) => (member: Member) =>
     !refusalOfPeople(actor, { ...alone, [field]: member.userId }, kind);
+  const needsDelegation = ({ userId }: Member) =>
+    refusalOfFilingFor(actor, userId, 'applicantId')?.code === 'delegation_required';
+  const hidesColleagues = picking === 'applicantId' && members.some(needsDelegation);
   const refusal = isReady && refusalOfPeople(actor, people, kind);
 
   return (
@@ -105,7 +108,7 @@ export function PeoplePanel({ kind, chosen, people, onChange, payout, onChoosePa
           open
           onClose={() => setPicking(undefined)}
           title={t(`people.${picking}.question`)}
-          subtitle={t(`people.${picking}.decides`)}
+          subtitle={t(hidesColleagues ? 'people.delegatesOnly' : `people.${picking}.decides`)}
           filter={mayBe(picking)}
           value={people[picking]}
           onChange={(userId) => choose(picking, userId)}
