@@ -59,7 +59,7 @@ export const FARE_COLUMNS = {
     cell: cell.text(100),
   },
   price: {
-    names: ['Price', '含税价', 'Total', 'Fare', '价格', '协议价', '票价'],
+    names: ['Price', '含税价', 'Total', 'Fare', '价格', '协议价', '票价', '含税票价', '含税总价', '协议票价'],
     cell: cell.decimal(),
     required: true,
   },

@@ -133,3 +133,8 @@ test.each([
 ])('reads the weekdays %j', (spellings, days) => {
   for (const spelling of spellings) expect(readWeekdays(spelling), spelling).toBe(days);
 });
+
+test.each(['含税票价', '含税总价', '协议票价'])('the heading %s is read as the price', async (heading) => {
+  await importFile(PLAIN.replace('Price', heading));
+  expect(await sheet()).toMatchObject([{ price: '1380.50' }]);
+});
