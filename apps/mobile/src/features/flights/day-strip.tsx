@@ -2,6 +2,7 @@ import { shiftDate, type Cabin, type FlightQuery } from '@defray/core';
 import { Platform, Pressable, View } from 'react-native';
 import { cn } from 'tailwind-variants';
 import { PRESSABLE, Text } from '@/components/ui';
+import { useOnline } from '@/lib/api';
 import { useFormat } from '@/lib/format';
 import { useRoute } from '@/lib/query';
 import { useFareText } from './use-fare-text';
@@ -17,9 +18,10 @@ type DayStripProps = {
 /** The day and its two neighbours, each with its lowest price. Three in a row leave text little room to grow. */
 export function DayStrip({ query, cabin, lowest, onDate }: DayStripProps) {
   const format = useFormat();
+  const online = useOnline();
   const { money } = useFareText();
   const { data, error } = useRoute('getNeighbouringDays', { query: { ...query, cabin } });
-  const days = error ? undefined : data?.items;
+  const days = online && !error ? data?.items : undefined;
   return (
     <View className="flex-row gap-1.5">
       {[-1, 0, 1].map((shift) => {

@@ -1,5 +1,6 @@
 import { DEFAULT_FARE_POLICY } from '@defray/core';
-import { screen, userEvent } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { answer, signInAs } from '@/test/fake-server';
 import { press, renderInApp } from '@/test/render';
 import { FlightCompare } from './flight-compare';
@@ -22,7 +23,7 @@ const FLIGHTS = [
 function open(items, sources, props = {}) {
   const onSettle = jest.fn();
   answer('searchFlights', () => ({ items, sources }));
-  answer('getNeighbouringDays', () => ({ items: [] }));
+  answer('getNeighbouringDays', () => ({ items: [{ date: '2031-03-05', lowest: '750.00' }] }));
   answer('getFarePolicy', () => DEFAULT_FARE_POLICY);
   const leg = { from: 'BJS', to: 'SHA', date: DATE, quotes: [], choice: null, reason: '', estimate: null };
   renderInApp(<FlightCompare leg={leg} about={[]} back="/" totalWith={() => 0} onSettle={onSettle} {...props} />);
@@ -34,7 +35,10 @@ const listed = () =>
     .queryAllByText(/\d{4}\s\d+\sh/, { includeHiddenElements: true })
     .map(({ children }) => /\w\w\d{4}/.exec(children[0])[0]);
 
-beforeEach(() => signInAs());
+beforeEach(async () => {
+  onlineManager.setOnline(true);
+  await signInAs();
+});
 
 test('it sorts and filters', async () => {
   open(FLIGHTS, [source('answered'), source('timed_out')]);
@@ -80,13 +84,22 @@ test('a fare outside the policy is chosen only with a reason', async () => {
   await press(/MU5152/);
   expect(screen.getByText('¥900 above the lowest')).toBeOnTheScreen();
   await press('Choose');
-  expect(await screen.findByText(/¥630 above the lowest comparable fare \(CA1501 at 08:00/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/¥630 above the lowest comparable fare \(CA1501 at 08:00, ¥1,260 on X\)/),
+  ).toBeOnTheScreen();
   await press('Choose');
   expect(onSettle).not.toHaveBeenCalled();
 
   await userEvent.paste(screen.getByLabelText('Reason (required)'), 'School run');
   await press('Choose');
   expect(onSettle.mock.lastCall).toMatchObject([{ reason: 'School run', choice: { offer: { id: 'MU5152' } } }]);
+});
+
+test('the neighbouring days’ prices are hidden offline', async () => {
+  open(FLIGHTS, [source('answered')]);
+  await screen.findByText('¥750');
+  act(() => onlineManager.setOnline(false));
+  expect(screen.queryByText('¥750')).toBeNull();
 });
 
 test.each([

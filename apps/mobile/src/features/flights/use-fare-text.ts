@@ -20,9 +20,14 @@ export function useFareText() {
   const money = format.shortMoney;
   const priceOf = ({ homePrice, price, currency }: Offer) => (homePrice ? money(homePrice) : money(price, currency));
   const routeOf = ({ from, to }: Pick<Leg, 'from' | 'to'>) => compact([from, to]).map(cityName).join(' → ');
-  /** "MU5152 at 11:30, ¥1,180" */
+  /** "MU5152 at 11:30, ¥1,180 on Agency A" */
   const briefOf = ({ flight, offer }: FrozenFare) =>
-    t('compare.brief', { flightNo: flight.flightNo, time: clockOf(flight.depart), price: priceOf(offer) });
+    t('compare.brief', {
+      flightNo: flight.flightNo,
+      time: clockOf(flight.depart),
+      price: priceOf(offer),
+      platform: offer.platform,
+    });
 
   return {
     money,

@@ -67,6 +67,7 @@ export function LegFare({ draft, leg, index }: { draft: TripDraft; leg: Leg; ind
   const { breachesOf, routeAndDayOf } = useFareText();
   const reasonFault = useFieldFault<TextInput>(`legs.${index}.reason`);
   const isGone = draft.record?.refusal?.field === `legs.${index}.offerId`;
+  const needsReason = Boolean(leg.choice?.breaches.length);
   const isReady = Boolean(leg.from && leg.to && (leg.date ?? draft.fields.end));
 
   function compare() {
@@ -84,9 +85,11 @@ export function LegFare({ draft, leg, index }: { draft: TripDraft; leg: Leg; ind
         chevron={isReady}
         disabled={!isReady}
         onPress={compare}
+        // The reason field names the breach, and its badge would wrap the flight times on a phone.
+        {...(needsReason && { badge: undefined })}
         {...(isGone && { badge: <Badge tone="danger" label={t('trips.chooseAgain')} /> })}
       />
-      {leg.choice && leg.choice.breaches.length > 0 && (
+      {leg.choice && needsReason && (
         <DraftTextField
           {...reasonFault}
           label={t('compare.reason.label')}
