@@ -16,7 +16,7 @@ export function shapeOf([out, back, further]: readonly Leg[]): Shape {
 }
 
 /** A fare holds for one route on one day. Quotes carry their own day, so they outlast a change of date. */
-export function reroute(leg: Leg, changes: Partial<Route>): Leg {
+function reroute(leg: Leg, changes: Partial<Route>): Leg {
   const next = { ...leg, ...changes };
   if (next.from !== leg.from || next.to !== leg.to)
     return { ...BLANK_LEG, from: next.from, to: next.to, date: next.date };
