@@ -3,7 +3,7 @@ import { dateIn, shiftDate } from '@defray/core';
 import { parse } from 'csv-parse/sync';
 import { describe, expect, test } from 'vitest';
 import { approvedAdvance, approvedClaim, approvedTrip, offsetting, on, paidAdvance } from '../../test';
-import { recordExpense, staffedCompany, submitAdvance, type Staff } from '../../test';
+import { accountNumber, recordExpense, staffedCompany, submitAdvance, type Staff } from '../../test';
 import { startServer } from '../../test/server';
 import { readXml } from '../platform/xml';
 
@@ -86,6 +86,29 @@ describe('pay runs', () => {
     ]);
     expect(String(await accountant.downloadFile(on(proof)))).toBe('slip');
     await refused(employee.downloadFile(on(proof)), 'not_found');
+  });
+
+  describe('a transfer that the bank refused', () => {
+    async function refuseOneOfTwoTransfers() {
+      const staff = await staffedCompany(server.url);
+      const refusedClaim = await approvedClaim(staff, staff.employee, '250');
+      const paidClaim = await approvedClaim(staff, staff.employee, '80');
+      const run = await staff.cashier.createPayRun(runOf(refusedClaim, paidClaim));
+      await staff.cashier.markPayRunPaid(on(run, { refusedIds: [refusedClaim.id] }));
+      return { ...staff, refusedClaim };
+    }
+
+    test('is marked on the desk', async () => {
+      const { cashier, refusedClaim } = await refuseOneOfTwoTransfers();
+      expect((await cashier.listPayables()).items).toMatchObject([{ id: refusedClaim.id, refused: true }]);
+    });
+
+    test('is no longer marked once the payee has switched account', async () => {
+      const { cashier, employee, refusedClaim } = await refuseOneOfTwoTransfers();
+      const account = await employee.addBankAccount({ body: { number: accountNumber('7777') } });
+      await employee.switchAccount(on(refusedClaim, { accountId: account.id }));
+      expect((await cashier.listPayables()).items).toMatchObject([{ id: refusedClaim.id, refused: false }]);
+    });
   });
 
   test('the desk can offset all that is outstanding, and what it lists is paid as listed', async () => {

@@ -68,6 +68,7 @@ export class Payables {
     ]);
     const documents = waiting.slice(0, MAX_RUN_ITEMS);
     const marks = await this.payeeAccounts.marksFor(caller, documents);
+    const refusedIds = await this.findRefusedIds(company.id, documents);
 
     const advances = owed.map((advance) => ({ ...advance, available: availableOf(advance) }));
     const byHolder = groupBy(advances, ({ applicantId }) => applicantId);
@@ -90,9 +91,21 @@ export class Payables {
         offset: inHome(document.amount - payable),
         payable: inHome(payable),
         returned: document.returned,
+        refused: refusedIds.has(document.id),
         notOffset: inHome(sumOf(couldOffset.map(({ available }) => available))),
       };
     });
     return { items, total: inHome(sumOf(planned.map(({ payable }) => payable))), more: waiting.length > items.length };
+  }
+
+  /** Returns the ids of the `documents` that the bank refused in a pay run, unless their account has changed since. */
+  private async findRefusedIds(companyId: string, documents: readonly DocumentEntity[]): Promise<Set<string>> {
+    const rows = await this.db.rows<{ id: string }>(sql`
+      SELECT d.id FROM pay_runs r JOIN documents d ON d.company_id = r.company_id AND d.id = ANY(r.refused_ids)
+      WHERE r.company_id = ${companyId} AND r.refused_ids <> '{}' AND d.id = ANY(${documents.map(({ id }) => id)})
+        AND EXISTS (
+          SELECT FROM jsonb_array_elements(r.items) item
+          WHERE item->>'id' = d.id::text AND item->'account'->>'fingerprint' = d.account->>'fingerprint')`);
+    return new Set(rows.map(({ id }) => id));
   }
 }

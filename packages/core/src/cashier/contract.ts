@@ -15,6 +15,7 @@ const payable = documentRow.extend({
   offset: decimal.describe('What they take off'),
   payable: decimal,
   returned: z.boolean().describe('An earlier payment of it to the same account was reversed'),
+  refused: z.boolean().describe('The bank refused its transfer to the same account in an earlier pay run'),
   notOffset: decimal.describe('What the payee would still owe once everything listed is paid'),
 });
 export type Payable = z.infer<typeof payable>;

@@ -36,11 +36,12 @@ export function NewRun({ way, chosen, reload, onMade, onClose }: NewRunProps) {
     }
   }
 
-  const warn = (about: 'accounts' | 'returned' | 'owing', count: number) =>
+  const warn = (about: 'accounts' | 'returned' | 'refused' | 'owing', count: number) =>
     count > 0 && t(`cashier.warn.${about}`, { count });
   const warnings = compact([
     warn('accounts', items.filter(({ flags }) => flags.some(isAccountFlag)).length),
     warn('returned', items.filter(({ returned }) => returned).length),
+    warn('refused', items.filter(({ refused }) => refused).length),
     warn('owing', items.filter(({ notOffset }) => Number(notOffset) > 0).length),
   ]);
   const sheet = { items, warnings, onClose };

@@ -14,7 +14,7 @@ type PayableRowProps = Pick<RowProps, 'position' | 'selected' | 'onPress'> & {
 };
 
 export function PayableRow({ item, checked, onCheck, ...row }: PayableRowProps) {
-  const { number, payeeId, payable, offset, notOffset, flags, returned } = item;
+  const { number, payeeId, payable, offset, notOffset, flags, returned, refused } = item;
   const { t } = useTranslation();
   const format = useFormat();
   const name = useDirectory().nameOf(payeeId);
@@ -37,6 +37,7 @@ export function PayableRow({ item, checked, onCheck, ...row }: PayableRowProps) 
             </Text>
           </View>
           {returned && warning(t('cashier.returned'))}
+          {refused && warning(t('cashier.refused'))}
           {Number(notOffset) > 0 && warning(t('cashier.notOffset', { amount: format.shortMoney(notOffset) }))}
         </>
       }
