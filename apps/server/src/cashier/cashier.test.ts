@@ -4,6 +4,7 @@ import { parse } from 'csv-parse/sync';
 import { describe, expect, test } from 'vitest';
 import { approvedAdvance, approvedClaim, approvedTrip, offsetting, on, paidAdvance } from '../../test';
 import { accountNumber, recordExpense, staffedCompany, submitAdvance, type Staff } from '../../test';
+import { digitalXml, INVOICE, upload } from '../../test/invoices';
 import { startServer } from '../../test/server';
 import { readXml } from '../platform/xml';
 
@@ -11,6 +12,7 @@ const server = await startServer();
 const today = dateIn('Asia/Shanghai', new Date());
 const yesterday = shiftDate(today, -1);
 const because = { comment: 'Entered by mistake' };
+const POLL_OPTIONS = { timeout: 15_000 };
 
 const refused = (call: Promise<unknown>, code: string) => expect(call).rejects.toMatchObject({ code });
 const runOf = (...documents: { id: string }[]) => ({ body: { items: documents.map(({ id }) => ({ id })) } });
@@ -193,6 +195,33 @@ describe('vendor payments', () => {
     ]);
     expect((await payVendor(staff)).possibleDuplicate).toBe(true);
     await refused(payVendor(staff, { amount: 0 }), 'amount_not_positive');
+  });
+
+  test('a file that another payment holds marks a possible duplicate, until that payment is reversed', async () => {
+    const staff = await staffedCompany(server.url);
+    const uploadScan = async () => [(await upload(staff.cashier, Buffer.from('scanned invoice'))).path];
+    const first = await payVendor(staff, { amount: '10', receiptPaths: await uploadScan() });
+    const second = await payVendor(staff, { amount: '20', receiptPaths: await uploadScan() });
+    expect([first.possibleDuplicate, second.possibleDuplicate]).toEqual([false, true]);
+
+    await staff.cashier.reverseDirectPayment(on(first, because));
+    expect((await staff.cashier.getDirectPayment(on(second))).possibleDuplicate).toBe(false);
+  });
+
+  test('an e-invoice that an expense holds marks a possible duplicate, also if it was attached unread', async () => {
+    const staff = await staffedCompany(server.url);
+    const { cashier, employee } = staff;
+    const cashierFile = await upload(cashier, digitalXml(INVOICE));
+    const payment = await payVendor(staff, { receiptPaths: [cashierFile.path] });
+    const employeeFile = await upload(employee, digitalXml(INVOICE));
+    await expect
+      .poll(() => employee.getFileReading(on(employeeFile)), POLL_OPTIONS)
+      .toMatchObject({ kind: 'e_invoice' });
+    await recordExpense(employee, { receiptPaths: [employeeFile.path] });
+
+    await expect
+      .poll(() => cashier.getDirectPayment(on(payment)), POLL_OPTIONS)
+      .toMatchObject({ possibleDuplicate: true });
   });
 
   test('an invoice number is held once across expenses and vendor payments, until a reversal frees it', async () => {

@@ -15,6 +15,16 @@ type Row = DirectPaymentEntity & Pick<DirectPayment, 'possibleDuplicate' | 'reve
 
 const CURSOR = z.tuple([fields.calendarDate, z.int32()]);
 
+/** Whether an expense or another payment holds a file of payment `v`. `receipts <> '[]'` selects the partial indexes. */
+const HAS_DUPLICATE_FILE = sql`EXISTS (
+  SELECT FROM jsonb_array_elements(v.receipts) receipt,
+    jsonb_build_array(jsonb_build_object('fingerprint', receipt -> 'fingerprint')) same_file
+  WHERE EXISTS (
+    SELECT FROM direct_payments o WHERE o.company_id = v.company_id AND o.id <> v.id AND NOT o.reversed
+      AND o.receipts <> '[]' AND o.receipts @> same_file
+  ) OR EXISTS (
+    SELECT FROM expense_lines l WHERE l.company_id = v.company_id AND l.receipts <> '[]' AND l.receipts @> same_file))`;
+
 const present = ({ company }: Caller, row: Row): DirectPayment => ({
   ...omit(row, ['companyId', 'vendorKey', 'invoiceKey', 'entryId', 'entryNumber', 'reversed']),
   amount: toDecimal(row.amount, company.homeCurrency),
@@ -60,6 +70,7 @@ export class DirectPaymentLists {
             AND (o.vendor_key, o.paid_at, o.amount) = (v.vendor_key, v.paid_at, v.amount))
           OR EXISTS (SELECT FROM expense_lines l WHERE l.company_id = v.company_id AND l.subject_id IS NOT NULL
             AND (lower(l.merchant), l.date, l.home_amount) = (lower(v.vendor), v.paid_at, v.amount))
+          OR ${HAS_DUPLICATE_FILE}
         ) AS possible_duplicate
       FROM (
         SELECT v.*, e.number AS entry_number

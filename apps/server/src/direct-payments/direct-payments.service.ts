@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { dateIn, fields, invoiceKeyOf, paymentVoucher, refusalOfLineAmounts } from '@defray/core';
-import { toMinor, vendorKeyOf, type DirectPaymentChanges, type NewDirectPayment } from '@defray/core';
+import { toMinor, vendorKeyOf, type DirectPaymentChanges, type NewDirectPayment, type StoredFile } from '@defray/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { pick } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import { BudgetChecks } from '../budgets/budget-checks';
 import { Charts, typeInUse } from '../chart/charts';
 import { DocumentsService } from '../documents/documents.service';
+import { FileReadings } from '../files/file-readings';
 import { FilesService } from '../files/files.service';
+import { holdsFile } from '../files/stored-file';
 import { LedgerService } from '../ledger/ledger.service';
 import { Directories } from '../members/directories';
 import { PayingAccounts } from '../payments/paying-accounts';
@@ -44,6 +46,7 @@ export class DirectPaymentsService implements OnModuleInit {
     private readonly directories: Directories,
     private readonly projects: ProjectsService,
     private readonly files: FilesService,
+    private readonly readings: FileReadings,
     private readonly charts: Charts,
     private readonly documents: DocumentsService,
     private readonly ledger: LedgerService,
@@ -55,6 +58,7 @@ export class DirectPaymentsService implements OnModuleInit {
 
   onModuleInit() {
     this.files.addFinanceHolder('direct_payments', 'receipts');
+    this.readings.addFollower((companyId, file) => this.refreshReceipt(companyId, file));
   }
 
   async record(caller: Caller, input: NewDirectPayment): Promise<string> {
@@ -134,6 +138,17 @@ export class DirectPaymentsService implements OnModuleInit {
     );
     await this.events.recordChange(caller, 'direct_payment', id, { reversed: false }, { reversed: true });
     return id;
+  }
+
+  /** Reading an e-invoice changes its fingerprint, and a payment may have been recorded before the read finished. */
+  private async refreshReceipt(companyId: string, file: StoredFile) {
+    const payments = await this.db.rows<DirectPaymentEntity>(sql`
+      SELECT * FROM direct_payments WHERE company_id = ${companyId} AND ${holdsFile('receipts', file.id)}
+      ORDER BY id FOR UPDATE`);
+    for (const payment of payments) {
+      const receipts = payment.receipts.map((receipt) => (receipt.id === file.id ? file : receipt));
+      await this.db.manager.update(DirectPaymentEntity, { companyId, id: payment.id }, { receipts });
+    }
   }
 
   private async lock(caller: Caller, id: string) {

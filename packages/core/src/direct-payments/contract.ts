@@ -60,7 +60,7 @@ const directPayment = z.object({
   note: z.string(),
   receipts: z.array(storedFile),
   recordedById: id,
-  possibleDuplicate: z.boolean().describe('Another payment or an expense has its vendor, date and amount'),
+  possibleDuplicate: z.boolean().describe('Another payment or an expense has its file, or its vendor, date and amount'),
   reversal: z.object({ date: calendarDate, reason: z.string() }).nullable(),
 });
 export type DirectPayment = z.infer<typeof directPayment>;

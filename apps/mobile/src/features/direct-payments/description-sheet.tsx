@@ -1,10 +1,13 @@
 import { api, type DirectPayment, type StoredFile } from '@defray/core';
+import { useStore } from '@tanstack/react-form';
+import { differenceBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { BoundText } from '@/components/form/fields';
 import { FormSheet, useSheetForm } from '@/components/form/form-sheet';
 import { FilesField, useUpload } from '@/features/files/files-field';
 import { useChange } from '@/lib/query';
+import { useInvoiceAutofill } from './use-invoice-autofill';
 import { VendorField } from './vendor-field';
 
 const { shape } = api.recordDirectPayment.body;
@@ -49,6 +52,9 @@ export function DescriptionSheet({ payment, onClose }: { payment: DirectPayment;
     onClose,
   });
   const { form } = sheet;
+  const attachedFiles = useStore(form.store, ({ values }) => values.receipts);
+  const addedFiles = differenceBy(attachedFiles, receipts, (file) => file.id);
+  useInvoiceAutofill(form, ['invoiceNo'], addedFiles);
   return (
     <FormSheet {...sheet} title={t('vendors.edit')} subtitle={t('vendors.editHint')}>
       <form.AppField name="vendor">{() => <VendorField />}</form.AppField>

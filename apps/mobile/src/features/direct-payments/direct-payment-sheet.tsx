@@ -15,6 +15,7 @@ import { useCompany } from '@/lib/session';
 import { readAmount } from '@/lib/typed-amount';
 import { useAmountSchema } from '@/lib/use-amount-schema';
 import { descriptionSchema, InvoiceNoField, NoteField } from './description-sheet';
+import { useInvoiceAutofill } from './use-invoice-autofill';
 import { VendorField } from './vendor-field';
 
 const optionalId = z.string().nullable();
@@ -61,6 +62,7 @@ export function DirectPaymentSheet({ onClose }: { onClose: () => void }) {
   });
   const { form } = sheet;
   const values = useStore(form.store, (state) => state.values);
+  useInvoiceAutofill(form, ['vendor', 'invoiceNo', 'amount'], values.receipts);
   const optional = (name: 'projectId' | 'travelRequestId') => ({
     placeholder: t('common.optional'),
     action: values[name] ? { label: t('common.none'), onPress: () => form.setFieldValue(name, null) } : undefined,

@@ -1,0 +1,55 @@
+import { blankReading } from '@defray/core';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { joinColleagues } from '@/test/documents';
+import { fakeFiling } from '@/test/fake-filing';
+import { answer } from '@/test/fake-server';
+import { press, renderInApp } from '@/test/render';
+import { DirectPaymentSheet } from './direct-payment-sheet';
+
+jest.mock('expo-document-picker');
+
+const INVOICE = { ...blankReading('e_invoice'), invoiceNo: 'INV-42', seller: 'Acme', currency: 'CNY', total: '424.00' };
+
+async function attachInvoice(reading = INVOICE) {
+  const file = new File(Paths.cache, 'invoice.xml');
+  file.write('<Invoice/>');
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri: file.uri, name: 'invoice.xml', mimeType: 'text/xml' }] });
+  answer('getFileReading', reading);
+  await press('Attach a file');
+  await screen.findByDisplayValue('INV-42');
+}
+
+const getValues = () =>
+  ['Vendor', 'Amount (CNY)', 'Invoice number'].map((label) => screen.getByLabelText(label).props.value);
+
+beforeEach(async () => {
+  fakeFiling();
+  await joinColleagues(['cashier']);
+  for (const list of ['listVendors', 'listProjects', 'listDocuments', 'listPayingAccounts']) answer(list, []);
+  renderInApp(<DirectPaymentSheet onClose={jest.fn()} />);
+});
+
+test('an e-invoice fills the vendor, amount and invoice number', async () => {
+  await attachInvoice();
+  expect(getValues()).toEqual(['Acme', '424.00', 'INV-42']);
+});
+
+test('an e-invoice keeps a value that was already typed', async () => {
+  fireEvent.changeText(await screen.findByLabelText('Amount (CNY)'), '200');
+  await attachInvoice();
+  expect(getValues()).toEqual(['Acme', '200', 'INV-42']);
+});
+
+test('an e-invoice in a foreign currency leaves the amount blank', async () => {
+  await attachInvoice({ ...INVOICE, currency: 'EUR' });
+  expect(getValues()).toEqual(['Acme', '', 'INV-42']);
+});
+
+test('removing the e-invoice clears only the values that were not edited', async () => {
+  await attachInvoice();
+  fireEvent.changeText(screen.getByLabelText('Vendor'), 'Acme Ltd.');
+  await press('Remove invoice.xml');
+  expect(getValues()).toEqual(['Acme Ltd.', '', '']);
+});
