@@ -162,6 +162,7 @@ function Run({ id }: { id: string }) {
       {sheet === 'paid' && (
         <MarkPaidSheet
           items={paid}
+          payOn={run?.payOn}
           warnings={refusedIds.length > 0 ? [t('payRuns.leftOut', { count: refusedIds.length })] : []}
           send={({ payingAccountId, ...terms }) =>
             markPaid.mutateAsync({ params: { id }, body: { ...terms, refusedIds } })

@@ -54,20 +54,23 @@ function ByPayee({ items, warnings = [] }: Omit<RunSheetProps, 'onClose'>) {
 type MarkPaidSheetProps = RunSheetProps & {
   /** A run that is open has its account already. */
   asksAccount?: boolean;
+  /** The execution date in the bank file of an open run. It is the default payment date unless it is in the future. */
+  payOn?: string;
   send: (terms: Omit<PaymentTerms, 'method'>) => Promise<unknown>;
 };
 
-export function MarkPaidSheet({ asksAccount, send, onClose, ...content }: MarkPaidSheetProps) {
+export function MarkPaidSheet({ asksAccount, payOn, send, onClose, ...content }: MarkPaidSheetProps) {
   const { items } = content;
   const { t } = useTranslation();
   const upload = useUpload();
+  const { today } = useDirectory().actor;
   const figures = {
     count: items.length,
     amount: useFormat().money(useSums().sum(items.map(({ payable }) => payable))),
   };
   const sheet = useSheetForm({
     schema: termsSchema,
-    defaultValues: blankTerms(useDirectory().actor.today),
+    defaultValues: blankTerms(payOn && payOn < today ? payOn : today),
     send: async ({ proofs, ...terms }) => send({ ...terms, proofPaths: await upload(proofs) }),
     sent: t('documents.actions.pay.done', figures),
     onClose,
