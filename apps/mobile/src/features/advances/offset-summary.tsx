@@ -16,15 +16,14 @@ function Figure({ label, amount, isResult }: { label: string; amount: string; is
   );
 }
 
+type OffsetSummaryProps = Pick<Claim, 'amount' | 'offsets' | 'netPayable' | 'payeeId'> & { status?: Claim['status'] };
+
 /** From a claim's total, through its offsets, to what changes hands. */
-export function OffsetSummary({
-  amount,
-  offsets,
-  netPayable,
-  payeeId,
-}: Pick<Claim, 'amount' | 'offsets' | 'netPayable' | 'payeeId'>) {
+export function OffsetSummary({ amount, offsets, netPayable, payeeId, status }: OffsetSummaryProps) {
   const { t } = useTranslation();
   const name = useNames().within(payeeId);
+  // After payment the advance tracks the amount due, and the claim cannot tell whether it has been repaid.
+  const excessLabel = status === 'paid' ? t('advances.offsets.leftAtPayment') : t('advances.offsets.dueFrom', { name });
   return (
     <Panel>
       <View className="gap-2 p-3.5">
@@ -36,7 +35,7 @@ export function OffsetSummary({
       <View className="p-3.5">
         <Figure
           isResult
-          label={netPayable.startsWith('-') ? t('advances.offsets.dueFrom', { name }) : t('advances.offsets.net')}
+          label={netPayable.startsWith('-') ? excessLabel : t('advances.offsets.net')}
           amount={netPayable.replace('-', '')}
         />
       </View>
