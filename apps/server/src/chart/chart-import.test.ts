@@ -55,6 +55,12 @@ describe('subjects', () => {
     expect(await subjects()).toEqual(imported);
   });
 
+  test('the preview lists a renamed subject before the new ones', async () => {
+    await apply('subjects', csv('Code,Name', '7100,Rent'));
+    const { rows } = await preview('subjects', csv('Code,Name', '7000,Energy', '7100,Premises'));
+    expect(rows.map(({ status }) => status)).toEqual(['changed', 'new']);
+  });
+
   test('the preview tells new, changed, unchanged, skipped and conflicting rows apart', async () => {
     const file = csv(
       '*Code,*Name,Parent',
