@@ -1,4 +1,4 @@
-import { GROUPING_WORDS, REPORT_NAMES, REPORTS, type Report } from '@defray/core';
+import { GROUPING_WORDS, REPORTS, type Report } from '@defray/core';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Pending } from '@/components/pending';
@@ -14,6 +14,7 @@ import { MonthTrend } from './month-trend';
 import { openLines } from './open-lines';
 import { ReportBody, RowOptions } from './report-body';
 import { TabStrip } from './tab-strip';
+import { useReportNames } from './use-report-names';
 import { type ReportView, useReportView } from './use-report-view';
 import { useReportWords } from './use-report-words';
 
@@ -24,6 +25,7 @@ export function ReportsScreen() {
   const view = useReportView();
   const { query, kind, text, choose } = view;
   const { data: report, error, refetch } = useRoute('getReport', { query });
+  const reportNames = useReportNames(query.report);
   useRefreshOnReturn('getReport');
 
   return (
@@ -36,7 +38,7 @@ export function ReportsScreen() {
         <>
           <TabStrip
             label={t('reports.report')}
-            options={REPORT_NAMES.map((value) => ({ value, label: text.words(REPORTS[value].title) }))}
+            options={reportNames.map((value) => ({ value, label: text.words(REPORTS[value].title) }))}
             value={query.report}
             onChange={(name) => choose({ report: name, by: undefined })}
           />
