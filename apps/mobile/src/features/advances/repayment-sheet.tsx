@@ -66,7 +66,7 @@ export function RepaymentSheet({ advance, ...options }: RepaymentSheetProps) {
         <form.AppField name="payingAccountId">{() => <PayingAccountField label={t('payments.into')} />}</form.AppField>
       )}
       <SideBySide>
-        <form.AppField name="paidOn">{() => <PaidOnField />}</form.AppField>
+        <form.AppField name="paidOn">{() => <PaidOnField label={t('advances.repaidOn')} />}</form.AppField>
         <form.AppField name="reference">{() => <ReferenceField />}</form.AppField>
       </SideBySide>
     </FormSheet>

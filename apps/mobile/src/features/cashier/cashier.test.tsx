@@ -3,6 +3,7 @@ import { DocumentView } from '@/features/documents/detail/document-view';
 import { aClaim, joinColleagues } from '@/test/documents';
 import { answer, refusal, requestsTo } from '@/test/fake-server';
 import { press, renderInApp } from '@/test/render';
+import { HistoryScreen } from './history-screen';
 import { PayableRow } from './payable-row';
 
 const owing = (outstanding) => [{ id: 'float', number: 'AD-2027-0007', reason: 'Fair', outstanding, reserved: '0.00' }];
@@ -47,4 +48,11 @@ test('an advance that shrank meanwhile shows its new figure, and the payout chan
       [{ advanceId: 'float', amount: '200.00', outstanding: '200.00' }],
     ]),
   );
+});
+
+test('the history names the method of a repayment', async () => {
+  const repayment = { id: 'entry', kind: 'repayment', date: '2027-01-04', party: 'Omar Haddad', amount: '200.00' };
+  answer('listPaymentHistory', [{ ...repayment, method: 'payroll' }]);
+  renderInApp(<HistoryScreen />);
+  expect(await screen.findByText('Repayment · Payroll deduction')).toBeOnTheScreen();
 });

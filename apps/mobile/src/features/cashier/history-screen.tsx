@@ -92,10 +92,12 @@ function Entries(query: { search?: string; kind?: HistoryEntry['kind'] | 'revers
 }
 
 function EntryRow({ entry, position }: { entry: HistoryEntry; position: RowPosition }) {
-  const { party, memo, amount, offset, reference, reversalReason, reversed, documentId, directPaymentId } = entry;
+  const { party, memo, amount, offset, method, reference, reversalReason, reversed, documentId, directPaymentId } =
+    entry;
   const { t } = useTranslation();
   const { shortMoney } = useFormat();
-  const what = compact([useEntryName()(entry), reversalReason ?? reference]).join(' · ');
+  const methodText = method && Number(amount) > 0 && t(`payments.methods.${method}`);
+  const description = compact([useEntryName()(entry), methodText, reversalReason ?? reference]).join(' · ');
   const offsetText = Number(offset) > 0 && t('cashier.offset', { amount: shortMoney(offset) });
   return (
     <Row
@@ -110,7 +112,7 @@ function EntryRow({ entry, position }: { entry: HistoryEntry; position: RowPosit
             </Text>
           ) : null}
           <Text variant="secondary" numberOfLines={2}>
-            {what}
+            {description}
           </Text>
         </>
       }

@@ -31,6 +31,10 @@ beforeEach(async () => {
   renderInApp(<DirectPaymentSheet onClose={jest.fn()} />);
 });
 
+test('the only department is preselected', async () => {
+  expect(await screen.findByRole('button', { name: 'Department: Sales' })).toBeOnTheScreen();
+});
+
 test('an e-invoice fills the vendor, amount and invoice number', async () => {
   await attachInvoice();
   expect(getValues()).toEqual(['Acme', '424.00', 'INV-42']);

@@ -30,7 +30,7 @@ const schema = descriptionSchema.extend({
   payingAccountId: optionalId,
 });
 
-const BLANK = { vendor: '', amount: '', taxAmount: '', typeId: '', deptId: '', invoiceNo: '', note: '', receipts: [] };
+const BLANK = { vendor: '', amount: '', taxAmount: '', typeId: '', invoiceNo: '', note: '', receipts: [] };
 const UNCHOSEN = { projectId: null, travelRequestId: null, payingAccountId: null };
 const APPROVED_TRIPS = { query: { box: 'all', kind: 'travel_request', status: 'approved', limit: 200 } } as const;
 
@@ -40,6 +40,8 @@ export function DirectPaymentSheet({ onClose }: { onClose: () => void }) {
   const { id: companyId, homeCurrency: currency } = useCompany();
   const { departments, nameOf, actor } = useDirectory();
   const { activeTypes, typeOf } = useExpenseTypes();
+  const activeDepartments = departments.filter(({ archived }) => !archived);
+  const onlyDepartment = activeDepartments.length === 1 ? activeDepartments[0] : undefined;
   const projects = useAll('listProjects').data?.filter(({ active }) => active) ?? [];
   const trips = usePages('listDocuments', APPROVED_TRIPS).data?.filter(({ finished }) => !finished) ?? [];
   const upload = useUpload();
@@ -49,7 +51,7 @@ export function DirectPaymentSheet({ onClose }: { onClose: () => void }) {
       amount: useAmountSchema((amount) => (Number(amount) > 0 ? undefined : { code: 'amount_required' })),
       taxAmount: useAmountSchema(),
     }),
-    defaultValues: { ...BLANK, ...UNCHOSEN, paidAt: actor.today, method: 'transfer' },
+    defaultValues: { ...BLANK, ...UNCHOSEN, deptId: onlyDepartment?.id ?? '', paidAt: actor.today, method: 'transfer' },
     async send({ receipts, taxAmount, ...payment }) {
       const tax = typeOf(payment.typeId)?.taxDeductible && Number(taxAmount) > 0 ? taxAmount : null;
       const saved = await record.mutateAsync({
@@ -111,7 +113,7 @@ export function DirectPaymentSheet({ onClose }: { onClose: () => void }) {
           {(field) => (
             <field.Picker
               label={t('trips.department')}
-              options={departments.filter(({ archived }) => !archived).map(namedOption)}
+              options={activeDepartments.map(namedOption)}
               recentKey={`departments ${companyId}`}
               className="flex-1"
             />

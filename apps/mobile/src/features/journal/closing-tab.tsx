@@ -76,7 +76,7 @@ export function ClosingTab() {
                   onPress: () => router.setParams({ tab: 'entries', month: undefined }),
                 }}
               >
-                {t('journal.stillUnexported', { count: unexported })}
+                {t('journal.stillUnexported', { count: unexported, date })}
               </Banner>
             )}
             {owes && <Owed accrual={accrual} date={date} />}

@@ -39,9 +39,9 @@ export function MethodField({ methods = ['transfer', 'cash'] }: { methods?: read
   );
 }
 
-export function PaidOnField() {
+export function PaidOnField({ label }: { label?: string }) {
   const { t } = useTranslation();
-  return <BoundDate label={t('documents.pay.date')} max={useDirectory().actor.today} className="flex-1" />;
+  return <BoundDate label={label ?? t('documents.pay.date')} max={useDirectory().actor.today} className="flex-1" />;
 }
 
 export function ReferenceField() {
