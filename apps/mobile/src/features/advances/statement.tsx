@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Money, Panel, Row, SectionHeader, Text } from '@/components/ui';
 import { ReversalSheet } from '@/features/payments/reversal-sheet';
 import { EntryTile, useEntryName } from '@/features/payments/entry-kinds';
+import { SubtitleLine } from '@/features/reports/subtitle-line';
 import { useFormat } from '@/lib/format';
 import { useChange } from '@/lib/query';
 
@@ -38,7 +39,7 @@ export function Statement({ advance: { id, statement, outstanding, actions } }: 
         title={
           claim && !reversalReason ? t('advances.offsetBy', { claim: claim.title || claim.number }) : nameOf(entry)
         }
-        subtitle={compact([format.shortDate(date), claim?.number, how]).join(' · ')}
+        subtitle={<SubtitleLine parts={compact([format.shortDate(date), claim?.number, how])} />}
         value={<Money amount={amount} />}
         badge={reversed ? <Badge label={t('payments.reversed')} /> : offer}
         onPress={mayReverse ? () => setChosen(entry) : openClaim}

@@ -3,6 +3,7 @@ import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { Badge, IconTile, Money, Row, type RowPosition } from '@/components/ui';
 import { useDirectory } from '@/features/members/use-directory';
+import { SubtitleLine } from '@/features/reports/subtitle-line';
 import { useFormat } from '@/lib/format';
 import { useCompany } from '@/lib/session';
 
@@ -19,7 +20,12 @@ export function DealRow({ line, deal, position }: DealRowProps) {
       position={position}
       leading={<IconTile name="briefcase" tone={deal.hasRate ? 'accent' : 'warning'} />}
       title={line.title || t('crm.deal')}
-      subtitle={compact([deal.account, compact([owner, format.shortDate(line.date)]).join(' · ')]).join('\n')}
+      subtitle={
+        <>
+          <SubtitleLine parts={compact([deal.account])} />
+          <SubtitleLine parts={compact([owner, format.shortDate(line.date)])} />
+        </>
+      }
       value={deal.hasRate ? <Money amount={line.amount} /> : original}
       badge={
         deal.hasRate ? deal.currency !== homeCurrency && original : <Badge tone="warning" label={t('crm.noRate')} />

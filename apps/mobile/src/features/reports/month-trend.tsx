@@ -8,7 +8,7 @@ import { spanOf } from './periods';
 import type { ReportView } from './use-report-view';
 
 const MONTHS = 6;
-const BAR = { width: 10, gap: 5, tallest: 48, lowest: 3 };
+const BAR = { width: 10, gap: 5, tallest: 40, lowest: 3 };
 
 /** The totals of the months that lead up to the period's end, with its own in colour. */
 export function MonthTrend({ view: { query, today } }: { view: ReportView }) {

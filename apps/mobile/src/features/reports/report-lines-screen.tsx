@@ -22,6 +22,7 @@ import { DealRow } from '@/features/crm/deal-row';
 import { useFormat } from '@/lib/format';
 import { useListProps, usePages, useRoute } from '@/lib/query';
 import { ExportChip } from './export-chip';
+import { SubtitleLine } from './subtitle-line';
 import { useFilterOptions } from './use-filter-options';
 import { type ReportView, useReportView } from './use-report-view';
 import { useReportWords } from './use-report-words';
@@ -104,13 +105,9 @@ function LineRow({ view: { kind, text, isBudgets }, line, position, filterName }
   const format = useFormat();
   const type = useExpenseTypes().typeOf(line.typeId);
   const { recordId, source, against } = line;
-  const lines = [
-    [line.number ?? (source === 'vendor' && t('reports.lines.vendor')), format.shortDate(line.date)],
-    [
-      filterName('person', line.chargeToId),
-      filterName('project', line.projectId) || filterName('department', line.departmentId),
-    ],
-  ];
+  const documentLabel = line.number ?? (source === 'vendor' && t('reports.lines.vendor'));
+  const personName = filterName('person', line.chargeToId);
+  const targetName = filterName('project', line.projectId) || filterName('department', line.departmentId);
   const held = kind.against && against && { label: text.words(kind.against), amount: format.shortMoney(against) };
   const remark = held ? t('reports.against', held) : isBudgets && source === 'trip' && t('reports.lines.trip');
 
@@ -119,7 +116,14 @@ function LineRow({ view: { kind, text, isBudgets }, line, position, filterName }
       position={position}
       leading={<IconTile name={type?.icon ?? 'plane'} tone={type?.colour ?? 'info'} />}
       title={line.title || (type?.name ?? t('documents.kinds.travel_request'))}
-      subtitle={lines.map((parts) => compact(parts).join(' · ')).join('\n')}
+      subtitle={
+        <>
+          <SubtitleLine parts={compact([documentLabel, format.shortDate(line.date)])} />
+          <Text variant="secondary" numberOfLines={2}>
+            {compact([personName, targetName]).join(' · ')}
+          </Text>
+        </>
+      }
       value={<Money amount={line.amount} />}
       badge={line.reversal ? <Badge label={t('reports.lines.reversal')} /> : remark}
       chevron={Boolean(recordId)}

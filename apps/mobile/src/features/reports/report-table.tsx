@@ -6,7 +6,7 @@ import { type ReportBodyProps, RowName } from './report-bars';
 import { useReportWords } from './use-report-words';
 
 const DIGIT_WIDTH = 9.5;
-const NAME = 'w-36 grow flex-row items-center pl-3.5';
+const NAME = 'w-36 grow flex-row items-center py-1.5 pl-3.5';
 
 export function ReportTable({ view, report, shown }: ReportBodyProps) {
   const fontScale = useTextScale();
