@@ -266,6 +266,16 @@ test('every kind of entry is exported under its own name, and a closed period ta
   ]);
 });
 
+test('the history finds an amount as it is displayed or typed', async () => {
+  const staff = await staffedCompany(server.url);
+  await payVendor(staff, { amount: '1160.50' });
+  await payVendor(staff, { amount: '116050' });
+  for (const search of ['1160.5', '¥1,160.50', '−¥1,160.50', '1160,50', '1.160,50']) {
+    const { items } = await staff.cashier.listPaymentHistory({ query: { search } });
+    expect(items, search).toMatchObject([{ amount: '1160.50' }]);
+  }
+});
+
 test('open advances are imported once, without approval or export, and settle like any other', async () => {
   const staff = await staffedCompany(server.url);
   const { cashier, accountant, employee } = staff;

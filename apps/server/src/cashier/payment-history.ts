@@ -1,4 +1,13 @@
-import { fields, toDecimal, toMinor, type HistoryEntry, type Minor, type Page } from '@defray/core';
+import {
+  fields,
+  minorDigits,
+  readTypedAmount,
+  toDecimal,
+  toMinor,
+  type HistoryEntry,
+  type Minor,
+  type Page,
+} from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import sql, { join, type Sql } from 'sql-template-tag';
 import { z } from 'zod';
@@ -14,10 +23,15 @@ const CURSOR = z.tuple([fields.calendarDate, z.int32()]);
 
 const ORIGINAL = sql`coalesce(e.reverses_id, e.id)`;
 
+/** Returns null if `search` is not an amount. The sign is dropped, since a reversal is stored as its original. */
+function parseSearchAmount(search: string, currency: string): Minor | null {
+  const decimal = readTypedAmount(search, minorDigits(currency)) ?? '';
+  return /^-?\d{1,12}(\.\d+)?$/.test(decimal) ? Math.abs(toMinor(decimal, currency)) : null;
+}
+
 /** Looks through each table by itself, since joining them first takes seconds in a long history. */
 function matching({ company, directory }: Caller, search: string) {
-  const digits = search.replaceAll(',', '');
-  const amount = /^\d{1,12}(\.\d+)?$/.test(digits) ? toMinor(digits, company.homeCurrency) : null;
+  const amount = parseSearchAmount(search, company.homeCurrency);
   const people = [...directory.members.values()]
     .filter(({ displayName }) => displayName.toLowerCase().includes(search.toLowerCase()))
     .map(({ userId }) => userId);

@@ -1,5 +1,5 @@
 import { blankReading } from '@defray/core';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { joinColleagues } from '@/test/documents';
@@ -21,6 +21,8 @@ async function attachInvoice(reading = INVOICE) {
   await screen.findByDisplayValue('INV-42');
 }
 
+const typeText = (label, text) => act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+
 const getValues = () =>
   ['Vendor', 'Amount (CNY)', 'Invoice number'].map((label) => screen.getByLabelText(label).props.value);
 
@@ -29,6 +31,7 @@ beforeEach(async () => {
   await joinColleagues(['cashier']);
   for (const list of ['listVendors', 'listProjects', 'listDocuments', 'listPayingAccounts']) answer(list, []);
   renderInApp(<DirectPaymentSheet onClose={jest.fn()} />);
+  await screen.findByLabelText('Vendor');
 });
 
 test('the only department is preselected', async () => {
@@ -41,7 +44,7 @@ test('an e-invoice fills the vendor, amount and invoice number', async () => {
 });
 
 test('an e-invoice keeps a value that was already typed', async () => {
-  fireEvent.changeText(await screen.findByLabelText('Amount (CNY)'), '200');
+  await typeText('Amount (CNY)', '200');
   await attachInvoice();
   expect(getValues()).toEqual(['Acme', '200', 'INV-42']);
 });
@@ -53,7 +56,7 @@ test('an e-invoice in a foreign currency leaves the amount blank', async () => {
 
 test('removing the e-invoice clears only the values that were not edited', async () => {
   await attachInvoice();
-  fireEvent.changeText(screen.getByLabelText('Vendor'), 'Acme Ltd.');
+  await typeText('Vendor', 'Acme Ltd.');
   await press('Remove invoice.xml');
   expect(getValues()).toEqual(['Acme Ltd.', '', '']);
 });
