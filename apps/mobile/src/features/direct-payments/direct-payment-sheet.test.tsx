@@ -17,7 +17,7 @@ async function attachInvoice(reading = INVOICE) {
   file.write('<Invoice/>');
   getDocumentAsync.mockResolvedValue({ assets: [{ uri: file.uri, name: 'invoice.xml', mimeType: 'text/xml' }] });
   answer('getFileReading', reading);
-  await press('Attach a file');
+  fireEvent.press(screen.getByRole('button', { name: 'Attach a file' }));
   await screen.findByDisplayValue('INV-42');
 }
 
