@@ -1,10 +1,11 @@
 import { attempt } from 'es-toolkit';
-import { Lexer, type MarkedToken, type Token, type Tokens } from 'marked';
+import type { MarkedToken, Token, Tokens } from 'marked';
 import { type ReactNode, useMemo } from 'react';
 import { Linking, View } from 'react-native';
 import { cn } from 'tailwind-variants';
 import { Text, type TextProps } from '@/components/ui';
 import { toastError } from '@/lib/toast-error';
+import { parsePolicy } from './parse-policy';
 
 /** What is nested deeper than this is shown as it was typed. */
 const MAX_DEPTH = 12;
@@ -14,8 +15,6 @@ type Look = Pick<TextProps, 'variant' | 'weight' | 'tone'>;
 
 const MARKS = {
   strong: { weight: 'semibold' },
-  // The bundled typeface has no italics.
-  em: { weight: 'medium' },
   del: { className: 'line-through' },
 } as const;
 
@@ -33,7 +32,6 @@ function inline(tokens: Token[], look: Look, depth: number): ReactNode[] {
     if (depth > MAX_DEPTH) return token.raw;
     switch (token.type) {
       case 'strong':
-      case 'em':
       case 'del':
         return nested(token.tokens, MARKS[token.type]);
       case 'link':
@@ -143,7 +141,7 @@ function Table({ table: { header, rows } }: { table: Tokens.Table }) {
 /** Draws Markdown as native text. Nothing becomes HTML, so whatever looks like it stays as it was typed. */
 export function PolicyText({ body }: { body: string }) {
   const content = useMemo(() => {
-    const [, tokens] = attempt(() => Lexer.lex(body, { gfm: true, breaks: true }));
+    const [, tokens] = attempt(() => parsePolicy(body));
     return tokens ? blocks(tokens, 0) : <Text>{body}</Text>;
   }, [body]);
   return <View className="gap-2 px-0.5">{content}</View>;

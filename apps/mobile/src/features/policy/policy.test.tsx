@@ -11,6 +11,23 @@ test('headings and lists are drawn, and HTML and unsafe links stay text', async 
   expect(screen.queryByRole('link')).toBeNull();
 });
 
+test.each(['Meals 100*3 days, taxi 50*2 rides', '住宿 100~200 元，餐费 30~50 元'])(
+  'the figures in "%s" are rendered unchanged',
+  async (body) => {
+    await render(<PolicyText body={body} />);
+    expect(screen.getByText(body)).toBeOnTheScreen();
+  },
+);
+
+test.each([
+  ['**注意：**发票抬头须为公司', '注意：'],
+  ['Up to **100*3** in all', '100*3'],
+  ['Up to ~~400~~ 500', '400'],
+])('"%s" renders "%s" as a styled span', async (body, span) => {
+  await render(<PolicyText body={body} />);
+  expect(screen.getByText(span)).toBeOnTheScreen();
+});
+
 test('text that is nested without end is still shown', async () => {
   await render(<PolicyText body={`${'> '.repeat(500)}Deep`} />);
   expect(screen.getByText(/Deep/)).toBeOnTheScreen();
