@@ -140,6 +140,31 @@ describe('companies', () => {
     ]);
   });
 
+  describe('the audit log names a record that was created with the company', () => {
+    const listKnownFields = async (person, topic) =>
+      (await person.listAuditEntries({ query: { topic } })).items.map(({ known }) => known);
+
+    test('an expense type', async () => {
+      const { admin: founder, typeNamed } = await foundCompany(await signUp(server.url, 'Founder'));
+      await founder.updateExpenseType(on(typeNamed('Meals'), { perDayLimit: '150' }));
+      expect(await listKnownFields(founder, 'chart')).toEqual([{ name: 'Meals' }]);
+    });
+
+    test('a subject', async () => {
+      const { admin: founder, typeNamed } = await foundCompany(await signUp(server.url, 'Founder'));
+      await founder.updateSubject(on({ id: typeNamed('Meals').subjectId }, { code: '6119' }));
+      expect(await listKnownFields(founder, 'chart')).toEqual([{ code: '6119', name: 'Travel meals' }]);
+    });
+
+    test('a department that was renamed later', async () => {
+      const { admin: founder } = await foundCompany(await signUp(server.url, 'Founder'));
+      const [department] = (await founder.listDepartments()).items;
+      await founder.updateDepartment(on(department, { budgetAnnual: '1000' }));
+      await founder.updateDepartment(on(department, { name: 'Head office' }));
+      expect(await listKnownFields(founder, 'budgets')).toEqual([{ name: 'Head office' }, { name: 'General' }]);
+    });
+  });
+
   test('only a member of several companies has to name one', async () => {
     const person = await hire('Two jobs');
     person.companyId = undefined;

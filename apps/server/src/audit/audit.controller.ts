@@ -6,11 +6,31 @@ import { Database } from '../platform/database/database';
 import { Input, Serves, type Call, type Reply } from '../platform/http/call';
 import { pageOf, readCursor } from '../platform/http/paging';
 
-/** An event holds only what changed, so a record's name is taken from its events up to then. */
-const KNOWN = sql`(
-  SELECT coalesce(jsonb_object_agg(key, value ORDER BY earlier.id), '{}') FROM events earlier, jsonb_each_text(earlier.after)
-  WHERE (earlier.company_id, earlier.subject, earlier.subject_id) = (e.company_id, e.subject, e.subject_id)
-    AND earlier.id <= e.id AND key IN ('name', 'code', 'email', 'bank', 'last4') AND value IS NOT NULL)`;
+const IS_IDENTIFYING_FIELD = sql`
+  (other.company_id, other.subject, other.subject_id) = (e.company_id, e.subject, e.subject_id)
+  AND key IN ('name', 'code', 'email', 'bank', 'last4') AND value IS NOT NULL`;
+
+const FROM_EARLIER_EVENTS = sql`(
+  SELECT coalesce(jsonb_object_agg(key, value ORDER BY other.id), '{}') FROM events other, jsonb_each_text(other.after)
+  WHERE ${IS_IDENTIFYING_FIELD} AND other.id <= e.id)`;
+
+const FROM_LATER_EVENTS = sql`(
+  SELECT coalesce(jsonb_object_agg(key, value ORDER BY other.id DESC), '{}') FROM events other, jsonb_each_text(other.before)
+  WHERE ${IS_IDENTIFYING_FIELD} AND other.id >= e.id)`;
+
+const IS_EVENT_SUBJECT = sql`company_id = e.company_id AND id::text = e.subject_id`;
+
+const FROM_CURRENT_ROW = sql`coalesce(CASE e.subject
+  WHEN 'expense_type' THEN (SELECT jsonb_build_object('name', name) FROM expense_types WHERE ${IS_EVENT_SUBJECT})
+  WHEN 'subject' THEN (SELECT jsonb_build_object('name', name, 'code', code) FROM subjects WHERE ${IS_EVENT_SUBJECT})
+  WHEN 'department' THEN (SELECT jsonb_build_object('name', name) FROM departments WHERE ${IS_EVENT_SUBJECT})
+  END, '{}')`;
+
+/**
+ * The fields that identify the record as of event `e`, which stores only what changed. Records that are created with
+ * the company have no creation event, so they need the first two sources. The rightmost source takes precedence.
+ */
+const KNOWN = sql`${FROM_CURRENT_ROW} || ${FROM_LATER_EVENTS} || ${FROM_EARLIER_EVENTS}`;
 
 @Controller()
 export class AuditController {

@@ -17,15 +17,13 @@ function verbOf({ type, subjectId, actorId, after }: AuditEntry) {
 export function useAuditSentence() {
   const { t } = useTranslation();
   const format = useFormat();
-  const { nameOf, departmentsById } = useDirectory();
+  const { nameOf } = useDirectory();
 
   function nameIn({ subject, subjectId, known }: AuditEntry) {
     switch (subject) {
       case 'member':
       case 'stand_in':
         return nameOf(subjectId);
-      case 'department':
-        return known.name ?? departmentsById.get(subjectId)?.name;
       case 'flow':
         return t(`documents.kinds.${subjectId as DocumentKind}`);
       case 'rate':
