@@ -135,6 +135,14 @@ describe('a staff list', () => {
     expect((await admin.previewImport({ query, body })).counts).toMatchObject({ unchanged: 4 });
   });
 
+  test('the preview lists the leader and the extra roles of each new person', async () => {
+    const { rows } = await founder.previewImport(file('Hana,hana@example.com,,,,Admin', 'Leo,leo@example.com,,Hana,,'));
+    expect(rows.map(({ changes }) => changes)).toEqual([
+      [{ column: 'roles', before: '', after: 'Admin' }],
+      [{ column: 'leader', before: '', after: 'hana@example.com' }],
+    ]);
+  });
+
   test('names each fault by its row', async () => {
     const { rows } = await founder.previewImport(
       file(

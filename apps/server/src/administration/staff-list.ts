@@ -22,6 +22,14 @@ export const cellsOf = ({ email, name, department, grade, leaderEmail, roles }: 
   grade: grade?.name ?? null,
 });
 
+/** The leader and the extra roles of a new person, as preview changes, so that an admin sees them before importing. */
+function listGrants({ leaderEmail, roles }: Person): PlannedRow['changes'] {
+  return compact([
+    leaderEmail && { column: 'leader', before: null, after: leaderEmail },
+    roles.some((role) => role !== 'employee') && { column: 'roles', before: null, after: roles },
+  ]);
+}
+
 interface Company {
   directory: Directory;
   departments: Units;
@@ -92,7 +100,7 @@ export class StaffList {
       const comparison = compareRow(STAFF_COLUMNS, before && cellsOf(before), cellsOf(outcome));
       if (comparison.status !== 'unchanged') this.changed.push(outcome);
       const detail = compact([name && email, outcome.department?.path, outcome.grade?.name]).join(' · ');
-      return { ...shown, detail, ...comparison };
+      return { ...shown, detail, status: comparison.status, changes: comparison.changes ?? listGrants(outcome) };
     });
   }
 
