@@ -7,6 +7,7 @@ import { getPendingResultAsync, launchCameraAsync, requestCameraPermissionsAsync
 import { Linking } from 'react-native';
 import { readUnsent } from '@/lib/files/file-store';
 import { usePreferences } from '@/lib/preferences';
+import { queryClient } from '@/lib/query';
 import { storage } from '@/lib/storage';
 import { queueOf } from '@/lib/sync/queues';
 import { fakeCompany, fakeFiling, lineWith, typeWith } from '@/test/fake-filing';
@@ -73,6 +74,27 @@ test('an expense over its standard needs a reason, and the next one remembers it
       { amount: '420.5', typeId: 'hotel', overReason: '' },
     ]),
   );
+});
+
+describe('a daily limit', () => {
+  async function enterSecondMeal(firstMeal) {
+    fakeCompany([typeWith('meals', 'Meals', { perDayLimit: '150.00' })]);
+    server.lines.set('lunch', lineWith({ typeId: 'meals', amount: '100.00', ...firstMeal }));
+    server.lines.set('dinner', lineWith({ typeId: 'meals' }));
+    await open('/expenses/dinner');
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    await type('Amount', '160');
+  }
+
+  test('counts the owner’s other unfiled expenses', async () => {
+    await enterSecondMeal({ ownerId: ME.id });
+    expect(await screen.findByText(/This day’s total is ¥110\.00 over/)).toBeOnTheScreen();
+  });
+
+  test('ignores the unfiled expenses of another owner', async () => {
+    await enterSecondMeal({ ownerId: 'omar' });
+    expect(await screen.findByText(/This day’s total is ¥10\.00 over/)).toBeOnTheScreen();
+  });
 });
 
 test.each([

@@ -100,7 +100,7 @@ export const valuesOf = (line: ExpenseLine): ExpenseValues => ({
 export interface Circumstances extends Pick<ExpenseLine, 'id' | 'claimId' | 'createdById' | 'rate' | 'rateDate'> {
   homeCurrency: string;
   type: ExpenseType | undefined;
-  /** The other expenses on its claim, which count toward a day's standard. */
+  /** The expenses that count toward its daily limit: those on its claim or, without one, its owner's unfiled ones. */
   others: readonly ExpenseLine[];
   /** The server's copy. Only the server knows what the person's other claims add to the day. */
   checked: ExpenseLine | undefined;

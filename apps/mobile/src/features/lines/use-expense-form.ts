@@ -13,6 +13,7 @@ import { expenseSchema, previewLine, refusalOfSaving, type Circumstances, type E
 import { lineOfReceipt } from './receipt-line';
 import { useLastChoices } from './use-last-choices';
 import { useLineActions } from './use-line-actions';
+import { useUnfiledLines } from './use-lines';
 import { useStandardOf } from './use-standard-of';
 
 export interface ExpenseSource {
@@ -39,6 +40,7 @@ export function useExpenseForm({ id, start, slot, claimId, saved, checked }: Exp
   const types = useExpenseTypes({});
   const { remember } = useLastChoices();
   const { claim, saveLine, deleteLine } = useLineActions(claimId);
+  const unfiled = useUnfiledLines();
 
   const [isKept, setKept] = useState(saved !== undefined);
   const unsaved = unsavedForm<Unsaved>('unsaved-expense.v1', actor.userId, companyId, isKept ? id : slot);
@@ -74,6 +76,8 @@ export function useExpenseForm({ id, start, slot, claimId, saved, checked }: Exp
   const type = types.typeOf(values.typeId);
   const standardOf = useStandardOf(values.ownerId);
   const conversion = useConversion(type?.entry === 'quantity' ? homeCurrency : values.currency, values.date, saved);
+  // Unfiled expenses will count toward the same daily limit once they are claimed.
+  const siblingLines = claimId ? claim.lines : unfiled.lines.filter(({ ownerId }) => ownerId === values.ownerId);
   const circumstances: Circumstances = {
     ...conversion,
     id,
@@ -82,7 +86,7 @@ export function useExpenseForm({ id, start, slot, claimId, saved, checked }: Exp
     checked,
     createdById: saved?.createdById ?? actor.userId,
     type: type && standardOf(type),
-    others: claim.lines.filter((other) => other.id !== id),
+    others: siblingLines.filter((other) => other.id !== id),
   };
   const preview = previewLine(values, circumstances);
 
