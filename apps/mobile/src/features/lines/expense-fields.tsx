@@ -41,6 +41,8 @@ export function ExpenseFields(props: ExpenseFieldsProps) {
   const isDivided = spansDays(type);
   const markOf = (field: ReadField) => {
     const file = filling?.sourceOf(field);
+    if (file?.summedInvoiceCount && (field === 'amount' || field === 'taxAmount'))
+      return t('reading.from.invoices', { invoiceCount: file.summedInvoiceCount });
     return file && t(file.invoice ? 'reading.from.invoice' : 'reading.from.receipt');
   };
   const countFilled = ({ id }: { id: string }) =>

@@ -1,4 +1,4 @@
-import { blankReading } from '@defray/core';
+import { blankReading, filePathOf } from '@defray/core';
 import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
@@ -6,6 +6,7 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import { getPendingResultAsync, launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { Linking } from 'react-native';
 import { readUnsent } from '@/lib/files/file-store';
+import { newId } from '@/lib/ids';
 import { usePreferences } from '@/lib/preferences';
 import { queryClient } from '@/lib/query';
 import { storage } from '@/lib/storage';
@@ -250,6 +251,44 @@ describe('what was read in a file', () => {
     expect(screen.getByLabelText('Merchant')).toHaveDisplayValue('Fjord');
     await attachInvoice();
     await screen.findByText('4 fields filled from it');
+  });
+
+  test('fills the sum of several invoices, and counts a copy once', async () => {
+    const invoices = {
+      'a.xml': { ...stated, invoiceNo: 'A108' },
+      'a.pdf': { ...stated, invoiceNo: 'A108' },
+      'b.xml': { ...stated, invoiceNo: 'A109', total: '106.00', tax: '6.00' },
+    };
+    answer('getFileReading', ({ params }) => {
+      const content = Buffer.from(server.files.get(params.id)).toString();
+      return { ...blankReading('e_invoice'), ...invoices[content] };
+    });
+    const assets = Object.keys(invoices).map((name) => ({ uri: fileWith(name, name).uri, name }));
+    getDocumentAsync.mockResolvedValue({ assets });
+    await open();
+    await press('Attach a file');
+    await waitFor(() => expect(screen.getAllByText('E-invoice')).toHaveLength(2));
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('530.00');
+    expect(screen.getByLabelText('Tax included')).toHaveDisplayValue('30.00');
+    expect(screen.getAllByText('The 2 e-invoices added up')).toHaveLength(2);
+  });
+
+  test.each([
+    { rule: 'replaces the capture date of a photo-only expense', typeId: null, expectedDate: '2026-11-03' },
+    { rule: 'keeps a saved date that the user may have chosen', typeId: 'hotel', expectedDate: '2020-01-06' },
+  ])('$rule', async ({ typeId, expectedDate }) => {
+    const fileId = newId();
+    server.files.set(fileId, 'photo');
+    server.lines.set(
+      'a',
+      lineWith({ amount: '0', date: '2020-01-06', typeId, receipts: [{ path: filePathOf(fileId) }] }),
+    );
+    answer('getFileReading', () => ({ ...blankReading('receipt'), ...stated }));
+    await open('/expenses/a');
+    await screen.findByDisplayValue('424.00');
+    await press('Taxi');
+    await press('Save');
+    await waitFor(() => expect(server.lines.get('a')).toMatchObject({ amount: '424.00', date: expectedDate }));
   });
 
   test('replaces what was typed only when asked', async () => {

@@ -1,10 +1,19 @@
 import { pickBy } from 'es-toolkit';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useReadFiles, type ReadFile } from '@/features/files/use-reading';
-import { agrees, fieldsToFill, READ_FIELDS, valuesRead, type ReadField } from './read-values';
+import { useReadFiles } from '@/features/files/use-reading';
+import { today } from '@/lib/format';
+import {
+  agrees,
+  fieldsToFill,
+  READ_FIELDS,
+  selectSourceFile,
+  valuesRead,
+  type ReadField,
+  type SourceFile,
+} from './read-values';
 import type { ExpenseFormState, ExpenseSource } from './use-expense-form';
 
-type Filled = Partial<Record<ReadField, { file: ReadFile; value: string; before: string }>>;
+type Filled = Partial<Record<ReadField, { file: SourceFile; value: string; before: string }>>;
 
 /**
  * Fills the form with what was read in its files. A value stays a suggestion until the user changes it: it is marked,
@@ -12,11 +21,12 @@ type Filled = Partial<Record<ReadField, { file: ReadFile; value: string; before:
  */
 export function useFilling({ form, line, type }: ExpenseFormState, { start, saved }: ExpenseSource) {
   const files = useReadFiles(line.receipts);
-  const best = files.find(({ invoice }) => invoice) ?? files.find(({ reading }) => reading.total) ?? files[0];
+  const best = selectSourceFile(files);
+  const sourceKey = best && `${best.id} ${best.reading.total}`;
   const [filled, setFilled] = useState<Filled>({});
   // An expense that was saved with an amount has had its say about the files that it came with.
   const [settled] = useState(() => (start.amount ? start.receipts.map(({ id }) => id) : []));
-  const usedId = useRef<string>(undefined);
+  const appliedSourceKey = useRef<string>(undefined);
 
   const suggestion = (field: ReadField) =>
     filled[field]?.value === form.state.values[field] ? filled[field] : undefined;
@@ -25,13 +35,15 @@ export function useFilling({ form, line, type }: ExpenseFormState, { start, save
   function isFree(field: ReadField) {
     const value = form.state.values[field];
     if (field !== 'date' && field !== 'currency') return value.trim() === '';
-    // These two are never blank, and nothing tells whether a saved date was chosen or merely left.
-    return (
-      value === start[field] && !form.getFieldMeta(field)?.isDirty && !(saved && (field === 'date' || start.amount))
-    );
+    // These two are never blank, so they are free only while they have their default value.
+    if (value !== start[field] || form.getFieldMeta(field)?.isDirty) return false;
+    if (!saved) return true;
+    if (start.amount) return false;
+    // An expense that was created from a photo alone has no type, and its date is the day of capture.
+    return field === 'currency' || start.typeId === null || start.date === today();
   }
 
-  function fill(file: ReadFile, fields: readonly ReadField[]) {
+  function fill(file: SourceFile, fields: readonly ReadField[]) {
     const read = valuesRead(file.reading);
     const taken: Filled = {};
     for (const field of fields) {
@@ -44,8 +56,8 @@ export function useFilling({ form, line, type }: ExpenseFormState, { start, save
   }
 
   const follow = useEffectEvent(() => {
-    if (usedId.current === best?.id) return;
-    usedId.current = best?.id;
+    if (appliedSourceKey.current === sourceKey) return;
+    appliedSourceKey.current = sourceKey;
     const read = best ? valuesRead(best.reading) : {};
     const kept = pickBy(filled, (one, field) => !read[field] && files.some(({ id }) => id === one?.file.id));
     for (const field of READ_FIELDS) {
@@ -54,7 +66,7 @@ export function useFilling({ form, line, type }: ExpenseFormState, { start, save
     }
     setFilled({ ...kept, ...(isOpen && fill(best, fieldsToFill(form.state.values, read, isFree))) });
   });
-  useEffect(() => follow(), [best?.id]);
+  useEffect(() => follow(), [sourceKey]);
 
   const read = isOpen && files.length === 1 ? valuesRead(best.reading) : {};
   const differs = (field: ReadField) => !filled[field] && !agrees(form.state.values, read, field);
