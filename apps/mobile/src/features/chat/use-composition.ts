@@ -62,11 +62,13 @@ export function useComposition({ document, asks }: ComposerProps) {
     setImages([]);
     setLineId(undefined);
     setQuestion(false);
+    const imageFaults: string[] = [];
     for (const image of images) {
       try {
         send(confidential ? { ...shared, bytes: await takeBytes(image) } : { ...shared, image: await keepFile(image) });
       } catch (error) {
-        setFault(t('files.notAttached', { name: image.name, reason: errorText(error) }));
+        imageFaults.push(t('files.notAttached', { name: image.name, reason: errorText(error) }));
+        setFault(imageFaults.join('\n'));
       }
     }
   }

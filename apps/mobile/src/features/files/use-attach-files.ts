@@ -18,21 +18,22 @@ export function useAttachFiles(attached: number, onAttach: Take, onApart?: Take)
   const [isBusy, setBusy] = useState(false);
   const [isCameraDenied, setCameraDenied] = useState(false);
   const [apartCount, setApartCount] = useState(0);
-  const [fault, setFault] = useState<string>();
+  const [faults, setFaults] = useState<string[]>([]);
+  const addFault = (fault: string) => setFaults((earlier) => [...earlier, fault]);
 
   async function attachFrom(source: FileSource) {
-    setFault(undefined);
+    setFaults([]);
     setCameraDenied(false);
     const picked = await pickFiles(source).catch((error: unknown) => {
       if (error instanceof CameraDenied) setCameraDenied(true);
-      else setFault(errorText(error));
+      else addFault(errorText(error));
       return [];
     });
 
     const setApart = source === 'gallery' && attached === 0 ? onApart : undefined;
     const room = setApart ? picked.length : MAX_RECEIPTS - attached;
     let kept = 0;
-    if (picked.length > room) setFault(t('files.tooMany', { limit: MAX_RECEIPTS }));
+    if (picked.length > room) addFault(t('files.tooMany', { limit: MAX_RECEIPTS }));
     setBusy(true);
     for (const one of picked.slice(0, room)) {
       try {
@@ -42,13 +43,13 @@ export function useAttachFiles(attached: number, onAttach: Take, onApart?: Take)
         if (setApart) setApartCount(kept);
         kept += 1;
       } catch (error) {
-        setFault(t('files.notAttached', { name: one.name, reason: errorText(error) }));
+        addFault(t('files.notAttached', { name: one.name, reason: errorText(error) }));
       }
     }
     setBusy(false);
   }
 
-  return { attachFrom, isBusy, isCameraDenied, apartCount, fault };
+  return { attachFrom, isBusy, isCameraDenied, apartCount, fault: faults.join('\n') };
 }
 
 export type Attaching = ReturnType<typeof useAttachFiles>;

@@ -169,6 +169,14 @@ test('with the camera denied, Settings is offered and a file is still attached b
   );
 });
 
+test('every file that fails to attach is named', async () => {
+  const assets = ['first.pdf', 'second.pdf'].map((name) => ({ uri: fileWith(name, '').uri, name }));
+  getDocumentAsync.mockResolvedValue({ assets });
+  await open();
+  await press('Attach a file');
+  expect(await screen.findByText(/second\.pdf was not attached/)).toHaveTextContent(/first\.pdf was not attached/);
+});
+
 test('typing that was left unsaved comes back', async () => {
   await open();
   await type('Merchant', 'Bund View');
