@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconTile, Money, Row, Text, type RowProps, type Tone } from '@/components/ui';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
 import { useTypeText } from '@/features/chart/use-type-text';
+import { ReceiptThumbnail } from '@/features/files/receipt-thumbnail';
 import { useDirectory } from '@/features/members/use-directory';
 import { useErrorText } from '@/lib/api';
 import { useFormat } from '@/lib/format';
@@ -74,9 +75,17 @@ export function useLineRowProps(line: DeviceLine, assumedOwnerId?: string, remar
     line.localOnly && t('lines.onDevice'),
   ]);
   const amount = line.homeAmount === null ? line : { amount: line.homeAmount, currency: homeCurrency };
+  const hasAmount = Number(line.amount) !== 0;
+  const [receipt] = line.receipts;
 
   return {
-    leading: <IconTile name={type?.icon ?? 'receipt'} tone={type?.colour ?? 'muted'} />,
+    // Until they are filled in, captured expenses differ only by their receipt.
+    leading:
+      !hasAmount && receipt ? (
+        <ReceiptThumbnail file={receipt} size={40} />
+      ) : (
+        <IconTile name={type?.icon ?? 'receipt'} tone={type?.colour ?? 'muted'} />
+      ),
     title: titleOf(line),
     subtitle: (
       <>
@@ -97,7 +106,7 @@ export function useLineRowProps(line: DeviceLine, assumedOwnerId?: string, remar
         )}
       </>
     ),
-    value: Number(line.amount) !== 0 && <Money amount={amount.amount} currency={amount.currency} />,
+    value: hasAmount && <Money amount={amount.amount} currency={amount.currency} />,
   } satisfies RowProps;
 }
 
