@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { useLocalSearchParams } from 'expo-router';
 import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { queryClient } from '@/lib/query';
@@ -76,6 +77,27 @@ test('screenshots are blocked before a confidential message is read, and until i
   fireEvent.press(screen.getByRole('button', { name: 'Close' }));
   await waitFor(() => expect(allowScreenCaptureAsync).toHaveBeenCalled());
   expect(requestsTo('readMessage')).toHaveLength(1);
+});
+
+describe('a confidential image', () => {
+  const imageData = 'data:image/jpeg;base64,AQ==';
+
+  async function openImage() {
+    await openChat([aMessage(1, { confidential: true, sealed: true })]);
+    answer('readMessage', { imageData });
+    fireEvent.press(await screen.findByRole('button', { name: /tap to read once/ }));
+  }
+
+  test('has zoom controls', async () => {
+    await openImage();
+    expect(await screen.findByRole('button', { name: 'Zoom in' })).toBeOnTheScreen();
+  });
+
+  test('bypasses the image cache', async () => {
+    await openImage();
+    await screen.findByRole('button', { name: 'Zoom in' });
+    expect(screen.UNSAFE_getByType(Image).props).toMatchObject({ source: { uri: imageData }, cachePolicy: 'none' });
+  });
 });
 
 test('days are the device’s own, and decisions stand among the messages that are loaded', () => {

@@ -1,11 +1,11 @@
 import type { Message } from '@defray/core';
 import { focusManager } from '@tanstack/react-query';
-import { Image } from 'expo-image';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Banner, Button, Note, Panel, Sheet, Skeleton, Text } from '@/components/ui';
 import { useNames } from '@/features/documents/use-names';
+import { ImageView } from '@/features/files/image-view';
 import { client, useErrorText } from '@/lib/api';
 import { refreshChat } from '@/lib/live';
 import { useCompany } from '@/lib/session';
@@ -61,13 +61,9 @@ export function SecretViewer({ message: { id, docId, senderId }, onClose }: { me
         </Panel>
       ) : null}
       {shown?.imageData && (
-        <Image
-          source={{ uri: shown.imageData }}
-          accessibilityLabel={t('chat.secret.title')}
-          cachePolicy="none"
-          contentFit="contain"
-          style={{ height: height * 0.55 }}
-        />
+        <View className="overflow-hidden rounded-panel bg-panel" style={{ height: height * 0.55 }}>
+          <ImageView uri={shown.imageData} label={t('chat.secret.title')} cachePolicy="none" />
+        </View>
       )}
       {!outcome?.error && <Note icon="flame">{t('chat.secret.once')}</Note>}
     </Sheet>

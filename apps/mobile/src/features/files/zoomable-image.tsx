@@ -10,9 +10,13 @@ const MAX_SCALE = 8;
 const BUTTON_STEP = 1.6;
 const DOUBLE_TAP_SCALE = 2.5;
 const WHEEL_PIXELS_TO_DOUBLE = 250;
+/** Below the 5 points at which an enclosing bottom sheet activates its own pan gesture. */
+const PAN_MIN_DISTANCE = 2;
+
+export type ZoomableImageProps = { uri: string; label: string; cachePolicy: 'memory' | 'none' };
 
 /** Zooms by pinch, double tap, wheel or buttons, and moves by dragging. */
-export function ZoomableImage({ uri, label }: { uri: string; label: string }) {
+export function ZoomableImage({ uri, label, cachePolicy }: ZoomableImageProps) {
   const { t } = useTranslation();
   const frame = useRef<View>(null);
   const size = useSharedValue({ width: 0, height: 0 });
@@ -36,6 +40,7 @@ export function ZoomableImage({ uri, label }: { uri: string; label: string }) {
   const gestures = Gesture.Simultaneous(
     Gesture.Pinch().onChange((pinch) => view.set(zoomed(pinch.scaleChange, { x: pinch.focalX, y: pinch.focalY }))),
     Gesture.Pan()
+      .minDistance(PAN_MIN_DISTANCE)
       .averageTouches(true)
       .onChange((pan) => view.set(within(view.get().scale, view.get().x + pan.changeX, view.get().y + pan.changeY))),
     Gesture.Tap()
@@ -76,7 +81,7 @@ export function ZoomableImage({ uri, label }: { uri: string; label: string }) {
                 source={{ uri }}
                 accessibilityLabel={label}
                 contentFit="contain"
-                cachePolicy="memory"
+                cachePolicy={cachePolicy}
                 allowDownscaling={false}
                 style={StyleSheet.absoluteFill}
               />
