@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Menu } from '@/components/menu';
-import { Avatar, Badge, Button, Screen, SectionHeader, Segmented, Text, useWide } from '@/components/ui';
+import { Avatar, Badge, Button, confirm, Screen, SectionHeader, Segmented, Text, useWide } from '@/components/ui';
 import { usePays } from '@/features/home/use-home';
 import { useRoleNames } from '@/features/members/use-role-names';
 import { setLanguage, setTheme, THEMES, usePreferences } from '@/lib/preferences';
 import { signOut, useCompany, useMe } from '@/lib/session';
+import { useRecords } from '@/lib/sync';
 import { LANGUAGES } from '@/translations';
 import { CASHIER_DESK, COMPANY_ENTRIES, DUTIES, OWN_ENTRIES } from './entries';
 
@@ -26,8 +27,29 @@ export function ProfileScreen() {
       <Segmented label={t('profile.theme')} options={themes} value={theme} onChange={setTheme} />
       <SectionHeader title={t('settings.groups.company')} />
       <Menu entries={COMPANY_ENTRIES} />
-      <Button variant="danger" icon="log-out" label={t('accounts.signOut')} onPress={signOut} className="mt-4" />
+      <SignOutButton />
     </Screen>
+  );
+}
+
+function SignOutButton() {
+  const { t } = useTranslation();
+  const hasUnsentRecords = useRecords().size > 0;
+  const label = t('accounts.signOut');
+
+  async function confirmSignOut() {
+    const question = { title: t('profile.unsent.question'), message: t('profile.unsent.effect'), confirmLabel: label };
+    if (await confirm({ ...question, danger: true })) await signOut();
+  }
+
+  return (
+    <Button
+      variant="danger"
+      icon="log-out"
+      label={label}
+      onPress={hasUnsentRecords ? confirmSignOut : signOut}
+      className="mt-4"
+    />
   );
 }
 
