@@ -9,6 +9,7 @@ export function readTypedAmount(typed: string, decimalPlaces: number): string | 
   const compact = typed
     .normalize('NFKC')
     .replace(/[\s'’¥$€£₩₹]/g, '')
+    .replace(/元$/, '')
     .replace(/。/g, '.')
     .replace('−', '-');
   const [, sign, figure] = /^([+-]?)([\d.,]+)$/.exec(compact) ?? [];
