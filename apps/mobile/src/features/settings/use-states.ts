@@ -29,11 +29,18 @@ export function useStates(): Record<string, string> {
   const company = useCompany();
   const [zone] = useTimeZoneOptions(company.timeZone);
   const overview = useRoute('getOverview', {}, { staleTime: 0 }).data;
+  const failedDeliveries = useRoute(
+    'listFailedDeliveries',
+    { query: { limit: 1 } },
+    { enabled: company.roles.includes('admin'), staleTime: 0 },
+  ).data;
   useRefreshOnReturn('getOverview');
+  useRefreshOnReturn('listFailedDeliveries');
   if (!overview) return {};
 
   const { policyVersion: version, latestRateDate, closedThrough, outstanding, crm } = overview;
   const noneYet = t('settings.states.noneYet');
+  const mailState = t(overview.server.sendsMail ? 'settings.states.mail' : 'settings.states.noMail');
   const counts = (...names: Counted[]) =>
     compact(names.map((name) => overview[name] && t(`settings.states.${name}`, { count: overview[name] }))).join(' · ');
 
@@ -63,6 +70,6 @@ export function useStates(): Record<string, string> {
     '/settings/crm': crm
       ? t(crm.failed ? 'settings.states.crmFailed' : 'settings.states.crm', { name: t(`crm.kinds.${crm.kind}.name`) })
       : counts('deals') || t('settings.states.noCrm'),
-    '/settings/deliveries': t(overview.server.sendsMail ? 'settings.states.mail' : 'settings.states.noMail'),
+    '/settings/deliveries': failedDeliveries?.items.length ? t('settings.states.deliveryFailed') : mailState,
   };
 }
