@@ -38,6 +38,15 @@ test('an admin adds a step above an amount, tries it, and claims follow it', asy
   await expectShown(claim, 'You gave a step to Ana Silva');
 });
 
+test('the Save button of an edited flow is in the viewport at 200% text size', async ({ staff, open }) => {
+  const page = await open(staff.admin, '/settings/flows', { viewport: { width: 320, height: 680 } });
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await page.reload();
+  await page.getByRole('radio', { name: /^Flexible/ }).click();
+  await expect(button(page, 'Save')).toBeInViewport({ ratio: 1 });
+});
+
 test('a submitter picks the approver of a flexible flow, and a stand-in approves for them', async ({ staff, open }) => {
   const { admin, leader, cashier, employee } = staff;
   await admin.saveFlow({ params: { docType: 'claim' }, body: { mode: 'flexible' } });

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Pending } from '@/components/pending';
-import { Banner, Button, Note, Panel, RadioRow, Screen, Segmented, toast } from '@/components/ui';
+import { Banner, Button, Note, Panel, RadioRow, Screen, Segmented, SideBySide, toast } from '@/components/ui';
 import { RoleGate } from '@/features/settings/role-gate';
 import { useErrorText } from '@/lib/api';
 import { useAll, useChange } from '@/lib/query';
@@ -64,7 +64,7 @@ export function FlowsScreen() {
           isEdited && (
             <View className="flex-1 gap-2.5">
               {save.error ? <Banner tone="danger">{errorText(save.error)}</Banner> : <Note>{t('flows.effect')}</Note>}
-              <View className="flex-row gap-2.5">
+              <SideBySide>
                 <Button variant="secondary" label={t('form.discard')} onPress={() => edit(undefined)} />
                 <Button
                   label={t('common.save')}
@@ -72,7 +72,7 @@ export function FlowsScreen() {
                   onPress={() => save.mutate({ params: { docType }, body: flow }, { onSuccess })}
                   className="flex-1"
                 />
-              </View>
+              </SideBySide>
             </View>
           )
         }

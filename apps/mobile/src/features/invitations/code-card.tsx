@@ -2,7 +2,8 @@ import { joinLinkOf } from '@defray/core';
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { Platform, Share, View } from 'react-native';
-import { Button, IconButton, Panel, Text, toast } from '@/components/ui';
+import { cn } from 'tailwind-variants';
+import { Button, IconButton, Panel, Text, toast, useCramped } from '@/components/ui';
 import { useCompany } from '@/lib/session';
 import { QrCode } from './qr-code';
 import { useReach } from './use-reach';
@@ -11,6 +12,7 @@ import { useReach } from './use-reach';
 export function CodeCard({ code }: { code: string }) {
   const { t } = useTranslation();
   const { name: company } = useCompany();
+  const isCramped = useCramped();
   const link = joinLinkOf(useReach().address, code);
 
   async function copy(what: 'code' | 'link') {
@@ -22,7 +24,7 @@ export function CodeCard({ code }: { code: string }) {
     <Panel padded className="pt-5">
       <QrCode text={link} label={t('invitations.qr')} />
       <View>
-        <View className="flex-row items-center justify-center pl-11">
+        <View className={cn('items-center justify-center', !isCramped && 'flex-row pl-11')}>
           <Text variant="title" selectable className="shrink tracking-[1px]">
             {code}
           </Text>

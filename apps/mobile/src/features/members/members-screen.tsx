@@ -3,6 +3,7 @@ import { compact, difference, union, xor } from 'es-toolkit';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import {
   Avatar,
   Badge,
@@ -15,6 +16,7 @@ import {
   Screen,
   SearchField,
   Segmented,
+  SideBySide,
 } from '@/components/ui';
 import { InvitationList } from '@/features/invitations/invitation-list';
 import { RoleGate } from '@/features/settings/role-gate';
@@ -149,22 +151,24 @@ function SelectionBar({ selection, shown, onChange }: SelectionBarProps) {
   const hasAll = difference(shown, selection).length === 0;
   const count = selection.length;
   return (
-    <>
-      <Button
-        variant="secondary"
-        label={t(hasAll ? 'common.clear' : 'members.several.all')}
-        onPress={() => onChange(hasAll ? [] : union(selection, shown))}
-      />
-      <Button
-        label={count > 0 ? t('members.several.change', { count }) : t('members.several.none')}
-        disabled={count === 0}
-        onPress={() => setChanging(true)}
-        className="flex-1"
-      />
+    <View className="flex-1">
+      <SideBySide>
+        <Button
+          variant="secondary"
+          label={t(hasAll ? 'common.clear' : 'members.several.all')}
+          onPress={() => onChange(hasAll ? [] : union(selection, shown))}
+        />
+        <Button
+          label={count > 0 ? t('members.several.change', { count }) : t('members.several.none')}
+          disabled={count === 0}
+          onPress={() => setChanging(true)}
+          className="flex-1"
+        />
+      </SideBySide>
       {isChanging && (
         <SeveralSheet userIds={selection} onChanged={() => onChange()} onClose={() => setChanging(false)} />
       )}
-    </>
+    </View>
   );
 }
 

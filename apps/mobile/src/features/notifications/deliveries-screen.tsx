@@ -51,6 +51,7 @@ function Deliveries() {
       <List
         {...list}
         keyOf={({ id }) => id}
+        tabIndex={0}
         header={<Channels />}
         sectionOf={() => t('notifications.deliveries.failed')}
         renderItem={({ channel, userId, error, attempts, createdAt, nextTryAt }, position) => (

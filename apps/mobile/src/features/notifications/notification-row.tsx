@@ -2,7 +2,7 @@ import { NOTICE_KINDS, wordNotice, type Notification, type NotificationKind, typ
 import { type Href, router } from 'expo-router';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, type IconName, IconTile, Row, type RowPosition, Text, type Tone } from '@/components/ui';
+import { Badge, type IconName, IconTile, Row, type RowPosition, Text, type Tone, useCramped } from '@/components/ui';
 import { useNames } from '@/features/documents/use-names';
 import { HomeCurrency, unbroken, useFormat } from '@/lib/format';
 import { useLanguage } from '@/lib/preferences';
@@ -50,6 +50,7 @@ export function NotificationRow({ notification, unread, position }: Notification
   const format = useFormat();
   const { myId, nameOf } = useNames();
   const language = useLanguage();
+  const isCramped = useCramped();
   const { kind, settled, createdAt } = notification;
   const { icon, tone } = KIND_LOOKS[kind] ?? TOPIC_LOOKS[NOTICE_KINDS[kind].topic];
   const { title, lines, path } = wordNotice(notification, {
@@ -58,10 +59,10 @@ export function NotificationRow({ notification, unread, position }: Notification
     nameOf: (userId) => unbroken(nameOf(userId)),
     currency: use(HomeCurrency),
   });
+  // The amount stays with the title's last word, unless large text would then wrap within the number.
+  const documentLine = isCramped ? lines[0] : lines[0]?.replace(/ · (?!.* · )/, unbroken);
   // Many notices share their sentence, so it is the document that tells them apart.
-  const [headline, ...details] = notification.document
-    ? [lines[0]?.replace(/ · (?!.* · )/, unbroken), title, ...lines.slice(1)]
-    : [title, ...lines];
+  const [headline, ...details] = notification.document ? [documentLine, title, ...lines.slice(1)] : [title, ...lines];
 
   return (
     <Row
