@@ -162,6 +162,18 @@ test('batch approval excludes a claim with an unanswered question', async ({ sta
   await expect(sheet(page).getByRole('checkbox')).toHaveText([/^First/, /^Third/]);
 });
 
+test('a day’s excess is stated once, with the reason of each expense', async ({ staff, open }) => {
+  const { admin, leader, employee, typeNamed } = staff;
+  const { id: typeId } = await admin.updateExpenseType(on(typeNamed('Meals'), { perDayLimit: '100' }));
+  const lunch = await recordExpense(employee, { typeId, amount: '60', overReason: 'Lunch' });
+  const dinner = await recordExpense(employee, { typeId, amount: '80', overReason: 'Dinner', date: lunch.date });
+  const claim = await submitClaim(employee, { lineIds: [lunch.id, dinner.id] });
+
+  const page = await open(leader, `/documents/${claim.id}`);
+
+  await expectShown(page, /^Meals is ¥40\.00 over standard: “(Lunch, Dinner|Dinner, Lunch)”$/);
+});
+
 test('every flag is counted on the row and explained at the top of the claim', async ({ staff, open }) => {
   const { admin, leader, cashier, employee, typeNamed } = staff;
   await admin.updateCompany({ body: { cardAmounts: true } });

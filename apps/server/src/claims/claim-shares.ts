@@ -18,7 +18,7 @@ export function sharesOf(caller: Caller, claim: DocumentEntity, lines: ExpenseLi
   return allocate({ ...claim, lines }, fallback, homeCurrency).flatMap(({ line, portions }) => {
     const amounts = portions.map(({ amount }) => amount);
     const taxes = splitBy(deductibleTaxOf(line, homeCurrency), amounts);
-    const excesses = line.overBy ? splitBy(line.overBy, amounts) : [];
+    const excesses = line.overPart ? splitBy(line.overPart, amounts) : [];
     return portions.map((portion, index): Share => ({
       ...portion,
       ...pick(line, ['typeId', 'subjectId']),

@@ -34,6 +34,7 @@ export class ExpenseLineEntity extends CompanyRecord {
   @Column('text', { nullable: true }) invoiceNo!: string | null;
   @Column('text', { nullable: true }) invoiceKey!: string | null;
   @Column('bigint', { nullable: true }) overBy!: Minor | null;
+  @Column('bigint', { nullable: true }) overPart!: Minor | null;
   @Column('text') overReason!: string;
   @Column('uuid', { array: true }) sharedWithIds!: string[];
   @Column('jsonb') allocations!: Allocation[];

@@ -1,4 +1,5 @@
 import {
+  apportionExcess,
   excessOf,
   followType,
   MAX_DAYS,
@@ -7,11 +8,12 @@ import {
   shiftDate,
   standardFor,
   toMinor,
+  type ClaimedSpend,
   type Price,
   type Spend,
 } from '@defray/core';
 import { Injectable } from '@nestjs/common';
-import { groupBy, pick } from 'es-toolkit';
+import { groupBy, pick, sortBy, without } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import { Charts } from '../chart/charts';
 import type { ExpenseTypeEntity } from '../chart/expense-type.entity';
@@ -35,11 +37,14 @@ const WORKED_OUT = [
     'cardAmount',
     'homeAmount',
     'overBy',
+    'overPart',
     'allocations',
   ] as const),
   ...(['amount', 'taxAmount', 'currency', 'quantity', 'unit', 'unitRate', 'days', 'customValues'] as const),
 ];
 const SET_WORKED_OUT = copiedFrom('new', WORKED_OUT);
+
+const NO_LIMITS = { perItemLimit: null, perDayLimit: null };
 
 const allowanceOf = ({ ownerId, typeId }: Spend) => `${ownerId} ${typeId}`;
 
@@ -89,7 +94,7 @@ export class LineAppraisal {
     if (line.amount !== amount || line.currency !== currency) Object.assign(line, await this.priceOf(caller, line));
   }
 
-  /** Sets `overBy` on lines that belong together. A day's total also counts their owner's claims beyond draft. */
+  /** Sets `overBy` and `overPart` on the `lines` of one claim. A day's total also counts the owner's submitted claims. */
   async flag({ company, directory }: Caller, lines: readonly ExpenseLineEntity[]): Promise<void> {
     const { types } = await this.charts.of(company);
     const typeOf = ({ typeId, ownerId }: Spend) => {
@@ -97,15 +102,17 @@ export class LineAppraisal {
       return type && standardFor(type, ownerId, directory);
     };
     const limitedByDay = lines.filter((line) => typeOf(line)?.perDayLimit != null);
-    const alike = groupBy<Spend, string>(
-      [...limitedByDay, ...(await this.claimedOnDaysOf(company.id, limitedByDay))],
-      allowanceOf,
-    );
+    const claimedByAllowance = groupBy(await this.claimedOnDaysOf(company.id, limitedByDay), allowanceOf);
 
-    for (const line of lines) {
-      const type = typeOf(line);
-      const others = alike[allowanceOf(line)]?.filter((other) => other !== line);
-      line.overBy = (type && excessOf(line, type, others)?.overBy) ?? null;
+    for (const [allowance, group] of Object.entries(groupBy(lines, allowanceOf))) {
+      const limits = (group[0] && typeOf(group[0])) ?? NO_LIMITS;
+      const claimed = claimedByAllowance[allowance] ?? [];
+      const overParts = apportionExcess(sortBy(group, ['date', 'id']), limits, claimed);
+      for (const line of group) {
+        const others = limits.perDayLimit === null ? [] : [...without(group, line), ...claimed];
+        line.overBy = excessOf(line, limits, others)?.overBy ?? null;
+        line.overPart = line.overBy === null ? null : (overParts.get(line) ?? 0);
+      }
     }
   }
 
@@ -122,8 +129,8 @@ export class LineAppraisal {
   private async claimedOnDaysOf(companyId: string, lines: readonly ExpenseLineEntity[]) {
     if (lines.length === 0) return [];
     const dates = lines.flatMap(({ date, days }) => [date, shiftDate(date, days - 1)]).sort();
-    return this.db.rows<Spend>(sql`
-      SELECT owner_id, type_id, date, days, home_amount, custom_values, shared_with_ids FROM expense_lines
+    return this.db.rows<ClaimedSpend>(sql`
+      SELECT owner_id, type_id, date, days, home_amount, over_part, shared_with_ids FROM expense_lines
       WHERE company_id = ${companyId} AND subject_id IS NOT NULL AND id <> ALL(${lines.map(({ id }) => id)})
         AND owner_id = ANY(${lines.map(({ ownerId }) => ownerId)}) AND type_id = ANY(${lines.map(({ typeId }) => typeId)})
         AND date BETWEEN ${dates[0]}::date - ${MAX_DAYS}::int AND ${dates.at(-1)} AND date + days > ${dates[0]}`);

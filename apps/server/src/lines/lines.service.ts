@@ -106,6 +106,7 @@ export class LinesService {
         subjectId: null,
         taxDeductible: false,
         overBy: null,
+        overPart: null,
         createdAt: this.clock.now(),
       }),
       ...entered,

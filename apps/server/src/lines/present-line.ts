@@ -39,6 +39,7 @@ export function presentLine({ company }: Pick<Caller, 'company'>, line: ExpenseL
     ratePending: line.rate === null,
     overStandard: line.overBy !== null,
     overBy: toDecimal(line.overBy, company.homeCurrency),
+    overPart: toDecimal(line.overPart, company.homeCurrency),
     invoiceFlags: invoiceFlagsOf({ amount, currency, invoiceNo, receipts, possibleDuplicate }, company),
     receiptPaths: receipts.map(({ path }) => path),
   };

@@ -1,4 +1,5 @@
-import { daysBetween } from '../calendar';
+import { sortBy } from 'es-toolkit';
+import { daysBetween, shiftDate } from '../calendar';
 import { sumOf, type Minor } from '../money/money';
 
 export interface Limits {
@@ -52,4 +53,46 @@ export function excessOf(
   }
   const overBy = sumOf(dayTotals.map((total) => Math.max(total - perDayLimit, 0)));
   return overBy > 0 ? { per: 'day', limit: perDayLimit, overBy } : undefined;
+}
+
+/** An expense of a submitted claim, with the `overPart` that `apportionExcess` gave it. */
+export type ClaimedSpend = Spend & { overPart: Minor | null };
+
+/**
+ * Returns the part of each of `spends` that is above the standard. `excessOf` repeats a day's excess on every expense of
+ * that day, whereas these parts sum to it. All expenses have one owner and one type, and `claimed` use the daily limit
+ * first.
+ */
+export function apportionExcess(
+  spends: readonly Spend[],
+  { perItemLimit, perDayLimit }: Limits,
+  claimed: readonly ClaimedSpend[],
+): Map<Spend, Minor> {
+  const usedByDate = new Map<string, Minor>();
+
+  /** Spreads `amount` over the days of `spend`, and returns how much of it fits under `perDayLimit`. */
+  function consumeDailyLimit({ date, days }: Spend, amount: Minor) {
+    let allowedAmount = 0;
+    for (let dayIndex = 0; dayIndex < days; dayIndex++) {
+      const day = shiftDate(date, dayIndex);
+      const used = usedByDate.get(day) ?? 0;
+      const allowed = Math.min(partOf(amount, days, dayIndex), (perDayLimit ?? Infinity) - used);
+      usedByDate.set(day, used + allowed);
+      allowedAmount += allowed;
+    }
+    return allowedAmount;
+  }
+
+  for (const spend of sortByAmountSign(claimed)) consumeDailyLimit(spend, ownPart(spend) - (spend.overPart ?? 0));
+  const overParts = new Map<Spend, Minor>();
+  for (const spend of sortByAmountSign(spends)) {
+    const withinItemLimit = Math.min(ownPart(spend), (perItemLimit ?? Infinity) * spend.days);
+    overParts.set(spend, ownPart(spend) - consumeDailyLimit(spend, withinItemLimit));
+  }
+  return overParts;
+}
+
+/** Refunds come first, because they free up the daily limit. */
+function sortByAmountSign<Item extends Spend>(spends: readonly Item[]): Item[] {
+  return sortBy(spends, [({ homeAmount }) => Math.sign(homeAmount ?? 0)]);
 }

@@ -106,7 +106,7 @@ export interface Circumstances extends Pick<ExpenseLine, 'id' | 'claimId' | 'cre
   checked: ExpenseLine | undefined;
 }
 
-type Unchecked = Omit<ExpenseLine, 'overStandard' | 'overBy'>;
+type Unchecked = Omit<ExpenseLine, 'overStandard' | 'overBy' | 'overPart'>;
 
 function excessFor(line: Unchecked, { type, others, checked, homeCurrency }: Circumstances): Excess | undefined {
   const minor = (amount: string | null | undefined) => (amount ? toMinor(amount, homeCurrency) : null);
@@ -183,7 +183,7 @@ export function previewLine(values: ExpenseValues, circumstances: Circumstances)
   const excess = excessFor(unchecked, circumstances);
   const overBy = toDecimal(excess?.overBy ?? null, homeCurrency);
   return {
-    line: { ...unchecked, overStandard: excess !== undefined, overBy } satisfies ExpenseLine,
+    line: { ...unchecked, overStandard: excess !== undefined, overBy, overPart: null } satisfies ExpenseLine,
     excess,
     cardRefusal: card.refusal,
   };

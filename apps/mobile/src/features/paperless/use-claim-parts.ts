@@ -22,13 +22,14 @@ export function useClaimParts() {
   const labelled = (label: string, value: string | null | false) => value && t('voucher.labelled', { label, value });
 
   function descriptionOf(line: ExpenseLine, { allocationMode }: Claim) {
+    const overAmount = Number(line.overPart) > 0 ? ` ${money(line.overPart ?? 0)}` : '';
     return withNotes(line.merchant, [
       measureOf(line, typeOf(line.typeId)),
       line.note,
       labelled(t('documents.line.invoiceNo'), line.invoiceNo),
       ...line.customValues.map((custom) => labelled(custom.label, valueText(custom))),
       labelled(t('documents.line.allocation'), allocationMode === 'perLine' && targets.summaryOf(line.allocations)),
-      line.overBy && labelled(`${t('documents.flags.over_standard')} ${money(line.overBy)}`, line.overReason),
+      line.overBy && labelled(`${t('documents.flags.over_standard')}${overAmount}`, line.overReason),
     ]);
   }
 

@@ -1,4 +1,5 @@
 import { daysBetween, INVOICE_FLAGS, type DocumentDetail, type ExpenseLine, type Flag } from '@defray/core';
+import { compact, groupBy, uniq } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
 import { useLineName } from '@/features/lines/use-line-name';
@@ -6,6 +7,7 @@ import { useRateWords } from '@/features/rates/use-rate-words';
 import { useInvoiceFlagText } from '@/features/lines/use-invoice-flag-text';
 import { useTripNotices } from '@/features/travel-requests/use-trip-notices';
 import { useFormat } from '@/lib/format';
+import { useSums } from '@/lib/use-sums';
 import { useNames } from '../use-names';
 
 const FIRST_EXPENSES = 3;
@@ -22,6 +24,7 @@ export function useFlagText() {
   const invoiceText = useInvoiceFlagText();
   const tripNotices = useTripNotices();
   const nameOf = useLineName();
+  const { sum } = useSums();
   const withReason = (text: string, reason: string) =>
     reason ? t('documents.notices.withReason', { text, reason }) : text;
 
@@ -65,7 +68,19 @@ export function useFlagText() {
     shared_account: () => t('documents.notices.shared_account'),
   };
 
-  return (flag: Flag, lines: readonly ExpenseLine[], document: DocumentDetail): string => {
+  /** Merges the `lines` of each type and date into one, so that a day's excess is stated once. */
+  function mergeExcessByDay(lines: readonly ExpenseLine[]): ExpenseLine[] {
+    return Object.values(groupBy(lines, ({ typeId, date }) => `${typeId} ${date}`)).flatMap((dayLines) => {
+      const [firstLine] = dayLines;
+      if (!firstLine) return [];
+      const total = sum(compact(dayLines.map(({ overPart }) => overPart)));
+      const overReason = format.list(uniq(compact(dayLines.map((line) => line.overReason))));
+      return { ...firstLine, overBy: Number(total) > 0 ? total : firstLine.overBy, overReason };
+    });
+  }
+
+  return (flag: Flag, flaggedLines: readonly ExpenseLine[], document: DocumentDetail): string => {
+    const lines = flag === 'over_standard' ? mergeExcessByDay(flaggedLines) : flaggedLines;
     const first = lines.slice(0, FIRST_EXPENSES);
     const rest =
       lines.length > first.length ? [t('documents.notices.more', { count: lines.length - first.length })] : [];

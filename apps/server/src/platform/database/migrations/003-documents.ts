@@ -113,6 +113,7 @@ CREATE TABLE expense_lines (
   invoice_no text,
   invoice_key text,
   over_by bigint,
+  over_part bigint,
   over_reason text NOT NULL,
   receipts jsonb NOT NULL,
   created_at timestamptz NOT NULL,
