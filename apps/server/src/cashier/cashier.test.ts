@@ -105,6 +105,15 @@ describe('pay runs', () => {
       expect((await cashier.listPayables()).items).toMatchObject([{ id: refusedClaim.id, refused: true }]);
     });
 
+    test('is reported to the payee', async () => {
+      const { employee, refusedClaim } = await refuseOneOfTwoTransfers();
+      await server.deliverEvents();
+      const { items } = await employee.listNotifications();
+      expect(items.filter(({ kind }) => kind === 'transfer_refused')).toMatchObject([
+        { document: { id: refusedClaim.id } },
+      ]);
+    });
+
     test('is no longer marked once the payee has switched account', async () => {
       const { cashier, employee, refusedClaim } = await refuseOneOfTwoTransfers();
       const account = await employee.addBankAccount({ body: { number: accountNumber('7777') } });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { applyOffsets, refusalOfAction, sumOf, type NewPayRun, type PayRunOutcome } from '@defray/core';
 import { Injectable } from '@nestjs/common';
-import { groupBy, keyBy, uniqBy } from 'es-toolkit';
+import { groupBy, keyBy, partition, uniqBy } from 'es-toolkit';
 import { checkOffsets, namedOffsets, Offsets, type AdvancesById, type PayOrder } from '../advances/offsets';
 import { sealedPartOf } from '../bank-accounts/bank-accounts.service';
 import { DocumentsService, readableBy } from '../documents/documents.service';
@@ -102,16 +102,16 @@ export class PayRunsService {
   async markPaid(caller: Caller, id: string, { refusedIds, ...terms }: PayRunOutcome): Promise<string> {
     const { run, orders } = await this.release(caller, id);
     const refused = new Set(refusedIds);
-    const paid = orders.filter(({ document }) => !refused.has(document.id));
-    if (paid.length + refused.size !== orders.length) refuse('not_in_pay_run', { field: 'refusedIds' });
+    const [refusedOrders, paid] = partition(orders, ({ document }) => refused.has(document.id));
+    if (refusedOrders.length !== refused.size) refuse('not_in_pay_run', { field: 'refusedIds' });
     if (paid.length === 0) refuse('pay_run_all_refused', { field: 'refusedIds' });
     for (const { document } of paid) enforce(refusalOfAction('pay', caller, document));
 
     const { payingAccountId } = run;
-    await this.moves.makeAll(
-      caller,
-      await this.payments.pay(caller, paid, { ...terms, payingAccountId }, { reserved: true }),
-    );
+    await this.moves.makeAll(caller, [
+      ...(await this.payments.pay(caller, paid, { ...terms, payingAccountId }, { reserved: true })),
+      ...refusedOrders.map(({ document }) => ({ document, type: 'transfer_refused' as const, changes: {} })),
+    ]);
     const payOn = terms.paidOn ?? caller.today;
     return this.close(caller, run, { ...tallyOf(paid.map(itemOf)), status: 'paid', payOn, refusedIds: [...refused] });
   }

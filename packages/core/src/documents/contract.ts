@@ -107,6 +107,7 @@ const timelineEntry = z.object({
     'sent_back',
     'paid',
     'reversed',
+    'transfer_refused',
     'account_switched',
     'imported',
     'offset',

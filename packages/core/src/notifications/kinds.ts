@@ -90,6 +90,7 @@ export const NOTICE_KINDS = {
     zh: '已全额冲抵你的借款，无需另行付款',
   },
   reversed: { topic: 'progress', en: '{{actor}} reversed the payment', zh: '{{actor}}冲销了付款' },
+  transfer_refused: { topic: 'progress', en: 'The bank refused the transfer', zh: '银行拒付了这笔转账' },
   advance_cancelled: { topic: 'progress', en: '{{actor}} cancelled the advance', zh: '{{actor}}取消了借款' },
   repaid: {
     topic: 'progress',

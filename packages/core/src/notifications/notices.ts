@@ -63,6 +63,7 @@ function news({ type, after, detail }: Move): Notice[] {
     case 'cancelled':
       return tell(after.kind === 'advance' ? 'advance_cancelled' : type, ...everyone);
     case 'reversed':
+    case 'transfer_refused':
       return tell(type, payeeId, filedById, applicantId);
     case 'imported':
     case 'repaid':

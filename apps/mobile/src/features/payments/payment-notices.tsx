@@ -24,7 +24,8 @@ export function PaymentNotices({ document }: { document: DocumentBase }) {
       </Banner>
     );
   }
-  if (status !== 'approved' || latest?.type !== 'reversed') return null;
+  const hasPaymentFailed = latest?.type === 'reversed' || latest?.type === 'transfer_refused';
+  if (status !== 'approved' || !hasPaymentFailed) return null;
   const choose = { label: t('payments.switch.offer'), onPress: () => setSwitching(true) };
   return (
     <>

@@ -29,6 +29,7 @@ const MARKS: Record<TimelineEntry['type'], Mark> = {
   stand_in_added: { icon: 'route', tone: 'muted' },
   paid: { icon: 'banknote', tone: 'accent' },
   reversed: { icon: 'undo-2', tone: 'warning' },
+  transfer_refused: { icon: 'undo-2', tone: 'warning' },
   settlement_reversed: { icon: 'undo-2', tone: 'warning' },
   account_switched: { icon: 'landmark', tone: 'info' },
   imported: { icon: 'file-up', tone: 'muted' },
