@@ -193,7 +193,7 @@ test('every flag is counted on the row and explained at the top of the claim', a
     '8 flags',
     'Hotel is ¥340.00 over standard: “Fair week”',
     'reaches 84% of its budget',
-    'Another expense has the same receipt',
+    'Another expense or a vendor payment has the same receipt',
     'No receipt: Bund View',
     'The money goes to Carl Berg',
     'the card was charged ¥840.00',

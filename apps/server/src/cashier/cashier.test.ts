@@ -3,7 +3,7 @@ import { dateIn, shiftDate } from '@defray/core';
 import { parse } from 'csv-parse/sync';
 import { describe, expect, test } from 'vitest';
 import { approvedAdvance, approvedClaim, approvedTrip, offsetting, on, paidAdvance } from '../../test';
-import { accountNumber, recordExpense, staffedCompany, submitAdvance, type Staff } from '../../test';
+import { accountNumber, recordExpense, staffedCompany, submitAdvance, submitClaim, type Staff } from '../../test';
 import { digitalXml, INVOICE, upload } from '../../test/invoices';
 import { startServer } from '../../test/server';
 import { readXml } from '../platform/xml';
@@ -231,6 +231,25 @@ describe('vendor payments', () => {
     await expect
       .poll(() => cashier.getDirectPayment(on(payment)), POLL_OPTIONS)
       .toMatchObject({ possibleDuplicate: true });
+  });
+
+  test('an expense with the file of a vendor payment is a possible duplicate', async () => {
+    const staff = await staffedCompany(server.url);
+    const scan = Buffer.from('scanned invoice');
+    await payVendor(staff, { receiptPaths: [(await upload(staff.cashier, scan)).path] });
+
+    const claim = await submitClaim(staff.employee, {}, { receiptPaths: [(await upload(staff.employee, scan)).path] });
+
+    expect(claim.flags).toContain('possible_duplicate');
+  });
+
+  test('an expense with the vendor, date and amount of a vendor payment is a possible duplicate', async () => {
+    const staff = await staffedCompany(server.url);
+    const { vendor, paidAt, amount } = await payVendor(staff);
+
+    const claim = await submitClaim(staff.employee, {}, { merchant: vendor, date: paidAt, amount });
+
+    expect(claim.flags).toContain('possible_duplicate');
   });
 
   test('an invoice number is held once across expenses and vendor payments, until a reversal frees it', async () => {

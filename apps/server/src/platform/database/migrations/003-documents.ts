@@ -143,27 +143,6 @@ CREATE INDEX ON expense_lines USING gin (receipts jsonb_path_ops) WHERE receipts
 CREATE INDEX ON expense_lines (company_id, date, amount, lower(merchant)) WHERE merchant <> '';
 CREATE INDEX ON expense_lines (company_id, date, home_amount) INCLUDE (type_id) WHERE subject_id IS NOT NULL;
 
--- Whether another expense has the same merchant, date and amount, or the same file.
-CREATE FUNCTION possible_duplicate(line expense_lines) RETURNS boolean LANGUAGE plpgsql STABLE AS $$
-DECLARE
-  receipt jsonb;
-BEGIN
-  IF line.merchant <> '' AND line.amount <> 0 THEN
-    PERFORM FROM expense_lines twin
-    WHERE twin.company_id = line.company_id AND twin.date = line.date AND twin.amount = line.amount
-      AND twin.merchant <> '' AND lower(twin.merchant) = lower(line.merchant) AND twin.currency = line.currency
-      AND twin.id <> line.id LIMIT 1;
-    IF FOUND THEN RETURN true; END IF;
-  END IF;
-  FOR place IN 0 .. jsonb_array_length(line.receipts) - 1 LOOP
-    receipt := jsonb_build_array(jsonb_build_object('fingerprint', line.receipts -> place -> 'fingerprint'));
-    PERFORM FROM expense_lines twin
-    WHERE twin.company_id = line.company_id AND twin.receipts <> '[]' AND twin.receipts @> receipt AND twin.id <> line.id;
-    IF FOUND THEN RETURN true; END IF;
-  END LOOP;
-  RETURN false;
-END $$;
-
 CREATE TABLE notifications (
   company_id uuid NOT NULL,
   user_id uuid NOT NULL,

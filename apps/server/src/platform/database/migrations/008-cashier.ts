@@ -71,6 +71,35 @@ CREATE INDEX ON direct_payments (company_id, travel_request_id) WHERE travel_req
 CREATE UNIQUE INDEX direct_payments_invoice ON direct_payments (company_id, invoice_key) WHERE invoice_key IS NOT NULL;
 CREATE INDEX ON direct_payments USING gin (receipts jsonb_path_ops) WHERE receipts <> '[]';
 
+-- Whether another expense or a vendor payment has the same merchant, date and amount, or the same file.
+CREATE FUNCTION possible_duplicate(line expense_lines) RETURNS boolean LANGUAGE plpgsql STABLE AS $$
+DECLARE
+  receipt jsonb;
+BEGIN
+  IF line.merchant <> '' AND line.amount <> 0 THEN
+    PERFORM FROM expense_lines twin
+    WHERE twin.company_id = line.company_id AND twin.date = line.date AND twin.amount = line.amount
+      AND twin.merchant <> '' AND lower(twin.merchant) = lower(line.merchant) AND twin.currency = line.currency
+      AND twin.id <> line.id LIMIT 1;
+    IF FOUND THEN RETURN true; END IF;
+    PERFORM FROM direct_payments payment
+    WHERE payment.company_id = line.company_id AND payment.paid_at = line.date AND payment.amount = line.home_amount
+      AND lower(payment.vendor) = lower(line.merchant) AND NOT payment.reversed LIMIT 1;
+    IF FOUND THEN RETURN true; END IF;
+  END IF;
+  FOR receipt_index IN 0 .. jsonb_array_length(line.receipts) - 1 LOOP
+    receipt := jsonb_build_array(jsonb_build_object('fingerprint', line.receipts -> receipt_index -> 'fingerprint'));
+    PERFORM FROM expense_lines twin
+    WHERE twin.company_id = line.company_id AND twin.receipts <> '[]' AND twin.receipts @> receipt AND twin.id <> line.id;
+    IF FOUND THEN RETURN true; END IF;
+    PERFORM FROM direct_payments payment
+    WHERE payment.company_id = line.company_id AND payment.receipts <> '[]' AND payment.receipts @> receipt
+      AND NOT payment.reversed;
+    IF FOUND THEN RETURN true; END IF;
+  END LOOP;
+  RETURN false;
+END $$;
+
 -- Extends the unique index of invoice numbers over both tables that hold them.
 CREATE FUNCTION hold_invoice_once() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
