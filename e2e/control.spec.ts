@@ -111,7 +111,7 @@ test('a shared bill goes to its people’s departments, and an accountant change
   await tab(ana, 'Whole claim');
   await press(ana, 'Remove Sales');
   await press(ana, 'Save');
-  await expectShown(ana, 'Allocation is 450.00 CNY short of the total');
+  await expectShown(ana, 'Allocation is ¥450.00 short of the total');
   await sheet(ana).getByRole('textbox').first().fill('900');
   await press(ana, 'Save');
   await expectShown(ana, /Sales 450\.00.*900\.00/);

@@ -44,7 +44,7 @@ export const REFUSALS = {
   account_deleted: [422, '{{name}} has deleted their account. Invite them anew'],
   cell_not_email: [422, '“{{value}}” is not an email address'],
   leader_unknown: [422, 'Nobody in this file or in the company has the name or email “{{value}}”'],
-  leave_advance_owed: [422, 'You cannot leave while {{outstanding}} of advance {{number}} is outstanding'],
+  leave_advance_owed: [422, 'You cannot leave while {{amount}} of advance {{number}} is outstanding'],
   leave_in_approval: [422, 'You cannot leave while {{number}} is in approval'],
   leave_being_paid: [422, 'You cannot leave while advance {{number}} is being paid'],
   company_holds_account: [422, 'You cannot leave {{name}} yet. Open “Leave company” there to see why'],
@@ -203,8 +203,8 @@ export const REFUSALS = {
   trip_being_claimed: [409, 'A claim for this trip awaits approval or payment, so it cannot be cancelled'],
 
   allocation_ratio_total: [422, 'Allocation must total 100%'],
-  allocation_short: [422, 'Allocation is {{amount}} {{currency}} short of the total'],
-  allocation_over: [422, 'Allocation is {{amount}} {{currency}} above the total'],
+  allocation_short: [422, 'Allocation is {{amount}} short of the total'],
+  allocation_over: [422, 'Allocation is {{amount}} above the total'],
   allocation_negative: [422, 'A share cannot be negative'],
 
   opening_one_target: [422, 'Name either a department or a project in each row'],

@@ -24,7 +24,7 @@ export const HomeCurrency = createContext('');
 const daysAgo = (iso: string) => differenceInCalendarDays(new Date(), parseISO(iso));
 const isThisYear = (iso: string) => parseISO(iso).getFullYear() === new Date().getFullYear();
 
-function formatsFor(t: TFunction, language: string, home: string) {
+export function createFormats(t: TFunction, language: string, home: string) {
   const print = (iso: string, pattern: string) =>
     unbroken(format(parseISO(iso), pattern, { locale: language === 'zh-CN' ? zhCN : enUS }));
   const shortDate = (iso: string) => print(iso, t(isThisYear(iso) ? 'format.dayMonth' : 'format.dayMonthYear'));
@@ -74,9 +74,11 @@ function formatsFor(t: TFunction, language: string, home: string) {
   };
 }
 
+export type Formats = ReturnType<typeof createFormats>;
+
 /** Dates and money in the user's language. Dates come as ISO texts: a calendar date or a moment. */
 export function useFormat() {
   const { t, i18n } = useTranslation();
   const home = use(HomeCurrency);
-  return useMemo(() => formatsFor(t, i18n.language, home), [t, i18n.language, home]);
+  return useMemo(() => createFormats(t, i18n.language, home), [t, i18n.language, home]);
 }

@@ -61,7 +61,7 @@ export function refusalOfSplit(total: Minor, entries: Entries, currency: string)
   if (isByRatio(entries)) return ratiosAddUp(entries) ? undefined : { code: 'allocation_ratio_total', field };
 
   const left = amountLeft(total, entries, currency);
-  const params = { amount: toDecimal(Math.abs(left), currency), currency };
+  const params = { amount: toDecimal(Math.abs(left), currency) };
   return left === 0 ? undefined : { code: left > 0 ? 'allocation_short' : 'allocation_over', field, params };
 }
 

@@ -1,5 +1,4 @@
-import { availableOf, refusalOfSettling, type OpenAdvance, type Refusal } from '@defray/core';
-import { useFormat } from '@/lib/format';
+import { availableOf, refusalOfSettling, type OpenAdvance } from '@defray/core';
 import { useCompany } from '@/lib/session';
 import { useSums } from '@/lib/use-sums';
 
@@ -7,7 +6,6 @@ type Owed = Pick<OpenAdvance, 'outstanding' | 'reserved'>;
 
 /** Core's rules for settling an advance, on the amounts that the server sends. */
 export function useSettling() {
-  const { money } = useFormat();
   const { homeCurrency } = useCompany();
   const { minorOf } = useSums();
   const balanceOf = ({ outstanding, reserved }: Owed) => ({
@@ -17,9 +15,7 @@ export function useSettling() {
   });
   return {
     availableOf: (advance: Owed) => availableOf(balanceOf(advance)),
-    refusalOf(amount: string, advance: Owed): Refusal | undefined {
-      const refusal = refusalOfSettling(minorOf(amount), balanceOf(advance), homeCurrency, 'amount');
-      return refusal && { ...refusal, params: { amount: money(advance.outstanding) } };
-    },
+    refusalOf: (amount: string, advance: Owed) =>
+      refusalOfSettling(minorOf(amount), balanceOf(advance), homeCurrency, 'amount'),
   };
 }

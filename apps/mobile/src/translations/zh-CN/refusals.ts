@@ -43,7 +43,7 @@ export default {
   account_deleted: '{{name}}已注销账号，请重新邀请',
   cell_not_email: '“{{value}}”不是邮箱地址',
   leader_unknown: '文件和公司中都没有姓名或邮箱为“{{value}}”的人',
-  leave_advance_owed: '借款单 {{number}} 尚有 {{outstanding}} 未还，暂时不能退出公司',
+  leave_advance_owed: '借款单 {{number}} 尚有 {{amount}} 未还，暂时不能退出公司',
   leave_in_approval: '{{number}} 正在审批中，暂时不能退出公司',
   leave_being_paid: '借款单 {{number}} 正在付款，暂时不能退出公司',
   company_holds_account: '你暂时不能退出{{name}}，请在该公司的“退出公司”页面查看原因',
@@ -190,8 +190,8 @@ export default {
   trip_being_claimed: '这次出差还有报销单待审批或待付款，不能取消',
 
   allocation_ratio_total: '分摊比例合计须为 100%',
-  allocation_short: '分摊金额比总额少 {{amount}} {{currency}}',
-  allocation_over: '分摊金额比总额多 {{amount}} {{currency}}',
+  allocation_short: '分摊金额比总额少 {{amount}}',
+  allocation_over: '分摊金额比总额多 {{amount}}',
   allocation_negative: '分摊比例或金额不能为负数',
 
   opening_one_target: '每行只填一个部门或一个项目',
