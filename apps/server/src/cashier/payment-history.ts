@@ -32,9 +32,7 @@ function parseSearchAmount(search: string, currency: string): Minor | null {
 /** Looks through each table by itself, since joining them first takes seconds in a long history. */
 function matching({ company, directory }: Caller, search: string) {
   const amount = parseSearchAmount(search, company.homeCurrency);
-  const people = [...directory.members.values()]
-    .filter(({ displayName }) => displayName.toLowerCase().includes(search.toLowerCase()))
-    .map(({ userId }) => userId);
+  const people = directory.findIdsByName(search);
   const says = (text: Sql) => sql`(${text} <> '' AND ${contains(text, search)})`;
   const hasRow = (table: Sql, condition: Sql) =>
     sql`EXISTS (SELECT FROM ${table} WHERE company_id = ${company.id} AND entry_id = ${ORIGINAL} AND (${condition}))`;

@@ -23,10 +23,7 @@ const HAS_CONCERN = sql`(d.flags && ${concernsAmong(FLAG_NAMES)} OR d.payee_id <
   OR (d.round > 1 AND d.status = 'in_approval'))`;
 
 function matching({ directory }: Caller, search: string) {
-  const wanted = search.toLowerCase();
-  const people = [...directory.members.values()]
-    .filter(({ displayName, pinyin }) => `${displayName} ${pinyin}`.toLowerCase().includes(wanted))
-    .map(({ userId }) => userId);
+  const people = directory.findIdsByName(search);
   const names = people.length > 0 ? PEOPLE.map((column) => sql`${column} = ANY(${people})`) : [];
   return join(
     [contains(sql`d.title`, search), sql`strpos(d.number, ${search.toUpperCase()}) > 0`, ...names],

@@ -132,6 +132,17 @@ test.each([
   expect((await employee.listDocuments({ query: { search } })).items).toMatchObject([{ title }]);
 });
 
+test.each([
+  { name: 'José Núñez', search: 'jose nunez' },
+  { name: '张伟', search: 'zhangwei' },
+])('searching documents and payments for $search finds those of $name', async ({ name, search }) => {
+  const staff = await staffedCompany(server.url);
+  const { id } = await staff.cashier.payDocument(on(await approvedClaim(staff, await staff.hire(name), '10')));
+
+  expect((await staff.cashier.listDocuments({ query: { box: 'all', search } })).items).toMatchObject([{ id }]);
+  expect((await staff.cashier.listPaymentHistory({ query: { search } })).items).toMatchObject([{ documentId: id }]);
+});
+
 test('the payment history is searched by party, reference, amount and reason', async () => {
   const office = await staffedCompany(server.url);
   const { cashier, employee, typeNamed } = office;

@@ -1,5 +1,6 @@
 import type { Delegation } from '../delegations/contract';
 import type { Department } from '../departments/contract';
+import { foldText } from '../fold-text';
 import type { Refusal } from '../refusals';
 import { chainFrom } from '../tree';
 import type { Member } from './contract';
@@ -14,6 +15,7 @@ export class Directory {
   readonly departments: ReadonlyMap<string, Unit>;
   private readonly delegations: readonly Grant[];
   private byEmail?: ReadonlyMap<string, Member>;
+  private foldedNames?: readonly { userId: string; name: string }[];
   private readonly holders: Record<Role, string[]> = {
     employee: [],
     leader: [],
@@ -35,6 +37,16 @@ export class Directory {
 
   nameOf(userId: string): string {
     return this.members.get(userId)?.displayName ?? '';
+  }
+
+  /** Returns the ids of the members whose name, or its pinyin, contains `search`. */
+  findIdsByName(search: string): string[] {
+    const foldedSearch = foldText(search);
+    this.foldedNames ??= [...this.members.values()].map(({ userId, displayName, pinyin }) => ({
+      userId,
+      name: foldText(`${displayName} ${pinyin}`),
+    }));
+    return this.foldedNames.filter(({ name }) => name.includes(foldedSearch)).map(({ userId }) => userId);
   }
 
   withEmail(email: string): Member | undefined {
