@@ -99,6 +99,18 @@ test('with no stub, a fare sheet and a quote carry a trip to its claim, the same
   await server.stop();
 });
 
+test('Back returns to the trip after its claim is submitted', async ({ staff, open }) => {
+  const trip = await approvedTrip(staff.employee, [staff.leader]);
+  await recordExpense(staff.employee, { date: trip.start });
+  const page = await open(staff.employee, `/documents/${trip.id}`);
+  await press(page, 'Claim expenses');
+  await submit(page);
+
+  await press(page, 'Back');
+
+  await expect(page).toHaveURL(new RegExp(trip.id));
+});
+
 test('offline, Flight compare says so and takes an estimate, which syncs later', async ({
   staff,
   open,

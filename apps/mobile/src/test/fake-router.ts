@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 
 export const router = {
   ...Object.fromEntries(['push', 'replace', 'navigate', 'dismissTo', 'setParams'].map((name) => [name, jest.fn()])),
+  getState: () => ({ routes: [] }),
   canGoBack: () => false,
 };
 export const useLocalSearchParams = jest.fn(() => ({}));

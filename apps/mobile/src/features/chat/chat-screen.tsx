@@ -1,11 +1,12 @@
 import type { DocumentDetail } from '@defray/core';
-import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { focusManager } from '@tanstack/react-query';
 import { compact, noop } from 'es-toolkit';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pending } from '@/components/pending';
 import { Banner, EmptyState, IconButton, Screen, SkeletonRows } from '@/components/ui';
+import { useReturnToDocument } from '@/features/documents/use-return-to-document';
 import { client, refusalOf, useErrorText, useOnline } from '@/lib/api';
 import { useFormat } from '@/lib/format';
 import { refreshChat } from '@/lib/live';
@@ -23,6 +24,7 @@ export function ChatScreen() {
   const format = useFormat();
   const { id, ask } = useLocalSearchParams<{ id: string; ask?: string }>();
   const { data, error, refetch } = useRoute('getDocument', { params: { id } });
+  const returnToDocument = useReturnToDocument(id);
   const missing = refusalOf(error)?.code === 'not_found';
 
   if (!data || missing) {
@@ -39,12 +41,7 @@ export function ChatScreen() {
       subtitle={compact([data.number, format.money(data.amount)]).join(' · ')}
       back={`/documents/${id}`}
       actions={
-        <IconButton
-          icon="file-text"
-          label={t('chat.openDocument')}
-          onPress={() => router.dismissTo(`/documents/${id}`)}
-          className="-mr-2"
-        />
+        <IconButton icon="file-text" label={t('chat.openDocument')} onPress={returnToDocument} className="-mr-2" />
       }
       toolbar={data.chat?.askedById && <AwaitedReply document={data} />}
       scroll={false}

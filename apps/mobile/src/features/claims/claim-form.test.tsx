@@ -152,7 +152,7 @@ test('submit asks how to pay, stops at a total that the user has not seen, and t
 
   await press('Submit');
   const [{ id, version, payMethod }] = server.claims.values();
-  await waitFor(() => expect(router.dismissTo).toHaveBeenCalledWith(`/documents/${id}`));
+  await waitFor(() => expect(router.replace).toHaveBeenCalledWith(`/documents/${id}`));
   expect(payMethod).toBe('cash');
   expect(requestsTo('submitDocument')).toMatchObject([{ body: { version } }]);
 });

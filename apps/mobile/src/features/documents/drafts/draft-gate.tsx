@@ -1,9 +1,10 @@
-import { router, useFocusEffect, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useFocusEffect, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { Pending } from '@/components/pending';
 import { Screen } from '@/components/ui';
 import { refusalOf } from '@/lib/api';
 import { newId } from '@/lib/ids';
+import { useReturnToDocument } from '../use-return-to-document';
 import type { OpenDraft } from './use-draft';
 
 type DraftGateProps<Fields> = {
@@ -15,6 +16,7 @@ type DraftGateProps<Fields> = {
 /** Shows its screen once the draft is known, and leaves for the document once it is a draft no longer. */
 export function DraftGate<Fields>({ draft, title, children }: DraftGateProps<Fields>) {
   const { id, fields, record, document, query } = draft;
+  const returnToDocument = useReturnToDocument(id);
   const hasMovedOn = !record && document !== undefined && document.status !== 'draft';
   const isHidden = !record && refusalOf(query.error)?.code === 'not_found';
   // The cached copy may be from before it was returned.
@@ -22,8 +24,8 @@ export function DraftGate<Fields>({ draft, title, children }: DraftGateProps<Fie
 
   useFocusEffect(
     useCallback(() => {
-      if (leaves) router.dismissTo(`/documents/${id}`);
-    }, [leaves, id]),
+      if (leaves) returnToDocument();
+    }, [leaves, returnToDocument]),
   );
 
   if (fields && !hasMovedOn && !isHidden) return children(fields);
