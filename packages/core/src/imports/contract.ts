@@ -29,7 +29,6 @@ export const TABLE_MIME_TYPES: Record<TableFormat, string> = {
 
 export const tableLanguage = z.enum(LANGUAGE_CODES).default('en').describe('The language of the headings');
 
-/** In the order in which a preview lists them. */
 /** In the order of a preview, which lists changes to existing records before the often many new ones. */
 export const ROW_STATUSES = ['error', 'conflict', 'removed', 'changed', 'new', 'skipped', 'unchanged'] as const;
 export type RowStatus = (typeof ROW_STATUSES)[number];

@@ -28,6 +28,7 @@ export { SideBySide } from './side-by-side';
 export { Split } from './split';
 export { StackedBar, Swatch } from './stacked-bar';
 export { EmptyState, ErrorState, NoMatch, Skeleton, SkeletonRows } from './states';
+export { SubtitleLine } from './subtitle-line';
 export { Switch } from './switch';
 export { Text, type TextProps } from './text';
 export { useTextScale } from './text-scale';

@@ -3,10 +3,9 @@ import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Money, Panel, Row, SectionHeader, Text } from '@/components/ui';
+import { Badge, Money, Panel, Row, SectionHeader, SubtitleLine, Text } from '@/components/ui';
 import { ReversalSheet } from '@/features/payments/reversal-sheet';
 import { EntryTile, useEntryName } from '@/features/payments/entry-kinds';
-import { SubtitleLine } from '@/features/reports/subtitle-line';
 import { useFormat } from '@/lib/format';
 import { useChange } from '@/lib/query';
 

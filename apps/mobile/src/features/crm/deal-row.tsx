@@ -1,9 +1,8 @@
 import type { ReportLine } from '@defray/core';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { Badge, IconTile, Money, Row, type RowPosition } from '@/components/ui';
+import { Badge, IconTile, Money, Row, type RowPosition, SubtitleLine } from '@/components/ui';
 import { useDirectory } from '@/features/members/use-directory';
-import { SubtitleLine } from '@/features/reports/subtitle-line';
 import { useFormat } from '@/lib/format';
 import { useCompany } from '@/lib/session';
 

@@ -15,6 +15,7 @@ import {
   Screen,
   Segmented,
   Skeleton,
+  SubtitleLine,
   Text,
 } from '@/components/ui';
 import { useExpenseTypes } from '@/features/chart/use-expense-types';
@@ -22,7 +23,6 @@ import { DealRow } from '@/features/crm/deal-row';
 import { useFormat } from '@/lib/format';
 import { useListProps, usePages, useRoute } from '@/lib/query';
 import { ExportChip } from './export-chip';
-import { SubtitleLine } from './subtitle-line';
 import { useFilterOptions } from './use-filter-options';
 import { type ReportView, useReportView } from './use-report-view';
 import { useReportWords } from './use-report-words';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Text } from '@/components/ui';
+import { Text } from './text';
 
 /** Wraps between `parts`, so that a document number or a Chinese date is not split across two lines. */
 export function SubtitleLine({ parts }: { parts: readonly string[] }) {
