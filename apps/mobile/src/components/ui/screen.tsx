@@ -1,4 +1,4 @@
-import { type Href, router } from 'expo-router';
+import { type Href, router, useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,6 +10,7 @@ import { PageTitle } from './page-title';
 import { FooterRow } from './side-by-side';
 import { Text } from './text';
 import { useCramped } from './theme';
+import { useToastClearance } from './toast';
 
 /** Goes back, or to `parent` when a reload or a link left nothing to go back to. */
 export function goBack(parent: Href = '/') {
@@ -53,6 +54,7 @@ export function Screen({
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  useToastClearance(useIsFocused() && footer ? footerHeight : 0);
   const column = cn('w-full self-center px-4', WIDTHS[width]);
   // Over a list that is being searched it would cover the results, and on a tab hang clear of the keyboard.
   const Pinned = scroll || typesInFooter ? AboveKeyboard : View;

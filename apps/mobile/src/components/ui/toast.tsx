@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
@@ -13,9 +14,13 @@ type Toast = { message: string; tone?: 'danger'; undo?: () => unknown };
 
 const SHORT_MS = 3500;
 const LONG_MS = 8000;
-const CLEAR_OF_FOOTER = 88;
+/** The height of the tab bar, or of a footer with one row of buttons. */
+const MIN_FOOTER_HEIGHT = 76;
+const FOOTER_GAP = 12;
 
 const useToasts = create<{ current?: Toast; hosts: string[] }>(() => ({ hosts: [] }));
+
+const useFooterHeights = create<Record<string, number>>(() => ({}));
 
 const dismiss = () => useToasts.setState({ current: undefined });
 
@@ -24,11 +29,21 @@ export function toast(message: string, options?: Omit<Toast, 'message'>) {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+/** Keeps toasts above a footer of `footerHeight` while the caller is mounted. */
+export function useToastClearance(footerHeight: number) {
+  const id = useId();
+  useEffect(() => {
+    useFooterHeights.setState({ [id]: footerHeight });
+    return () => useFooterHeights.setState((heights) => omit(heights, [id]), true);
+  }, [id, footerHeight]);
+}
+
 /** A modal covers the root's host and so has its own. The latest host to mount shows the toast. */
 export function ToastHost() {
   const { t } = useTranslation();
   const id = useId();
   const insets = useSafeAreaInsets();
+  const footerHeight = useFooterHeights((heights) => Math.max(MIN_FOOTER_HEIGHT, ...Object.values(heights)));
   const shown = useToasts(({ current, hosts }) => (hosts.at(-1) === id ? current : undefined));
 
   useEffect(() => {
@@ -50,7 +65,7 @@ export function ToastHost() {
   return (
     <AboveKeyboard
       role="status"
-      style={[styles.host, { bottom: insets.bottom + CLEAR_OF_FOOTER }, !shown?.undo && styles.inert]}
+      style={[styles.host, { bottom: insets.bottom + footerHeight + FOOTER_GAP }, !shown?.undo && styles.inert]}
     >
       {shown && (
         <View
