@@ -11,7 +11,7 @@ import { useAnnouncement } from './use-announcement';
 export type FieldProps = { label: string; error?: string; hint?: string; className?: string };
 
 export const outline = tv({
-  base: 'min-h-13.5 flex-row items-center gap-2 rounded-field border border-edge px-3',
+  base: 'min-h-14 flex-row items-center gap-2 rounded-field border border-edge px-3',
   variants: {
     focused: { true: 'border-ink outline-1 outline-ink' },
     invalid: { true: 'border-danger outline-danger' },

@@ -79,6 +79,7 @@ export function PreviewRows({ preview: { rows, counts, columns }, choices, onCho
   return (
     <List
       items={rows}
+      tabIndex={0}
       keyOf={({ status, row, label, detail }) => [status, row, label, detail].join()}
       sectionOf={({ status }) => `${t(`imports.statuses.${status}`)} ${counts[status]}`}
       renderItem={(planned, position) => <PlannedRow {...{ planned, position, columns }} />}

@@ -29,7 +29,7 @@ export function renderLetter({ language, heading, lines, code, link, footer }: L
 <tr><td style="padding:24px;border-radius:16px;background:#F0F0EE">
 <h1 style="margin:0;font-size:20px;line-height:1.3">${escape(heading)}</h1>
 ${lines.map((line) => paragraph('margin:12px 0 0', line)).join('\n')}
-${paragraph('margin:16px 0 0;font-size:34px;font-weight:700;letter-spacing:4px', code)}
+${paragraph('margin:16px 0 0;font-size:24px;font-weight:700;letter-spacing:2px', code)}
 ${link ? button(link) : ''}
 </td></tr>
 <tr><td style="padding:16px 24px 0">${paragraph('margin:0;font-size:13px;color:#5C6260', footer)}</td></tr>

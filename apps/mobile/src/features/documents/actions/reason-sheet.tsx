@@ -7,6 +7,8 @@ import type { ActionWith } from './action-table';
 
 const schema = api.rejectDocument.body.pick({ comment: true });
 
+const RETURNS_TO_DRAFT = ['object', 'reject', 'send_back'];
+
 type ReasonSheetProps = {
   action: ActionWith<{ asks: 'reason' }>;
   document: DocumentDetail;
@@ -34,7 +36,7 @@ export function ReasonSheet({ action, document, send, onClose }: ReasonSheetProp
         {(field) => (
           <field.Text
             label={t('documents.reason.label')}
-            placeholder={t('documents.reason.hint')}
+            placeholder={t(RETURNS_TO_DRAFT.includes(action) ? 'documents.reason.hint' : 'documents.reason.recordHint')}
             multiline
             autoFocus
           />
