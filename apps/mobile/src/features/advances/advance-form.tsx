@@ -18,6 +18,7 @@ import { Fault, useFieldFault } from '@/features/documents/drafts/use-field-faul
 import { useSubmitDraft } from '@/features/documents/drafts/use-submit-draft';
 import { PayoutSheet } from '@/features/documents/people/payout-sheet';
 import { PeoplePanel } from '@/features/documents/people/people-panel';
+import { PeopleSentence } from '@/features/documents/people/people-sentence';
 import { RoutePreview } from '@/features/documents/people/route-preview';
 import { usePayout } from '@/features/documents/people/use-payout';
 import { useDirectory } from '@/features/members/use-directory';
@@ -76,6 +77,7 @@ export function AdvanceForm({ draft, title }: { draft: AdvanceDraft; title: stri
         {trip && Number(amount) > Number(trip.estCost) && (
           <Banner tone="warning">{t('advances.aboveEstimate', { amount: money(trip.estCost) })}</Banner>
         )}
+        <PeopleSentence people={people} payout={payout} />
         <RoutePreview kind="advance" people={people} payout={payout} amount={amount} />
       </Fault>
       {isChoosingPayout && (
