@@ -138,3 +138,13 @@ test('the web app can be installed', async ({ url, open }) => {
   for (const { src } of icons)
     expect((await fetch(new URL(src, address))).headers.get('content-type')).toBe('image/png');
 });
+
+test('a removed member is told why their company is gone', async ({ staff, open, expectedErrors }) => {
+  expectedErrors.push(/404/);
+  const page = await open(staff.employee);
+  await expectShown(page, 'My drafts');
+
+  await staff.admin.removeMember({ params: { userId: staff.employee.id } });
+
+  await expectShown(page, 'You are no longer a member of Test Co');
+});

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Pending } from '@/components/pending';
-import { Badge, Chip, EmptyState, IconTile, Panel, Row, Screen } from '@/components/ui';
+import { Badge, Banner, Chip, EmptyState, IconTile, Panel, Row, Screen } from '@/components/ui';
 import { WelcomeFrame } from '@/features/accounts/welcome';
 import { useRoleNames } from '@/features/members/use-role-names';
 import { ABOVE_HOME } from '@/features/shell/anchor';
@@ -17,7 +17,7 @@ import { JoinCompanySheet } from './join-company-sheet';
 
 export function CompaniesScreen() {
   const { t } = useTranslation();
-  const { user, company: current } = useSession();
+  const { user, company: current, removedFrom } = useSession();
   const params = useNextAddress();
   const [sheet, setSheet] = useState<'create' | 'join'>();
   const closeSheet = () => setSheet(undefined);
@@ -37,6 +37,7 @@ export function CompaniesScreen() {
         back={current ? '/' : undefined}
         actions={!current && <Chip icon="log-out" label={t('accounts.signOut')} onPress={signOut} />}
       >
+        {removedFrom && <Banner>{t('companies.removed', { name: removedFrom })}</Banner>}
         <CompanyList currentId={current?.id} onChoose={enter} />
         <Panel>
           <Row

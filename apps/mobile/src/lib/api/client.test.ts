@@ -80,7 +80,7 @@ test('tokens live in the keychain alone, and signing out offline removes them', 
 
   await signOut();
   expect(keychain.size).toBe(0);
-  expect(useSession.getState()).toEqual({ user: null, company: null });
+  expect(useSession.getState()).toEqual({ user: null, company: null, removedFrom: null });
 });
 
 test('work that began for one user is never sent as another', async () => {

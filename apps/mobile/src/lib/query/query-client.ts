@@ -11,7 +11,8 @@ const COMPANIES = hashKey(queryKey(undefined, 'listCompanies', {}, 'all'));
 function followCompany(companies: Company[]) {
   const { company } = useSession.getState();
   const current = companies.find(({ id }) => id === company?.id) ?? null;
-  if (!isEqual(current, company)) switchCompany(current);
+  if (company && !current) useSession.setState({ company: null, removedFrom: company.name });
+  else if (!isEqual(current, company)) switchCompany(current);
 }
 
 export const queryClient = new QueryClient({

@@ -8,15 +8,17 @@ import { forgetTokens } from './tokens';
 interface SessionState {
   user: User | null;
   company: Company | null;
+  /** The name of the company that was open when the server ended the user's membership. */
+  removedFrom: string | null;
 }
 
-const SIGNED_OUT: SessionState = { user: null, company: null };
+const SIGNED_OUT: SessionState = { user: null, company: null, removedFrom: null };
 
 export const useSession = create<SessionState>()(
   persist(() => SIGNED_OUT, { name: 'session', version: 1, storage: deviceStorage() }),
 );
 
-export const switchCompany = (company: Company | null) => useSession.setState({ company });
+export const switchCompany = (company: Company | null) => useSession.setState({ company, removedFrom: null });
 
 export function noteName({ id, displayName }: User) {
   const { user } = useSession.getState();
