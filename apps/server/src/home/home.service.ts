@@ -1,4 +1,5 @@
-import { OPEN_STATUSES, shiftDate, toDecimal, TRIP_LAPSES_AFTER_DAYS, type Home, type Minor } from '@defray/core';
+import { OPEN_STATUSES, shiftDate, sumAppliedOffsets, toDecimal, TRIP_LAPSES_AFTER_DAYS } from '@defray/core';
+import type { Home, Minor, Offset } from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import { sumBy } from 'es-toolkit';
 import sql, { type Sql } from 'sql-template-tag';
@@ -11,17 +12,34 @@ const SHOWN_IN_PROGRESS = 5;
 const SHOWN_UNREAD = 5;
 const COUNTED_UNREAD = 200;
 
-const AFTER_OFFSETS = sql`greatest(0, d.amount - (
-  SELECT coalesce(sum(o.amount), 0) FROM jsonb_to_recordset(d.offsets) AS o (amount bigint)))`;
-
-interface Tally {
+interface PayableTally {
   count: number;
-  amount: Minor;
   /** Before any offset. */
   total: Minor;
+  /** The claims that propose offsets, the oldest first. */
+  claims: { amount: Minor; offsets: (Offset & { outstanding: Minor })[] }[];
 }
 
-interface Figures extends Record<'inbox' | 'toPay' | 'drafts' | 'incoming', Tally> {
+const OFFSETS_WITH_OUTSTANDING = sql`(
+  SELECT jsonb_agg(o.proposed || jsonb_build_object('outstanding', (
+    SELECT a.outstanding FROM documents a WHERE a.company_id = d.company_id AND a.id = (o.proposed->>'advanceId')::uuid
+  )) ORDER BY o.position)
+  FROM jsonb_array_elements(d.offsets) WITH ORDINALITY AS o (proposed, position))`;
+
+const PAYABLE_TALLY = sql`json_build_object('count', count(*), 'total', coalesce(sum(d.amount), 0), 'claims', coalesce(
+  json_agg(json_build_object('amount', d.amount, 'offsets', ${OFFSETS_WITH_OUTSTANDING}) ORDER BY d.submitted_at, d.id)
+    FILTER (WHERE d.offsets <> '[]'), '[]'))`;
+
+function getOffsetTotal({ claims }: PayableTally): Minor {
+  const offsets = claims.flatMap((claim) => claim.offsets);
+  return sumAppliedOffsets(claims, new Map(offsets.map(({ advanceId, outstanding }) => [advanceId, outstanding])));
+}
+
+interface Figures {
+  inboxCount: number;
+  draftCount: number;
+  toPay: PayableTally;
+  incoming: PayableTally;
   unreadNotifications: number;
   hasUnreadChat: boolean;
   bankAccount: boolean;
@@ -51,16 +69,15 @@ export class HomeService {
     const isPastTrip = sql`(d.kind = 'travel_request' AND d.status = 'approved'
       AND (d.finished OR d.ends_on < ${shiftDate(caller.today, -TRIP_LAPSES_AFTER_DAYS)}))`;
     const isUnread = sql`d.thread IS NOT NULL AND d.thread -> 'unread' ? ${userId}`;
-    const tally = (where: Sql, amount = sql`d.amount`) => sql`(
-      SELECT json_build_object('count', count(*), 'amount', coalesce(sum(${amount}), 0), 'total', coalesce(sum(d.amount), 0))
-      FROM documents d WHERE d.company_id = ${companyId} AND ${where})`;
+    const aggregateDocuments = (aggregate: Sql, where: Sql) =>
+      sql`(SELECT ${aggregate} FROM documents d WHERE d.company_id = ${companyId} AND ${where})`;
 
     const [figures, inProgress] = await Promise.all([
       this.db.row<Figures>(sql`SELECT
-        ${tally(BOX_QUERIES.inbox(caller).where)} AS inbox,
-        ${tally(BOX_QUERIES.to_pay(caller).where, AFTER_OFFSETS)} AS to_pay,
-        ${tally(BOX_QUERIES.drafts(caller).where)} AS drafts,
-        ${tally(sql`${BOX_QUERIES.paid_to_me(caller).where} AND ${isOpen}`, AFTER_OFFSETS)} AS incoming,
+        ${aggregateDocuments(sql`count(*)`, BOX_QUERIES.inbox(caller).where)} AS inbox_count,
+        ${aggregateDocuments(sql`count(*)`, BOX_QUERIES.drafts(caller).where)} AS draft_count,
+        ${aggregateDocuments(PAYABLE_TALLY, BOX_QUERIES.to_pay(caller).where)} AS to_pay,
+        ${aggregateDocuments(PAYABLE_TALLY, sql`${BOX_QUERIES.paid_to_me(caller).where} AND ${isOpen}`)} AS incoming,
         (SELECT count(*) FROM notifications WHERE company_id = ${companyId} AND user_id = ${userId} AND NOT read)
           AS unread_notifications,
         (SELECT count(*) > 0 FROM documents d WHERE d.company_id = ${companyId} AND ${isUnread}) AS has_unread_chat,
@@ -78,19 +95,20 @@ export class HomeService {
       ? await this.lists.page(caller, { where: isUnread, sortAt: sql`d.updated_at` }, { limit: COUNTED_UNREAD })
       : { items: [] };
 
-    const { inbox, toPay, drafts, incoming, unreadNotifications } = figures;
+    const { inboxCount, draftCount, toPay, incoming, unreadNotifications } = figures;
+    const incomingOffset = getOffsetTotal(incoming);
     return {
-      toApprove: inbox.count,
+      toApprove: inboxCount,
       toPay: toPay.count,
-      toPayAmount: toDecimal(toPay.amount, company.homeCurrency),
-      drafts: drafts.count,
+      toPayAmount: toDecimal(toPay.total - getOffsetTotal(toPay), company.homeCurrency),
+      drafts: draftCount,
       unreadNotifications,
       unreadMessages: sumBy(unread, ({ chat }) => chat?.unread ?? 0),
       unreadChats: unread.slice(0, SHOWN_UNREAD),
       incoming: {
         count: incoming.count,
-        amount: toDecimal(incoming.amount, company.homeCurrency),
-        offset: toDecimal(incoming.total - incoming.amount, company.homeCurrency),
+        amount: toDecimal(incoming.total - incomingOffset, company.homeCurrency),
+        offset: toDecimal(incomingOffset, company.homeCurrency),
       },
       inProgress: inProgress.items,
       setup: setupOf(caller, figures),

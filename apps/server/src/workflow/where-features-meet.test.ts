@@ -44,6 +44,36 @@ describe('an offset that comes too late in its claim to take anything', () => {
   });
 });
 
+describe('claims of 800 and 600 that both propose to offset one advance of 500', () => {
+  async function createClaims() {
+    const proposal = offsetting(await paidAdvance(staff, holder, '500'), '500');
+    return [await approvedClaim(staff, holder, '800', proposal), await approvedClaim(staff, holder, '600', proposal)];
+  }
+
+  test('the payee’s Home subtracts the advance once', async () => {
+    await createClaims();
+    expect((await holder.getHome()).incoming).toEqual({ count: 2, amount: '900.00', offset: '500.00' });
+  });
+
+  test('the payee’s Home subtracts nothing once the first claim has settled the advance', async () => {
+    const [first] = await createClaims();
+    await cashier.payDocument(on(first));
+    expect((await holder.getHome()).incoming).toEqual({ count: 1, amount: '600.00', offset: '0.00' });
+  });
+
+  test('the cashier’s Home has the total of the cashier desk', async () => {
+    await createClaims();
+    expect((await cashier.getHome()).toPayAmount).toBe((await cashier.listPayables()).total);
+  });
+
+  test('the second claim’s voucher preview does not credit the settled advance', async () => {
+    const [first, second] = await createClaims();
+    await cashier.payDocument(on(first));
+    const { preview } = await accountant.getVouchers(on(second));
+    expect(preview.postings.map(({ amount }) => amount)).toEqual(['600.00', '-600.00']);
+  });
+});
+
 test('nothing is due once a claim and its repayment are reversed, in the order that they were made', async () => {
   const advance = await paidAdvance(staff, holder, '1000');
   const claim = await cashier.payDocument(on(await approvedClaim(staff, holder, '700', offsetting(advance, '1000'))));

@@ -29,6 +29,29 @@ export function applyOffsets<Asked extends Offset>(total: Minor, asked: readonly
   return { offsets, payable };
 }
 
+/** Lowers each offset to its advance's outstanding amount, which may have fallen since the offset was proposed. */
+export const capOffsets = (offsets: readonly Offset[], outstandingById: ReadonlyMap<string, Minor>): Offset[] =>
+  offsets.map(({ advanceId, amount }) => ({
+    advanceId,
+    amount: Math.min(amount, outstandingById.get(advanceId) ?? 0),
+  }));
+
+/** The total that paying `claims` in order would offset. Several of them may propose the same advance. */
+export function sumAppliedOffsets(
+  claims: readonly { amount: Minor; offsets: readonly Offset[] }[],
+  outstandingById: ReadonlyMap<string, Minor>,
+): Minor {
+  const remainingById = new Map(outstandingById);
+  let total = 0;
+  for (const { amount, offsets } of claims) {
+    for (const { advanceId, applied } of applyOffsets(amount, capOffsets(offsets, remainingById)).offsets) {
+      remainingById.set(advanceId, (remainingById.get(advanceId) ?? 0) - applied);
+      total += applied;
+    }
+  }
+  return total;
+}
+
 /** Below zero, it is the amount due from the payee. */
 export const netPayableOf = (total: Minor, offsets: readonly Offset[]): Minor =>
   total - sumOf(offsets.map(({ amount }) => amount));
