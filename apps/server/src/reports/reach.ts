@@ -1,4 +1,4 @@
-import { BOOKKEEPERS, type Directory } from '@defray/core';
+import { BOOKKEEPERS, chainFrom, type Directory } from '@defray/core';
 import { groupBy } from 'es-toolkit';
 import type { Caller } from '../platform/http/caller';
 
@@ -20,8 +20,12 @@ export const departmentsUnder = (directory: Directory, isTop: (departmentId: str
  */
 export function reachOf({ userId, directory }: Caller) {
   if (directory.hasAnyRole(userId, BOOKKEEPERS)) return undefined;
+  // A superior with no named leader defaults to their department's head, who may be the caller or one of their people.
+  const superiorIds = chainFrom(userId, (id) => directory.leaderOf(id));
+  const excludedIds = superiorIds.filter((id) => !directory.isActive(directory.members.get(id)?.leaderUserId));
   const people = new Set([userId]);
-  for (const leaderId of people) for (const id of teamsOf(directory)[leaderId] ?? []) people.add(id);
+  for (const leaderId of people)
+    for (const id of teamsOf(directory)[leaderId] ?? []) if (!excludedIds.includes(id)) people.add(id);
   return {
     personIds: [...people],
     departmentIds: departmentsUnder(directory, (id) => directory.departments.get(id)?.headUserId === userId),

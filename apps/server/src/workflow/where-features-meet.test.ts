@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { approvedClaim, approvedTrip, draftClaim, draftTrip, offsetting, on, paidAdvance } from '../../test';
 import { recordExpense, staffedCompany, submitAdvance, submitClaim, type Person } from '../../test';
@@ -142,4 +143,30 @@ test('adding a note to one’s claim is not told as an admin acting on their own
   const { timeline } = await holder.supplementLine({ params: { id, lineId: lines[0].id }, body: { note: 'Lunch' } });
   expect(timeline.at(-1)).toMatchObject({ type: 'supplemented' });
   expect(timeline.at(-1)).not.toHaveProperty('own');
+});
+
+describe('a department head who reports to a director in their own department', () => {
+  async function createOrganization() {
+    const office = await admin.createDepartment({ body: { name: randomUUID() } });
+    const director = await staff.hire('Grace Ho', { departmentId: office.id });
+    const head = await staff.hire('Mia Roth', { departmentId: office.id, leaderUserId: director.id });
+    await admin.updateDepartment(on(office, { headUserId: head.id }));
+    await admin.updateMember({ params: { userId: holder.id }, body: { leaderUserId: director.id } });
+    await submitClaim(head, {}, { amount: '30' });
+    await submitClaim(holder, {}, { amount: '100' });
+    return { director, head };
+  }
+
+  const getReportTotal = async (person: Person) =>
+    (await person.getSpendingReport({ query: { by: 'person', include: 'pending' } })).total;
+
+  test('does not see the spending of the director’s people in other departments', async () => {
+    const { head } = await createOrganization();
+    expect(await getReportTotal(head)).toBe('30.00');
+  });
+
+  test('is still in the director’s report', async () => {
+    const { director } = await createOrganization();
+    expect(await getReportTotal(director)).toBe('130.00');
+  });
 });
