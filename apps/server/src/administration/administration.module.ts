@@ -11,6 +11,7 @@ import { InvitationsModule } from '../invitations/invitations.module';
 import { LinesModule } from '../lines/lines.module';
 import { MembersModule } from '../members/members.module';
 import { RatesModule } from '../rates/rates.module';
+import { StandInsModule } from '../stand-ins/stand-ins.module';
 import { StandardsModule } from '../standards/standards.module';
 import { WorkflowModule } from '../workflow/workflow.module';
 import { AdministrationController } from './administration.controller';
@@ -40,6 +41,7 @@ import { StaffingController } from './staffing.controller';
     MembersModule,
     RatesModule,
     StandardsModule,
+    StandInsModule,
     WorkflowModule,
   ],
   controllers: [AdministrationController, AdmissionController, StaffingController],

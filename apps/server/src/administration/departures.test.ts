@@ -136,6 +136,15 @@ describe('leaving', () => {
     expect((await submitClaim(report)).waitingOn).toEqual([leader.id]);
   });
 
+  test('a leaver who comes back with the code is no longer a stand-in', async () => {
+    const boss = await staff.hire('Boss', { roles: ['leader'] });
+    const [report, standIn] = [await hire('Report', boss.id), await hire('Stand-in')];
+    await boss.nameStandIn({ body: { standInId: standIn.id, endsOn: '2199-01-01' } });
+    await standIn.leaveCompany();
+    await standIn.joinCompany({ body: { inviteCode } });
+    expect((await submitClaim(report)).waitingOn).toEqual([boss.id]);
+  });
+
   test('deleting an account keeps the company’s records whole, and frees the address', async () => {
     const person = await hire('Gone Away');
     const body = { currentPassword: person.password };

@@ -12,6 +12,7 @@ import { Database } from '../platform/database/database';
 import { Outbox } from '../platform/events/outbox';
 import type { Caller } from '../platform/http/caller';
 import { enforce } from '../platform/refused';
+import { StandInsService } from '../stand-ins/stand-ins.service';
 import { Moves } from '../workflow/moves';
 import { Staffing } from './staffing';
 
@@ -30,6 +31,7 @@ export class Departures implements OnModuleInit {
     private readonly directories: Directories,
     private readonly departments: DepartmentsService,
     private readonly delegations: DelegationsService,
+    private readonly standIns: StandInsService,
     private readonly documents: DocumentsService,
     private readonly moves: Moves,
     private readonly staffing: Staffing,
@@ -82,6 +84,7 @@ export class Departures implements OnModuleInit {
     for (const { id, headUserId } of directory.departments.values())
       if (headUserId === userId) await this.departments.update(caller, id, { headUserId: null });
     await this.delegations.endAllOf(caller);
+    await this.standIns.endAllOf(caller);
     const reports = [...directory.members.values()].filter(({ leaderUserId }) => leaderUserId === userId);
     const changes = new Map<string, MemberChanges>(reports.map((report) => [report.userId, { leaderUserId: null }]));
     await this.cancelAdvances(caller, [userId]);
