@@ -24,8 +24,14 @@ export class AccrualsService {
 
   async at(caller: Caller, asOf: string): Promise<Accrual> {
     const { company } = caller;
+    // A reversal counts on its own date, so a claim whose payment was reversed after `asOf` was still paid on `asOf`.
+    const isReversedLater = sql`EXISTS (
+      SELECT FROM journal_entries payment
+      JOIN journal_entries reversal ON reversal.company_id = payment.company_id AND reversal.reverses_id = payment.id
+      WHERE payment.company_id = s.company_id AND payment.document_id = s.record_id
+        AND payment.date <= ${asOf} AND reversal.date > ${asOf})`;
     const owed = sql`s.company_id = ${company.id} AND s.source = 'line' AND s.expense_date <= ${asOf}
-      AND (s.stage <> 'paid' OR (s.stage = 'paid' AND s.paid_on > ${asOf}))`;
+      AND (s.stage <> 'paid' OR (s.stage = 'paid' AND s.paid_on > ${asOf})) AND NOT ${isReversedLater}`;
     const [chart, costs, claims] = await Promise.all([
       this.charts.of(company),
       this.db.rows<Cost>(sql`

@@ -172,6 +172,18 @@ test('a closed period takes no entries, and its accrual outlasts the payment', a
   expect(await pay(await approved([{}]), '2020-03-31')).toMatchObject({ status: 'paid' });
 });
 
+test('a claim that was paid in a period stays out of its accrual when it is later reversed and sent back', async () => {
+  const { accountant, cashier, approved, pay } = await books();
+  const claim = await pay(await approved([{ amount: '40' }]), '2020-03-20');
+  await cashier.reversePayment(on(claim, { comment: 'Wrong amount' }));
+  await cashier.sendBackDocument(on(claim, { comment: 'Wrong amount' }));
+  expect(await accountant.getAccrual({ query: { asOf: '2020-03-31' } })).toEqual({
+    total: '0.00',
+    postings: [],
+    claims: [],
+  });
+});
+
 test('a vendor payment’s voucher and its reversal link to the payment, and are told apart in a file', async () => {
   const { accountant, cashier, typeNamed, exported } = await books();
   const deptId = (await cashier.listDepartments()).items[0].id;
