@@ -131,6 +131,14 @@ describe('linking a trip', () => {
     expect(await screen.findByText(/charged to Omar Haddad \(Export\)/)).toBeOnTheScreen();
   });
 
+  test('moves the cost to the applicant’s department when the charge-to person is reset', async () => {
+    await open();
+    await choose(/Link a trip/, /Trade fair/);
+    await press(/^Charge to/);
+    await press('Same as the applicant');
+    expect(await screen.findByText(/charged to you \(Sales\)/)).toBeOnTheScreen();
+  });
+
   test('keeps a charge-to person that the user chose, with that person’s department', async () => {
     await open();
     await press('Change');

@@ -70,7 +70,7 @@ export function ClaimForm({ draft, title }: { draft: ClaimDraft; title: string }
         kind="claim"
         chosen={fields}
         people={people}
-        onChange={draft.update}
+        onChange={draft.changePeople}
         payout={payout}
         onChoosePayout={() => setChoosingPayout(true)}
       />

@@ -1,4 +1,4 @@
-import { applyChargeTo, claimTotal, getInheritedChargeToId, suggestTitle, toDecimal } from '@defray/core';
+import { applyChargeTo, claimTotal, getInheritedChargeToId, isOnTrip, suggestTitle, toDecimal } from '@defray/core';
 import type { Claim, ExpenseLine } from '@defray/core';
 import { compact, difference, omit, sortBy, union } from 'es-toolkit';
 import type { SplitChanges } from '@/features/allocation/claim-split';
@@ -71,6 +71,17 @@ export function useClaimDraft(claimId: string | null, start?: ClaimFields) {
     });
   }
 
+  /** A null `chargeToId` leaves the cost with the trip's department, so moving it to the applicant sets their id. */
+  function changePeople(changes: Partial<ClaimFields>) {
+    change((current) => {
+      const { applicantId, chargeToId } = { ...current, ...changes };
+      const { trip } = contentOf(current);
+      const movesToApplicant = chargeToId === null && applicantId !== (current.chargeToId ?? current.applicantId);
+      const overridesTrip = trip !== undefined && isOnTrip(trip, applicantId) && trip.chargeToId !== applicantId;
+      return movesToApplicant && overridesTrip ? { ...changes, chargeToId: applicantId } : changes;
+    });
+  }
+
   function ensureSaved() {
     if (!readStored()) change(() => ({}));
   }
@@ -81,6 +92,7 @@ export function useClaimDraft(claimId: string | null, start?: ClaimFields) {
     known,
     trips,
     linkTrip,
+    changePeople,
     ensureSaved,
     sendAccount: useSendAccount('updateClaim', id, ensureSaved),
     update: (changes: Partial<ClaimFields>) => change(() => changes),
