@@ -26,9 +26,12 @@ export interface Excess {
 /** The part at `index` of `count` even parts. The odd minor units go to the first ones. */
 const partOf = (amount: Minor, count: number, index: number) => Math.ceil((amount - index) / count);
 
+/** The number of people who share an expense, including its owner. */
+export const countSharers = ({ ownerId, sharedWithIds }: Pick<Spend, 'ownerId' | 'sharedWithIds'>) =>
+  new Set([ownerId, ...sharedWithIds]).size;
+
 /** The owner's part of an expense that they share with the members whom it names. */
-const ownPart = ({ ownerId, homeAmount, sharedWithIds }: Spend): Minor =>
-  partOf(homeAmount ?? 0, new Set([ownerId, ...sharedWithIds]).size, 0);
+const ownPart = (spend: Spend): Minor => partOf(spend.homeAmount ?? 0, countSharers(spend), 0);
 
 /**
  * By how much an expense is over its standard, once it is divided among its people and over its days. `others` are the

@@ -1,5 +1,6 @@
 import {
   api,
+  countSharers,
   type ExpenseLine,
   loweredFieldOf,
   lowerTo,
@@ -30,10 +31,11 @@ function readFigure(line: ExpenseLine, typed: Record<'amount' | 'quantity', stri
   return { [field]: size && (line.amount.startsWith('-') ? `-${size}` : size) };
 }
 
-/** What is left of an expense in the home currency once its excess over standard is taken off. */
-function withoutExcess({ amount, currency, overBy, unitRate }: ExpenseLine, homeCurrency: string) {
+/** The amount of a home-currency `line` less its excess over standard. On a shared bill, `overBy` is per person. */
+function getAmountWithinStandard(line: ExpenseLine, homeCurrency: string) {
+  const { amount, currency, overBy, unitRate } = line;
   if (overBy === null || unitRate !== null || currency !== homeCurrency) return undefined;
-  const left = toMinor(amount, currency) - toMinor(overBy, currency);
+  const left = toMinor(amount, currency) - toMinor(overBy, currency) * countSharers(line);
   return left > 0 ? toDecimal(left, currency) : undefined;
 }
 
@@ -46,7 +48,8 @@ export function LowerSheet({ claim, line, onClose }: LineSheetProps) {
   const strike = useChange('strikeLine');
   const { params, subtitle, amend } = useLineSheet(claim, line);
   const name = loweredFieldOf(line);
-  const standard = withoutExcess(line, useCompany().homeCurrency);
+  const standard = getAmountWithinStandard(line, useCompany().homeCurrency);
+  const sharerCount = countSharers(line);
 
   const schema = z
     .object({ cut: z.enum(CUTS), amount: z.string(), quantity: z.string(), comment: api.strikeLine.body.shape.comment })
@@ -97,7 +100,10 @@ export function LowerSheet({ claim, line, onClose }: LineSheetProps) {
         <View className="-my-1.5 items-start">
           <Chip
             icon="flag"
-            label={t('review.toStandard', { amount: money(line.overBy ?? 0) })}
+            label={t(sharerCount > 1 ? 'review.toStandardShared' : 'review.toStandard', {
+              amount: money(line.overBy ?? 0),
+              people: sharerCount,
+            })}
             onPress={() => {
               form.setFieldValue('amount', standard);
               form.setFieldValue('comment', (comment) => comment || t('documents.flags.over_standard'));
