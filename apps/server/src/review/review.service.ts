@@ -1,4 +1,12 @@
-import { isInvolved, isOpen, isPayable, type Amendment, type FieldChange, type TimelineEntry } from '@defray/core';
+import {
+  isInvolved,
+  isOpen,
+  isPayable,
+  standsInFor,
+  type Amendment,
+  type FieldChange,
+  type TimelineEntry,
+} from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { ClaimsService } from '../claims/claims.service';
@@ -47,6 +55,7 @@ export class ReviewService {
       await this.moves.make(caller, claim, type, await this.claims.restate(caller, claim, lines), {
         changes,
         comment: comment || undefined,
+        forId: action === 'lower' ? standsInFor(claim, caller.userId) : undefined,
         own: (action !== 'supplement' && isInvolved(caller.userId, claim)) || undefined,
       });
     return claimId;

@@ -91,3 +91,14 @@ test('an accountant’s own claim is recoded by someone else', async () => {
   await expect(recode(accountant, claim, { taxAmount: 6 })).rejects.toMatchObject({ status: 403 });
   expect((await recode(admin, claim, { taxAmount: 6 })).lines[0].taxAmount).toBe('6.00');
 });
+
+test('the timeline says for whom a stand-in lowered an expense', async () => {
+  const staff = await staffedCompany(server.url);
+  await staff.leader.nameStandIn({ body: { standInId: staff.admin.id, endsOn: '2199-01-01' } });
+  const { id, lines } = await submitClaim(staff.employee);
+
+  const body = { amount: '80', comment: 'Too high' };
+  const { timeline } = await staff.admin.lowerLine({ params: { id, lineId: lines[0].id }, body });
+
+  expect(timeline.at(-1)).toMatchObject({ type: 'lowered', actorId: staff.admin.id, forId: staff.leader.id });
+});
