@@ -86,8 +86,8 @@ export const NOTICE_KINDS = {
   paid: { topic: 'progress', en: '{{actor}} paid {{person}}', zh: '{{actor}}已付款给{{person}}' },
   offset_in_full: {
     topic: 'progress',
-    en: 'Settled against your advance, with nothing left to pay',
-    zh: '已全额冲抵你的借款，无需另行付款',
+    en: 'Offset in full against your advance, so no money is sent',
+    zh: '已全额用于冲抵你的借款，公司不再另行付款',
   },
   reversed: { topic: 'progress', en: '{{actor}} reversed the payment', zh: '{{actor}}冲销了付款' },
   transfer_refused: { topic: 'progress', en: 'The bank refused the transfer', zh: '银行拒付了这笔转账' },

@@ -44,7 +44,7 @@ export function useFlagText() {
         days: daysBetween(line.rateDate ?? line.date, line.date),
       }),
     card_amount: (line) =>
-      t('rates.card.notice', {
+      t(line.cut?.to === line.amount ? 'rates.card.loweredNotice' : 'rates.card.notice', {
         expense: nameOf(line),
         amount: format.money(line.homeAmount ?? 0),
         table: byTable(line),
