@@ -77,7 +77,7 @@ export function AdvanceForm({ draft, title }: { draft: AdvanceDraft; title: stri
         {trip && Number(amount) > Number(trip.estCost) && (
           <Banner tone="warning">{t('advances.aboveEstimate', { amount: money(trip.estCost) })}</Banner>
         )}
-        <PeopleSentence people={people} payout={payout} />
+        <PeopleSentence kind="advance" people={people} payout={payout} />
         <RoutePreview kind="advance" people={people} payout={payout} amount={amount} />
       </Fault>
       {isChoosingPayout && (

@@ -38,6 +38,8 @@ const KIND_LOOKS: Partial<Record<NotificationKind, Look>> = {
   cancelled: { icon: 'x', tone: 'warning' },
   you_were_paid: { icon: 'banknote', tone: 'accent' },
   paid: { icon: 'banknote', tone: 'accent' },
+  reversed: { icon: 'undo-2', tone: 'warning' },
+  transfer_refused: { icon: 'undo-2', tone: 'warning' },
   delegation_received: { icon: 'users', tone: 'violet' },
   delegation_set_for_you: { icon: 'users', tone: 'violet' },
   member_joined: { icon: 'user-plus', tone: 'violet' },
