@@ -145,6 +145,24 @@ describe('leaving', () => {
     expect((await submitClaim(report)).waitingOn).toEqual([boss.id]);
   });
 
+  test('the delegate of a removed member can leave', async () => {
+    const [owner, delegate] = [await hire('Owner'), await hire('Delegate')];
+    await owner.giveDelegation({ body: { delegateId: delegate.id } });
+    await remove(owner);
+    await delegate.leaveCompany();
+    expect((await delegate.listCompanies()).items).toEqual([]);
+  });
+
+  test('a leaver is no longer the stand-in of a removed member who is let back in', async () => {
+    const [boss, standIn] = [await hire('Boss'), await hire('Stand-in')];
+    await boss.nameStandIn({ body: { standInId: standIn.id, endsOn: '2199-01-01' } });
+    await remove(boss);
+    await standIn.leaveCompany();
+    await standIn.joinCompany({ body: { inviteCode } });
+    await admin.updateMember({ params: { userId: boss.id }, body: { status: 'active' } });
+    expect((await standIn.listStandIns()).items).toEqual([]);
+  });
+
   test('deleting an account keeps the company’s records whole, and frees the address', async () => {
     const person = await hire('Gone Away');
     const body = { currentPassword: person.password };
@@ -166,6 +184,40 @@ describe('leaving', () => {
       admin.updateMember({ params: { userId: person.id }, body: { status: 'active' } }),
     ).rejects.toMatchObject({ code: 'account_deleted' });
     expect((await (await signUp(server.url, 'New', person)).listCompanies()).items).toEqual([]);
+  });
+});
+
+describe('a member whom the flow names, and who leaves and comes back with the code', () => {
+  async function createCompanyWithNamedApprover({ hasLeader }: { hasLeader: boolean }) {
+    const office = await staffedCompany(server.url);
+    const approver = await office.hire('Named', { leaderUserId: hasLeader ? office.cashier.id : null });
+    const steps = [{ userId: approver.id, above: '50' }];
+    await office.admin.saveFlow({ params: { docType: 'claim' }, body: { steps } });
+    async function leaveAndRejoin() {
+      await approver.leaveCompany();
+      await office.admit(approver);
+    }
+    return { ...office, leaveAndRejoin };
+  }
+
+  test('gets no new claim', async () => {
+    const office = await createCompanyWithNamedApprover({ hasLeader: false });
+    await office.leaveAndRejoin();
+    expect((await submitClaim(office.employee)).waitingOn).toEqual([office.leader.id]);
+  });
+
+  test('does not get back a claim that was waiting', async () => {
+    const office = await createCompanyWithNamedApprover({ hasLeader: false });
+    const claim = await submitClaim(office.employee);
+    await office.leaveAndRejoin();
+    expect((await office.employee.getDocument(on(claim))).waitingOn).toEqual([office.leader.id]);
+  });
+
+  test('is replaced in the flow by their leader, above the same amount', async () => {
+    const office = await createCompanyWithNamedApprover({ hasLeader: true });
+    await office.leaveAndRejoin();
+    const [claimFlow] = (await office.admin.listFlows()).items;
+    expect(claimFlow.steps).toEqual([{ by: 'member', userId: office.cashier.id, order: 1, above: '50.00' }]);
   });
 });
 

@@ -6,6 +6,7 @@ import { DelegationsService } from '../delegations/delegations.service';
 import { DepartmentsService } from '../departments/departments.service';
 import type { DocumentEntity } from '../documents/document.entity';
 import { DocumentsService } from '../documents/documents.service';
+import { FlowsService } from '../flows/flows.service';
 import { Directories } from '../members/directories';
 import type { MemberChanges } from '../members/members.service';
 import { Database } from '../platform/database/database';
@@ -32,6 +33,7 @@ export class Departures implements OnModuleInit {
     private readonly departments: DepartmentsService,
     private readonly delegations: DelegationsService,
     private readonly standIns: StandInsService,
+    private readonly flows: FlowsService,
     private readonly documents: DocumentsService,
     private readonly moves: Moves,
     private readonly staffing: Staffing,
@@ -85,6 +87,7 @@ export class Departures implements OnModuleInit {
       if (headUserId === userId) await this.departments.update(caller, id, { headUserId: null });
     await this.delegations.endAllOf(caller);
     await this.standIns.endAllOf(caller);
+    await this.flows.replaceStepsOf(caller);
     const reports = [...directory.members.values()].filter(({ leaderUserId }) => leaderUserId === userId);
     const changes = new Map<string, MemberChanges>(reports.map((report) => [report.userId, { leaderUserId: null }]));
     await this.cancelAdvances(caller, [userId]);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Delegation } from '@defray/core';
 import { Injectable } from '@nestjs/common';
+import { omit } from 'es-toolkit';
 import { Directories } from '../members/directories';
 import { Database } from '../platform/database/database';
 import { Events } from '../platform/events/events';
@@ -55,21 +56,26 @@ export class DelegationsService {
     return delegation.id;
   }
 
-  /** Those that the caller gave, and those that they were given. */
+  /** Ends those that the caller gave or was given, also with a removed member. The caller has renewed the directory. */
   async endAllOf(caller: Caller): Promise<void> {
     const { companyId, userId } = caller;
     const own = await this.db.manager.findBy(DelegationEntity, [
       { companyId, ownerId: userId },
       { companyId, delegateId: userId },
     ]);
-    for (const { id, endsOn } of own) if ((endsOn ?? caller.today) >= caller.today) await this.end(caller, id);
+    for (const delegation of own)
+      if ((delegation.endsOn ?? caller.today) >= caller.today)
+        await this.removeDelegation(caller, omit(delegation, ['companyId']));
   }
 
   async end(caller: Caller, id: string): Promise<string> {
     await this.directories.renew(caller);
-    const before = await this.view(caller, id);
-    await this.db.manager.delete(DelegationEntity, { companyId: caller.companyId, id });
-    await this.events.append(caller, { subject: 'delegation', subjectId: id, type: 'removed', before });
+    await this.removeDelegation(caller, await this.view(caller, id));
     return id;
+  }
+
+  private async removeDelegation(caller: Caller, before: Delegation) {
+    await this.db.manager.delete(DelegationEntity, { companyId: caller.companyId, id: before.id });
+    await this.events.append(caller, { subject: 'delegation', subjectId: before.id, type: 'removed', before });
   }
 }

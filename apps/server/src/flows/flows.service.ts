@@ -1,7 +1,7 @@
 import { chosenIn, DEFAULT_FLOWS, DOCUMENT_KINDS, toDecimal } from '@defray/core';
 import type { ApprovalFlow, DocumentKind, DocumentState, FlowStep } from '@defray/core';
 import { Injectable } from '@nestjs/common';
-import { invariant, sortBy } from 'es-toolkit';
+import { invariant, pick, sortBy } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import { readHomeAmount } from '../companies/home-amount';
 import { RevisionCache } from '../companies/revisions';
@@ -52,10 +52,28 @@ export class FlowsService {
   async save(caller: Caller, docType: DocumentKind, { mode, steps }: FlowInput): Promise<string> {
     await this.directories.renew(caller);
     const before = await this.of(caller, docType);
-    const after = { docType, mode, steps: steps ? readSteps(caller, steps) : before.steps };
-    await this.db.manager.update(ApprovalFlowEntity, { companyId: caller.companyId, docType }, after);
-    await this.events.recordChange(caller, 'flow', docType, before, after);
+    await this.storeFlow(caller, before, { docType, mode, steps: steps ? readSteps(caller, steps) : before.steps });
     return docType;
+  }
+
+  /**
+   * Rewrites the steps that name the caller as routing treats those of a member who has left: they go to the caller's
+   * leader, else to the leader role. The caller has renewed the directory.
+   */
+  async replaceStepsOf(caller: Caller): Promise<void> {
+    const leaderId = caller.directory.leaderOf(caller.userId);
+    const successor = leaderId
+      ? ({ by: 'member', userId: leaderId } as const)
+      : ({ by: 'role', role: 'leader' } as const);
+    const namesCaller = (step: FlowStep) => step.by === 'member' && step.userId === caller.userId;
+    for (const kind of DOCUMENT_KINDS) {
+      const before = await this.of(caller, kind);
+      if (!before.steps.some(namesCaller)) continue;
+      const steps = before.steps.map((step) =>
+        namesCaller(step) ? { ...successor, ...pick(step, ['order', 'above']) } : step,
+      );
+      await this.storeFlow(caller, before, { ...before, steps });
+    }
   }
 
   async installDefaults(companyId: string): Promise<void> {
@@ -63,6 +81,11 @@ export class FlowsService {
       ApprovalFlowEntity,
       DEFAULT_FLOWS.map((flow) => ({ ...flow, companyId })),
     );
+  }
+
+  private async storeFlow(caller: Caller, before: ApprovalFlow, after: ApprovalFlow) {
+    await this.db.manager.update(ApprovalFlowEntity, { companyId: caller.companyId, docType: after.docType }, after);
+    await this.events.recordChange(caller, 'flow', after.docType, before, after);
   }
 
   private async lastChoice({ companyId, userId }: Caller, kind: DocumentKind): Promise<string[]> {

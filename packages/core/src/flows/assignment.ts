@@ -88,10 +88,10 @@ export const assignTo = (userId: string, parties: Parties, directory: Directory)
 
 /**
  * After a change of members or stand-ins. A step that an admin handed over, or that a leader holds by name, stays with
- * them. Any other follows its rule afresh.
+ * them. Any other follows its rule afresh, but never returns to a named person who lost it by leaving.
  */
 export function reroute(step: Step, parties: Parties, directory: Directory): Step {
-  const { kind, decision, pool, approverId, reassigned } = step;
+  const { kind, basis, personId, decision, pool, approverId, reassigned } = step;
   if (decision !== 'pending') return step;
   const stays =
     kind === 'approve' &&
@@ -99,5 +99,8 @@ export function reroute(step: Step, parties: Parties, directory: Directory): Ste
     approverId !== null &&
     (reassigned ? directory.isActive(approverId) : directory.rolesOf(approverId).includes('leader'));
   if (stays) return { ...step, ...assignTo(approverId, parties, directory) };
-  return { ...step, ...assign(step, parties, directory), ...(reassigned && { reassigned: false }) };
+
+  const isLostByPerson = (basis === 'member' || basis === 'department_head') && !reassigned && approverId !== personId;
+  const rule: StepRule = isLostByPerson ? { ...step, basis: 'leader' } : step;
+  return { ...step, ...assign(rule, parties, directory), ...(reassigned && { reassigned: false }) };
 }
