@@ -1,11 +1,4 @@
-import {
-  mayRead,
-  refusalOfAction,
-  refusalOfPeople,
-  resolvePeople,
-  type DocumentKind,
-  type DraftChanges,
-} from '@defray/core';
+import { refusalOfAction, refusalOfPeople, resolvePeople, type DocumentKind, type DraftChanges } from '@defray/core';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../platform/clock';
 import type { Caller } from '../platform/http/caller';
@@ -31,8 +24,9 @@ function peopleAfter(caller: Caller, draft: DocumentEntity, changes: DraftChange
   // Someone who left since they were named blocks submitting, but not the saving of other edits.
   const changed = (['applicantId', 'chargeToId', 'payeeId'] as const).some((field) => people[field] !== draft[field]);
   if (changed) enforce(refusalOfPeople(caller, people, draft.kind));
-  // Only its filer passes a draft on. Anyone else would lose sight of it by saving.
-  if (!mayRead(caller, { ...draft, ...people })) refuse('not_allowed', { field: 'applicantId' });
+  // Only its filer changes the applicant. Anyone else would lose access, or gain the right to submit.
+  if (people.applicantId !== draft.applicantId && caller.userId !== draft.filedById)
+    refuse('not_allowed', { field: 'applicantId' });
   return { ...people, chargeToByHand: chargeToId !== null, payeeByHand: payeeId !== null };
 }
 

@@ -103,16 +103,13 @@ export class Moves {
       const turn = turnOf(caller, { ...document, steps });
       const [current] = currentSteps({ ...document, steps });
       const standIn = current?.standIns.find(({ userId }) => !document.waitingOn.includes(userId));
-      if (intersection(turn.waitingOn, document.waitingOn).length === 0) {
-        await this.make(
-          caller,
-          document,
-          'rerouted',
-          { steps },
-          { forId: turn.waitingOn.length === 1 ? turn.waitingOn[0] : undefined },
-        );
-      } else if (standIn) {
+      const keptCount = intersection(turn.waitingOn, document.waitingOn).length;
+      if (standIn && keptCount > 0) {
         await this.make(caller, document, 'stand_in_added', { steps }, { forId: standIn.userId });
+      } else if (keptCount < document.waitingOn.length) {
+        // The event also settles the notification of whoever lost the step, and notifies whoever got it.
+        const forId = turn.waitingOn.length === 1 ? turn.waitingOn[0] : undefined;
+        await this.make(caller, document, 'rerouted', { steps }, { forId });
       } else if (!isEqual([steps, turn.waitingOn], [document.steps, document.waitingOn])) {
         await this.documents.write(document, { steps, ...turn });
       }

@@ -37,6 +37,23 @@ export const RELATIONS = {
 
 export type Relation = keyof typeof RELATIONS;
 
+/**
+ * Whether the actor was given an approval step of the latest round, and still has the role or the stand-in arrangement
+ * by which they got it. Only the pending steps of a running round are routed again, so any other step may list a
+ * former holder.
+ */
+function holdsStep({ userId, directory }: Actor, { status }: DocumentState, step: Step): boolean {
+  if (step.kind !== 'approve' || !step.approverIds.includes(userId)) return false;
+  if (step.decision === 'pending' && (status === 'submitted' || status === 'in_approval')) return true;
+  const standIn = step.standIns.find((candidate) => candidate.userId === userId);
+  if (standIn) return directory.standInOf(standIn.forId) === userId;
+  return step.pool === null || directory.rolesOf(userId).includes(step.pool);
+}
+
+/** A confirmation does not count: its person reads the document only for as long as it names them. */
+const hasDecided: Test = ({ userId }, { steps }) =>
+  steps.some(({ kind, decision, approverId }) => kind === 'approve' && decision !== 'pending' && approverId === userId);
+
 export function mayRead(actor: Actor, document: DocumentState): boolean {
   const { userId, directory } = actor;
   if (RELATIONS.author(actor, document) || RELATIONS.delegate(actor, document)) return true;
@@ -46,8 +63,8 @@ export function mayRead(actor: Actor, document: DocumentState): boolean {
   return (
     isNamed(actor, document) ||
     RELATIONS.traveller(actor, document) ||
-    stepsOfRound(document).some(({ approverIds }) => approverIds.includes(userId)) ||
-    document.steps.some(({ decision, approverId }) => decision !== 'pending' && approverId === userId) ||
+    stepsOfRound(document).some((step) => holdsStep(actor, document, step)) ||
+    hasDecided(actor, document) ||
     hasAnyRole(roles, BOOKKEEPERS) ||
     (roles.includes('cashier') && document.everApproved)
   );
