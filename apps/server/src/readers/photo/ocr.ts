@@ -4,7 +4,7 @@ import { clamp, mean, memoize, once, sortBy } from 'es-toolkit';
 import { env, InferenceSession, Tensor } from 'onnxruntime-web';
 import sharp from 'sharp';
 import { textRowsOf, type Placed } from '../text-rows';
-import { textBoxesOf, turn, type TextBox } from './text-boxes';
+import { deskewBoxes, textBoxesOf, type TextBox } from './text-boxes';
 
 export interface GreyImage {
   pixels: Uint8Array;
@@ -138,10 +138,14 @@ export async function findPrint(image: GreyImage): Promise<PrintedPage> {
   const { boxes, angle } = await findText(image);
   const flip = (await isUpsideDown(image, boxes)) ? Math.PI : 0;
   const layout = textRowsOf(
-    boxes.map((box) => {
-      const [x, y] = turn([box.x, box.y], -angle - flip);
-      return { box, text: '', left: x - box.width / 2, right: x + box.width / 2, y, height: box.height };
-    }),
+    deskewBoxes(boxes, angle + flip).map(({ box, x, y }) => ({
+      box,
+      text: '',
+      left: x - box.width / 2,
+      right: x + box.width / 2,
+      y,
+      height: box.height,
+    })),
   );
   return {
     isSentence: layout.map((row) => row.every(({ box }) => box.width > SENTENCE_SHAPE * box.height)),

@@ -1,4 +1,4 @@
-import { meanBy, median, sumBy } from 'es-toolkit';
+import { meanBy, median, medianBy, sumBy } from 'es-toolkit';
 
 /** A run of text by its centre. `width` runs along `angle`, the direction of writing. */
 export interface TextBox {
@@ -15,6 +15,9 @@ const LIKELY = 0.2;
 const MIN_POINTS = 12;
 /** The model is trained to mark a text's core, shrunk by about this times its area over its perimeter. */
 const GROWTH = 1.6;
+/** Between closer rows, a difference in slope is mostly noise. In text heights. */
+const MIN_SAMPLE_ROW_DISTANCE = 3;
+const MIN_GRADIENT_COUNT = 3;
 
 function patchesOf(likelihoods: Float32Array, width: number): Point[][] {
   const open = Uint8Array.from(likelihoods, (likelihood) => Number(likelihood > LIKELY));
@@ -33,7 +36,7 @@ function patchesOf(likelihoods: Float32Array, width: number): Point[][] {
   return patches;
 }
 
-export const turn = ([x, y]: Point, angle: number): Point => [
+const turn = ([x, y]: Point, angle: number): Point => [
   x * Math.cos(angle) - y * Math.sin(angle),
   x * Math.sin(angle) + y * Math.cos(angle),
 ];
@@ -66,4 +69,32 @@ export function textBoxesOf(likelihoods: Float32Array, width: number): { boxes: 
   const found = patchesOf(likelihoods, width).map((patch) => ({ patch, box: boxAround(patch, longAxisOf(patch)) }));
   const angle = median(found.filter(({ box }) => isLong(box)).map(({ box }) => box.angle)) || 0;
   return { angle, boxes: found.map(({ patch, box }) => (isLong(box) ? box : boxAround(patch, angle))) };
+}
+
+/** Fits `slope = intercept + gradient * y` by Theil–Sen, whose medians ignore a stamp or vertical text. */
+function fitRowSlopes(samples: { y: number; slope: number }[], minDistance: number) {
+  const gradients = samples.flatMap((upper) =>
+    samples.filter(({ y }) => y - upper.y > minDistance).map(({ y, slope }) => (slope - upper.slope) / (y - upper.y)),
+  );
+  if (gradients.length < MIN_GRADIENT_COUNT) return { intercept: 0, gradient: 0 };
+  const gradient = median(gradients);
+  return { intercept: medianBy(samples, ({ y, slope }) => slope - gradient * y), gradient };
+}
+
+/**
+ * Each box's centre on the page, once that is rotated by `-pageAngle` and its rows are horizontal. Rotation alone is not
+ * enough: in a photo taken from one side the rows converge, which puts an amount beside another row's label.
+ */
+export function deskewBoxes(boxes: TextBox[], pageAngle: number): { box: TextBox; x: number; y: number }[] {
+  const centre = { x: meanBy(boxes, ({ x }) => x), y: meanBy(boxes, ({ y }) => y) };
+  const rotated = boxes.map((box) => {
+    const [x, y] = turn([box.x - centre.x, box.y - centre.y], -pageAngle);
+    return { box, x, y, slope: Math.tan(box.angle - pageAngle) };
+  });
+  const samples = rotated.filter(({ box }) => isLong(box));
+  const { intercept, gradient } = fitRowSlopes(
+    samples,
+    MIN_SAMPLE_ROW_DISTANCE * medianBy(boxes, ({ height }) => height),
+  );
+  return rotated.map(({ box, x, y }) => ({ box, x, y: (y - intercept * x) / (1 + gradient * x) }));
 }
