@@ -1,5 +1,6 @@
 import { maxBy, sumBy } from 'es-toolkit';
 import { dateOf } from '../findings';
+import { US_ADDRESS } from './currency';
 
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 const MONTH = `(?<month>${MONTHS.join('|')})[a-z]{0,6}`;
@@ -14,15 +15,26 @@ const SPELLINGS = [
   String.raw`(?<!\d)(?<day>\d\d?)(?:st|nd|rd|th)?[ ./-]*${MONTH}[ ,./'-]*${YEAR}`,
 ].map((pattern) => new RegExp(pattern, 'i'));
 
-const OTHER_DAY = /expir|valid|until|before|due|promo|check.?in|arriv|有效|到期|截止|入住/i;
-const LABELLED = /date|\d:\d\d|日期|时间/i;
-const AMERICAN =
-  /[a-zA-Z][, ]+(A[KLRZ]|C[AOT]|D[CE]|FL|GA|HI|I[ALN]|K[SY]|LA|M[ADEINOST]|N[CDEHJMVY]|O[HKR]|PA|RI|S[CD]|T[NX]|UT|V[AT]|W[AIVY]) ?\d{5}(-\d{4})?$|\(\d{3}\) ?\d{3}-\d{4}/m;
+/** In mainland China, 26-02-14 is in 2026. */
+const SHORT_YEAR_FIRST = new RegExp(String.raw`(?<![\d/.-])(?=[0-4]\d[-/.年]\d\d?[-/.月]\d\d?${END})`);
+const SIMPLIFIED_CHINESE = /[时单计额]/;
+
+const OTHER_DAY =
+  /expir|valid|until|before|due|promo|check.?in|arriv|anreise|liefer|leistung|有效|到期|截止|入住|[到抵]店|[入进]场/i;
+/** The end of a stay, which often shares a row with its start. */
+const DEPARTURE = /(departure|check.?out|abreise|离店|退房|[出离]场).*/i;
+const ISSUE_DATE = /(invoice|receipt|issue) ?date|date ?of ?issue|(rechnungs|beleg)-?datum|rechnung nr.* vom|开票日期/i;
+const LABELLED = /date|datum|\d:\d\d|日期|时间/i;
+/** A row of a hotel folio: a date, a description and an amount. */
+const DATED_CHARGE = /^\d+[-/.]\w+[-/.]\d+ ?\p{L}.* \D?[\d,]+[.,]\d\d\D{0,4}$/u;
+/** Not inside a word, as in "Reservation". OCR may drop the space on one side. */
+const GST_OR_VAT = /(?<![a-z])(GST|VAT)|(GST|VAT)(?![a-z])/i;
+const US_PHONE_OR_TAX = /(\(\d{3}\) ?|\b[2-9]\d\d[-.])\d{3}[-.]\d{4}\b|(state|county) ?tax/i;
 
 /** Whether 03/04 is in March. Dollars with no address and no GST or VAT could be anyone's. */
 function isMonthFirst(text: string) {
-  if (/GST|VAT/i.test(text)) return false;
-  if (AMERICAN.test(text)) return true;
+  if (GST_OR_VAT.test(text)) return false;
+  if (US_ADDRESS.test(text) || US_PHONE_OR_TAX.test(text)) return true;
   return /\$|USD/.test(text) ? undefined : false;
 }
 
@@ -39,12 +51,27 @@ function dateOnLine(line: string, monthFirst: boolean | undefined) {
   return null;
 }
 
-/** The date printed most often, counting double beside a label or a time. */
+/** Bilingual receipts, as in Singapore and Malaysia, put the day first. */
+function expandShortYears(lines: string[]) {
+  const text = lines.join('\n');
+  const isYearFirst = SIMPLIFIED_CHINESE.test(text) && !/date|total/i.test(text);
+  return isYearFirst ? lines.map((line) => line.replace(SHORT_YEAR_FIRST, '20')) : lines;
+}
+
+function getWeight(line: string) {
+  if (ISSUE_DATE.test(line)) return 5;
+  return LABELLED.test(line) || DEPARTURE.test(line) ? 2 : 1;
+}
+
+/** The date printed most often, weighted by its labels. Of dated charges, only the last counts. */
 export function printedDateIn(lines: string[]): { date: string; isCertain: boolean } | undefined {
   const monthFirst = isMonthFirst(lines.join('\n'));
-  const found = lines.flatMap((line) => {
-    const date = OTHER_DAY.test(line) ? null : dateOnLine(line, monthFirst);
-    return date ? [{ date, weight: LABELLED.test(line) ? 2 : 1 }] : [];
+  const lastChargeIndex = lines.findLastIndex((line) => DATED_CHARGE.test(line));
+  const found = expandShortYears(lines).flatMap((line, index) => {
+    if (index < lastChargeIndex && DATED_CHARGE.test(line)) return [];
+    const candidate = OTHER_DAY.test(line) ? DEPARTURE.exec(line)?.[0] : line;
+    const date = candidate && dateOnLine(candidate, monthFirst);
+    return date ? [{ date, weight: getWeight(line) }] : [];
   });
   const votesFor = ({ date }: { date: string }) => sumBy(found, (other) => (other.date === date ? other.weight : 0));
   const best = maxBy(found, votesFor);
