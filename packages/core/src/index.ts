@@ -95,6 +95,7 @@ export * from './rates/contract';
 export * from './rates/pick-rate';
 export * from './rates/price';
 export * from './refusals';
+export * from './reports/comparison';
 export * from './reports/contract';
 export { costShareOf, REPORT_NAMES, REPORTS, type Figure, type ReportName } from './reports/kinds';
 export * from './reports/report-text';

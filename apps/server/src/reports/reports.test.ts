@@ -40,6 +40,28 @@ test('C4, C19: a report sums the home amounts that were frozen at submit', async
   expect((await accountant.listReportLines()).items.map(({ amount }) => amount).sort()).toEqual(['100.00', '439.12']);
 });
 
+describe('a comparison by month', async () => {
+  const { payVendor, report } = await office();
+  for (const [paidAt, amount] of [
+    ['2021-02-20', '1'],
+    ['2021-03-01', '20'],
+    ['2021-03-15', '300'],
+    ['2021-03-23', '4000'],
+  ])
+    await payVendor('Acme', amount, { paidAt });
+
+  test.each([
+    ['2021-03-05', '2021-03-20', '2021-02-17', '2021-03-04', { '2021-03-01': '21.00' }],
+    ['2021-03-02', '2021-03-29', '2021-02-02', '2021-03-01', { '2021-03-01': '21.00' }],
+    ['2021-03-25', '2021-04-05', '2021-03-13', '2021-03-24', { '2021-03-01': '300.00', '2021-04-01': '4000.00' }],
+    ['2021-04-01', '2021-05-31', '2021-02-01', '2021-03-31', { '2021-04-01': '1.00', '2021-05-01': '4320.00' }],
+    ['2022-02-10', '2022-03-10', '2021-02-10', '2021-03-10', { '2022-02-01': '1.00', '2022-03-01': '20.00' }],
+  ])('gives each month of %s – %s its part of %s – %s', async (from, to, compareFrom, compareTo, expected) => {
+    const { rows } = await report({ report: 'vendors', by: 'month', from, to, compareFrom, compareTo });
+    expect(Object.fromEntries(rows.map(({ id, against }) => [id, against]))).toEqual(expected);
+  });
+});
+
 test('C9: the person is the charge-to person, unless the applicant or the payee is asked for', async () => {
   const { hire, approvers, paidClaim, report } = await office();
   const [b, c, d] = [await hire('B'), await hire('C'), await hire('D')];

@@ -1,13 +1,22 @@
-import type { LinesQuery, PageQuery, ReportQuery } from '@defray/core';
+import { getComparisonDayOffset, shiftDate, type LinesQuery, type PageQuery, type ReportQuery } from '@defray/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import type { Caller } from '../platform/http/caller';
 import { monthAt, monthNumberOf } from './months';
 import { presentReport } from './present-report';
 import { ReportNames } from './report-names';
 import { ReportsService, type ReportSource } from './reports.service';
-import { selectionOf } from './selection';
+import { selectionOf, type Selection } from './selection';
 import { ShareLines } from './share-lines';
 import { ShareSums, type Sum } from './share-sums';
+
+type DateRange = Pick<Selection, 'from' | 'to'>;
+
+/** Maps a `date` of `earlier` into the month of `current` that it is compared with. */
+function getComparedDate(date: string, current: DateRange, earlier: DateRange) {
+  const dayOffset = getComparisonDayOffset(current, earlier);
+  if (dayOffset) return shiftDate(date, dayOffset);
+  return monthAt(monthNumberOf(date) + monthNumberOf(current.from) - monthNumberOf(earlier.from));
+}
 
 /** The reports that are sums of cost shares. */
 @Injectable()
@@ -30,10 +39,8 @@ export class SpendingReport implements ReportSource, OnModuleInit {
       this.sums.of(caller.companyId, selection, query),
       from && to ? this.sums.of(caller.companyId, { ...selection, from, to }, query) : [],
     ]);
-    // A month is compared with the one that has the same place in the earlier period.
-    const monthsOn = from && query.by === 'month' ? monthNumberOf(selection.from) - monthNumberOf(from) : 0;
     const compared = earlier.map(({ id, name, amount }): Sum => ({
-      id: id && monthsOn ? monthAt(monthNumberOf(id) + monthsOn) : id,
+      id: id && from && to && query.by === 'month' ? getComparedDate(id, selection, { from, to }) : id,
       name,
       amount: 0,
       against: amount,

@@ -1,14 +1,13 @@
 import { NO_ROW, type Figure, type ReportRow } from '@defray/core';
 import { pickBy } from 'es-toolkit';
 import { router } from 'expo-router';
-import { monthsBetween, shiftMonths } from './periods';
+import { getComparedPart } from './periods';
 import type { Choices, ReportView } from './use-report-view';
 
 function earlierFigure({ period: { current, previous }, query }: ReportView, row?: ReportRow): Partial<Choices> {
   if (!current || !previous) return {};
   const month = query.by === 'month' && row?.id;
-  const sameMonth = month && { row: shiftMonths(month, monthsBetween(current.from, previous.from)) };
-  return { ...previous, ...sameMonth, period: 'custom', compare: 'none' };
+  return { ...(month ? getComparedPart(month, current, previous) : previous), period: 'custom', compare: 'none' };
 }
 
 /** Opens the lines behind a row's figure, or behind the total. */

@@ -1,4 +1,4 @@
-import { changeOf, periodOf } from './periods';
+import { changeOf, getComparedPart, periodOf } from './periods';
 
 test.each([
   ['month', '2027-03-31', '2027-03-01 2027-03-31', '2027-02-01 2027-02-28'],
@@ -20,6 +20,17 @@ test.each([
   const [from, to] = span.split(' ');
   const { previous } = periodOf({ period: 'custom', compare, from, to }, '2030-01-01');
   expect(`${previous.from} ${previous.to}`).toBe(expected);
+});
+
+test.each([
+  ['2027-03-01', '2027-03-05 2027-03-20', { from: '2027-02-17', to: '2027-03-04' }],
+  ['2027-03-01', '2027-03-25 2027-04-05', { from: '2027-03-13', to: '2027-03-19' }],
+  ['2027-04-01', '2027-03-25 2027-04-05', { from: '2027-03-20', to: '2027-03-24' }],
+  ['2027-11-01', '2027-10-01 2027-12-31', { from: '2027-07-01', to: '2027-09-30', row: '2027-08-01' }],
+])('the month %s of %s is compared with %j', (month, span, expected) => {
+  const [from, to] = span.split(' ');
+  const { current, previous } = periodOf({ period: 'custom', compare: 'previous', from, to }, '2030-01-01');
+  expect(getComparedPart(month, current, previous)).toEqual(expected);
 });
 
 test('a change is in whole percent, and there is none from nothing', () => {

@@ -1,4 +1,4 @@
-import { daysBetween, fields, shiftDate } from '@defray/core';
+import { daysBetween, fields, getComparisonDayOffset, shiftDate } from '@defray/core';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { parseISO } from 'date-fns/parseISO';
@@ -25,9 +25,9 @@ export const COMPARISONS = ['previous', 'year', 'none'] as const;
 
 type PeriodChoice = { period: (typeof PERIOD_NAMES)[number]; compare: (typeof COMPARISONS)[number] } & Span;
 
-export const shiftMonths = (date: string, months: number) => calendarDate(addMonths(parseISO(date), months));
+const shiftMonths = (date: string, months: number) => calendarDate(addMonths(parseISO(date), months));
 
-export const monthsBetween = (from: string, to: string) => differenceInCalendarMonths(parseISO(to), parseISO(from));
+const monthsBetween = (from: string, to: string) => differenceInCalendarMonths(parseISO(to), parseISO(from));
 
 const endsMonth = (date: string) => shiftDate(date, 1).endsWith('-01');
 
@@ -62,6 +62,18 @@ export function periodOf({ period, compare, from, to }: PeriodChoice, today: str
   const previous = months ? monthsBefore(past, months) : spanBefore(past);
   const isCompared = compare !== 'none' && fields.calendarDate.safeParse(previous.from).success;
   return { unit, running, current, previous: isCompared ? previous : undefined };
+}
+
+/** The part of `previous` that a `month` of `current` is compared with: a range of days, or one month's row. */
+export function getComparedPart(month: string, current: Span, previous: Span): Span & { row: string | undefined } {
+  const dayOffset = getComparisonDayOffset(current, previous);
+  if (!dayOffset) return { ...previous, row: shiftMonths(month, monthsBetween(current.from, previous.from)) };
+  const { from, to } = spanOf('month', month, 0);
+  return {
+    from: shiftDate(from > current.from ? from : current.from, -dayOffset),
+    to: shiftDate(to < current.to ? to : current.to, -dayOffset),
+    row: undefined,
+  };
 }
 
 /** In whole percent, for display only. There is none from nothing. */
