@@ -86,6 +86,17 @@ describe('an advance', () => {
     const totals = await Promise.all([11, 10, 5, 0].map(async (back) => (await owed({ asOf: day(back) })).total));
     expect(totals).toEqual(['0.00', '900.00', '500.00', '0.00']);
   });
+
+  test('keeps its holder and amount on a past day after it is reversed and edited', async () => {
+    const asOf = shiftDate(today, -10);
+    const advance = await cashier.payDocument(on(await approvedAdvance(staff, holder, '900'), { paidOn: asOf }));
+    await cashier.reversePayment(on(advance, because));
+    await cashier.sendBackDocument(on(advance, because));
+    await holder.saveAdvance({ body: { id: advance.id, amount: '500', applicantId: staff.employee.id } });
+    expect((await owed({ asOf })).items).toMatchObject([
+      { applicantId: holder.id, amount: '900.00', outstanding: '900.00' },
+    ]);
+  });
 });
 
 describe('offsets', () => {

@@ -63,8 +63,9 @@ export class Balances {
   ): Reply<'listAdvances'> {
     const { companyId, company, today } = caller;
     const isPast = asOf < today;
-    const found = await (isPast ? this.owedAt(companyId, asOf, applicantId) : this.owed(companyId, applicantId));
-    const readable = found.filter((advance) => mayRead(caller, advance));
+    const readable = isPast
+      ? await this.findReadableAt(caller, asOf, applicantId)
+      : (await this.owed(companyId, applicantId)).filter((advance) => mayRead(caller, advance));
     const { items, nextCursor } = pageOfAll(readable, paging);
     const present = (advance: PaidAdvance): OpenAdvance => ({
       ...pick(advance, ['id', 'number', 'applicantId', 'paidAt']),
@@ -101,15 +102,30 @@ export class Balances {
     });
   }
 
-  /** The ledger knows a past day's balances. What was due or reserved then is not kept. */
-  private async owedAt(companyId: string, asOf: string, memberId?: string): Promise<PaidAdvance[]> {
-    const rows = await this.db.rows<PaidAdvance & { balance: Minor }>(sql`
-      SELECT d.*, ${paidAtOf(asOf)} AS paid_at, past.balance FROM documents d JOIN (
-        SELECT p.advance_id, sum(p.amount)::bigint AS balance FROM ${POSTED}
-        WHERE p.company_id = ${companyId} AND p.advance_id IS NOT NULL AND e.date <= ${asOf} GROUP BY p.advance_id
+  /**
+   * The ledger gives the holder, amount and balance on `asOf`, since a reversed advance can be sent back and edited.
+   * What was due or reserved then is not kept.
+   */
+  private async findReadableAt(caller: Caller, asOf: string, memberId?: string): Promise<PaidAdvance[]> {
+    const { companyId } = caller;
+    const rows = await this.db.rows<PaidAdvance & { holderId: string; paidAmount: Minor; balance: Minor }>(sql`
+      SELECT d.*, ${paidAtOf(asOf)} AS paid_at, past.holder_id, past.paid_amount, past.balance FROM documents d JOIN (
+        SELECT p.advance_id, p.person_id AS holder_id, sum(p.amount)::bigint AS balance,
+          (sum(p.amount) FILTER (WHERE e.kind IN ('advance', 'opening')))::bigint AS paid_amount
+        FROM ${POSTED} WHERE p.company_id = ${companyId} AND p.advance_id IS NOT NULL AND e.date <= ${asOf}
+        GROUP BY p.advance_id, p.person_id
       ) past ON past.advance_id = d.id AND past.balance > 0
-      WHERE d.company_id = ${companyId} ${memberId ? sql`AND d.applicant_id = ${memberId}` : empty}
+      WHERE d.company_id = ${companyId} ${memberId ? sql`AND past.holder_id = ${memberId}` : empty}
       ORDER BY paid_at, d.number`);
-    return rows.map(({ balance, ...advance }) => ({ ...advance, outstanding: balance, due: 0, reserved: 0 }));
+    return rows
+      .filter((advance) => mayRead(caller, advance))
+      .map(({ holderId, paidAmount, balance, ...advance }) => ({
+        ...advance,
+        applicantId: holderId,
+        amount: paidAmount,
+        outstanding: balance,
+        due: 0,
+        reserved: 0,
+      }));
   }
 }
