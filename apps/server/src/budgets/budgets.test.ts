@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { approveAll, draftClaim, on, recordExpense, staffedCompany, submitClaim, submitTrip } from '../../test';
+import { approveAll, approvedTrip, draftClaim, on, recordExpense } from '../../test';
+import { staffedCompany, submitClaim, submitTrip } from '../../test';
 import { startServer } from '../../test/server';
 
 const server = await startServer();
@@ -19,6 +20,11 @@ const preview = async (charge, travelRequestId?) =>
   (await employee.checkBudgets({ body: { charges: [{ ...charge, expenseDate: today }], travelRequestId } })).budgets;
 const useOf = async ({ id }, query = {}) =>
   (await accountant.listBudgets({ query })).items.find(({ targetId }) => targetId === id);
+const tripToday = { estCost: 1000, start: today, end: today };
+const payTripVendor = (trip, fields = {}) =>
+  cashier.recordDirectPayment({
+    body: { vendor: 'Bund Hotel', amount: 400, typeId: typeNamed('Hotel').id, travelRequestId: trip.id, ...fields },
+  });
 
 test('a budget warns from 80%, is over only above 100%, and never blocks', async () => {
   const sales = await department({ budgetAnnual: 1000 });
@@ -117,6 +123,21 @@ test('a vendor payment uses a budget until it is reversed, and alerts too', asyn
 
   await cashier.reverseDirectPayment(on(payment, { comment: 'Paid twice' }));
   expect(await useOf(booth)).toMatchObject({ used: '0.00' });
+});
+
+test('a trip’s vendor payment uses the trip’s budgets by default', async () => {
+  const [sales, atlas] = [await department({ budgetAnnual: 5000 }), await project({ budget: 5000 })];
+  const trip = await approvedTrip(employee, [leader], { ...tripToday, deptId: sales.id, projectId: atlas.id });
+  await payTripVendor(trip);
+  for (const target of [sales, atlas])
+    expect(await useOf(target)).toMatchObject({ paid: '400.00', approved: '600.00', used: '1000.00' });
+});
+
+test('a trip’s vendor payment can name another department and no project', async () => {
+  const [service, atlas] = [await department(), await project()];
+  const trip = await approvedTrip(employee, [leader], { ...tripToday, projectId: atlas.id });
+  const targets = { deptId: service.id, projectId: null };
+  expect(await payTripVendor(trip, targets)).toMatchObject(targets);
 });
 
 test('moving a cost moves the flag', async () => {

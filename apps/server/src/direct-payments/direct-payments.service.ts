@@ -20,6 +20,7 @@ import type { Caller } from '../platform/http/caller';
 import { enforce, onViolation, refuse } from '../platform/refused';
 import { ProjectsService } from '../projects/projects.service';
 import { costOf, SharesService, type Share } from '../shares/shares.service';
+import { TravelRequestsService } from '../travel-requests/travel-requests.service';
 import { TripShares } from '../travel-requests/trip-shares';
 import { DirectPaymentEntity } from './direct-payment.entity';
 
@@ -52,6 +53,7 @@ export class DirectPaymentsService implements OnModuleInit {
     private readonly ledger: LedgerService,
     private readonly shares: SharesService,
     private readonly budgets: BudgetChecks,
+    private readonly trips: TravelRequestsService,
     private readonly tripShares: TripShares,
     private readonly accounts: PayingAccounts,
   ) {}
@@ -64,7 +66,7 @@ export class DirectPaymentsService implements OnModuleInit {
   async record(caller: Caller, input: NewDirectPayment): Promise<string> {
     const { companyId, userId, company } = caller;
     const id = randomUUID();
-    const { vendor, typeId, deptId = company.defaultDepartmentId, projectId, travelRequestId, method } = input;
+    const { vendor, typeId, travelRequestId, method } = input;
     await this.directories.hold(caller);
     enforce(refusalOfLineAmounts({ ...input, currency: company.homeCurrency }));
     const amount = toMinor(input.amount, company.homeCurrency);
@@ -74,8 +76,7 @@ export class DirectPaymentsService implements OnModuleInit {
 
     const chart = await this.charts.of(company);
     const type = typeInUse(chart, typeId);
-    enforce(caller.directory.refusalOfDepartment(deptId, 'deptId'));
-    await this.checkLinks(caller, input);
+    const { deptId, projectId } = await this.resolveTargets(caller, input);
     const described = await this.describe(caller, { id, vendor, invoiceNo: null, note: '', receipts: [] }, input);
     const { subjectId, payingAccountId } = (await this.accounts.sources(caller, input.payingAccountId))[method];
 
@@ -179,10 +180,18 @@ export class DirectPaymentsService implements OnModuleInit {
     };
   }
 
-  private async checkLinks(caller: Caller, { projectId, travelRequestId }: NewDirectPayment) {
+  /** A payment uses up its trip's estimate, so by default it is charged to the budgets that held that estimate. */
+  private async resolveTargets(caller: Caller, input: NewDirectPayment) {
+    const trip = input.travelRequestId ? await this.getTrip(caller, input.travelRequestId) : undefined;
+    const { deptId = trip?.deptId ?? caller.company.defaultDepartmentId, projectId = trip?.projectId ?? null } = input;
+    enforce(caller.directory.refusalOfDepartment(deptId, 'deptId'));
     await this.projects.checkActive(caller, projectId);
-    if (!travelRequestId) return;
-    const trip = await this.documents.find(caller.companyId, travelRequestId);
+    return { deptId, projectId };
+  }
+
+  private async getTrip({ companyId }: Caller, id: string) {
+    const trip = await this.documents.find(companyId, id);
     if (trip?.kind !== 'travel_request' || !trip.everApproved) refuse('trip_unknown', { field: 'travelRequestId' });
+    return this.trips.stored(trip);
   }
 }

@@ -29,8 +29,8 @@ const newDirectPayment = description.extend({
   amount: decimalInput,
   taxAmount: decimalInput.nullable().default(null),
   typeId: id,
-  deptId: id.optional().describe('By default the one that new members start in'),
-  projectId: id.nullable().default(null),
+  deptId: id.optional().describe('By default the trip’s, or else the one that new members start in'),
+  projectId: id.nullish().describe('By default the trip’s. Null for none'),
   travelRequestId: id.nullable().default(null).describe('The trip whose estimate it uses up'),
   paidAt: z
     .union([calendarDate, z.iso.datetime({ offset: true })])

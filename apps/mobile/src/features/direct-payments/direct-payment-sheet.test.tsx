@@ -12,6 +12,19 @@ jest.mock('expo-document-picker');
 
 const INVOICE = { ...blankReading('e_invoice'), invoiceNo: 'INV-42', seller: 'Acme', currency: 'CNY', total: '424.00' };
 
+const PROJECTS = [{ id: 'atlas', name: 'Atlas', active: true }];
+
+const TRIPS = [
+  { id: 'fair', kind: 'travel_request', title: 'Trade fair', projectId: 'atlas' },
+  { id: 'audit', kind: 'travel_request', title: 'Site audit', projectId: null },
+];
+
+async function selectOption(field, name) {
+  await press(new RegExp(`^${field}`));
+  const option = await screen.findByRole('radio', { name: new RegExp(name) });
+  await act(async () => void fireEvent.press(option));
+}
+
 async function attachInvoice(reading = INVOICE) {
   const file = new File(Paths.cache, 'invoice.xml');
   file.write('<Invoice/>');
@@ -29,7 +42,10 @@ const getValues = () =>
 beforeEach(async () => {
   fakeFiling();
   await joinColleagues(['cashier']);
-  for (const list of ['listVendors', 'listProjects', 'listDocuments', 'listPayingAccounts']) answer(list, []);
+  for (const list of ['listVendors', 'listPayingAccounts']) answer(list, []);
+  answer('listProjects', PROJECTS);
+  answer('listDocuments', TRIPS);
+  answer('getDocument', ({ params }) => TRIPS.find(({ id }) => id === params.id));
   renderInApp(<DirectPaymentSheet onClose={jest.fn()} />);
   await screen.findByLabelText('Vendor');
 });
@@ -59,4 +75,16 @@ test('removing the e-invoice clears only the values that were not edited', async
   await typeText('Vendor', 'Acme Ltd.');
   await press('Remove invoice.xml');
   expect(getValues()).toEqual(['Acme Ltd.', '', '']);
+});
+
+test('a trip fills the blank project', async () => {
+  await selectOption('Travel request', 'Trade fair');
+  expect(await screen.findByRole('button', { name: 'Project: Atlas' })).toBeOnTheScreen();
+});
+
+test('changing the trip clears the project that the previous trip filled', async () => {
+  await selectOption('Travel request', 'Trade fair');
+  await screen.findByRole('button', { name: 'Project: Atlas' });
+  await selectOption('Travel request', 'Site audit');
+  expect(screen.queryByRole('button', { name: 'Project: Atlas' })).toBeNull();
 });

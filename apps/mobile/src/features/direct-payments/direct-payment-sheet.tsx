@@ -16,6 +16,7 @@ import { readAmount } from '@/lib/typed-amount';
 import { useAmountSchema } from '@/lib/use-amount-schema';
 import { descriptionSchema, InvoiceNoField, NoteField } from './description-sheet';
 import { useInvoiceAutofill } from './use-invoice-autofill';
+import { useTripAutofill } from './use-trip-autofill';
 import { VendorField } from './vendor-field';
 
 const optionalId = z.string().nullable();
@@ -65,6 +66,7 @@ export function DirectPaymentSheet({ onClose }: { onClose: () => void }) {
   const { form } = sheet;
   const values = useStore(form.store, (state) => state.values);
   useInvoiceAutofill(form, ['vendor', 'invoiceNo', 'amount'], values.receipts);
+  useTripAutofill(form, values.travelRequestId, { departments: activeDepartments, projects });
   const optional = (name: 'projectId' | 'travelRequestId') => ({
     placeholder: t('common.optional'),
     action: values[name] ? { label: t('common.none'), onPress: () => form.setFieldValue(name, null) } : undefined,
