@@ -140,6 +140,16 @@ test('a trip’s vendor payment can name another department and no project', asy
   expect(await payTripVendor(trip, targets)).toMatchObject(targets);
 });
 
+test('a resubmitted trip draws only what its vendor payments left of its estimate', async () => {
+  const sales = await department({ budgetAnnual: 5000 });
+  const trip = await approvedTrip(employee, [leader], { ...tripToday, deptId: sales.id });
+  await payTripVendor(trip, { deptId: (await department()).id });
+  await accountant.sendBackDocument(on(trip, { comment: 'Wrong purpose' }));
+  expect((await employee.submitDocument(on(trip))).budgets).toMatchObject([
+    { used: '0.00', amount: '600.00', left: '4400.00' },
+  ]);
+});
+
 test('moving a cost moves the flag', async () => {
   const claim = await spend(await department({ budgetAnnual: 50 }), 100);
   const moved = await accountant.reallocateClaim(on(claim, allTo(await project({ budget: 120 }))));

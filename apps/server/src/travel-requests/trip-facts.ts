@@ -1,4 +1,12 @@
-import { loadPlaces, toDecimal, type Charge, type Leg, type TripPlan } from '@defray/core';
+import {
+  getUnspentEstimate,
+  loadPlaces,
+  toDecimal,
+  type Charge,
+  type Leg,
+  type Minor,
+  type TripPlan,
+} from '@defray/core';
 import { compact, isEqual, uniq } from 'es-toolkit';
 import type { DocumentEntity } from '../documents/document.entity';
 import type { Caller } from '../platform/http/caller';
@@ -12,8 +20,13 @@ export const departmentOf = (
   trip: TravelRequestEntity,
 ) => (trip.deptByHand || status !== 'draft' ? trip.deptId : (directory.members.get(chargeToId)?.departmentId ?? null));
 
-export function chargesOf(caller: Caller, document: DocumentEntity, trip: TravelRequestEntity): Charge[] {
-  const { startsOn, endsOn, amount } = document;
+export function chargesOf(
+  caller: Caller,
+  document: DocumentEntity,
+  trip: TravelRequestEntity & { spent: Minor },
+): Charge[] {
+  const { startsOn, endsOn } = document;
+  const amount = getUnspentEstimate(document.amount, trip.spent);
   const departmentId = departmentOf(caller, document, trip);
   const charge = { departmentId, projectId: trip.projectId, expenseDate: startsOn ?? caller.today, amount };
   return endsOn && hasLapsed(endsOn, caller) ? [] : [charge];

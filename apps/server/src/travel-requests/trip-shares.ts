@@ -1,4 +1,4 @@
-import { dateIn, isOpen, shiftDate, TRIP_LAPSES_AFTER_DAYS, type Minor } from '@defray/core';
+import { dateIn, getUnspentEstimate, isOpen, shiftDate, TRIP_LAPSES_AFTER_DAYS, type Minor } from '@defray/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import sql, { raw, type Sql } from 'sql-template-tag';
 import type { DocumentEntity } from '../documents/document.entity';
@@ -73,7 +73,7 @@ export class TripShares implements OnModuleInit {
       payeeId: null,
       departmentId,
       projectId,
-      amount: isOpen(status) && !isOver ? trip.amount - spent : 0,
+      amount: isOpen(status) && !isOver ? getUnspentEstimate(trip.amount, spent) : 0,
       tax: 0,
     };
     await this.shares.replace(trip, left.amount > 0 ? [left] : [], {

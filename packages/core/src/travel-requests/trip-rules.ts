@@ -22,6 +22,9 @@ export function faresTotal(
 export const tripEstimate = (plan: TripPlan, homeCurrency: string): Minor =>
   faresTotal(plan, homeCurrency) + toMinor(plan.otherCosts, homeCurrency);
 
+/** What a trip draws on its budgets. Its claims and vendor payments, which total `spent`, count by themselves. */
+export const getUnspentEstimate = (estimate: Minor, spent: Minor): Minor => Math.max(0, estimate - spent);
+
 export function fareFlags(legs: readonly Leg[], homeCurrency: string): Flag[] {
   const choices = legs.flatMap(({ choice }) => choice ?? []);
   const flags: Flag[] = [];

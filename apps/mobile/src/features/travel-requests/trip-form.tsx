@@ -1,4 +1,12 @@
-import { refusalOfPeople, refusalOfTrip, resolvePeople, toMinor, TRIP_LIMITS, type Refusal } from '@defray/core';
+import {
+  getUnspentEstimate,
+  refusalOfPeople,
+  refusalOfTrip,
+  resolvePeople,
+  toMinor,
+  TRIP_LIMITS,
+  type Refusal,
+} from '@defray/core';
 import { isEqual } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,6 +33,7 @@ export function TripForm({ draft, title }: { draft: TripDraft; title: string }) 
   const { id, fields, amount, document, update } = draft;
   const { t } = useTranslation();
   const { actor, directory, isReady } = useDirectory();
+  const { homeCurrency } = useCompany();
   const usualOrigin = useUsualOrigin();
   const getTargetNames = useTargetNames();
   const submission = useSubmitDraft(id);
@@ -34,7 +43,7 @@ export function TripForm({ draft, title }: { draft: TripDraft; title: string }) 
     departmentId: fields.deptId ?? directory.members.get(people.chargeToId)?.departmentId ?? null,
     projectId: fields.projectId,
     expenseDate: fields.start ?? actor.today,
-    amount: toMinor(amount, useCompany().homeCurrency),
+    amount: getUnspentEstimate(toMinor(amount, homeCurrency), toMinor(document?.actual ?? '0', homeCurrency)),
   };
 
   const refusal = isReady
