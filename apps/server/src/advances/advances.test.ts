@@ -120,6 +120,13 @@ describe('offsets', () => {
     expect(await repay(advance, '100')).toMatchObject({ status: 'repaid', outstanding: '0.00', due: '0.00' });
   });
 
+  test('an unpaid claim shows only the offset that another claim left of its advance', async () => {
+    const advance = await holds('1000');
+    const claim = await claimOf('700', offsetting(advance, '700'));
+    await cashier.payDocument(on(await claimOf('900', offsetting(advance, '900'))));
+    expect(await now(claim)).toMatchObject({ advanceOffset: '100.00', netPayable: '600.00' });
+  });
+
   test('C22: reversing a claim gives its offset back', async () => {
     const advance = await holds('1000');
     const claim = await cashier.payDocument(on(await claimOf('1000'), offsetting(advance, '1000')));

@@ -1,6 +1,8 @@
 import {
   applyOffsets,
   availableOf,
+  capOffsets,
+  isOpen,
   mayRead,
   netPayableOf,
   proposeOffsets,
@@ -45,7 +47,7 @@ export const namedOffsets = ({ document, offsets }: PayOrder, advances: Advances
     amount: offset.amount,
   }));
 
-export function presentOffsets({ company: { homeCurrency } }: Caller, { amount, offsets }: DocumentEntity) {
+function presentOffsets({ company: { homeCurrency } }: Caller, { amount, offsets }: DocumentEntity) {
   const netPayable = netPayableOf(amount, offsets);
   return {
     offsets: offsets.map((offset) => ({ ...offset, amount: toDecimal(offset.amount, homeCurrency) })),
@@ -77,6 +79,18 @@ export class Offsets {
     private readonly documents: DocumentsService,
     private readonly balances: Balances,
   ) {}
+
+  /** An unpaid claim shows its offsets capped at what is outstanding now, which other settlements may have lowered. */
+  async present(caller: Caller, claim: DocumentEntity) {
+    if (!isOpen(claim.status) || claim.offsets.length === 0) return presentOffsets(caller, claim);
+    const offsets = (await this.getCapped(caller, claim)).filter(({ amount }) => amount > 0);
+    return presentOffsets(caller, { ...claim, offsets });
+  }
+
+  async getCapped(caller: Caller, document: DocumentEntity): Promise<NamedOffset[]> {
+    const advances = await this.advancesOf(caller, [document]);
+    return capOffsets(document.offsets, new Map([...advances].map(([id, { outstanding }]) => [id, outstanding])));
+  }
 
   async orderFor(caller: Caller, document: DocumentEntity, choice: OffsetChoice): Promise<PayOrder> {
     return { document, offsets: (await this.read(caller, document, choice)).filter(({ amount }) => amount > 0) };

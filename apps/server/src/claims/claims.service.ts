@@ -18,7 +18,7 @@ import {
 import { Injectable } from '@nestjs/common';
 import { pick } from 'es-toolkit';
 import sql from 'sql-template-tag';
-import { Offsets, presentOffsets } from '../advances/offsets';
+import { Offsets } from '../advances/offsets';
 import { BudgetChecks } from '../budgets/budget-checks';
 import { ExpenseTypesService } from '../chart/expense-types.service';
 import { DocumentViews } from '../documents/document-views';
@@ -85,7 +85,7 @@ export class ClaimsService implements KindHandler {
       travelRequestId: claim.travelRequestId,
       trip,
       totalHome: base.amount,
-      ...presentOffsets(caller, claim),
+      ...(await this.offsets.present(caller, claim)),
       lines: lines.map((line) => presentLine(caller, line)),
       allocationMode: modeOf(split),
       typedAllocation: {

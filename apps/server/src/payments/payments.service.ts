@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { applyOffsets, capOffsets, isInvolved, paymentVoucher, personPosting, sumOf, toDecimal } from '@defray/core';
+import { applyOffsets, isInvolved, paymentVoucher, personPosting, sumOf, toDecimal } from '@defray/core';
 import type { Cost, PaymentTerms, PayMethod, Posting } from '@defray/core';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { groupBy, invariant } from 'es-toolkit';
@@ -62,9 +62,7 @@ export class PaymentsService implements OnModuleInit {
   /** What paying the document as it stands would post. */
   async preview(caller: Caller, document: DocumentEntity): Promise<Posting[]> {
     const source = (await this.accounts.sources(caller))[methodOf(document)];
-    const advances = await this.offsets.advancesOf(caller, [document]);
-    const outstandingById = new Map([...advances].map(([id, { outstanding }]) => [id, outstanding]));
-    const order = { document, offsets: capOffsets(document.offsets, outstandingById) };
+    const order = { document, offsets: await this.offsets.getCapped(caller, document) };
     return voucherOf(await this.charts.of(caller.company), order, await this.shares.unpaidOf(document), source);
   }
 

@@ -30,10 +30,13 @@ export function applyOffsets<Asked extends Offset>(total: Minor, asked: readonly
 }
 
 /** Lowers each offset to its advance's outstanding amount, which may have fallen since the offset was proposed. */
-export const capOffsets = (offsets: readonly Offset[], outstandingById: ReadonlyMap<string, Minor>): Offset[] =>
-  offsets.map(({ advanceId, amount }) => ({
-    advanceId,
-    amount: Math.min(amount, outstandingById.get(advanceId) ?? 0),
+export const capOffsets = <Asked extends Offset>(
+  offsets: readonly Asked[],
+  outstandingById: ReadonlyMap<string, Minor>,
+): Asked[] =>
+  offsets.map((offset) => ({
+    ...offset,
+    amount: Math.min(offset.amount, outstandingById.get(offset.advanceId) ?? 0),
   }));
 
 /** The total that paying `claims` in order would offset. Several of them may propose the same advance. */
