@@ -59,6 +59,7 @@ export function PeoplePanel({ kind, chosen, people, onChange, payout, onChoosePa
   const alone = { filedById: myId, applicantId: myId, chargeToId: myId, payeeId: myId };
   const mayBe = (field: PersonField) => (member: Member) =>
     !refusalOfPeople(actor, { ...alone, [field]: member.userId }, kind);
+  const mayChange = (field: PersonField) => field !== 'applicantId' || people.filedById === myId;
   const needsDelegation = ({ userId }: Member) =>
     refusalOfFilingFor(actor, userId, 'applicantId')?.code === 'delegation_required';
   const hidesColleagues = picking === 'applicantId' && members.some(needsDelegation);
@@ -81,8 +82,8 @@ export function PeoplePanel({ kind, chosen, people, onChange, payout, onChoosePa
                 </Text>
               </Text>
             }
-            chevron
-            onPress={() => setPicking(field)}
+            chevron={mayChange(field)}
+            onPress={mayChange(field) ? () => setPicking(field) : undefined}
           />
         ))}
         {payout && (
