@@ -25,13 +25,13 @@ export class AccrualsService {
   async at(caller: Caller, asOf: string): Promise<Accrual> {
     const { company } = caller;
     // A reversal counts on its own date, so a claim whose payment was reversed after `asOf` was still paid on `asOf`.
-    const isReversedLater = sql`EXISTS (
-      SELECT FROM journal_entries payment
-      JOIN journal_entries reversal ON reversal.company_id = payment.company_id AND reversal.reverses_id = payment.id
-      WHERE payment.company_id = s.company_id AND payment.document_id = s.record_id
-        AND payment.date <= ${asOf} AND reversal.date > ${asOf})`;
+    const idsReversedLater = sql`
+      SELECT payment.document_id FROM journal_entries reversal
+      JOIN journal_entries payment ON payment.company_id = reversal.company_id AND payment.id = reversal.reverses_id
+      WHERE reversal.company_id = ${company.id} AND reversal.reverses_id IS NOT NULL AND reversal.date > ${asOf}
+        AND payment.date <= ${asOf} AND payment.document_id IS NOT NULL`;
     const owed = sql`s.company_id = ${company.id} AND s.source = 'line' AND s.expense_date <= ${asOf}
-      AND (s.stage <> 'paid' OR (s.stage = 'paid' AND s.paid_on > ${asOf})) AND NOT ${isReversedLater}`;
+      AND (s.stage <> 'paid' OR (s.stage = 'paid' AND s.paid_on > ${asOf})) AND s.record_id NOT IN (${idsReversedLater})`;
     const [chart, costs, claims] = await Promise.all([
       this.charts.of(company),
       this.db.rows<Cost>(sql`
