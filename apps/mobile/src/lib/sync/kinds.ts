@@ -126,7 +126,8 @@ export function kindsFor(owner: Owner): { [Name in keyof States]: Kind<States[Na
           ? await client.deleteLine({ params: { id } }, options).catch(alreadyGone)
           : await client.saveLine({ params: { id }, body: { ...pick(state, LINE_FIELDS), version } }, options);
         await cacheLine(owner.companyId, id, line);
-        return line?.version;
+        // A replay returns the current line. A save adds at most 1 to `version`, so a higher one is someone else's edit.
+        return line && Math.min(line.version, (version ?? 0) + 1);
       },
     },
     claim: draftKind<ClaimFields>(client.saveClaim, ({ lineIds }) => lineIds),

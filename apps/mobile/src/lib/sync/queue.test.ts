@@ -125,6 +125,55 @@ test('an edit of a line that changed meanwhile is kept, and forced only on the u
   expect(amountsOf(server)).toEqual({ a: '30.00' });
 });
 
+test('a replayed change does not rebase the next edit onto someone else’s version', async () => {
+  network = NETWORKS.losing;
+  saveLine('a', { amount: '10.00' });
+  await wait(100);
+  server.lines.set('a', lineWith({ amount: '20.00', version: 2 }));
+
+  network = NETWORKS.up;
+  saveLine('a', { amount: '30.00' });
+  await wait(100);
+  expect(amountsOf(server)).toEqual({ a: '20.00' });
+  expect(queued()).toMatchObject([{ state: { amount: '30.00' }, refusal: { code: 'stale_version' } }]);
+});
+
+test('a change can be forced over a lower version, as after the server was restored from a backup', async () => {
+  server.lines.set('a', lineWith({ amount: '20.00', version: 1 }));
+  saveLine('a', { amount: '30.00' }, { version: 3 });
+  await wait(100);
+
+  queue().insist('a', 1);
+  await wait(100);
+  expect(amountsOf(server)).toEqual({ a: '30.00' });
+});
+
+test('undoing the deletion of a conflicting edit restores the conflict', async () => {
+  server.lines.set('a', lineWith({ amount: '20.00', version: 2 }));
+  saveLine('a', { amount: '30.00' }, { version: 1 });
+  await wait(100);
+
+  const undo = queue().delete('line', 'a', lineWith({}), { version: 2, delayMs: 8000 });
+  undo();
+  await wait(100);
+  expect(amountsOf(server)).toEqual({ a: '20.00' });
+  expect(queued()).toMatchObject([{ refusal: { code: 'stale_version' } }]);
+});
+
+test('a refused claim is sent again once one of its lines has changed', async () => {
+  network = (handle, { name }) =>
+    name === 'saveClaim' && server.lines.get('a').ownerId !== 'omar'
+      ? Promise.reject(refusal('line_of_another'))
+      : handle();
+  saveLine('a', {});
+  saveClaim('claim', ['a']);
+  await wait(100);
+
+  saveLine('a', { ownerId: 'omar' });
+  await wait(100);
+  expect([...server.claims.keys()]).toEqual(['claim']);
+});
+
 test('a full device still sends, which makes room', async () => {
   saveLine('a', { amount: '30.00' });
   const write = jest.spyOn(storage, 'set').mockImplementation(() => {

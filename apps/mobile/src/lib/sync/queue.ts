@@ -20,6 +20,11 @@ interface SaveOptions {
   delayMs?: number;
 }
 
+function getMaxVersion(...versions: (number | undefined)[]) {
+  const defined = versions.filter((version) => version !== undefined);
+  return defined.length > 0 ? Math.max(...defined) : undefined;
+}
+
 /** Sends each record's latest state, in the order of `kinds`, until the server has taken or refused it. */
 export class SyncQueue<States> {
   private readonly sending = new Map<string, Promise<void>>();
@@ -40,17 +45,18 @@ export class SyncQueue<States> {
 
   /** The state is on the device when this returns. */
   save<Name extends keyof States & string>(kind: Name, id: string, state: States[Name], options?: SaveOptions) {
-    this.put({ kind, id, state, deleted: false }, options);
+    this.put({ kind, id, state, deleted: false }, this.getBaseVersion(id, options?.version), options?.delayMs);
   }
 
   /** Returns an undo, which says whether it was still in time. */
   delete<Name extends keyof States & string>(kind: Name, id: string, state: States[Name], options?: SaveOptions) {
     const before = this.store.read(id);
-    const { idempotencyKey } = this.put({ kind, id, state, deleted: true }, options);
+    const version = this.getBaseVersion(id, options?.version);
+    const { idempotencyKey } = this.put({ kind, id, state, deleted: true }, version, options?.delayMs);
     return () => {
       const now = this.store.read(id);
       if (now?.idempotencyKey !== idempotencyKey || now.unanswered?.deleted) return false;
-      if (before) this.put(before);
+      if (before) this.put(before, getMaxVersion(before.version, this.ownVersions.get(id)));
       else this.drop(id);
       return true;
     };
@@ -59,7 +65,12 @@ export class SyncQueue<States> {
   /** Sends a change that was refused as stale again, over the server's `version`. */
   insist(id: string, version: number) {
     const record = this.store.read(id);
-    if (record) this.put(record, { version });
+    if (record) this.put(record, version);
+  }
+
+  /** The version that a change builds on: `seenVersion`, or a later one that this queue's own sends produced. */
+  getBaseVersion(id: string, seenVersion: number | undefined) {
+    return getMaxVersion(seenVersion, this.store.read(id)?.version, this.ownVersions.get(id));
   }
 
   /** Gives up what the device holds. The server keeps what it has. */
@@ -90,15 +101,18 @@ export class SyncQueue<States> {
     clearTimeout(this.timer);
   }
 
-  private put(latest: Pick<QueuedRecord, 'kind' | 'id' | 'state' | 'deleted'>, options: SaveOptions = {}) {
+  private put(
+    latest: Pick<QueuedRecord, 'kind' | 'id' | 'state' | 'deleted'>,
+    version: number | undefined,
+    delayMs = 0,
+  ) {
     const before = this.store.read(latest.id);
-    const versions = [options.version, before?.version, this.ownVersions.get(latest.id)].filter((v) => v !== undefined);
     const record: QueuedRecord = {
       ...pick(latest, ['kind', 'id', 'state', 'deleted']),
-      version: versions.length > 0 ? Math.max(...versions) : undefined,
+      version,
       idempotencyKey: newId(),
       savedAt: Date.now(),
-      sendAt: Date.now() + (options.delayMs ?? 0),
+      sendAt: Date.now() + delayMs,
       unanswered: before?.unanswered,
     };
     this.store.write(record);
@@ -193,7 +207,8 @@ export class SyncQueue<States> {
     this.ownVersions.set(id, version);
     this.failures.delete(id);
     this.failuresInARow = 0;
-    // This change may have freed an invoice number or an expense that another of its kind was refused for.
-    for (const other of this.store.snapshot().values()) if (other.kind === kind) this.resting.delete(other.id);
+    // This change may resolve the refusal of a dependent record, or free an invoice number or expense for its own kind.
+    for (const other of this.store.snapshot().values())
+      if (other.kind === kind || this.needsOf(other).includes(id)) this.resting.delete(other.id);
   }
 }
