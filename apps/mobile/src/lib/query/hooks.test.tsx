@@ -58,6 +58,20 @@ test('a change keeps its key until the server answers, then caches the reply and
   expect(next).not.toBe(lost);
 });
 
+test('a vendor payment refreshes the actual cost of its trip', async () => {
+  answer('getDocument', { id: 'trip', actual: '0.00' });
+  const view = mounted(() => ({
+    trip: useRoute('getDocument', { params: { id: 'trip' } }).data,
+    recordPayment: useChange('recordDirectPayment').mutateAsync,
+  }));
+  await waitFor(() => expect(view.current.trip).toBeDefined());
+
+  answer('getDocument', { id: 'trip', actual: '900.00' });
+  answer('recordDirectPayment', { id: 'payment' });
+  await act(() => view.current.recordPayment({ body: { travelRequestId: 'trip', amount: '900.00' } }));
+  await waitFor(() => expect(view.current.trip.actual).toBe('900.00'));
+});
+
 test('the stored cache outlives a failed refresh, and holds no full account number', async () => {
   const number = '6222020200114821';
   answer('listBankAccounts', [{ number, last4: '4821' }]);

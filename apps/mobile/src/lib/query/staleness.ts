@@ -14,7 +14,7 @@ export const ALSO_STALE: Partial<Record<Entity, Entity[]>> = {
   crm: ['reports'],
   delegations: DOCUMENT_VIEWS,
   departments: ['budgets', 'members', 'documents', 'reports'],
-  'direct-payments': ['vendors', ...MONEY_VIEWS],
+  'direct-payments': ['vendors', 'documents', 'travel-requests', ...MONEY_VIEWS],
   documents: [...DOCUMENT_VIEWS, ...MONEY_VIEWS, 'notifications', 'travel-requests'],
   'expense-types': [...DOCUMENT_VIEWS, 'subjects', 'reports'],
   'fare-sources': ['flights'],
