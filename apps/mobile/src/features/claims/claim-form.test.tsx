@@ -3,9 +3,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router, useLocalSearchParams } from 'expo-router';
 import { aDepartment } from '@/test/documents';
 import { fakeCompany, fakeFiling, lineWith } from '@/test/fake-filing';
-import { answer, COMPANY, ME, requestsTo, signInAs } from '@/test/fake-server';
+import { answer, COMPANY, ME, refusal, requestsTo, signInAs } from '@/test/fake-server';
 import { renderInApp } from '@/test/render';
 import { usePreferences } from '@/lib/preferences';
+import { queryClient } from '@/lib/query';
 import { NewClaimScreen } from './new-claim-screen';
 
 async function open() {
@@ -137,6 +138,21 @@ describe('linking a trip', () => {
     await press(/^Charge to/);
     await press('Same as the applicant');
     expect(await screen.findByText(/charged to you \(Sales\)/)).toBeOnTheScreen();
+  });
+
+  test('offers to unlink a trip that was cancelled before the link reached the server', async () => {
+    server = fakeFiling((handle, { body }) =>
+      body.travelRequestId ? Promise.reject(refusal('trip_not_approved', { field: 'travelRequestId' })) : handle(),
+    );
+    server.lines.set('a', lineWith({}));
+    await open();
+    await choose(/Link a trip/, /Trade fair/);
+    answer('listTravelRequests', []);
+    await act(() => queryClient.invalidateQueries());
+    await act(() => jest.advanceTimersByTimeAsync(5000));
+
+    await press('Unlink');
+    await waitFor(() => expect([...server.claims.values()]).toMatchObject([{ travelRequestId: null, lineIds: ['a'] }]));
   });
 
   test('keeps a charge-to person that the user chose, with that person’s department', async () => {

@@ -9,11 +9,13 @@ type RefusedChangeProps = {
   record: QueuedRecord | undefined;
   /** What the server has, shown when someone else changed it. */
   theirs?: ReactNode;
+  /** Resolves the refusal in one tap. */
+  action?: { label: string; onPress: () => void };
   onSettled?: () => void;
 };
 
 /** A change that the server turned down stays on the device until its user decides what becomes of it. */
-export function RefusedChange({ record, theirs, onSettled }: RefusedChangeProps) {
+export function RefusedChange({ record, theirs, action, onSettled }: RefusedChangeProps) {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const queue = useQueue();
@@ -29,13 +31,15 @@ export function RefusedChange({ record, theirs, onSettled }: RefusedChangeProps)
   }
 
   function keepMine() {
-    queue.insist(id, Number(refusal.params?.version));
+    queue.insist(id, Number(refusal.params?.version ?? version));
     onSettled?.();
   }
 
   return (
     <View className="gap-2">
-      <Banner tone="danger">{isConflict ? t('sync.conflict') : errorText(refusal)}</Banner>
+      <Banner tone="danger" action={action}>
+        {isConflict ? t('sync.conflict') : errorText(refusal)}
+      </Banner>
       {isConflict && theirs}
       {version !== undefined && (
         <View className="flex-row flex-wrap gap-2">

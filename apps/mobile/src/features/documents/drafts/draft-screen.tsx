@@ -31,6 +31,11 @@ export function DraftScreen({ draft, title, caption, figure, submission, onSubmi
   const format = useFormat();
   const { nameOf } = useDirectory();
   const may = (action: 'submit' | 'delete') => document?.actions.includes(action) ?? true;
+  // A trip that was cancelled before its link was sent is in no list, so the form has no row to unlink it from.
+  const unlinkAction =
+    record?.refusal?.field === 'travelRequestId'
+      ? { label: t('trips.link.unlink'), onPress: draft.unlinkTrip }
+      : undefined;
 
   async function deleteDraft() {
     const question = {
@@ -67,7 +72,7 @@ export function DraftScreen({ draft, title, caption, figure, submission, onSubmi
         />
       }
     >
-      {record?.refusal?.field !== 'lineIds' && <RefusedChange record={record} />}
+      {record?.refusal?.field !== 'lineIds' && <RefusedChange record={record} action={unlinkAction} />}
       {document && <ReturnNotice document={document} />}
       {!may('submit') && <Banner>{t('claims.othersSubmit', { name: nameOf(fields?.applicantId) })}</Banner>}
       {children}

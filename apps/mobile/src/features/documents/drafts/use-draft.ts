@@ -41,6 +41,16 @@ export function useDraft<Kind extends DraftKind>(
   const stored = () => latest(queue.store.read(id), cachedDocument(companyId, id));
   const fields: FieldsOf<Kind> | undefined = latest(record, query.data)?.fields ?? start;
 
+  function save(draft: States[Kind]) {
+    // A draft that is on the device goes on building on the version that it began from.
+    const version = queue.store.read(id) ? undefined : cachedDocument(companyId, id)?.version;
+    try {
+      queue.save(kind, id, draft, { version, delayMs: TYPING_PAUSE_MS });
+    } catch (error) {
+      toastError(error);
+    }
+  }
+
   return {
     kind,
     id,
@@ -49,14 +59,10 @@ export function useDraft<Kind extends DraftKind>(
     document: ofKind(query.data),
     query,
     readStored: (): FieldsOf<Kind> | undefined => stored()?.fields,
-    save(draft: States[Kind]) {
-      // A draft that is on the device goes on building on the version that it began from.
-      const version = queue.store.read(id) ? undefined : cachedDocument(companyId, id)?.version;
-      try {
-        queue.save(kind, id, draft, { version, delayMs: TYPING_PAUSE_MS });
-      } catch (error) {
-        toastError(error);
-      }
+    save,
+    unlinkTrip() {
+      const draft = stored();
+      if (draft) save({ ...draft, fields: { ...draft.fields, travelRequestId: null } });
     },
     remove() {
       const draft = stored();
