@@ -10,9 +10,9 @@ import { newId } from '@/lib/ids';
 import { usePreferences } from '@/lib/preferences';
 import { queryClient } from '@/lib/query';
 import { storage } from '@/lib/storage';
-import { queueOf } from '@/lib/sync/queues';
+import { queueOf, stopQueues } from '@/lib/sync/queues';
 import { fakeCompany, fakeFiling, lineWith, typeWith } from '@/test/fake-filing';
-import { answer, COMPANY, ME, signInAs } from '@/test/fake-server';
+import { answer, COMPANY, ME, refusal, signInAs } from '@/test/fake-server';
 import { Providers } from '@/test/render';
 import { ExpenseScreen } from './expense-screen';
 import { NewExpenseScreen } from './new-expense-screen';
@@ -39,7 +39,8 @@ async function press(name) {
 }
 
 const type = (label, text) => act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-const queued = () => [...queueOf({ userId: ME.id, companyId: COMPANY.id }).store.snapshot().values()];
+const getQueue = () => queueOf({ userId: ME.id, companyId: COMPANY.id });
+const queued = () => [...getQueue().store.snapshot().values()];
 
 function fileWith(name, content) {
   const file = new File(Paths.cache, name);
@@ -187,6 +188,74 @@ test('typing that was left unsaved comes back', async () => {
   expect(screen.getByLabelText('Merchant')).toHaveDisplayValue('Bund View');
   await press('Discard');
   expect(screen.getByLabelText('Merchant')).toHaveDisplayValue('');
+});
+
+test('an offline edit does not put an expense back on the claim that it was taken off', async () => {
+  async function syncRecord(kind, id, state) {
+    getQueue().save(kind, id, state);
+    await getQueue().flush(id);
+  }
+  await syncRecord('line', 'a', lineWith({ amount: '10.00' }));
+  await syncRecord('claim', 'claim', { fields: { applicantId: ME.id, lineIds: ['a'] } });
+  await syncRecord('line', 'a', lineWith({ amount: '20.00' }));
+  await syncRecord('claim', 'claim', { fields: { applicantId: ME.id, lineIds: [] } });
+  for (const route of ['getLine', 'saveLine', 'saveClaim']) answer(route, () => Promise.reject(new Error('offline')));
+
+  await open('/expenses/a');
+  await type('Amount', '30');
+  await press('Save');
+  expect(queued().map(({ kind }) => kind)).toEqual(['line']);
+});
+
+describe('unsaved typing that is restored after a restart', () => {
+  async function attachReceipt() {
+    getDocumentAsync.mockResolvedValue({ assets: [{ uri: fileWith('a.pdf', 'receipt').uri, name: 'a.pdf' }] });
+    await press('Attach a file');
+    await waitFor(() => expect([...server.lines.values()]).toMatchObject([{ receiptPaths: [expect.any(String)] }]));
+    await waitFor(() => expect(queued()).toEqual([]));
+  }
+
+  function closeApp() {
+    screen.unmount();
+    stopQueues();
+  }
+
+  test('does not overwrite an edit from another device', async () => {
+    await open();
+    await attachReceipt();
+    await type('Amount', '15');
+    await press('Taxi');
+    closeApp();
+    const [id] = server.lines.keys();
+    server.lines.set(id, lineWith({ amount: '20.00', version: 2 }));
+
+    await open(`/expenses/${id}`);
+    await press('Save');
+    await waitFor(() => expect(queued()).toMatchObject([{ version: 1, refusal: { code: 'stale_version' } }]));
+  });
+
+  test('does not conflict with the receipt that the same form attached', async () => {
+    server.lines.set('a', lineWith({}));
+    await open('/expenses/a');
+    await attachReceipt();
+    await type('Merchant', 'Fjord');
+    closeApp();
+
+    await open('/expenses/a');
+    await press('Save');
+    await waitFor(() => expect(server.lines.get('a').merchant).toBe('Fjord'));
+  });
+});
+
+test('a conflict that names no version is sent again with the version that was edited', async () => {
+  const network = jest.fn((handle) => handle()).mockRejectedValueOnce(refusal('stale_version'));
+  server = fakeFiling(network);
+  server.lines.set('a', lineWith({}));
+  await open('/expenses/a');
+  act(() => getQueue().save('line', 'a', lineWith({ amount: '30.00' }), { version: 1 }));
+
+  await press('Keep my changes');
+  await waitFor(() => expect(server.lines.get('a').amount).toBe('30.00'));
 });
 
 test('a full device is said at once, and the form stays', async () => {

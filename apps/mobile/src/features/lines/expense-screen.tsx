@@ -5,21 +5,20 @@ import { Pending } from '@/components/pending';
 import { Screen } from '@/components/ui';
 import { useClaimDraft } from '@/features/claims/use-claim-draft';
 import { RefusedChange } from '@/features/sync/refused-change';
-import { useRoute } from '@/lib/query';
-import { isGone, isOnlyOnDevice, useRecords } from '@/lib/sync';
+import { isGone, useRecords } from '@/lib/sync';
 import { ExpenseForm } from './expense-form';
 import { valuesOf } from './expense-values';
 import { LineRow } from './line-row';
 import { useKnownLines } from './use-lines';
+import { useServerLine } from './use-server-line';
 
 export function ExpenseScreen() {
   const { t } = useTranslation();
   // The claim that it was opened from has a copy of it, which serves offline.
   const { id, claimId } = useLocalSearchParams<{ id: string; claimId?: string }>();
   const record = useRecords().get(id);
-  const { data, error, refetch } = useRoute('getLine', { params: { id } }, { enabled: !isOnlyOnDevice(record) });
-  const { document } = useClaimDraft(data?.claimId ?? claimId ?? null);
-  const checked = data ?? document?.lines.find((line) => line.id === id);
+  const { line: checked, error, refetch } = useServerLine(id, claimId ?? null);
+  const { document } = useClaimDraft(checked?.claimId ?? claimId ?? null);
   const saved = useKnownLines(checked && [checked]).linesById.get(id);
   const [resets, setResets] = useState(0);
   const reset = () => setResets(resets + 1);

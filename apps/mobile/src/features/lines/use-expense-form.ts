@@ -7,6 +7,7 @@ import { useDirectory } from '@/features/members/use-directory';
 import { useConversion } from '@/features/rates/use-conversion';
 import { useErrorText } from '@/lib/api';
 import { useCompany } from '@/lib/session';
+import { useQueue } from '@/lib/sync';
 import { unsavedForm } from '@/lib/unsaved-form';
 import type { DeviceLine } from './device-lines';
 import { expenseSchema, previewLine, refusalOfSaving, type Circumstances, type ExpenseValues } from './expense-values';
@@ -33,9 +34,12 @@ interface Unsaved {
   version?: number;
 }
 
+const FIRST_VERSION = 1;
+
 export function useExpenseForm({ id, start, slot, claimId, saved, checked }: ExpenseSource) {
   const errorText = useErrorText();
   const { id: companyId, homeCurrency } = useCompany();
+  const queue = useQueue();
   const { actor, isReady } = useDirectory();
   const types = useExpenseTypes({});
   const { remember } = useLastChoices();
@@ -45,14 +49,16 @@ export function useExpenseForm({ id, start, slot, claimId, saved, checked }: Exp
   const [isKept, setKept] = useState(saved !== undefined);
   const unsaved = unsavedForm<Unsaved>('unsaved-expense.v1', actor.userId, companyId, isKept ? id : slot);
   const [restored] = useState(unsaved.read);
-  const editedFrom = useRef<{ version?: number } | null>(restored);
+  // Typing that began before the expense reached the server builds on its first version.
+  const restoredVersion = restored?.version ?? (checked && FIRST_VERSION);
+  const editedFrom = useRef<{ version?: number } | null>(restored && { version: restoredVersion });
   const versionSeen = () => (editedFrom.current ??= { version: saved?.version || undefined }).version;
   const wasSaved = useRef(false);
 
   const form = useForm({
     schema: expenseSchema(types.typeOf),
     defaultValues: restored?.values ?? start,
-    onChange: (values) => unsaved.keep({ values, version: versionSeen() }),
+    onChange: (values) => unsaved.keep({ values, version: queue.getBaseVersion(id, versionSeen()) }),
     onSubmit(output, refuse) {
       const { line, cardRefusal } = previewLine(output, circumstances);
       const isNewOwner = isReady && line.ownerId !== saved?.ownerId;
