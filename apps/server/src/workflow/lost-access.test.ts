@@ -2,6 +2,8 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { accountNumber, approvedClaim, draftClaim, on, staffedCompany, submitAdvance, submitClaim } from '../../test';
 import type { Person, Staff } from '../../test';
 import { startServer } from '../../test/server';
+import { MINUTE_MS } from '../platform/clock';
+import { Jobs } from '../platform/jobs/jobs';
 
 const server = await startServer();
 
@@ -116,6 +118,43 @@ describe('an advance that was filed for the wrong person, who objected', () => {
     const { advance, filer } = await resubmitForEmployee();
     const message = await filer.postMessage(on(advance, { text: 'For the hospital', confidential: true }));
     expect(message.readerIds).toEqual([staff.employee.id]);
+  });
+});
+
+describe('an unread confidential message', () => {
+  const postConfidential = (document: { id: string }, readers: Person[]) =>
+    staff.employee.postMessage(
+      on(document, { text: 'For the hospital', confidential: true, readerIds: readers.map(({ id }) => id) }),
+    );
+
+  async function listMessagesAfterJobs(person: Person, document: { id: string }) {
+    server.clock.advance(5 * MINUTE_MS);
+    await server.app.get(Jobs).runDue();
+    return (await person.listMessages(on(document))).items;
+  }
+
+  test('burns when its reader loses the role that gave access', async () => {
+    const claim = await staff.leader.approveDocument(on(await submitClaim(staff.employee)));
+    await postConfidential(claim, [staff.accountant]);
+    await removeRoles(staff.accountant);
+    expect(await listMessagesAfterJobs(staff.employee, claim)).toMatchObject([{ burned: true }]);
+  });
+
+  test('burns when the document no longer names its reader', async () => {
+    const claim = await submitClaim(staff.employee, { chargeToId: staff.cashier.id });
+    await postConfidential(claim, [staff.cashier]);
+    await staff.leader.rejectDocument(on(claim, { comment: 'Wrong person' }));
+    await staff.employee.updateClaim(on(claim, { chargeToId: null }));
+    expect(await listMessagesAfterJobs(staff.employee, claim)).toMatchObject([{ burned: true }]);
+  });
+
+  test('loses the copy of a former stand-in, and keeps that of the leader', async () => {
+    const standIn = await staff.hire('Omar Haddad');
+    await nameStandIn(staff.leader, standIn);
+    const claim = await submitClaim(staff.employee);
+    await postConfidential(claim, [staff.leader, standIn]);
+    await endStandIn(staff.leader);
+    expect(await listMessagesAfterJobs(staff.leader, claim)).toMatchObject([{ sealed: true, readBy: [standIn.id] }]);
   });
 });
 
