@@ -134,10 +134,15 @@ export class ClaimsService implements KindHandler {
   }
 
   /** Stores a submitted claim's changed lines and allocation. Where a total has fallen, its split keeps its proportions. */
-  async restate(caller: Caller, stored: DocumentEntity, lines: ExpenseLineEntity[]): Promise<DocumentChanges> {
+  async restate(
+    caller: Caller,
+    stored: DocumentEntity,
+    lines: ExpenseLineEntity[],
+    previousLines: readonly ExpenseLineEntity[],
+  ): Promise<DocumentChanges> {
     const { homeCurrency } = caller.company;
     for (const line of lines) line.allocations = rescaled(line.homeAmount ?? 0, line.allocations, homeCurrency);
-    const summed = await this.lines.sumUp(caller, stored, lines);
+    const summed = await this.lines.sumUpAmendedLines(caller, stored, lines, previousLines);
     const allocations = rescaled(summed.amount ?? 0, stored.allocations, homeCurrency);
     const changes = { ...summed, ...pick(stored, ['title', 'allocationMode']), allocations };
 

@@ -100,7 +100,7 @@ export class ClaimLines {
   }
 
   /** Flags and stores `lines`, and says what follows from them for their claim. */
-  async sumUp(
+  private async sumUp(
     caller: Caller,
     draft: DocumentEntity,
     lines: ExpenseLineEntity[],
@@ -108,12 +108,28 @@ export class ClaimLines {
   ): Promise<DocumentChanges> {
     await this.appraisal.flag(caller, lines);
     await this.appraisal.store(draft.companyId, [...lines, ...dropped]);
-    const trip = draft.travelRequestId ? await this.documents.find(draft.companyId, draft.travelRequestId) : undefined;
+    return this.summarizeLines(caller, draft, lines);
+  }
+
+  /** As `sumUp`, for a submitted claim whose `previousLines` were amended to `lines`. */
+  async sumUpAmendedLines(
+    caller: Caller,
+    claim: DocumentEntity,
+    lines: ExpenseLineEntity[],
+    previousLines: readonly ExpenseLineEntity[],
+  ): Promise<DocumentChanges> {
+    await this.appraisal.flagAmendedLines(caller, lines, previousLines);
+    await this.appraisal.store(claim.companyId, lines);
+    return this.summarizeLines(caller, claim, lines);
+  }
+
+  private async summarizeLines(caller: Caller, claim: DocumentEntity, lines: ExpenseLineEntity[]) {
+    const trip = claim.travelRequestId ? await this.documents.find(claim.companyId, claim.travelRequestId) : undefined;
     const { types } = await this.charts.of(caller.company);
     return {
-      title: draft.typedTitle || trip?.title || suggestTitle(lines, types),
+      title: claim.typedTitle || trip?.title || suggestTitle(lines, types),
       amount: sumOf(lines.map(({ homeAmount }) => homeAmount ?? 0)),
-      flags: flagsOfClaim(caller, draft, lines, { types, trip }),
+      flags: flagsOfClaim(caller, claim, lines, { types, trip }),
     };
   }
 }

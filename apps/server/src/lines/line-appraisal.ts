@@ -5,15 +5,17 @@ import {
   MAX_DAYS,
   priceAt,
   refusalOfLineAmounts,
+  sharesDailyTotal,
   shiftDate,
   standardFor,
   toMinor,
   type ClaimedSpend,
+  type Minor,
   type Price,
   type Spend,
 } from '@defray/core';
 import { Injectable } from '@nestjs/common';
-import { groupBy, pick, sortBy, without } from 'es-toolkit';
+import { differenceBy, groupBy, pick, sortBy, without, xorBy } from 'es-toolkit';
 import sql from 'sql-template-tag';
 import { Charts } from '../chart/charts';
 import type { ExpenseTypeEntity } from '../chart/expense-type.entity';
@@ -47,6 +49,10 @@ const SET_WORKED_OUT = copiedFrom('new', WORKED_OUT);
 const NO_LIMITS = { perItemLimit: null, perDayLimit: null };
 
 const allowanceOf = ({ ownerId, typeId }: Spend) => `${ownerId} ${typeId}`;
+
+/** Null means no excess. */
+const pickLowerExcess = (left: Minor | null, right: Minor | null) =>
+  left === null || right === null ? null : Math.min(left, right);
 
 export const inMinorUnits = ({ amount, taxAmount, ...typed }: ReturnType<typeof followType>) => ({
   ...typed,
@@ -113,6 +119,38 @@ export class LineAppraisal {
         line.overBy = excessOf(line, limits, others)?.overBy ?? null;
         line.overPart = line.overBy === null ? null : (overParts.get(line) ?? 0);
       }
+    }
+  }
+
+  /**
+   * As `flag`, for a submitted claim whose `previousLines` were amended to `lines`. Limits may have changed since submit,
+   * so only a line whose type, amount or daily total changed is flagged again, and only a new type can raise an excess.
+   */
+  async flagAmendedLines(
+    caller: Caller,
+    lines: readonly ExpenseLineEntity[],
+    previousLines: readonly ExpenseLineEntity[],
+  ): Promise<void> {
+    // Holds both versions of a changed line, and the previous version of a struck one.
+    const changedLines = xorBy(previousLines, lines, ({ id, typeId, homeAmount }) => `${id} ${typeId} ${homeAmount}`);
+    if (changedLines.length === 0) return;
+    const retypedLines = differenceBy(lines, previousLines, ({ id, typeId }) => `${id} ${typeId}`);
+
+    const { types } = await this.charts.of(caller.company);
+    function isAffectedBy(line: ExpenseLineEntity, others: readonly ExpenseLineEntity[]) {
+      const type = types.get(line.typeId ?? '');
+      const hasDailyLimit =
+        type !== undefined && standardFor(type, line.ownerId, caller.directory).perDayLimit !== null;
+      return others.some((other) => other.id === line.id || (hasDailyLimit && sharesDailyTotal(line, other)));
+    }
+
+    const storedFlags = lines.map((line) => ({ line, overBy: line.overBy, overPart: line.overPart }));
+    await this.flag(caller, lines);
+    for (const { line, overBy, overPart } of storedFlags) {
+      if (isAffectedBy(line, retypedLines)) continue;
+      const mayFall = isAffectedBy(line, changedLines);
+      line.overBy = mayFall ? pickLowerExcess(line.overBy, overBy) : overBy;
+      line.overPart = mayFall ? pickLowerExcess(line.overPart, overPart) : overPart;
     }
   }
 

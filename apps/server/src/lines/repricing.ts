@@ -1,5 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { compact, isEqual } from 'es-toolkit';
+import { compact, groupBy, isEqual } from 'es-toolkit';
 import sql, { type Sql } from 'sql-template-tag';
 import { ChartStore } from '../chart/chart-store';
 import { Charts } from '../chart/charts';
@@ -39,8 +39,7 @@ export class Repricing implements OnModuleInit {
   /** For expenses that were frozen until now, and so missed whatever changed meanwhile. */
   async catchUp(caller: Caller, thawed: Sql): Promise<void> {
     const { types } = await this.charts.of(caller.company);
-    const priced = sql`${thawed} AND (currency <> ${caller.company.homeCurrency} OR unit_rate IS NOT NULL)`;
-    await this.revise(caller, priced, async (line) => {
+    await this.revise(caller, thawed, async (line) => {
       await this.appraisal.follow(caller, line, types.get(line.typeId ?? ''));
       Object.assign(line, await this.appraisal.priceOf(caller, line));
     });
@@ -54,13 +53,13 @@ export class Repricing implements OnModuleInit {
       sql`id IN (SELECT claim_id FROM expense_lines WHERE company_id = ${companyId} AND ${open})`,
     );
 
-    const changed = [];
-    for (const line of await this.claimLines.lockAll(companyId, open)) {
-      const before = { ...line };
-      await update(line);
-      await this.appraisal.flag(caller, [line]);
-      if (!isEqual(line, before)) changed.push(line);
-    }
+    const lines = await this.claimLines.lockAll(companyId, open);
+    const previousLines = lines.map((line) => ({ ...line }));
+    for (const line of lines) await update(line);
+    // The lines of one draft share their daily totals. An unfiled line is flagged alone.
+    const groups = groupBy(lines, ({ id, claimId }) => claimId ?? id);
+    for (const group of Object.values(groups)) await this.appraisal.flag(caller, group);
+    const changed = lines.filter((line, index) => !isEqual(line, previousLines[index]));
     await this.appraisal.store(companyId, changed);
 
     // Looked up again, as an expense may have been filed while this waited for its lock.

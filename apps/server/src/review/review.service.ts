@@ -50,9 +50,10 @@ export class ReviewService {
     const { action, type = 'amended', claimId, version, comment } = request;
     const claim = await this.workflow.lockFor(action, caller, claimId, version);
     const lines = await this.lines.of(claim);
+    const previousLines = lines.map((line) => ({ ...line }));
     const changes = await edit(lines, claim);
     if (changes.length > 0)
-      await this.moves.make(caller, claim, type, await this.claims.restate(caller, claim, lines), {
+      await this.moves.make(caller, claim, type, await this.claims.restate(caller, claim, lines, previousLines), {
         changes,
         comment: comment || undefined,
         forId: action === 'lower' ? standsInFor(claim, caller.userId) : undefined,

@@ -58,6 +58,13 @@ export function excessOf(
   return overBy > 0 ? { per: 'day', limit: perDayLimit, overBy } : undefined;
 }
 
+/** Whether two expenses count toward the same daily total: one owner, one type and at least one common day. */
+export function sharesDailyTotal(spend: Spend, other: Spend): boolean {
+  const dayOffset = daysBetween(spend.date, other.date);
+  const hasCommonDay = dayOffset < spend.days && -dayOffset < other.days;
+  return spend.ownerId === other.ownerId && spend.typeId === other.typeId && hasCommonDay;
+}
+
 /** An expense of a submitted claim, with the `overPart` that `apportionExcess` gave it. */
 export type ClaimedSpend = Spend & { overPart: Minor | null };
 
