@@ -71,9 +71,11 @@ export class LedgerService {
   /** Posts an entry's mirror image today, so that no past period changes. */
   async reverse(caller: Caller, entryId: string, reason: string): Promise<void> {
     const { companyId, today } = caller;
-    const entry = await this.db.row<Pick<NewEntry, 'kind' | 'documentId' | 'memo'>>(
-      sql`SELECT kind, document_id, memo FROM journal_entries WHERE company_id = ${companyId} AND id = ${entryId}`,
+    const entry = await this.db.row<Pick<NewEntry, 'kind' | 'date' | 'documentId' | 'memo'>>(
+      sql`SELECT kind, date, document_id, memo FROM journal_entries WHERE company_id = ${companyId} AND id = ${entryId}`,
     );
+    // A change of the company's time zone can move `today` before the entry's date.
+    if (today < entry.date) refuse('dated_too_early', { params: { number: entry.memo, date: entry.date } });
     const posted = await this.db.rows<Posting>(
       sql`SELECT * FROM postings WHERE company_id = ${companyId} AND entry_id = ${entryId} ORDER BY amount > 0, position`,
     );
