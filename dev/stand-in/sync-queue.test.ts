@@ -1,10 +1,10 @@
 import { randomFillSync, randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import { filePathOf } from '@defray/core';
-import { on, staffedCompany } from '@defray/server/testing';
+import { on, recordExpense, staffedCompany } from '@defray/server/testing';
 import { range, sumBy } from 'es-toolkit';
 import fc from 'fast-check';
-import { afterAll, afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { afterAll, afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { setServerAddress } from '../../apps/mobile/src/lib/api';
 import { http } from '../../apps/mobile/src/lib/api/transport';
 import { queryClient, queryKey } from '../../apps/mobile/src/lib/query';
@@ -119,6 +119,49 @@ test('C13: offline edits arrive as two lines that total 84, though the sync is c
     expect(lines).toHaveLength(2);
     expect(sumBy(lines, ({ amount }) => Number(amount))).toBe(84);
   }
+});
+
+test('a queued deletion is refused if the line was edited on another device', async () => {
+  const line = await recordExpense(person, { amount: '30' });
+  await person.saveLine(on(line, { typeId: line.typeId, amount: '45' }));
+
+  queue().delete('line', line.id, line, { version: line.version });
+
+  await expect(queue().flush(line.id)).rejects.toMatchObject({ refusal: { code: 'stale_version' } });
+  expect(await onServer()).toMatchObject([{ amount: '45.00' }]);
+});
+
+describe('a draft that is edited after the reply to its first save was lost', () => {
+  const saveTitle = (id, title) =>
+    queue().save('claim', id, { fields: { applicantId: person.id, title, lineIds: [] }, title, amount: '0' });
+
+  async function saveDraftWithLostReply() {
+    const id = randomUUID();
+    queue().stop();
+    await setFaults(url, 'saveClaim=drop*1');
+    saveTitle(id, 'First');
+    await expect(queue().flush(id)).rejects.toMatchObject({ kind: 'offline' });
+    return id;
+  }
+
+  test('is saved', async () => {
+    const id = await saveDraftWithLostReply();
+
+    saveTitle(id, 'Second');
+    await queue().flush(id);
+
+    expect(await person.getDocument(on({ id }))).toMatchObject({ title: 'Second' });
+  });
+
+  test('does not overwrite an edit from another device', async () => {
+    const id = await saveDraftWithLostReply();
+    await person.updateClaim(on({ id }, { title: 'Other device' }));
+
+    saveTitle(id, 'Second');
+
+    await expect(queue().flush(id)).rejects.toMatchObject({ refusal: { code: 'stale_version' } });
+    expect(await person.getDocument(on({ id }))).toMatchObject({ title: 'Other device' });
+  });
 });
 
 test('200 lines arrive exactly once, with their photos, through delays, failures, lost replies and restarts', async () => {

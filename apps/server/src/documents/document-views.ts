@@ -39,6 +39,7 @@ export class DocumentViews {
     return {
       payment,
       ...presentRow(caller, document, marks.get(document.id)),
+      editedFromVersion: document.editedFromVersion,
       setByHand: { chargeTo: document.chargeToByHand, payee: document.payeeByHand },
       payeeAccount: this.payeeAccounts.numberFor(caller, document),
       payRunId: document.payRunId,

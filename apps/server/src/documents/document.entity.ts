@@ -94,6 +94,7 @@ export class DocumentEntity extends CompanyRecord implements DocumentState {
   @Column('integer') version!: number;
   /** The version at which the draft's own fields were last saved. Editing one of its lines leaves this behind. */
   @Column('integer') editedVersion!: number;
+  @Column('integer') editedFromVersion!: number;
   @Column('timestamptz') createdAt!: Date;
   @Column('timestamptz') updatedAt!: Date;
 }

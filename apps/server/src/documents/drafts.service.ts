@@ -59,6 +59,7 @@ export class DraftsService {
       offsets: people.payeeId === draft.payeeId ? draft.offsets : [],
       payMethod: changes.payMethod ?? (changes.payeeAccount ? 'transfer' : draft.payMethod),
       editedVersion: draft.version + 1,
+      editedFromVersion: Math.min(changes.version ?? draft.version, draft.version),
     };
 
     await this.documents.write(draft, { ...shared, ...(await saveContent({ ...draft, ...shared }, draft)) });
@@ -119,6 +120,7 @@ export class DraftsService {
       submittedAt: null,
       version: 0,
       editedVersion: 0,
+      editedFromVersion: 0,
       createdAt: now,
       updatedAt: now,
     };

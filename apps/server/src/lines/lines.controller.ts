@@ -32,7 +32,7 @@ export class LinesController {
   }
 
   @Serves('deleteLine')
-  async remove(@Input() { caller, params, change }: Call<'deleteLine'>): Reply<'deleteLine'> {
-    await change(() => this.lines.remove(caller, params.id));
+  async remove(@Input() { caller, params, query, change }: Call<'deleteLine'>): Reply<'deleteLine'> {
+    await change(() => this.lines.remove(caller, params.id, query.version));
   }
 }

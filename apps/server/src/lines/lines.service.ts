@@ -136,9 +136,10 @@ export class LinesService {
     return id;
   }
 
-  async remove(caller: Caller, id: string): Promise<string> {
+  async remove(caller: Caller, id: string, seenVersion: number | undefined): Promise<string> {
     const { line, draft } = await this.access.lock(caller, id);
     if (!line) refuse('not_found');
+    checkVersion(seenVersion, line.version);
     await this.db.manager.delete(ExpenseLineEntity, { companyId: caller.companyId, id });
     if (draft) await this.claimLines.refresh(caller, draft);
     return id;

@@ -133,6 +133,7 @@ export type TimelineEntry = z.infer<typeof timelineEntry>;
 
 /** What the detail view of every kind has. */
 export const documentBase = documentRow.extend({
+  editedFromVersion: z.int().describe('The `version` that the last save of the draft was based on. 0 for its first'),
   setByHand: z.object({ chargeTo: z.boolean(), payee: z.boolean() }).describe('The others follow the applicant'),
   payeeAccount: z.string().nullable().describe('Masked, except for the payee and whoever may pay'),
   payment: z

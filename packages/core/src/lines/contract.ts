@@ -144,5 +144,12 @@ export const lineRoutes = defineRoutes({
     summary: 'Delete an expense that is unfiled or on a draft',
     access: 'member',
     params: byId,
+    query: z.object({
+      version: z.coerce
+        .number<number>()
+        .int()
+        .optional()
+        .describe('The version that the user saw. A stale one gets 409'),
+    }),
   },
 });

@@ -103,7 +103,10 @@ export function kindsFor(owner: Owner): { [Name in keyof States]: Kind<States[Na
         ? await client.deleteDocument({ params: { id } }, options).catch(alreadyGone)
         : await save({ body: { ...state.fields, id, version } }, options);
       await cacheDocument(owner.companyId, id, document);
-      return document?.version;
+      if (!document) return undefined;
+      // A replay returns the current draft. If someone else has saved it since, the next edit must conflict with theirs.
+      const baseVersion = version ?? 0;
+      return document.editedFromVersion > baseVersion ? baseVersion : document.version;
     },
   });
 
@@ -123,7 +126,7 @@ export function kindsFor(owner: Owner): { [Name in keyof States]: Kind<States[Na
       async send(id, { state, deleted, version, idempotencyKey }) {
         const options = { ...owner, idempotencyKey };
         const line = deleted
-          ? await client.deleteLine({ params: { id } }, options).catch(alreadyGone)
+          ? await client.deleteLine({ params: { id }, query: { version } }, options).catch(alreadyGone)
           : await client.saveLine({ params: { id }, body: { ...pick(state, LINE_FIELDS), version } }, options);
         await cacheLine(owner.companyId, id, line);
         // A replay returns the current line. A save adds at most 1 to `version`, so a higher one is someone else's edit.

@@ -49,6 +49,7 @@ CREATE TABLE documents (
   submitted_at timestamptz,
   version integer NOT NULL,
   edited_version integer NOT NULL,
+  edited_from_version integer NOT NULL,
   created_at timestamptz NOT NULL,
   updated_at timestamptz NOT NULL,
   travel_request_id uuid,
