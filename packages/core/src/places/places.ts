@@ -1,4 +1,5 @@
-import { compact, deburr, groupBy } from 'es-toolkit';
+import { compact, groupBy } from 'es-toolkit';
+import { foldText } from '../fold-text';
 import { AIRPORTS_ZH, MAIN_CITIES } from './main-cities';
 
 /** A city with all its airports, or one airport. */
@@ -32,10 +33,7 @@ interface AirportTable {
   airports: string[];
 }
 
-const keyOf = (text: string) =>
-  deburr(text.normalize('NFKC'))
-    .toLowerCase()
-    .replace(/\b(international|airport)\b|国际|机场|市$|[\s'’.,()–-]/g, '');
+const keyOf = (text: string) => foldText(text).replace(/\b(international|airport)\b|国际|机场|市$|[\s'’.,()–-]/g, '');
 
 const pinyinWords = (pinyin = '') => `${pinyin.replaceAll(' ', '')} ${pinyin.replace(/(\w)\w* ?/g, '$1')}`;
 
