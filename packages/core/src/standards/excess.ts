@@ -82,11 +82,12 @@ export function apportionExcess(
 
   /** Spreads `amount` over the days of `spend`, and returns how much of it fits under `perDayLimit`. */
   function consumeDailyLimit({ date, days }: Spend, amount: Minor) {
+    if (perDayLimit === null) return amount;
     let allowedAmount = 0;
     for (let dayIndex = 0; dayIndex < days; dayIndex++) {
       const day = shiftDate(date, dayIndex);
       const used = usedByDate.get(day) ?? 0;
-      const allowed = Math.min(partOf(amount, days, dayIndex), (perDayLimit ?? Infinity) - used);
+      const allowed = Math.min(partOf(amount, days, dayIndex), perDayLimit - used);
       usedByDate.set(day, used + allowed);
       allowedAmount += allowed;
     }
